@@ -1,0 +1,14 @@
+import { v5 } from 'uuid';
+import type { Day } from './time/days';
+
+const USER_NAMESPACE = '6f1d3c52-8b0e-4a77-9c41-2e5a7d90b3f6';
+
+/** The same on every server, so a restored or replaced server still knows whose entries are whose. */
+export const userIdOf = (email: string): string => v5(email.trim().toLowerCase(), USER_NAMESPACE);
+
+// What two devices can both create has one id, so that creating it twice makes one row.
+export const markId = (personId: string, sessionId: string): string => v5(personId, sessionId);
+export const studentGroupId = (studentId: string, groupId: string): string => v5(studentId, groupId);
+export const occurrenceId = (plannedFor: Day, lineageId: string): string => v5(plannedFor, lineageId);
+export const membershipId = (userId: string, clubId: string): string => v5(userId, clubId);
+export const derivedId = (name: string, namespace: string): string => v5(name, namespace);

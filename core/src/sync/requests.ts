@@ -1,0 +1,21 @@
+import { type InferType, object } from 'yup';
+import { clubs, memberships } from '../tables/club';
+import { email, id, optional, text } from '../tables/fields';
+
+// The bodies of the account and club routes. The forms that send them use the same schemas.
+
+export const SIGN_IN_CODE_DIGITS = 6;
+export const INVITE_CODE_LENGTH = 8;
+const LONGEST_TYPED_CODE = 40;
+
+export const typedCode = text(LONGEST_TYPED_CODE);
+const displayName = optional(memberships.fields.displayName);
+const { name, sport, currency, timeZone } = clubs.fields;
+
+export const codeRequest = object({ email: email() });
+export const verifyRequest = object({ email: email(), code: typedCode });
+export const newClubRequest = object({ id: id(), name, sport, currency, timeZone, displayName });
+export const inviteRequest = object({ clubId: id() });
+export const acceptInviteRequest = object({ displayName });
+
+export type NewClubRequest = InferType<typeof newClubRequest>;

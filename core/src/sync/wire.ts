@@ -1,0 +1,108 @@
+import type { Role } from '../tables/club';
+import type { AnyRow, TableName } from '../tables/tables';
+import type { StampedRow } from './stamps';
+
+export const PULL_PAGE_ROWS = 5000;
+export const PUSH_BATCH_ROWS = 2000;
+export const PUSH_BODY_BYTES = 16 * 1024 * 1024;
+
+export const ERROR_STATUSES = {
+  invalid: 400,
+  unauthorized: 401,
+  not_a_member: 403,
+  membership_removed: 403,
+  club_deleted: 403,
+  owner_only: 403,
+  not_found: 404,
+  pull_first: 409,
+  history_lost: 409,
+  too_large: 413,
+  rate_limited: 429,
+  internal: 500,
+  mail_failed: 502,
+  unavailable: 503,
+} as const;
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+/** An answer of the server's that is not a success. It travels as `{error, message}`. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly retryAfterSeconds?: number,
+  ) {
+    super(message);
+  }
+}
+
+export interface TableChanges<Row> {
+  created: Row[];
+  updated: Row[];
+  deleted: string[];
+}
+export type ByTable<T> = Partial<Record<TableName, T>>;
+/** When each deleted row was deleted, by id. */
+export type DeletionStamps = ByTable<Record<string, number>>;
+
+export interface PullAnswer {
+  changes: ByTable<TableChanges<StampedRow>>;
+  deletionStamps: DeletionStamps;
+  /** The cursor for the next pull: a counter, not a clock. */
+  timestamp: number;
+  hasMore: boolean;
+  history: string;
+  /** The stamp for the next push to ask for, so that repeating it after a restore changes no order. */
+  stamp: number;
+}
+
+export interface PushBody {
+  changes: ByTable<Partial<TableChanges<AnyRow>>>;
+}
+
+export interface Rejection {
+  table: TableName;
+  id: string;
+  /** A `RuleError`'s message. */
+  reason: string;
+}
+
+export interface PushAnswer {
+  rejected: Rejection[];
+  history: string;
+  stamp: number;
+}
+
+/** What a device last had from the server, offered to a server that has lost it. */
+export interface OfferBody {
+  rows: ByTable<StampedRow[]>;
+  deletionStamps: DeletionStamps;
+}
+
+export interface OfferAnswer {
+  /** Rows that the server could not take. The device treats them as new entries of its own. */
+  rejected: Rejection[];
+  /** Offered values that gave way to an edit made without knowing of them. */
+  overruled: { table: TableName; id: string; values: Record<string, unknown> }[];
+  history: string;
+}
+
+export interface User {
+  id: string;
+  email: string;
+}
+
+export interface SignInAnswer {
+  token: string;
+  user: User;
+}
+
+export interface ClubListing {
+  id: string;
+  name: string;
+  role: Role;
+}
+
+export interface Invite {
+  code: string;
+  expiresAt: number;
+}

@@ -1,0 +1,52 @@
+import { choice, color, currency, flag, id, integer, LENGTHS, moment, optional, text, timeZone, weekday } from './fields';
+import { table } from './table';
+
+export const MOST_STRIPES = 12;
+export const ROLES = ['owner', 'instructor'] as const;
+export type Role = (typeof ROLES)[number];
+
+const position = () => integer(0, 100_000).default(0);
+
+export const clubs = table(
+  {
+    name: text(LENGTHS.name),
+    sport: text(LENGTHS.name),
+    currency: currency(),
+    timeZone: timeZone(),
+    weekStart: weekday().default(1),
+    ownerId: id(),
+    createdAt: moment(),
+  },
+  {
+    writer: 'owner',
+    setByServer: ['ownerId', 'createdAt'],
+    defaults: ({ userId, now }) => ({ ownerId: userId, createdAt: now }),
+  },
+);
+
+export const memberships = table(
+  {
+    userId: id(),
+    role: choice(ROLES),
+    displayName: text(LENGTHS.name),
+    status: choice(['active', 'removed']),
+  },
+  { writer: 'server' },
+);
+
+export const programmes = table({ name: text(LENGTHS.name), order: position() }, { writer: 'owner' });
+
+export const ranks = table(
+  {
+    programmeId: id(),
+    name: text(LENGTHS.name),
+    color: color(),
+    secondColor: optional(color()),
+    order: position(),
+    maxStripes: integer(0, MOST_STRIPES).default(0),
+    retired: flag(),
+  },
+  { writer: 'owner' },
+);
+
+export const groups = table({ name: text(LENGTHS.name), color: color() }, { writer: 'owner' });

@@ -1,0 +1,55 @@
+import { studentGroupId } from '../ids';
+import { MOST_STRIPES } from './club';
+import { choice, day, flag, id, integer, LENGTHS, listOf, optional, text } from './fields';
+import { belongsTo, table } from './table';
+
+export const students = table({
+  firstName: text(LENGTHS.name),
+  lastName: optional(text(LENGTHS.name)),
+  birthDate: optional(day()),
+  contact: optional(text(LENGTHS.line)),
+  joinedOn: day(),
+  status: choice(['active', 'archived']).default('active'),
+  notes: optional(text(LENGTHS.notes)),
+});
+
+export const visitors = table({
+  name: text(LENGTHS.visitorName),
+  contact: optional(text(LENGTHS.line)),
+});
+
+export const studentGroups = table(
+  { studentId: id(), groupId: id() },
+  {
+    addOnly: true,
+    parents: [belongsTo('studentId', 'students'), belongsTo('groupId', 'groups')],
+    rules: [{ field: 'id', problem: 'notDerivedId', holds: (row) => row.id === studentGroupId(row.studentId, row.groupId) }],
+  },
+);
+
+/** A student's rank history, from which their rank and stripes are derived. */
+export const promotions = table(
+  {
+    studentId: id(),
+    fromRankId: optional(id()),
+    toRankId: id(),
+    stripes: integer(0, MOST_STRIPES).default(0),
+    date: day(),
+    byUserId: id(),
+    note: optional(text(LENGTHS.notes)),
+    /** The belt that the student came with, which is not listed as a promotion. */
+    isStart: flag(),
+    /** Classes done at this rank before the club's records begin. */
+    classesBefore: integer(0, 100_000).default(0),
+    /** Classes of `date` already attended when this was recorded; they count for the rank before. */
+    priorSessionIds: listOf(id()),
+  },
+  {
+    parents: [belongsTo('studentId', 'students')],
+    together: [
+      ['toRankId', 'stripes'],
+      ['date', 'priorSessionIds'],
+    ],
+    defaults: ({ userId }) => ({ byUserId: userId }),
+  },
+);
