@@ -1,0 +1,21 @@
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import { ROOT, SERVER_BUNDLE } from '../paths';
+
+const UNUSED_DRIVERS = ['mariadb', 'mysql', 'mysql2', 'oracledb', 'pg-native', 'pg-query-stream', 'sqlite3', 'tedious'];
+
+export async function buildServer(): Promise<void> {
+  await build({
+    entryPoints: [join(ROOT, 'server/src/main.ts')],
+    outfile: SERVER_BUNDLE,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20.19',
+    external: ['better-sqlite3', ...UNUSED_DRIVERS],
+    // The CommonJS packages in the bundle call `require`, which an ES module lacks.
+    banner: {
+      js: "#!/usr/bin/env node\nimport { createRequire as bundleRequire } from 'node:module';\nconst require = bundleRequire(import.meta.url);",
+    },
+  });
+}

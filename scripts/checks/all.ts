@@ -1,0 +1,44 @@
+import { join } from 'node:path';
+import { APP, SCRATCH_DIR } from '../paths';
+import { capture, expo, type Program, tool } from '../programs';
+
+const AT_ONCE = 2;
+
+// Hermes's compiler is not published for Linux on Arm.
+const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+const phones = ['--platform', 'ios', '--platform', 'android', '--output-dir', join(SCRATCH_DIR, 'phones'), ...bytecode];
+
+// The longest goes first, and the others pass through the second lane, quickest first.
+const waiting: [name: string, program: Program][] = [
+  ['Browser tests', tool('tsx', 'tsx', ['scripts/checks/e2e.ts'])],
+  ['Lint', tool('@biomejs/biome', 'biome', ['check', '--error-on-warnings'])],
+  ['Types of core, client and server', tool('typescript', 'tsc', [])],
+  ['Types of the app', tool('typescript', 'tsc', [], APP)],
+  ['Unit, server and sync tests', tool('vitest', 'vitest', ['run'])],
+  ['Phone tests', tool('jest', 'jest', [], APP)],
+  ['iOS and Android bundles', expo('export', ...phones)],
+];
+const results: string[] = [];
+
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  process.once(signal, () => {
+    waiting.length = 0;
+    process.exitCode = 1;
+  });
+}
+
+async function work(): Promise<void> {
+  for (let next = waiting.shift(); next; next = waiting.shift()) {
+    const [name, program] = next;
+    console.log(`Started: ${name}`);
+    const started = Date.now();
+    const { passed, output } = await capture(program);
+    const result = `${passed ? 'Passed' : 'FAILED'}: ${name} (${Math.round((Date.now() - started) / 1000)} s)`;
+    console.log(`\n===== ${result} =====\n${output}`);
+    results.push(result);
+    if (!passed) process.exitCode = 1;
+  }
+}
+
+await Promise.all(Array.from({ length: AT_ONCE }, work));
+console.log(results.join('\n'));

@@ -1,0 +1,7 @@
+import { build } from '../build/build';
+import { exitCode, launch, tool } from '../programs';
+import { ensureBrowser } from './browser';
+
+await ensureBrowser();
+await build();
+process.exitCode = await exitCode(launch(tool('@playwright/test', 'playwright', ['test', ...process.argv.slice(2)])));

@@ -1,0 +1,40 @@
+// One address for the browser, as in production: the API goes to the server, and all else to Metro.
+import { createServer } from 'node:http';
+import getPort from 'get-port';
+import { createProxyServer, proxyUpgrade } from 'httpxy';
+import { API_PATHS } from './paths';
+import { exitCode, expo, launch, tool } from './programs';
+
+const port = Number(process.env.PORT ?? 3000);
+const address = `http://localhost:${port}`;
+const [serverPort, metroPort] = [await getPort(), await getPort()];
+const server = `http://127.0.0.1:${serverPort}`;
+const metro = `http://localhost:${metroPort}`;
+
+const proxy = createProxyServer();
+const front = createServer((request, response) => {
+  proxy.web(request, response, { target: API_PATHS.test(request.url ?? '') ? server : metro }).catch(() => {
+    if (!response.headersSent) response.writeHead(503, { refresh: '1' });
+    response.end('Rollbook is starting.');
+  });
+});
+front.on('upgrade', (request, socket, head) => {
+  proxyUpgrade(metro, request, socket, head).catch(() => socket.destroy());
+});
+front.on('error', (error) => {
+  console.error(`Cannot listen on port ${port} (${error.message}). Set PORT to another.`);
+  process.exit(1);
+});
+
+front.listen(port, '127.0.0.1', async () => {
+  const serve = tool('tsx', 'tsx', ['watch', '--clear-screen=false', 'server/src/main.ts', 'serve']);
+  const children = [
+    { ...serve, env: { HOST: '127.0.0.1', PORT: String(serverPort), PUBLIC_URL: address } },
+    expo('start', '--port', String(metroPort)),
+  ].map((program) => launch(program, ['ignore', 'inherit', 'inherit']));
+  console.log(`Open ${address}. Edits to the app and the server apply as you save.`);
+
+  const code = await Promise.race(children.map(exitCode));
+  for (const child of children) child.kill();
+  process.exit(code);
+});

@@ -1,0 +1,56 @@
+import { type ChildProcess, type SpawnOptions, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { APP, ROOT } from './paths';
+
+export interface Program {
+  /** Node's arguments: a script, then the script's own. */
+  args: string[];
+  cwd?: string;
+  env?: NodeJS.ProcessEnv;
+}
+
+/** A package's command, run by this Node with no shell between, so that signals reach it on every system. */
+export function tool(packageName: string, command: string, args: string[], cwd = ROOT): Program {
+  const require = createRequire(join(cwd, 'package.json'));
+  const manifest = require.resolve(`${packageName}/package.json`);
+  const { bin } = require(manifest) as { bin: string | Record<string, string> };
+  const script = typeof bin === 'string' ? bin : bin[command];
+  if (!script) throw new Error(`${packageName} has no command ${command}.`);
+  return { args: [join(dirname(manifest), script), ...args], cwd };
+}
+
+export function expo(...args: string[]): Program {
+  const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' };
+  return { ...tool('expo', 'expo', args, APP), env };
+}
+
+/** Starts a program that is told to stop whenever this one is. */
+export function launch({ args, cwd = ROOT, env }: Program, stdio: SpawnOptions['stdio'] = 'inherit'): ChildProcess {
+  const child = spawn(process.execPath, args, { cwd, env: { ...process.env, ...env }, stdio });
+  for (const signal of ['SIGINT', 'SIGTERM'] as const) {
+    const forward = (): boolean => child.kill(signal);
+    process.on(signal, forward);
+    child.once('exit', () => process.off(signal, forward));
+  }
+  return child;
+}
+
+export async function exitCode(child: ChildProcess): Promise<number> {
+  const [code] = await once(child, 'close');
+  return code ?? 1;
+}
+
+/** Runs a program to its end, and keeps what it prints. */
+export async function capture(program: Program): Promise<{ passed: boolean; output: string }> {
+  const child = launch(program, ['ignore', 'pipe', 'pipe']);
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream?.setEncoding('utf8').on('data', (text: string) => {
+      output += text;
+    });
+  }
+  const passed = (await exitCode(child)) === 0;
+  return { passed, output };
+}
