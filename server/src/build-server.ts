@@ -1,0 +1,57 @@
+import compress from '@fastify/compress';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { Knex } from 'knex';
+import { authenticateByDefault, PUBLIC } from './auth/authenticate';
+import type { SendCode } from './auth/mail';
+import { authRoutes } from './auth/routes';
+import { loadSigningKey } from './auth/signing-key';
+import { clubRoutes } from './clubs/routes';
+import { acceptOnlyJson } from './http/bodies';
+import { answerErrors, EARLY_ERROR_HANDLERS } from './http/errors';
+import { securityHeaders } from './http/security-headers';
+import { webApp } from './http/web-app';
+import { syncRoutes } from './sync/routes';
+
+const REQUEST_TIMEOUT_MS = 120_000;
+
+/** What the server takes from the world outside it, and tests replace. */
+export interface Surroundings {
+  now(): number;
+  sendCode: SendCode;
+  log(line: string): void;
+}
+
+interface ServerParts extends Surroundings {
+  db: Knex;
+  publicUrl: string;
+  webDir: string;
+}
+
+export async function buildServer({
+  db,
+  now,
+  sendCode,
+  log,
+  publicUrl,
+  webDir,
+}: ServerParts): Promise<FastifyInstance> {
+  const context = { db, now, key: await loadSigningKey(db) };
+  // Fastify's request log stays off: invite codes travel in paths.
+  const app = Fastify({ ...EARLY_ERROR_HANDLERS, requestTimeout: REQUEST_TIMEOUT_MS, return503OnClosing: false });
+
+  answerErrors(app, log);
+  acceptOnlyJson(app);
+  await securityHeaders(app, publicUrl);
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  authenticateByDefault(app, context);
+
+  app.get('/health', PUBLIC, async () => {
+    await db.raw('select 1');
+    return { status: 'ok' };
+  });
+  authRoutes(app, context, sendCode);
+  clubRoutes(app, context);
+  syncRoutes(app, { db, now });
+  await webApp(app, webDir);
+  return app;
+}

@@ -1,0 +1,33 @@
+import type { NewClubRequest } from '@rollbook/core/sync/requests';
+import { type ClubListing, Refusal, type User } from '@rollbook/core/sync/wire';
+import { parseRow } from '@rollbook/core/tables/rows';
+import type { Context } from '../context';
+import { requireMember } from '../sync/access';
+import { startClubLog, writeToClub } from '../sync/club-write';
+import { newMembership } from './members';
+
+/** Its owner may repeat it, which changes nothing: the first answer may have been lost. */
+export async function createClub({ db, now }: Context, owner: User, request: NewClubRequest): Promise<void> {
+  const { id: clubId, name, sport, currency, timeZone, displayName } = request;
+  const writer = { clubId, userId: owner.id, now: now() };
+  const club = parseRow('clubs', { id: clubId, name, sport, currency, timeZone }, { ...writer, currency });
+  await db.transaction(async (trx) => {
+    if (!(await startClubLog(trx, clubId))) {
+      const { role } = await requireMember(trx, clubId, owner.id);
+      if (role !== 'owner') throw new Refusal('owner_only', 'A club with this id exists, and has another owner.');
+      return;
+    }
+    await writeToClub(trx, writer, async (write) => {
+      await write.save('clubs', [club]);
+      await write.save('memberships', [newMembership(clubId, owner, 'owner', displayName)]);
+    });
+  });
+}
+
+export function listClubs({ db }: Context, userId: string): Promise<ClubListing[]> {
+  return db('memberships')
+    .join('clubs', 'clubs.clubId', 'memberships.clubId')
+    .where({ 'memberships.userId': userId, 'memberships.status': 'active' })
+    .orderBy(['clubs.createdAt', 'clubs.id'])
+    .select('clubs.id', 'clubs.name', 'memberships.role');
+}

@@ -1,0 +1,38 @@
+import { acceptInviteRequest, inviteRequest, newClubRequest } from '@rollbook/core/sync/requests';
+import { id } from '@rollbook/core/tables/fields';
+import type { FastifyInstance } from 'fastify';
+import { object } from 'yup';
+import { requireUser } from '../auth/users';
+import type { Context } from '../context';
+import { readFields } from '../http/bodies';
+import { createClub, listClubs } from './clubs';
+import { acceptInvite, createInvite } from './invites';
+import { removeMember } from './members';
+
+const memberPath = object({ clubId: id(), userId: id() });
+
+export function clubRoutes(app: FastifyInstance, context: Context): void {
+  app.post('/clubs', async (request) => {
+    const club = readFields(newClubRequest, request.body);
+    await createClub(context, await requireUser(context.db, request.userId), club);
+    return { id: club.id };
+  });
+
+  app.get('/clubs', async (request) => ({ clubs: await listClubs(context, request.userId) }));
+
+  app.delete('/clubs/:clubId/members/:userId', async (request, reply) => {
+    const { clubId, userId } = readFields(memberPath, request.params);
+    await removeMember(context, request.userId, clubId, userId);
+    return reply.code(204).send();
+  });
+
+  app.post('/invites', async (request) =>
+    createInvite(context, request.userId, readFields(inviteRequest, request.body).clubId),
+  );
+
+  app.post<{ Params: { code: string } }>('/invites/:code/accept', async (request) => {
+    const { displayName } = readFields(acceptInviteRequest, request.body);
+    const user = await requireUser(context.db, request.userId);
+    return { clubId: await acceptInvite(context, user, request.params.code, displayName) };
+  });
+}

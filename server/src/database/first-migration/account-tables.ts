@@ -1,0 +1,32 @@
+import type { Knex } from 'knex';
+
+export async function createAccountTables(db: Knex): Promise<void> {
+  await db.schema.createTable('secrets', (table) => {
+    table.text('name').primary();
+    table.text('value').notNullable();
+  });
+  await db.schema.createTable('users', (table) => {
+    table.uuid('id').primary();
+    table.text('email').notNullable();
+    table.bigInteger('createdAt').notNullable();
+  });
+  await db.schema.createTable('signInCodes', (table) => {
+    table.uuid('userId').primary();
+    table.text('codeHash').notNullable();
+    table.integer('triesLeft').notNullable();
+    table.bigInteger('expiresAt').notNullable().index();
+  });
+  await db.schema.createTable('signIns', (table) => {
+    table.uuid('id').primary();
+    table.uuid('userId').notNullable().index();
+    table.bigInteger('createdAt').notNullable();
+    table.bigInteger('usedAt').notNullable();
+  });
+  await db.schema.createTable('invites', (table) => {
+    table.text('codeHash').primary();
+    table.uuid('clubId').notNullable().index();
+    table.uuid('createdBy').notNullable();
+    table.bigInteger('expiresAt').notNullable();
+    table.uuid('usedBy');
+  });
+}

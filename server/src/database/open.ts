@@ -1,0 +1,74 @@
+import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Database } from 'better-sqlite3';
+import knex, { type Knex } from 'knex';
+import pg from 'pg';
+import { messageOf } from '../failures';
+import { migrate } from './migrate';
+
+export interface DatabaseSettings {
+  dataDir: string;
+  /** Postgres. Without it, the embedded database in `dataDir` is used. */
+  databaseUrl?: string;
+}
+
+/** Shorter than the 15 seconds after which a device gives up, so that it hears why. */
+const CONNECT_TIMEOUT_MS = 10_000;
+
+const SHARED: Knex.Config = {
+  acquireConnectionTimeout: CONNECT_TIMEOUT_MS,
+  compileSqlOnError: false,
+  // knex prints what it also throws, and the thrown error is reported without users' data.
+  log: { warn: () => {}, error: () => {} },
+};
+
+function connectToPostgres(connectionString: string): Knex {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.DATE, String);
+  return knex({
+    ...SHARED,
+    client: 'pg',
+    connection: () => ({ connectionString, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS }),
+    pool: { min: 0, max: 10 },
+  });
+}
+
+function makeDurable(connection: Database, done: (error?: unknown) => void): void {
+  try {
+    connection.pragma('journal_mode = WAL');
+    // In WAL mode anything less leaves a commit in the system's cache, where a power cut loses it.
+    connection.pragma('synchronous = FULL');
+    done();
+  } catch (error) {
+    done(error);
+  }
+}
+
+function connectToEmbedded(dataDir: string): Knex {
+  const filename = join(dataDir, 'rollbook.db');
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  // SQLite would create it readable by everyone. Its journal files copy this mode.
+  if (!existsSync(filename)) closeSync(openSync(filename, 'a', 0o600));
+  return knex({
+    ...SHARED,
+    client: 'better-sqlite3',
+    connection: { filename },
+    useNullAsDefault: true,
+    pool: { min: 1, max: 1, afterCreate: makeDurable },
+  });
+}
+
+/** Connects and brings the tables up to date. */
+export async function openDatabase({ dataDir, databaseUrl }: DatabaseSettings): Promise<Knex> {
+  let db: Knex | undefined;
+  try {
+    db = databaseUrl ? connectToPostgres(databaseUrl) : connectToEmbedded(dataDir);
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db?.destroy();
+    const place = databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR, ${dataDir}`;
+    throw new Error(`Cannot open the database ${place} (${messageOf(error)}).`);
+  }
+}

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import type { NewClubRequest } from '@rollbook/core/sync/requests';
+import type { Invite, SignInAnswer } from '@rollbook/core/sync/wire';
+import type { Knex } from 'knex';
+import type { SendCode } from '../auth/mail';
+import type { Config } from '../config';
+import { type RunningServer, startServer } from '../start-server';
+import { createTestDatabase, type DatabaseKind } from './databases';
+
+export { DATABASES } from './databases';
+
+interface TestServerOptions extends Partial<Pick<Config, 'webDir' | 'publicUrl'>> {
+  database?: DatabaseKind;
+  now?: () => number;
+  /** Takes the place of capturing codes for `codeFor`. */
+  sendCode?: SendCode;
+}
+
+interface Call {
+  token?: string;
+  body?: unknown;
+}
+
+export interface TestServer {
+  url: string;
+  /** A new connection after each start. */
+  readonly db: Knex;
+  /** What the server has logged. */
+  logged: string[];
+  /** The last sign-in code sent to an address. */
+  codeFor(email: string): string;
+  request<Body = unknown>(method: string, path: string, call?: Call): Promise<{ status: number; body: Body }>;
+  signIn(email: string): Promise<SignInAnswer>;
+  /** Answers the club's id. */
+  createClub(owner: SignInAnswer, club?: Partial<NewClubRequest>): Promise<string>;
+  /** Invites an instructor, who accepts. */
+  addInstructor(owner: SignInAnswer, clubId: string, instructor: SignInAnswer): Promise<void>;
+  /** Stops listening and keeps the data. */
+  stop(): Promise<void>;
+  /** Starts again, stopped or not, on the same port and data. */
+  restart(): Promise<void>;
+  /** Stops and deletes the data. */
+  close(): Promise<void>;
+}
+
+const A_CLUB = { name: 'North Dojo', sport: 'Judo', currency: 'EUR', timeZone: 'Europe/Berlin' };
+
+/** The real server on a loopback port, with a database of its own. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const database = await createTestDatabase(options.database ?? 'sqlite');
+  const { webDir = `${database.dataDir}/web`, publicUrl = 'http://localhost', now = Date.now } = options;
+  const codes = new Map<string, string>();
+  const logged: string[] = [];
+  const sendCode: SendCode = options.sendCode ?? (async (email, code) => void codes.set(email, code));
+  const start = (port: number): Promise<RunningServer> =>
+    startServer(
+      { ...database, host: '127.0.0.1', port, publicUrl, webDir },
+      { now, sendCode, log: (line) => logged.push(line) },
+    );
+  let running = await start(0);
+  const { url } = running;
+
+  async function request<Body>(method: string, path: string, call: Call = {}): Promise<{ status: number; body: Body }> {
+    const response = await fetch(url + path, {
+      method,
+      // A kept connection would be stale after a restart.
+      headers: {
+        connection: 'close',
+        'content-type': 'application/json',
+        ...(call.token && { authorization: `Bearer ${call.token}` }),
+      },
+      body: JSON.stringify(call.body),
+    });
+    return { status: response.status, body: JSON.parse((await response.text()) || 'null') };
+  }
+
+  async function post<Body>(path: string, call: Call): Promise<Body> {
+    const { status, body } = await request<Body>('POST', path, call);
+    if (status >= 300) throw new Error(`POST ${path} answered ${status} ${JSON.stringify(body)} ${logged.join('\n')}`);
+    return body;
+  }
+
+  function codeFor(email: string): string {
+    const code = codes.get(email.toLowerCase());
+    if (!code) throw new Error(`No code was sent to ${email}.`);
+    return code;
+  }
+
+  return {
+    url,
+    get db() {
+      return running.db;
+    },
+    logged,
+    codeFor,
+    request,
+    async signIn(email) {
+      await post('/auth/code', { body: { email } });
+      return post('/auth/verify', { body: { email, code: codeFor(email) } });
+    },
+    async createClub({ token }, club) {
+      const { id } = await post<{ id: string }>('/clubs', { token, body: { id: randomUUID(), ...A_CLUB, ...club } });
+      return id;
+    },
+    async addInstructor(owner, clubId, instructor) {
+      const { code } = await post<Invite>('/invites', { token: owner.token, body: { clubId } });
+      await post(`/invites/${code}/accept`, { token: instructor.token });
+    },
+    stop: () => running.close(),
+    async restart() {
+      await running.close();
+      running = await start(Number(new URL(url).port));
+    },
+    async close() {
+      await running.close();
+      await database.drop();
+    },
+  };
+}
