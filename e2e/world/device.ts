@@ -1,0 +1,66 @@
+import { type BrowserContext, chromium, expect, type Page } from '@playwright/test';
+import { Connection } from './connection';
+
+export type BrowserOptions = Parameters<typeof chromium.launchPersistentContext>[1];
+
+/** A browser with a profile on disk, which can lose its connection, be closed and be opened again. */
+export class Device {
+  /** Uncaught errors and breaches of the Content Security Policy. Any of them fails the test. */
+  readonly faults: string[] = [];
+  /** A new page after each `open`. */
+  page!: Page;
+  private context?: BrowserContext;
+  private readonly connection: Connection;
+
+  constructor(
+    private readonly profileDir: string,
+    private readonly serverUrl: string,
+    private readonly options: BrowserOptions,
+  ) {
+    this.connection = new Connection(serverUrl);
+  }
+
+  async start() {
+    await this.connection.start();
+    await this.open();
+  }
+
+  async stop() {
+    await this.close();
+    this.connection.stop();
+  }
+
+  async open(path = '/') {
+    const context = await chromium.launchPersistentContext(this.profileDir, {
+      ...this.options,
+      baseURL: this.serverUrl,
+      proxy: this.connection.browserProxy,
+      offline: this.connection.isCut,
+    });
+    this.context = context;
+    context.on('weberror', (fault) => this.faults.push(fault.error().stack ?? fault.error().message));
+    context.on('console', (message) => {
+      if (/Content.Security.Policy/i.test(message.text())) this.faults.push(message.text());
+    });
+    this.page = context.pages()[0] ?? (await context.newPage());
+    await this.page.goto(path);
+  }
+
+  async close() {
+    await this.context?.close();
+    this.context = undefined;
+  }
+
+  async goOffline() {
+    // A browser can open the app offline only once it has finished fetching it.
+    const isKept = () => this.page.evaluate(() => navigator.serviceWorker.controller !== null);
+    await expect.poll(isKept, 'the service worker takes over').toBe(true);
+    this.connection.cut();
+    await this.context?.setOffline(true);
+  }
+
+  async goOnline() {
+    this.connection.restore();
+    await this.context?.setOffline(false);
+  }
+}

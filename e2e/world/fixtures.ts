@@ -1,0 +1,57 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import getPort from 'get-port';
+import { type BrowserOptions, Device } from './device';
+import { Mailbox } from './mailbox';
+import { Server } from './server';
+
+interface World {
+  folder: string;
+  mailbox: Mailbox;
+  server: Server;
+  /** Opens the app in a browser profile that has never seen it. */
+  newDevice(options?: BrowserOptions): Promise<Device>;
+}
+
+/** Each test has a server, a mail server and browser profiles of its own. */
+export const test = base.extend<World>({
+  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.
+  folder: async ({}, use) => {
+    const folder = await mkdtemp(join(tmpdir(), 'rollbook-e2e-'));
+    await use(folder);
+    await rm(folder, { recursive: true, force: true, maxRetries: 3 });
+  },
+
+  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.
+  mailbox: async ({}, use) => {
+    const mailbox = new Mailbox();
+    await mailbox.start();
+    await use(mailbox);
+    await mailbox.stop();
+  },
+
+  server: async ({ folder, mailbox }, use, testInfo) => {
+    const server = new Server({ port: await getPort(), dataDir: join(folder, 'data'), smtpUrl: mailbox.url });
+    await server.start();
+    await use(server);
+    await server.kill();
+    if (testInfo.status !== 'passed') await testInfo.attach('server log', { body: server.log });
+  },
+
+  newDevice: async ({ folder, server }, use) => {
+    const devices: Device[] = [];
+    await use(async (options) => {
+      const device = new Device(join(folder, `profile-${devices.length}`), server.url, options);
+      devices.push(device);
+      await device.start();
+      return device;
+    });
+    await Promise.all(devices.map((device) => device.stop()));
+    expect(
+      devices.flatMap((device) => device.faults),
+      'errors in the browser',
+    ).toEqual([]);
+  },
+});

@@ -1,0 +1,47 @@
+import { type ChildProcess, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { expect } from '@playwright/test';
+import { SERVER_BUNDLE } from '../../scripts/paths';
+
+interface Settings {
+  port: number;
+  dataDir: string;
+  smtpUrl: string;
+}
+
+/** The built server in a process of its own, on its embedded database. */
+export class Server {
+  readonly url: string;
+  log = '';
+  private process?: ChildProcess;
+
+  constructor(private readonly settings: Settings) {
+    this.url = `http://localhost:${settings.port}`;
+  }
+
+  async start() {
+    const { port, dataDir, smtpUrl } = this.settings;
+    // Nothing is inherited, so that a developer's own DATABASE_URL is never written to.
+    const env = { PORT: String(port), DATA_DIR: dataDir, SMTP_URL: smtpUrl, MAIL_FROM: 'rollbook@example.com' };
+    const child = spawn(process.execPath, [SERVER_BUNDLE, 'serve'], { env });
+    this.process = child;
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', (output) => {
+        this.log += output;
+      });
+    }
+    const isHealthy = () =>
+      fetch(`${this.url}/health`).then(
+        ({ ok }) => ok,
+        () => false,
+      );
+    await expect.poll(async () => child.exitCode !== null || (await isHealthy())).toBe(true);
+    expect(child.exitCode, `The server stopped:\n${this.log}`).toBeNull();
+  }
+
+  /** Ends the process with no chance to tidy up. */
+  async kill() {
+    const child = this.process;
+    if (child?.kill('SIGKILL')) await once(child, 'exit');
+  }
+}
