@@ -1,0 +1,38 @@
+import { type StatusChange, statusAfter } from '@rollbook/core/sessions/status';
+import type { Session } from '@rollbook/core/tables/tables';
+import type { ClubStore } from '../store/club-store';
+import { countMarks } from './queries';
+
+export type SessionChanges = Partial<
+  Pick<Session, 'title' | 'kind' | 'startsAt' | 'endsAt' | 'location' | 'groupIds' | 'programmeId' | 'notes'>
+>;
+export type NewSession = SessionChanges & Pick<Session, 'title' | 'startsAt' | 'endsAt'>;
+
+export const planSession = (store: ClubStore, input: NewSession): Promise<Session> =>
+  store.write((db) => db.create('sessions', { ...input, status: 'planned' }));
+
+/** Takes only what the user changed, so that a colleague's edits to other fields stand. */
+export const editSession = (store: ClubStore, id: string, changes: SessionChanges): Promise<Session> =>
+  store.write((db) => db.update('sessions', { ...changes, id }));
+
+/** Refused while the session has attendance. */
+export const deleteSession = (store: ClubStore, id: string): Promise<void> =>
+  store.write((db) => db.remove('sessions', [id]));
+
+export const undoDeleteSession = (store: ClubStore, id: string): Promise<void> =>
+  store.write(async (db) => {
+    await db.restore('sessions', [id]);
+  });
+
+const changeStatus =
+  (change: StatusChange) =>
+  (store: ClubStore, id: string): Promise<Session> =>
+    store.write(async (db) => {
+      const { status } = await db.get('sessions', id);
+      return db.update('sessions', { id, status: statusAfter(change, status, await countMarks(db, id)) });
+    });
+
+export const markHeld = changeStatus('markHeld');
+export const cancelSession = changeStatus('cancel');
+export const reopenSession = changeStatus('reopen');
+export const restoreSession = changeStatus('restore');

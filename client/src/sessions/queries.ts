@@ -1,0 +1,51 @@
+import { type Standing, standingOf } from '@rollbook/core/sessions/status';
+import type { Session } from '@rollbook/core/tables/tables';
+import { clockRange, type Period } from '@rollbook/core/time/days';
+import type { Reader } from '../store/reader';
+
+export interface SessionSummary
+  extends Pick<Session, 'id' | 'title' | 'kind' | 'startsAt' | 'endsAt' | 'location' | 'status'> {
+  standing: Standing;
+  /** Everyone marked, visitors included. A cancelled session keeps its marks. */
+  count: number;
+}
+
+export interface SessionDetail {
+  session: Session;
+  standing: Standing;
+  count: number;
+  visitorCount: number;
+}
+
+/** The sessions that start in a period, earliest first. */
+export async function sessionsIn(db: Reader, period: Period): Promise<SessionSummary[]> {
+  const now = await db.clubTime();
+  const sessions = await db.query<Omit<SessionSummary, 'standing'>>(
+    `SELECT id, title, kind, startsAt, endsAt, location, status,
+       (SELECT count(*) FROM attendance WHERE sessionId = sessions.id) AS count
+     FROM sessions WHERE startsAt BETWEEN ? AND ? ORDER BY startsAt, title, id`,
+    clockRange(period),
+  );
+  return sessions.map((session) => ({ ...session, standing: standingOf(session, now) }));
+}
+
+export const hasSessions = async (db: Reader): Promise<boolean> =>
+  (await db.value('SELECT id FROM sessions LIMIT 1')) !== null;
+
+export const countMarks = async (db: Reader, sessionId: string): Promise<number> =>
+  (await db.value<number>('SELECT count(*) FROM attendance WHERE sessionId = ?', [sessionId])) ?? 0;
+
+/** Null once the session has been deleted. */
+export async function sessionDetail(db: Reader, id: string): Promise<SessionDetail | null> {
+  const session = await db.find('sessions', id);
+  if (!session) return null;
+  const visitorCount = await db.value<number>('SELECT count(*) FROM attendance WHERE sessionId = ? AND isVisitor', [
+    id,
+  ]);
+  return {
+    session,
+    standing: standingOf(session, await db.clubTime()),
+    count: await countMarks(db, id),
+    visitorCount: visitorCount ?? 0,
+  };
+}
