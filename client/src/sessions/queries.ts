@@ -1,6 +1,7 @@
 import { type Standing, standingOf } from '@rollbook/core/sessions/status';
+import { likelySpan, type Span } from '@rollbook/core/sessions/times';
 import type { Session } from '@rollbook/core/tables/tables';
-import { clockRange, type Period } from '@rollbook/core/time/days';
+import { addDays, clockRange, type Day, dayOf, type Period, timeOf, weekdayOf } from '@rollbook/core/time/days';
 import type { Reader } from '../store/reader';
 
 export interface SessionSummary
@@ -47,5 +48,30 @@ export async function sessionDetail(db: Reader, id: string): Promise<SessionDeta
     standing: standingOf(session, await db.clubTime()),
     count: await countMarks(db, id),
     visitorCount: visitorCount ?? 0,
+  };
+}
+
+const RECENT_DAYS = 28;
+
+export type SessionDraft = Pick<Session, 'kind' | 'location'> & Span & { title: string | null };
+
+/** What a new session on a day most likely is: the latest training on that weekday, or else one at the usual place. */
+export async function likelySession(db: Reader, day: Day): Promise<SessionDraft> {
+  const recent = await db.rows(
+    'sessions',
+    "WHERE startsAt BETWEEN ? AND ? AND kind = 'training' AND status <> 'cancelled' ORDER BY startsAt DESC",
+    clockRange({ from: addDays(day, -RECENT_DAYS), to: day }),
+  );
+  const planned = new Set(
+    recent.filter(({ startsAt }) => dayOf(startsAt) === day).map(({ startsAt }) => timeOf(startsAt)),
+  );
+  const usual = recent.find(
+    ({ startsAt }) => weekdayOf(dayOf(startsAt)) === weekdayOf(day) && !planned.has(timeOf(startsAt)),
+  );
+  return {
+    title: usual?.title ?? null,
+    kind: 'training',
+    location: (usual ?? recent[0])?.location ?? null,
+    ...likelySpan(day, usual),
   };
 }
