@@ -1,0 +1,22 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
+
+// Packages that publish only ES modules, which Metro takes as they are and Jest does not.
+const ES_MODULES = ['uuid', 'temporal-', '@formatjs', '@shopify', 'lucide-react-native'];
+
+function project({ watchPlugins, ...preset }) {
+  const [packages, ...others] = preset.transformIgnorePatterns;
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/phone-tests/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/phone-tests/native-modules.ts'],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [packages.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`), ...others],
+  };
+}
+
+module.exports = {
+  projects: [getIOSPreset(), getAndroidPreset()].map(project),
+  // better-sqlite3's addon belongs to the first test file that loads it in a process.
+  maxWorkers: 2,
+  testTimeout: 180_000,
+};

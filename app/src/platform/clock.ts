@@ -1,0 +1,9 @@
+import type { Clock } from '@rollbook/client/ports';
+
+export const clock: Clock = {
+  now: () => Date.now(),
+  after(milliseconds, callback) {
+    const timer = setTimeout(callback, milliseconds);
+    return () => clearTimeout(timer);
+  },
+};

@@ -1,0 +1,47 @@
+import type { DatabaseFiles, SqlDatabase, SqlValue } from '@rollbook/client/ports';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { PRAGMAS } from './storage';
+
+const MOST_PREPARED_STATEMENTS = 200;
+
+async function open(name: string): Promise<SqlDatabase> {
+  const database = await openDatabaseAsync(name);
+  await database.execAsync(PRAGMAS);
+  // In a browser each call is a trip to a worker, so statements are kept, least recently used first.
+  // One is taken out while it runs, since two runs of a statement would share its cursor.
+  const idle = new Map<string, SQLiteStatement>();
+
+  async function keep(sql: string, statement: SQLiteStatement): Promise<void> {
+    if (idle.has(sql)) return statement.finalizeAsync();
+    idle.set(sql, statement);
+    const [oldest] = idle;
+    if (!oldest || idle.size <= MOST_PREPARED_STATEMENTS) return;
+    idle.delete(oldest[0]);
+    await oldest[1].finalizeAsync();
+  }
+
+  return {
+    exec: (script) => database.execAsync(script),
+    async query<Row>(sql: string, params: readonly SqlValue[] = []): Promise<Row[]> {
+      const kept = idle.get(sql);
+      idle.delete(sql);
+      const statement = kept ?? (await database.prepareAsync(sql));
+      try {
+        const rows = await (await statement.executeAsync<Row>([...params])).getAllAsync();
+        await keep(sql, statement);
+        return rows;
+      } catch (error) {
+        // Finalizing a failed statement fails too, with a vaguer message that would hide the cause.
+        await statement.finalizeAsync().catch(() => undefined);
+        throw error;
+      }
+    },
+    async close() {
+      for (const statement of idle.values()) await statement.finalizeAsync();
+      idle.clear();
+      await database.closeAsync();
+    },
+  };
+}
+
+export const databases: DatabaseFiles = { open, remove: (name) => deleteDatabaseAsync(name) };

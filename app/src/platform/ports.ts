@@ -1,0 +1,17 @@
+import type { DevicePorts } from '@rollbook/client/account/device-ports';
+import { clock } from './clock';
+import { databases } from './databases';
+import { newId } from './ids';
+import { SERVER_URL } from './server-url';
+import { MOST_DATABASES, secrets, settings } from './storage';
+
+export const ports: DevicePorts = {
+  serverUrl: SERVER_URL,
+  fetch: (url, init) => fetch(url, init),
+  databases,
+  mostDatabases: MOST_DATABASES,
+  settings,
+  secrets,
+  clock,
+  newId,
+};

@@ -1,0 +1,18 @@
+import type { KeyValueStore } from '@rollbook/client/ports';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import Storage from 'expo-sqlite/kv-store';
+import type { StorageClaim } from './storage-claim';
+
+export const MOST_DATABASES = Number.POSITIVE_INFINITY;
+export const PRAGMAS = 'PRAGMA journal_mode = WAL;';
+
+export const settings: KeyValueStore = {
+  get: (key) => Storage.getItem(key),
+  set: (key, value) => Storage.setItem(key, value),
+  remove: (key) => Storage.removeItem(key),
+};
+
+export const secrets: KeyValueStore = { get: getItemAsync, set: setItemAsync, remove: deleteItemAsync };
+
+/** A phone runs one copy of the app, so the storage is always its own. */
+export const claimStorage = (report: (claim: StorageClaim) => void): void => report({ status: 'held' });
