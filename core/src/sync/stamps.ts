@@ -47,7 +47,9 @@ export function joinVersions(table: TableName, stored: StampedRow, offered: Stam
   const [older, newer] = offered.updatedAt > stored.updatedAt ? [stored, offered] : [offered, stored];
   if (TABLES[table].addOnly) return newer;
   const editedAt = { ...newer.editedAt };
-  const fromOlder = Object.keys(TABLES[table].fields).filter((field) => fieldStamp(older, field) > fieldStamp(newer, field));
+  const fromOlder = Object.keys(TABLES[table].fields).filter(
+    (field) => fieldStamp(older, field) > fieldStamp(newer, field),
+  );
   for (const field of fromOlder) editedAt[field] = fieldStamp(older, field);
   return {
     ...newer,

@@ -50,6 +50,8 @@ export interface PullAnswer {
   /** The cursor for the next pull: a counter, not a clock. */
   timestamp: number;
   hasMore: boolean;
+  /** Where the cursor will stand once there is no more. */
+  latest: number;
   history: string;
   /** The stamp for the next push to ask for, so that repeating it after a restore changes no order. */
   stamp: number;

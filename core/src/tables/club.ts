@@ -1,4 +1,17 @@
-import { choice, color, currency, flag, id, integer, LENGTHS, moment, optional, text, timeZone, weekday } from './fields';
+import {
+  choice,
+  color,
+  currency,
+  flag,
+  id,
+  integer,
+  LENGTHS,
+  moment,
+  optional,
+  text,
+  timeZone,
+  weekday,
+} from './fields';
 import { table } from './table';
 
 export const MOST_STRIPES = 12;

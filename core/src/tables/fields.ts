@@ -1,5 +1,15 @@
 import { validate as isUuid } from 'uuid';
-import { type ArraySchema, array, type BooleanSchema, boolean, type NumberSchema, number, type Schema, type StringSchema, string } from 'yup';
+import {
+  type ArraySchema,
+  array,
+  type BooleanSchema,
+  boolean,
+  type NumberSchema,
+  number,
+  type Schema,
+  type StringSchema,
+  string,
+} from 'yup';
 import { isCurrency } from '../money/currencies';
 import { type Problem, withLimit } from '../problems';
 import { isDay, isMonth, isTime, isWallClock } from '../time/days';

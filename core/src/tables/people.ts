@@ -23,7 +23,9 @@ export const studentGroups = table(
   {
     addOnly: true,
     parents: [belongsTo('studentId', 'students'), belongsTo('groupId', 'groups')],
-    rules: [{ field: 'id', problem: 'notDerivedId', holds: (row) => row.id === studentGroupId(row.studentId, row.groupId) }],
+    rules: [
+      { field: 'id', problem: 'notDerivedId', holds: (row) => row.id === studentGroupId(row.studentId, row.groupId) },
+    ],
   },
 );
 

@@ -1,5 +1,19 @@
 import { markId, occurrenceId } from '../ids';
-import { choice, day, flag, id, integer, LENGTHS, listOf, moment, optional, text, time, wallClock, weekday } from './fields';
+import {
+  choice,
+  day,
+  flag,
+  id,
+  integer,
+  LENGTHS,
+  listOf,
+  moment,
+  optional,
+  text,
+  time,
+  wallClock,
+  weekday,
+} from './fields';
 import { belongsTo, table } from './table';
 
 export const SESSION_KINDS = ['training', 'seminar', 'competition', 'other'] as const;
@@ -42,7 +56,11 @@ export const series = table(
     rules: [
       { field: 'weekdays', problem: 'noWeekday', holds: (row) => row.rule !== 'weekly' || row.weekdays.length > 0 },
       { field: 'endDate', problem: 'endsBeforeStart', holds: (row) => !row.endDate || row.endDate >= row.startDate },
-      { field: 'endTime', problem: 'endsBeforeStart', holds: (row) => row.endsAfterDays > 0 || row.endTime > row.startTime },
+      {
+        field: 'endTime',
+        problem: 'endsBeforeStart',
+        holds: (row) => row.endsAfterDays > 0 || row.endTime > row.startTime,
+      },
     ],
   },
 );
@@ -90,10 +108,22 @@ export const attendance = table(
       belongsTo('visitorId', 'visitors'),
     ],
     rules: [
-      { field: 'visitorName', problem: 'required', holds: (row) => !row.isVisitor || !!(row.visitorName ?? row.visitorId) },
+      {
+        field: 'visitorName',
+        problem: 'required',
+        holds: (row) => !row.isVisitor || !!(row.visitorName ?? row.visitorId),
+      },
       { field: 'studentId', problem: 'required', holds: (row) => row.isVisitor || !!row.studentId },
-      { field: 'studentId', problem: 'studentOrVisitor', holds: (row) => !row.studentId || !(row.isVisitor || row.visitorId) },
-      { field: 'id', problem: 'notDerivedId', holds: (row) => !row.studentId || row.id === markId(row.studentId, row.sessionId) },
+      {
+        field: 'studentId',
+        problem: 'studentOrVisitor',
+        holds: (row) => !row.studentId || !(row.isVisitor || row.visitorId),
+      },
+      {
+        field: 'id',
+        problem: 'notDerivedId',
+        holds: (row) => !row.studentId || row.id === markId(row.studentId, row.sessionId),
+      },
     ],
     defaults: ({ userId, now }) => ({ markedBy: userId, markedAt: now }),
   },

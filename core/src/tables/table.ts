@@ -48,7 +48,10 @@ export interface Table<Shape extends ObjectShape> extends Traits<WithId<Shape>> 
   schema: ObjectSchema<WithId<Shape>>;
 }
 
-export function table<Shape extends ObjectShape>(fields: Shape, traits: Partial<Traits<WithId<Shape>>> = {}): Table<Shape> {
+export function table<Shape extends ObjectShape>(
+  fields: Shape,
+  traits: Partial<Traits<WithId<Shape>>> = {},
+): Table<Shape> {
   return {
     writer: 'member',
     parents: [],

@@ -51,7 +51,11 @@ export interface Link extends Parent {
 }
 
 const LINKS = TABLE_NAMES.flatMap((child) => TABLES[child].parents.map((parent) => ({ ...parent, child }) as Link));
-export const linksFrom = (child: TableName): Link[] => LINKS.filter((link) => link.child === child);
+/** A row's parents. One that it holds comes last, since that only matters if no other takes the row along. */
+export const linksFrom = (child: TableName): Link[] =>
+  LINKS.filter((link) => link.child === child).sort(
+    (a, b) => Number(a.onDelete === 'holds') - Number(b.onDelete === 'holds'),
+  );
 export const linksTo = (parent: TableName, onDelete: Parent['onDelete']): Link[] =>
   LINKS.filter((link) => link.table === parent && link.onDelete === onDelete);
 
@@ -62,3 +66,5 @@ export const DELETION_ORDER: readonly TableName[] = [
 ];
 
 export const mayWrite = (role: Role, name: TableName): boolean => ['member', role].includes(TABLES[name].writer);
+
+export const roleIn = (club: Club, userId: string): Role => (club.ownerId === userId ? 'owner' : 'instructor');

@@ -1,0 +1,77 @@
+import type { TableName } from '@rollbook/core/tables/tables';
+import type { SqlDatabase } from '../ports';
+import { Editor } from './editor';
+import { migrate } from './migrations';
+import { Reader, type StoreContext } from './reader';
+import type { Transaction } from './transaction';
+
+export interface Commit {
+  /** `user` for an action, whose rows now wait to be sent; `device` for syncing and housekeeping. */
+  by: 'user' | 'device';
+  tables: ReadonlySet<TableName>;
+}
+
+/** One club on one device. All work goes through one queue, so nothing sees or joins another's transaction. */
+export class ClubStore {
+  private queue: Promise<unknown> = Promise.resolve();
+  private readonly listeners = new Set<(commit: Commit) => void>();
+
+  private constructor(
+    private readonly sql: SqlDatabase,
+    readonly context: StoreContext,
+  ) {}
+
+  static async open(sql: SqlDatabase, context: StoreContext): Promise<ClubStore> {
+    await sql.exec('PRAGMA synchronous = FULL; PRAGMA cache_size = -65536;');
+    await migrate(sql);
+    return new ClubStore(sql, context);
+  }
+
+  read<Result>(query: (db: Reader) => Promise<Result>): Promise<Result> {
+    return this.enqueue(() => query(new Reader(this.sql, this.context)));
+  }
+
+  /** Runs an action as one transaction, and resolves once it is on disk. */
+  write<Result>(action: (db: Editor) => Promise<Result>): Promise<Result> {
+    return this.transact('user', action);
+  }
+
+  /** A transaction that is not the user's doing, and so gives sync nothing new to send. */
+  maintain<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    return this.transact('device', work);
+  }
+
+  subscribe(listener: (commit: Commit) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    this.listeners.clear();
+    return this.enqueue(() => this.sql.close());
+  }
+
+  private async transact<Result>(by: Commit['by'], work: (db: Editor) => Promise<Result>): Promise<Result> {
+    const editor = new Editor(this.sql, this.context);
+    const result = await this.enqueue(async () => {
+      await this.sql.exec('BEGIN IMMEDIATE');
+      try {
+        const value = await work(editor);
+        await this.sql.exec('COMMIT');
+        return value;
+      } catch (error) {
+        // After a full disk SQLite has already rolled back, and refuses to do so again.
+        await this.sql.exec('ROLLBACK').catch(() => {});
+        throw error;
+      }
+    });
+    for (const listener of [...this.listeners]) listener({ by, tables: editor.touched });
+    return result;
+  }
+
+  private enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = this.queue.then(work);
+    this.queue = result.catch(() => {});
+    return result;
+  }
+}

@@ -1,0 +1,88 @@
+import { RuleError } from '@rollbook/core/problems';
+import type { Role } from '@rollbook/core/tables/club';
+import { parseRow } from '@rollbook/core/tables/rows';
+import type { WriteContext } from '@rollbook/core/tables/table';
+import { type AnyRow, linksFrom, mayWrite, type Row, roleIn, type TableName } from '@rollbook/core/tables/tables';
+import { removeRows, restoreRows } from './deletions';
+import { created, edited } from './local-changes';
+import { IN_LIST, list } from './reader';
+import { Transaction } from './transaction';
+
+/** A field left out gets its default; a row left without an id gets a new one. */
+export type NewRow<T extends TableName> = Partial<Row<T>>;
+export type Patch<T extends TableName> = Partial<Row<T>> & { id: string };
+
+/** What an action is handed. Each method checks its rows, throwing a `RuleError`, and marks them pending. */
+export class Editor extends Transaction {
+  async create<T extends TableName>(table: T, input: NewRow<T>): Promise<Row<T>> {
+    const [row] = await this.createAll(table, [input]);
+    return row as Row<T>;
+  }
+
+  /** Creating an add-only row that is already there changes nothing. */
+  async createAll<T extends TableName>(table: T, inputs: readonly NewRow<T>[]): Promise<Row<T>[]> {
+    if (inputs.length === 0) return [];
+    const context = await this.contextFor(table);
+    const rows = inputs.map((input) => parseRow(table, { ...input, id: input.id ?? this.context.newId() }, context));
+    await this.requireParents(table, rows);
+    const byId = new Map<string, AnyRow>(rows.map((row) => [row.id, row]));
+    await this.change(table, await this.entries(table, [...byId.keys()]), (entry) =>
+      created(table, entry, byId.get(entry.id) as AnyRow),
+    );
+    return rows;
+  }
+
+  async update<T extends TableName>(table: T, patch: Patch<T>): Promise<Row<T>> {
+    const [row] = await this.updateAll(table, [patch]);
+    return row as Row<T>;
+  }
+
+  /** A field left out keeps its value, and `null` clears it. */
+  async updateAll<T extends TableName>(table: T, patches: readonly Patch<T>[]): Promise<Row<T>[]> {
+    if (patches.length === 0) return [];
+    const context = await this.contextFor(table);
+    const byId = new Map(patches.map((patch) => [patch.id, patch]));
+    const entries = await this.change(table, await this.entries(table, [...byId.keys()]), (entry) => {
+      if (!entry.row) throw new RuleError('gone');
+      const given = Object.entries(byId.get(entry.id) ?? {}).filter(([, value]) => value !== undefined);
+      return edited(table, entry, parseRow(table, { ...entry.row, ...Object.fromEntries(given) }, context));
+    });
+    const rows = entries.map(({ row }) => row as Row<T>);
+    await this.requireParents(table, rows);
+    return rows;
+  }
+
+  /** Also deletes what the rows take along. A session with attendance is refused. */
+  async remove(table: TableName, ids: readonly string[]): Promise<void> {
+    if (ids.length === 0) return;
+    await this.contextFor(table);
+    await removeRows(this, table, ids);
+  }
+
+  /** Undoes `remove`, or a deletion made elsewhere. Returns the ids that came back. */
+  async restore(table: TableName, ids: readonly string[]): Promise<string[]> {
+    await this.contextFor(table);
+    return restoreRows(this, table, ids);
+  }
+
+  private writeContext?: WriteContext & { role: Role };
+
+  private async contextFor(table: TableName): Promise<WriteContext> {
+    if (!this.writeContext || this.touched.has('clubs')) {
+      const { userId, clock } = this.context;
+      const club = await this.club();
+      this.writeContext = { userId, now: clock.now(), currency: club.currency, role: roleIn(club, userId) };
+    }
+    if (!mayWrite(this.writeContext.role, table)) throw new RuleError('ownerOnly');
+    return this.writeContext;
+  }
+
+  private async requireParents(table: TableName, rows: readonly AnyRow[]): Promise<void> {
+    for (const link of linksFrom(table)) {
+      const ids = new Set(rows.flatMap((row) => row[link.field] ?? []));
+      if (ids.size === 0) continue;
+      const found = await this.value<number>(`SELECT count(*) FROM ${link.table} WHERE id ${IN_LIST}`, [list(ids)]);
+      if (found !== ids.size) throw new RuleError('gone', link.field);
+    }
+  }
+}

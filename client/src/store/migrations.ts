@@ -1,0 +1,88 @@
+import type { SqlDatabase } from '../ports';
+
+// Frozen text: a change to a table is a new entry here, never an edit to one that has been released.
+// A migration that adds a synced table or field must also reset the cursor in `meta`.
+const FIRST = `
+CREATE TABLE meta (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+CREATE TABLE pending (
+  tableName TEXT NOT NULL, id TEXT NOT NULL, kind TEXT NOT NULL, base TEXT, changed TEXT NOT NULL,
+  isRestore INTEGER NOT NULL, PRIMARY KEY (tableName, id)) WITHOUT ROWID;
+CREATE TABLE graves (
+  tableName TEXT NOT NULL, id TEXT NOT NULL, stamp INTEGER, removedAt INTEGER NOT NULL, takenWith TEXT, row TEXT,
+  PRIMARY KEY (tableName, id)) WITHOUT ROWID;
+CREATE INDEX gravesByParent ON graves (takenWith) WHERE takenWith IS NOT NULL;
+CREATE TABLE notices (id INTEGER PRIMARY KEY AUTOINCREMENT, notice TEXT NOT NULL);
+
+CREATE TABLE clubs (
+  id TEXT PRIMARY KEY, name TEXT, sport TEXT, currency TEXT, timeZone TEXT, weekStart INTEGER, ownerId TEXT,
+  createdAt INTEGER,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE TABLE memberships (
+  id TEXT PRIMARY KEY, userId TEXT, role TEXT, displayName TEXT, status TEXT,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE TABLE programmes (
+  id TEXT PRIMARY KEY, name TEXT, "order" INTEGER,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE TABLE ranks (
+  id TEXT PRIMARY KEY, programmeId TEXT, name TEXT, color TEXT, secondColor TEXT, "order" INTEGER,
+  maxStripes INTEGER, retired INTEGER,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE TABLE groups (
+  id TEXT PRIMARY KEY, name TEXT, color TEXT,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE TABLE students (
+  id TEXT PRIMARY KEY, firstName TEXT, lastName TEXT, birthDate TEXT, contact TEXT, joinedOn TEXT, status TEXT,
+  notes TEXT,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE TABLE visitors (
+  id TEXT PRIMARY KEY, name TEXT, contact TEXT,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE TABLE studentGroups (
+  id TEXT PRIMARY KEY, studentId TEXT, groupId TEXT,
+  updatedAt INTEGER, updatedBy TEXT);
+CREATE INDEX studentGroupsByStudent ON studentGroups (studentId);
+CREATE INDEX studentGroupsByGroup ON studentGroups (groupId, studentId);
+CREATE TABLE promotions (
+  id TEXT PRIMARY KEY, studentId TEXT, fromRankId TEXT, toRankId TEXT, stripes INTEGER, date TEXT, byUserId TEXT,
+  note TEXT, isStart INTEGER, classesBefore INTEGER, priorSessionIds TEXT,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE INDEX promotionsByStudent ON promotions (studentId);
+CREATE TABLE series (
+  id TEXT PRIMARY KEY, lineageId TEXT, rule TEXT, weekdays TEXT, interval INTEGER, weekStart INTEGER, startDate TEXT,
+  endDate TEXT, count INTEGER, startTime TEXT, endTime TEXT, endsAfterDays INTEGER, title TEXT, kind TEXT,
+  location TEXT, groupIds TEXT, programmeId TEXT, notes TEXT,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE TABLE sessions (
+  id TEXT PRIMARY KEY, seriesId TEXT, lineageId TEXT, plannedFor TEXT, startsAt TEXT, endsAt TEXT, status TEXT,
+  title TEXT, kind TEXT, location TEXT, groupIds TEXT, programmeId TEXT, notes TEXT,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE INDEX sessionsByStart ON sessions (startsAt);
+CREATE INDEX sessionsByLineage ON sessions (lineageId, plannedFor) WHERE lineageId IS NOT NULL;
+CREATE TABLE attendance (
+  id TEXT PRIMARY KEY, sessionId TEXT, studentId TEXT, visitorId TEXT, visitorName TEXT, visitorContact TEXT,
+  isVisitor INTEGER, markedBy TEXT, markedAt INTEGER,
+  updatedAt INTEGER, updatedBy TEXT);
+CREATE INDEX attendanceBySession ON attendance (sessionId, studentId);
+CREATE INDEX attendanceByStudent ON attendance (studentId) WHERE studentId IS NOT NULL;
+CREATE INDEX attendanceByVisitor ON attendance (visitorId) WHERE visitorId IS NOT NULL;
+CREATE TABLE payments (
+  id TEXT PRIMARY KEY, studentId TEXT, visitorId TEXT, amountMinor INTEGER, currency TEXT, method TEXT, paidOn TEXT,
+  periodMonth TEXT, note TEXT, recordedBy TEXT,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE INDEX paymentsByDay ON payments (paidOn);
+CREATE INDEX paymentsByStudent ON payments (studentId) WHERE studentId IS NOT NULL;
+CREATE INDEX paymentsByVisitor ON payments (visitorId) WHERE visitorId IS NOT NULL;
+`;
+
+const MIGRATIONS = [FIRST];
+
+/** The database was written by a later Rollbook, and this one would damage it. */
+export class NewerDatabase extends Error {}
+
+export async function migrate(sql: SqlDatabase): Promise<void> {
+  const [stored] = await sql.query<{ user_version: number }>('PRAGMA user_version');
+  const version = stored?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new NewerDatabase(`Database version ${version} is not known`);
+  if (version === MIGRATIONS.length) return;
+  await sql.exec(`BEGIN; ${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length}; COMMIT;`);
+}

@@ -1,0 +1,28 @@
+import type { AnyRow, TableName } from '@rollbook/core/tables/tables';
+import { list, type Reader } from '../store/reader';
+import type { Transaction } from '../store/transaction';
+
+export type NoticeDetails = { table: TableName; row: AnyRow } & (
+  | /** A colleague deleted the row, and changes made here went with it. */ { kind: 'deleted' }
+  | /** The server rejected this change, which waits to be fixed or discarded. */ {
+      kind: 'setAside';
+      change: 'create' | 'update' | 'delete';
+      fields: readonly string[];
+      reason: string;
+    }
+);
+
+export type Notice = NoticeDetails & { id: number; at: number };
+
+export async function addNotices(tx: Transaction, notices: readonly NoticeDetails[]): Promise<void> {
+  if (notices.length === 0) return;
+  const at = tx.context.clock.now();
+  await tx.query('INSERT INTO notices (notice) SELECT value FROM json_each(?)', [
+    list(notices.map((notice) => ({ ...notice, at }))),
+  ]);
+}
+
+export async function listNotices(db: Reader): Promise<Notice[]> {
+  const stored = await db.query<{ id: number; notice: string }>('SELECT id, notice FROM notices ORDER BY id');
+  return stored.map(({ id, notice }) => ({ ...JSON.parse(notice), id }));
+}

@@ -1,0 +1,40 @@
+import type { NewClubRequest } from '@rollbook/core/sync/requests';
+import { isRefusal, Unreachable } from '../server/requests';
+import type { Link } from './link';
+import { countPending, fillOutbox } from './outbox';
+import { pullAll } from './pull';
+import { sendOutbox } from './push';
+import { changeSyncState, readOutbox, readSyncState, setOutbox } from './state';
+
+/** How often one run starts over because the server moved on, before it counts as a failure. */
+const MOST_CONFLICTS = 10;
+
+/** One whole sync. It ends when the device has all that the server has, and has nothing left to send. */
+export async function runSync(link: Link, onProgress: (fraction: number) => void = () => {}): Promise<void> {
+  const { store } = link;
+  await registerClub(link);
+  for (let conflicts = 0; ; ) {
+    try {
+      // An unanswered push is settled before anything is merged, or its echo would look like a colleague's edit.
+      const outbox = await store.read(readOutbox);
+      if (outbox) await sendOutbox(link, outbox);
+      const stamp = await pullAll(link, onProgress);
+      if ((await store.read(countPending)) === 0) return;
+      await store.maintain((tx) => fillOutbox(tx, stamp));
+    } catch (error) {
+      if (!isRefusal(error, 'pull_first')) throw error;
+      await store.maintain((tx) => setOutbox(tx, null));
+      if (++conflicts > MOST_CONFLICTS) throw error;
+    }
+  }
+}
+
+async function registerClub({ store, call }: Link): Promise<void> {
+  const { registration } = await store.read(readSyncState);
+  if (!registration) return;
+  const { id, name, sport, currency, timeZone } = await store.read((db) => db.club());
+  const request: NewClubRequest = { id, name, sport, currency, timeZone, ...registration };
+  const answer = await call<{ id?: string } | null>('POST', '/clubs', request);
+  if (answer?.id !== id) throw new Unreachable('Something else answered');
+  await store.maintain((tx) => changeSyncState(tx, { registration: null }));
+}

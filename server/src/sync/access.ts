@@ -1,0 +1,49 @@
+import { Refusal } from '@rollbook/core/sync/wire';
+import type { Role } from '@rollbook/core/tables/club';
+import type { Knex } from 'knex';
+
+/** Where a club's history stands. */
+export interface ClubLog {
+  /** Each row that is written takes the next value. */
+  counter: number;
+  /** The greatest stamp so far. */
+  stamp: number;
+  /** The mark of the newest write. */
+  history: string;
+  /** The counter after the last offer that brought lost rows back. */
+  lastOfferCounter: number;
+}
+
+export interface Access extends ClubLog {
+  role: Role;
+}
+
+/** One query, which is all that an idle poll costs. A stranger learns nothing, not even that the club exists. */
+export async function requireMember(db: Knex, clubId: string, userId: string): Promise<Access> {
+  const found: (Access & { status: string; deletedAt: number | null }) | undefined = await db('memberships')
+    .join('clubLogs', 'clubLogs.clubId', 'memberships.clubId')
+    .where({ 'memberships.clubId': clubId, userId })
+    .first('role', 'status', 'clubLogs.counter', 'stamp', 'history', 'lastOfferCounter', 'deletedAt');
+  if (!found) throw new Refusal('not_a_member', 'You are not a member of this club.');
+  if (found.deletedAt) throw new Refusal('club_deleted', 'This club has been deleted.');
+  if (found.status !== 'active') throw new Refusal('membership_removed', 'You no longer have access to this club.');
+  return found;
+}
+
+export async function requireKnownHistory(
+  db: Knex,
+  clubId: string,
+  log: ClubLog,
+  cursor = 0,
+  history?: string,
+): Promise<void> {
+  const isKnown =
+    !history || history === log.history || (await db('clubWrites').where({ clubId, history }).first('history'));
+  if (!isKnown || cursor > log.counter) throw historyLost();
+}
+
+export const historyLost = (): Refusal =>
+  new Refusal('history_lost', 'The server has lost writes that this device knows of. Offer them, then pull from 0.');
+
+/** Stamps only ever grow within a club, whatever the server's clock does. */
+export const nextStamp = (log: ClubLog, now: number): number => Math.max(now, log.stamp + 1);

@@ -1,0 +1,71 @@
+import type { StampedRow } from '@rollbook/core/sync/stamps';
+import { type ColumnValue, columnsOf, fromColumns } from '@rollbook/core/tables/columns';
+import type { TableName } from '@rollbook/core/tables/tables';
+import type { Knex } from 'knex';
+
+export type StoredRow = StampedRow & { counter: number };
+
+export interface Deletion {
+  id: string;
+  counter: number;
+  deletedAt: number;
+}
+
+const isPostgres = (db: Knex): boolean => db.client.dialect === 'postgresql';
+
+/** `column IN (...)` with one parameter, however many values there are. */
+export const among = (db: Knex, column: string, values: readonly string[]): Knex.Raw =>
+  isPostgres(db)
+    ? db.raw('?? = ANY(?)', [column, values as string[]])
+    : db.raw('?? IN (SELECT value FROM json_each(?))', [column, JSON.stringify(values)]);
+
+export const columnNames = (table: TableName): string[] => columnsOf(table).map(({ name }) => name);
+
+export async function selectRows(
+  db: Knex,
+  clubId: string,
+  table: TableName,
+  column: string,
+  values: readonly string[],
+): Promise<StoredRow[]> {
+  if (values.length === 0) return [];
+  const rows = await db(table)
+    .where({ clubId })
+    .where(among(db, column, values))
+    .select('counter', ...columnNames(table));
+  return rows.map((row) => fromColumns<StoredRow>(table, row));
+}
+
+export async function selectDeletions(
+  db: Knex,
+  clubId: string,
+  tableName: TableName,
+  ids: readonly string[],
+): Promise<Deletion[]> {
+  if (ids.length === 0) return [];
+  return db('deletions')
+    .where({ clubId, tableName })
+    .where(among(db, 'id', ids))
+    .select('id', 'counter', 'deletedAt');
+}
+
+/** Inserts or replaces any number of rows in one statement, by sending them as one JSON parameter. */
+export async function upsert(
+  db: Knex,
+  table: string,
+  key: readonly string[],
+  rows: readonly Record<string, ColumnValue>[],
+): Promise<void> {
+  const [first] = rows;
+  if (!first) return;
+  const columns = Object.keys(first);
+  const quoted = (names: readonly string[]): string => names.map((name) => `"${name}"`).join(', ');
+  const source = isPostgres(db)
+    ? `${quoted(columns)} FROM json_populate_recordset(NULL::"${table}", ?)`
+    : `${columns.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?) WHERE true`;
+  const replaced = columns.filter((name) => !key.includes(name)).map((name) => `"${name}" = excluded."${name}"`);
+  await db.raw(
+    `INSERT INTO "${table}" (${quoted(columns)}) SELECT ${source} ON CONFLICT (${quoted(key)}) DO UPDATE SET ${replaced.join(', ')}`,
+    [JSON.stringify(rows)],
+  );
+}

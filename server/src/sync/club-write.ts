@@ -1,0 +1,182 @@
+import { randomUUID } from 'node:crypto';
+import { type StampedRow, stampCreation, stampEdit } from '@rollbook/core/sync/stamps';
+import { toColumns } from '@rollbook/core/tables/columns';
+import type { AnyRow, Row, TableName } from '@rollbook/core/tables/tables';
+import type { Knex } from 'knex';
+import { type ClubLog, nextStamp } from './access';
+import { among, type Deletion, type StoredRow, selectDeletions, selectRows, upsert } from './club-rows';
+
+export interface Author {
+  clubId: string;
+  userId: string;
+  now: number;
+}
+
+/** False if the id is taken. */
+export async function startClubLog(trx: Knex.Transaction, clubId: string): Promise<boolean> {
+  const started = await trx('clubLogs')
+    .insert({ clubId, counter: 0, stamp: 0, history: '', lastOfferCounter: 0 })
+    .onConflict('clubId')
+    .ignore()
+    .returning('clubId');
+  return started.length > 0;
+}
+
+/** Changes a club's rows on the server's own account, such as when an instructor joins. */
+export async function writeToClub<Result>(
+  trx: Knex.Transaction,
+  author: Author,
+  work: (write: ClubWrite) => Promise<Result>,
+): Promise<Result> {
+  const write = await ClubWrite.begin(trx, author);
+  const result = await work(write);
+  if (write.hasWritten) await write.finish();
+  return result;
+}
+
+const byId = <Item extends { id: string }>(items: readonly Item[]): Map<string, Item> =>
+  new Map(items.map((item) => [item.id, item]));
+
+/**
+ * One step in a club's history. It holds the club's lock until its transaction ends, so counter
+ * values become visible in order and no pull can step over a row.
+ */
+export class ClubWrite {
+  stamp: number;
+  private counter: number;
+  private greatestStamp: number;
+
+  private constructor(
+    readonly trx: Knex.Transaction,
+    readonly author: Author,
+    readonly log: ClubLog,
+  ) {
+    this.stamp = nextStamp(log, author.now);
+    this.counter = log.counter;
+    this.greatestStamp = log.stamp;
+  }
+
+  static async begin(trx: Knex.Transaction, author: Author): Promise<ClubWrite> {
+    // An update takes the lock on both databases, where SELECT FOR UPDATE does so only on Postgres.
+    const [log] = await trx('clubLogs')
+      .where({ clubId: author.clubId })
+      .update({ counter: trx.ref('counter') })
+      .returning('*');
+    return new ClubWrite(trx, author, log);
+  }
+
+  get hasWritten(): boolean {
+    return this.counter > this.log.counter;
+  }
+
+  async find<T extends TableName>(table: T, ids: readonly string[]): Promise<Map<string, Row<T> & StoredRow>> {
+    return byId((await this.findBy(table, 'id', ids)) as (Row<T> & StoredRow)[]);
+  }
+
+  findBy(table: TableName, field: string, values: readonly string[]): Promise<StoredRow[]> {
+    return selectRows(this.trx, this.author.clubId, table, field, values);
+  }
+
+  async findDeletions(table: TableName, ids: readonly string[]): Promise<Map<string, Deletion>> {
+    return byId(await selectDeletions(this.trx, this.author.clubId, table, ids));
+  }
+
+  /** Creates or replaces whole, valid rows under this write's stamp. */
+  async save(table: TableName, rows: readonly AnyRow[]): Promise<void> {
+    const ids = rows.map(({ id }) => id);
+    const stored = await this.find(table, ids);
+    const deletions = await this.findDeletions(table, ids);
+    const write = { stamp: this.stamp, userId: this.author.userId };
+    await this.put(
+      table,
+      rows.map((row) => {
+        const before = stored.get(row.id);
+        return before ? stampEdit(table, before, row, write) : stampCreation(table, row, write, deletions.has(row.id));
+      }),
+    );
+  }
+
+  /** Stores rows with the stamps that they carry. Each takes a new counter value, so every device pulls it again. */
+  async put(table: TableName, rows: readonly StampedRow[]): Promise<void> {
+    if (rows.length === 0) return;
+    const {
+      trx,
+      author: { clubId },
+    } = this;
+    await upsert(
+      trx,
+      table,
+      ['clubId', 'id'],
+      rows.map((row) => ({ clubId, counter: this.take(row.updatedAt), ...toColumns(table, row) })),
+    );
+    await trx('deletions')
+      .where({ clubId, tableName: table })
+      .where(
+        among(
+          trx,
+          'id',
+          rows.map(({ id }) => id),
+        ),
+      )
+      .delete();
+  }
+
+  /** Leaves nothing of rows but their ids and when they were deleted. */
+  async bury(table: TableName, deletions: readonly Omit<Deletion, 'counter'>[]): Promise<void> {
+    if (deletions.length === 0) return;
+    const {
+      trx,
+      author: { clubId },
+    } = this;
+    await upsert(
+      trx,
+      'deletions',
+      ['clubId', 'tableName', 'id'],
+      deletions.map(({ id, deletedAt }) => ({
+        clubId,
+        tableName: table,
+        id,
+        counter: this.take(deletedAt),
+        deletedAt,
+      })),
+    );
+    await trx(table)
+      .where({ clubId })
+      .where(
+        among(
+          trx,
+          'id',
+          deletions.map(({ id }) => id),
+        ),
+      )
+      .delete();
+  }
+
+  /** Records the write in the club's history and returns its mark. */
+  async finish(details: { pushId?: string; rejected?: string; isOffer?: boolean } = {}): Promise<string> {
+    const { clubId } = this.author;
+    const { isOffer, pushId, rejected } = details;
+    const history = randomUUID();
+    await this.trx('clubWrites').insert({
+      clubId,
+      history,
+      stamp: isOffer ? null : this.stamp,
+      pushId: pushId ?? null,
+      rejected: rejected ?? null,
+    });
+    await this.trx('clubLogs')
+      .where({ clubId })
+      .update({
+        history,
+        counter: this.counter,
+        stamp: this.greatestStamp,
+        lastOfferCounter: isOffer && this.hasWritten ? this.counter : this.log.lastOfferCounter,
+      });
+    return history;
+  }
+
+  private take(stamp: number): number {
+    this.greatestStamp = Math.max(this.greatestStamp, stamp);
+    return ++this.counter;
+  }
+}

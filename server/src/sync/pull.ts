@@ -1,0 +1,65 @@
+import type { StampedRow } from '@rollbook/core/sync/stamps';
+import { PULL_PAGE_ROWS, type PullAnswer, type TableChanges } from '@rollbook/core/sync/wire';
+import { fromColumns } from '@rollbook/core/tables/columns';
+import { TABLE_NAMES, type TableName } from '@rollbook/core/tables/tables';
+import type { Knex } from 'knex';
+import { nextStamp, requireKnownHistory, requireMember } from './access';
+import { columnNames } from './club-rows';
+import type { Author } from './club-write';
+import type { SyncQuery } from './requests';
+
+export async function pull(db: Knex, { clubId, userId, now }: Author, query: SyncQuery): Promise<PullAnswer> {
+  const cursor = query.lastPulledAt ?? 0;
+  // The counter is read first. A row written after this has a greater value, and is left for the next pull.
+  const log = await requireMember(db, clubId, userId);
+  await requireKnownHistory(db, clubId, log, cursor, query.history);
+  const timestamp = Math.min(log.counter, cursor + PULL_PAGE_ROWS);
+  return {
+    ...(timestamp > cursor
+      ? await readPage(db, clubId, cursor, timestamp)
+      : { changes: noChanges(), deletionStamps: {} }),
+    timestamp,
+    hasMore: timestamp < log.counter,
+    latest: log.counter,
+    history: log.history,
+    stamp: nextStamp(log, now),
+  };
+}
+
+type AllChanges = Record<TableName, TableChanges<StampedRow>>;
+
+function noChanges(): AllChanges {
+  const changes: Partial<AllChanges> = {};
+  for (const table of TABLE_NAMES) changes[table] = { created: [], updated: [], deleted: [] };
+  return changes as AllChanges;
+}
+
+async function readPage(
+  db: Knex,
+  clubId: string,
+  after: number,
+  upTo: number,
+): Promise<Pick<PullAnswer, 'changes' | 'deletionStamps'>> {
+  const inPage = (table: string): Knex.QueryBuilder =>
+    db(table)
+      .where({ clubId })
+      .whereBetween('counter', [after + 1, upTo]);
+  const changes = noChanges();
+  for (const table of TABLE_NAMES) {
+    const rows: Record<string, unknown>[] = await inPage(table).select(columnNames(table));
+    // Every live row goes under `updated`, so that no client takes the echo of its own push for a re-creation.
+    changes[table].updated = rows.map((row) => fromColumns<StampedRow>(table, row));
+  }
+  const deletionStamps: PullAnswer['deletionStamps'] = {};
+  const deletions: { tableName: TableName; id: string; deletedAt: number }[] = await inPage('deletions').select(
+    'tableName',
+    'id',
+    'deletedAt',
+  );
+  for (const { tableName, id, deletedAt } of deletions) {
+    changes[tableName].deleted.push(id);
+    deletionStamps[tableName] ??= {};
+    deletionStamps[tableName][id] = deletedAt;
+  }
+  return { changes, deletionStamps };
+}

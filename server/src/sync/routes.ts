@@ -1,0 +1,19 @@
+import { PUSH_BODY_BYTES } from '@rollbook/core/sync/wire';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Knex } from 'knex';
+import type { Author } from './club-write';
+import { pull } from './pull';
+import { push } from './push';
+import { readPush, readSyncQuery, type SyncQuery } from './requests';
+
+export function syncRoutes(app: FastifyInstance, { db, now }: { db: Knex; now: () => number }): void {
+  const read = (request: FastifyRequest): [Author, SyncQuery] => {
+    const query = readSyncQuery(request.query);
+    return [{ clubId: query.clubId, userId: request.userId, now: now() }, query];
+  };
+
+  app.get('/sync/pull', (request) => pull(db, ...read(request)));
+  app.post('/sync/push', { bodyLimit: PUSH_BODY_BYTES }, (request) =>
+    push(db, ...read(request), readPush(request.body)),
+  );
+}
