@@ -21,7 +21,11 @@ async function serve(): Promise<void> {
     sendCode: codeSender(config.mail, console.log),
     log: console.error,
   });
-  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => server.close().catch(fail));
+  const stop = (): void => {
+    console.log('Stopping.');
+    server.close().catch(fail);
+  };
+  process.on('SIGTERM', stop).on('SIGINT', stop);
   console.log(`Rollbook is running at ${server.url}`);
   if (!config.mail) console.log('SMTP_URL is not set, so sign-in codes are printed here.');
 }

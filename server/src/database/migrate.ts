@@ -10,7 +10,7 @@ interface Migration {
 const MIGRATIONS: Migration[] = [
   {
     name: '001-first',
-    async up(db) {
+    async up(db): Promise<void> {
       await createAccountTables(db);
       await createClubTables(db);
     },

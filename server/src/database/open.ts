@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { Database } from 'better-sqlite3';
 import knex, { type Knex } from 'knex';
 import pg from 'pg';
-import { messageOf } from '../failures';
+import { codeOf, messageOf } from '../failures';
 import { migrate } from './migrate';
 
 export interface DatabaseSettings {
@@ -23,20 +23,30 @@ const SHARED: Knex.Config = {
 };
 
 function connectToPostgres(connectionString: string): Knex {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  types.setTypeParser(pg.types.builtins.DATE, String);
+  // Counters, moments and amounts all fit a number. pg would hand them over as text.
+  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   return knex({
     ...SHARED,
     client: 'pg',
-    connection: () => ({ connectionString, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS }),
+    connection: { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS },
     pool: { min: 0, max: 10 },
   });
 }
 
-function makeDurable(connection: Database, done: (error?: unknown) => void): void {
+function switchToWal(connection: Database): void {
   try {
     connection.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (codeOf(error) !== 'SQLITE_BUSY') throw error;
+    // Another process is setting up the same new file. The switch does not wait for it, but a transaction does.
+    connection.exec('begin immediate; rollback');
+    switchToWal(connection);
+  }
+}
+
+function makeDurable(connection: Database, done: (error?: unknown) => void): void {
+  try {
+    switchToWal(connection);
     // In WAL mode anything less leaves a commit in the system's cache, where a power cut loses it.
     connection.pragma('synchronous = FULL');
     done();

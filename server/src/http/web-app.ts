@@ -2,10 +2,9 @@ import { basename, extname } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { PUBLIC } from '../auth/authenticate';
+import { CONTENT_HASH, INTERFACE_PATH } from './served-paths';
 
-const INTERFACE_PATH = /^(auth|clubs|invites|sync|health|\.well-known)(\/|$)/;
-const ASSET_PATH = /^(_expo|assets)\//;
-const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
+const ASSET_PATH = /^\/(_expo|assets)\//;
 
 const cacheRuleFor = (file: string): string =>
   CONTENT_HASH.test(basename(file)) ? 'public, max-age=31536000, immutable' : 'no-cache';
@@ -21,8 +20,8 @@ export async function webApp(app: FastifyInstance, webDir: string): Promise<void
     setHeaders: (reply, file) => reply.header('cache-control', cacheRuleFor(file)),
   });
   app.get<{ Params: { '*': string } }>('/*', PUBLIC, (request, reply) => {
-    const path = request.params['*'];
+    const path = `/${request.params['*']}`;
     if (INTERFACE_PATH.test(path)) return reply.callNotFound();
-    return reply.sendFile(extname(path) || ASSET_PATH.test(path) ? path : 'index.html');
+    return reply.sendFile(extname(path) || ASSET_PATH.test(path) ? path : '/index.html');
   });
 }

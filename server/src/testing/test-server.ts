@@ -88,30 +88,30 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
 
   return {
     url,
-    get db() {
+    get db(): Knex {
       return running.db;
     },
     logged,
     codeFor,
     request,
-    async signIn(email) {
+    async signIn(email): Promise<SignInAnswer> {
       await post('/auth/code', { body: { email } });
       return post('/auth/verify', { body: { email, code: codeFor(email) } });
     },
-    async createClub({ token }, club) {
+    async createClub({ token }, club): Promise<string> {
       const { id } = await post<{ id: string }>('/clubs', { token, body: { id: randomUUID(), ...A_CLUB, ...club } });
       return id;
     },
-    async addInstructor(owner, clubId, instructor) {
+    async addInstructor(owner, clubId, instructor): Promise<void> {
       const { code } = await post<Invite>('/invites', { token: owner.token, body: { clubId } });
       await post(`/invites/${code}/accept`, { token: instructor.token });
     },
     stop: () => running.close(),
-    async restart() {
+    async restart(): Promise<void> {
       await running.close();
       running = await start(Number(new URL(url).port));
     },
-    async close() {
+    async close(): Promise<void> {
       await running.close();
       await database.drop();
     },

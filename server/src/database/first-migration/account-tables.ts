@@ -6,27 +6,27 @@ export async function createAccountTables(db: Knex): Promise<void> {
     table.text('value').notNullable();
   });
   await db.schema.createTable('users', (table) => {
-    table.uuid('id').primary();
+    table.text('id').primary();
     table.text('email').notNullable();
     table.bigInteger('createdAt').notNullable();
   });
   await db.schema.createTable('signInCodes', (table) => {
-    table.uuid('userId').primary();
+    table.text('userId').primary();
     table.text('codeHash').notNullable();
     table.integer('triesLeft').notNullable();
     table.bigInteger('expiresAt').notNullable().index();
   });
   await db.schema.createTable('signIns', (table) => {
-    table.uuid('id').primary();
-    table.uuid('userId').notNullable().index();
+    table.text('id').primary();
+    table.text('userId').notNullable().index();
     table.bigInteger('createdAt').notNullable();
     table.bigInteger('usedAt').notNullable();
   });
   await db.schema.createTable('invites', (table) => {
     table.text('codeHash').primary();
-    table.uuid('clubId').notNullable().index();
-    table.uuid('createdBy').notNullable();
+    table.text('clubId').notNullable().index();
+    table.text('createdBy').notNullable();
     table.bigInteger('expiresAt').notNullable();
-    table.uuid('usedBy');
+    table.text('usedBy');
   });
 }

@@ -1,0 +1,36 @@
+import { readdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { createTestDatabase, DATABASES } from '../testing/databases';
+import { openDatabase } from './open';
+
+async function open(kind) {
+  const database = await createTestDatabase(kind);
+  const settings = { ...database, dataDir: join(database.dataDir, 'new') };
+  const db = await openDatabase(settings);
+  onTestFinished(() => db.destroy().then(database.drop));
+  return { db, settings };
+}
+
+test('the embedded database syncs each commit to disk, and only its owner can read it', async () => {
+  const { db, settings } = await open('sqlite');
+  expect(await db.raw('pragma journal_mode')).toEqual([{ journal_mode: 'wal' }]);
+  expect(await db.raw('pragma synchronous')).toEqual([{ synchronous: 2 }]);
+  const modes = ['.', ...readdirSync(settings.dataDir)].map(
+    (name) => statSync(join(settings.dataDir, name)).mode & 0o777,
+  );
+  expect(modes).toEqual([0o700, 0o600, 0o600, 0o600]);
+});
+
+test.each(DATABASES)('%s gives a moment back as a number', async (kind) => {
+  const { db } = await open(kind);
+  const user = { id: 'a', email: 'a@example.org', createdAt: Date.UTC(2027, 0, 4) };
+  await db('users').insert(user);
+  expect(await db('users')).toEqual([user]);
+});
+
+test.each(DATABASES)('%s is left alone once a newer version has migrated it', async (kind) => {
+  const { db, settings } = await open(kind);
+  await db('knex_migrations').insert({ name: '999-later', batch: 2 });
+  await expect(openDatabase(settings)).rejects.toThrow(/Cannot open the database.*999-later/);
+});
