@@ -1,7 +1,16 @@
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 // Packages that publish only ES modules, which Metro takes as they are and Jest does not.
-const ES_MODULES = ['uuid', 'temporal-', '@formatjs', '@shopify', 'lucide-react-native'];
+const ES_MODULES = [
+  '@formatjs',
+  '@shopify',
+  'color',
+  'lucide-react-native',
+  'p-limit',
+  'temporal-',
+  'uuid',
+  'yocto-queue',
+];
 
 function project({ watchPlugins, ...preset }) {
   const [packages, ...others] = preset.transformIgnorePatterns;

@@ -1,8 +1,8 @@
 // One address for the browser, as in production: the API goes to the server, and all else to Metro.
 import { createServer } from 'node:http';
+import { INTERFACE_PATH } from '@rollbook/server/http/served-paths';
 import getPort from 'get-port';
 import { createProxyServer, proxyUpgrade } from 'httpxy';
-import { API_PATHS } from './paths';
 import { exitCode, expo, launch, tool } from './programs';
 
 const port = Number(process.env.PORT ?? 3000);
@@ -13,7 +13,7 @@ const metro = `http://localhost:${metroPort}`;
 
 const proxy = createProxyServer();
 const front = createServer((request, response) => {
-  proxy.web(request, response, { target: API_PATHS.test(request.url ?? '') ? server : metro }).catch(() => {
+  proxy.web(request, response, { target: INTERFACE_PATH.test(request.url ?? '') ? server : metro }).catch(() => {
     if (!response.headersSent) response.writeHead(503, { refresh: '1' });
     response.end('Rollbook is starting.');
   });

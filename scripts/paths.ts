@@ -10,6 +10,3 @@ export const SERVER_BUNDLE = join(BUILD_DIR, 'server.js');
 
 /** What scripts leave behind that is no part of the product: fingerprints, phone bundles, test traces. */
 export const SCRATCH_DIR = process.env.BUILD_DIR ? join(BUILD_DIR, 'scratch') : join(ROOT, '.cache');
-
-/** The paths that the server answers itself. Every other path is a screen or a file of the web app. */
-export const API_PATHS = /^\/(auth|clubs|invites|sync|health|\.well-known)(\/|\?|$)/;

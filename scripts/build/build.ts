@@ -16,7 +16,12 @@ interface Target {
 const SHARED_SOURCES = ['package-lock.json', 'scripts/build', 'scripts/paths.ts', 'core'];
 const TARGETS: Target[] = [
   { name: 'server', sources: ['server'], output: SERVER_BUNDLE, make: buildServer },
-  { name: 'web', sources: ['client', 'app'], output: join(WEB_DIR, 'sw.js'), make: buildWeb },
+  {
+    name: 'web',
+    sources: ['client', 'app', 'server/src/http/served-paths.ts'],
+    output: join(WEB_DIR, 'sw.js'),
+    make: buildWeb,
+  },
 ];
 
 async function buildIfChanged({ name, sources, output, make }: Target): Promise<void> {
@@ -27,7 +32,10 @@ async function buildIfChanged({ name, sources, output, make }: Target): Promise<
   console.error(`Building Rollbook (${name})...`);
   // Removed first, so that an interrupted build is never taken for a finished one.
   await rm(record, { force: true });
-  await make();
+  await make().catch((error: Error) => {
+    console.error(error.message);
+    process.exit(1);
+  });
   await mkdir(SCRATCH_DIR, { recursive: true });
   await writeFile(record, current);
 }

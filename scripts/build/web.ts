@@ -2,7 +2,8 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-import { API_PATHS, WEB_DIR } from '../paths';
+import { CONTENT_HASH, INTERFACE_PATH } from '@rollbook/server/http/served-paths';
+import { WEB_DIR } from '../paths';
 import { exitCode, expo, launch } from '../programs';
 import { filesUnder } from './fingerprint';
 
@@ -18,10 +19,10 @@ async function writeServiceWorker(): Promise<void> {
     globPatterns: ['**/*'],
     // Replaces the default, which would leave out the fonts and SQLite: Expo files them under node_modules.
     globIgnores: ['metadata.json'],
-    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    dontCacheBustURLsMatching: CONTENT_HASH,
     maximumFileSizeToCacheInBytes: LARGEST_FILE,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [API_PATHS],
+    navigateFallbackDenylist: [INTERFACE_PATH],
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,
