@@ -1,5 +1,7 @@
+import { once } from 'node:events';
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { Worker } from 'node:worker_threads';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase, DATABASES } from '../testing/databases';
 import { openDatabase } from './open';
@@ -33,4 +35,18 @@ test.each(DATABASES)('%s is left alone once a newer version has migrated it', as
   const { db, settings } = await open(kind);
   await db('knex_migrations').insert({ name: '999-later', batch: 2 });
   await expect(openDatabase(settings)).rejects.toThrow(/Cannot open the database.*999-later/);
+});
+
+test('a new embedded database that another program is still writing is waited for', async () => {
+  const database = await createTestDatabase('sqlite');
+  onTestFinished(database.drop);
+  const holdLockBriefly = `
+    const { parentPort, workerData } = require('node:worker_threads');
+    const connection = require('better-sqlite3')(workerData).exec('begin immediate');
+    parentPort.postMessage('locked');
+    setTimeout(() => connection.close(), 300);`;
+  await once(new Worker(holdLockBriefly, { eval: true, workerData: join(database.dataDir, 'rollbook.db') }), 'message');
+  const db = await openDatabase(database);
+  onTestFinished(() => db.destroy());
+  expect(await db.raw('pragma journal_mode')).toEqual([{ journal_mode: 'wal' }]);
 });

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { generateClub, type SampleClub } from '@rollbook/core/sample/generate-club';
+import { SAMPLE_CLUB, SAMPLE_OWNER_NAME } from '@rollbook/core/sample/setting';
+import type { ClubSize } from '@rollbook/core/sample/sizes';
+import { PUSH_BATCH_ROWS, type PushAnswer } from '@rollbook/core/sync/wire';
+import { TABLE_NAMES } from '@rollbook/core/tables/tables';
+import { type Day, dayOf } from '@rollbook/core/time/days';
+import { wallClockAt } from '@rollbook/core/time/zones';
+import jwt from 'jsonwebtoken';
+
+interface LoadOptions {
+  url: string;
+  /** Whoever this signs in becomes the owner. */
+  token: string;
+  size: ClubSize;
+  seed?: number;
+  /** The club's present day, unless given. */
+  today?: Day;
+  onProgress?: (sentRows: number, allRows: number) => void;
+}
+
+export interface LoadedClub {
+  clubId: string;
+  today: Day;
+  rows: SampleClub;
+}
+
+/** Creating the club makes its own row and its owner's membership. */
+const PUSHED_TABLES = TABLE_NAMES.filter((table) => table !== 'clubs' && table !== 'memberships');
+
+/** Creates a generated club on a running server, with the requests that a device would make. */
+export async function loadClub(options: LoadOptions): Promise<LoadedClub> {
+  const {
+    url,
+    token,
+    size,
+    seed = 1,
+    today = dayOf(wallClockAt(Date.now(), SAMPLE_CLUB.timeZone)),
+    onProgress,
+  } = options;
+  const clubId = randomUUID();
+  const rows = generateClub({ size, seed, today, clubId, ownerId: String(jwt.decode(token)?.sub) });
+
+  async function post<Answer>(path: string, body: unknown): Promise<Answer> {
+    const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+    const response = await fetch(url + path, { method: 'POST', headers, body: JSON.stringify(body) });
+    if (!response.ok) throw new Error(`POST ${path} answered ${response.status} ${await response.text()}`);
+    return (await response.json()) as Answer;
+  }
+
+  await post('/clubs', { id: clubId, ...SAMPLE_CLUB, displayName: SAMPLE_OWNER_NAME });
+  const allRows = PUSHED_TABLES.reduce((sum, table) => sum + rows[table].length, 0);
+  let sentRows = 0;
+  for (const table of PUSHED_TABLES) {
+    for (let start = 0; start < rows[table].length; start += PUSH_BATCH_ROWS) {
+      const created = rows[table].slice(start, start + PUSH_BATCH_ROWS);
+      const { rejected } = await post<PushAnswer>(`/sync/push?clubId=${clubId}`, { changes: { [table]: { created } } });
+      if (rejected.length > 0)
+        throw new Error(`The server rejected ${rejected.length} rows, first ${JSON.stringify(rejected[0])}`);
+      sentRows += created.length;
+      onProgress?.(sentRows, allRows);
+    }
+  }
+  return { clubId, today, rows };
+}
