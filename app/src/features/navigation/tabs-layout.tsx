@@ -1,0 +1,68 @@
+import { Stack } from 'expo-router';
+import {
+  CommonActions,
+  type NavigationHelpers,
+  type NavigationState,
+  type ParamListBase,
+} from 'expo-router/react-navigation';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../../ui/layout/use-is-wide';
+import { TabBar } from './tab-bar';
+import { HOME, isTabRoute, type Tab, tabOf } from './tabs';
+
+interface FrameProps {
+  state: NavigationState;
+  navigation: NavigationHelpers<ParamListBase>;
+  children: ReactNode;
+}
+
+function Frame({ state, navigation, children }: FrameProps): ReactElement {
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const route = state.routes[state.index]?.name ?? HOME.route;
+  const hasBar = !isWide && isTabRoute(route);
+
+  // The calendar stays underneath every other tab: it keeps its month, and Back leads to it.
+  function open(tab: Tab): void {
+    const routes = [...new Set([HOME.route, tab.route])].map((name) => {
+      const kept = state.routes.find((other) => other.name === name);
+      return { name, key: kept?.key, params: kept?.params };
+    });
+    navigation.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
+  }
+
+  return (
+    <View style={[styles.fill, isWide && styles.beside]}>
+      {isWide && <TabBar shape="rail" current={tabOf(route)} onOpen={open} />}
+      <SafeAreaInsetsContext value={{ ...insets, left: isWide ? 0 : insets.left, bottom: hasBar ? 0 : insets.bottom }}>
+        <View role="main" style={styles.fill}>
+          {children}
+        </View>
+      </SafeAreaInsetsContext>
+      {hasBar && <TabBar shape="bar" current={tabOf(route)} onOpen={open} />}
+    </View>
+  );
+}
+
+/**
+ * All of a club's screens are one stack. So the rail stays beside every screen, an editor gets a phone's whole
+ * height, and changing tab asks about unsaved text just as Back does.
+ */
+export function TabsLayout(): ReactElement {
+  return (
+    <Stack
+      layout={(props) => <Frame {...props} />}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        ...(isTabRoute(route.name) && { animation: 'none', gestureEnabled: false }),
+      })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  beside: { flexDirection: 'row' },
+});

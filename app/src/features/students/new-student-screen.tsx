@@ -1,0 +1,59 @@
+import { addStudent } from '@rollbook/client/students/actions';
+import { type StudentDetails, studentDetails } from '@rollbook/core/students/details';
+import { fullName } from '@rollbook/core/students/names';
+import type { Day } from '@rollbook/core/time/days';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../ui/feedback/toast';
+import { FormScreen } from '../../ui/forms/form-screen';
+import { useSchemaForm } from '../../ui/forms/use-form';
+import { useSave } from '../../ui/forms/use-save';
+import { useGoBack } from '../../ui/layout/use-go-back';
+import { useClub } from '../club';
+import { StudentFields } from './student-fields';
+
+const blank = (joinedOn: Day): StudentDetails => ({
+  firstName: '',
+  lastName: null,
+  birthDate: null,
+  contact: null,
+  joinedOn,
+  notes: null,
+});
+
+export function NewStudentScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { store, today } = useClub();
+  const toast = useToast();
+  const goBack = useGoBack('/students');
+  const [addedCount, setAddedCount] = useState(0);
+  const form = useSchemaForm(studentDetails, blank(today));
+
+  async function add(details: StudentDetails): Promise<void> {
+    toast(t('students.editor.added', { name: fullName(await addStudent(store, details)) }));
+  }
+  const save = useSave(form, async (details) => {
+    await add(details);
+    goBack();
+  });
+  const saveAndAdd = useSave(form, async (details) => {
+    await add(details);
+    // Students entered together mostly joined together.
+    form.reset(blank(details.joinedOn));
+    setAddedCount(addedCount + 1);
+  });
+
+  return (
+    <FormScreen
+      title={t('students.editor.newTitle')}
+      subtitle={addedCount > 0 ? t('students.editor.addedSoFar', { count: addedCount }) : undefined}
+      back="/students"
+      form={form}
+      save={save}
+      otherSave={{ label: t('students.editor.saveAndAdd'), save: saveAndAdd, takesEnter: addedCount > 0 }}
+    >
+      {/* Fresh fields put the cursor back in the first name. */}
+      <StudentFields key={addedCount} control={form.control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,18 @@
+import account from './en/account.json';
+import attendance from './en/attendance.json';
+import calendar from './en/calendar.json';
+import club from './en/club.json';
+import common from './en/common.json';
+import sessions from './en/sessions.json';
+import students from './en/students.json';
+import sync from './en/sync.json';
+
+const subjects = { account, attendance, calendar, club, common, sessions, students, sync };
+
+/** A problem is thrown without its subject, so every subject's `problems` share one namespace. */
+const problems: Record<string, string> = Object.assign(
+  {},
+  ...Object.values(subjects).map((subject) => ('problems' in subject ? subject.problems : {})),
+);
+
+export const english = { translation: subjects, problems };

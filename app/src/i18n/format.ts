@@ -1,0 +1,74 @@
+import {
+  addDays,
+  at,
+  type Day,
+  firstDayOf,
+  type Month,
+  type Period,
+  type Time,
+  type Weekday,
+  yearOf,
+} from '@rollbook/core/time/days';
+import type { TFunction } from 'i18next';
+
+const STYLES = {
+  short: { day: 'numeric', month: 'short' },
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  long: { day: 'numeric', month: 'long', year: 'numeric' },
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  weekday: { weekday: 'long', day: 'numeric', month: 'long' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+const A_SUNDAY: Day = '2023-01-01';
+
+export interface Format {
+  locale: string;
+  uses24Hours: boolean;
+  day(day: Day, style?: keyof typeof STYLES): string;
+  month(month: Month): string;
+  weekday(weekday: Weekday, width?: 'narrow' | 'short' | 'long'): string;
+  time(time: Time): string;
+  timeRange(from: Time, to: Time): string;
+  period(period: Period): string;
+  /** Milliseconds since 1970, on this device's clock. */
+  moment(moment: number): string;
+  number(value: number): string;
+  list(items: readonly string[]): string;
+}
+
+export function createFormat(locale: string, t: TFunction): Format {
+  // Making a formatter costs far more than using one.
+  const formatters = new Map<string, Intl.DateTimeFormat>();
+  function formatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+    const key = JSON.stringify(options);
+    const found = formatters.get(key) ?? new Intl.DateTimeFormat(locale, options);
+    formatters.set(key, found);
+    return found;
+  }
+
+  // Reading and writing in UTC keeps the device's zone from moving the club's wall clock.
+  const wallClock = (day: Day, time: Time, options: Intl.DateTimeFormatOptions): string =>
+    formatter({ ...options, timeZone: 'UTC' }).format(Date.parse(`${at(day, time)}Z`));
+  const numbers = new Intl.NumberFormat(locale);
+  const uses24Hours = !formatter({ hour: 'numeric' }).resolvedOptions().hour12;
+  const day: Format['day'] = (value, style = 'medium') => wallClock(value, '00:00', STYLES[style]);
+  const time: Format['time'] = (value) =>
+    wallClock(A_SUNDAY, value, { hour: uses24Hours ? '2-digit' : 'numeric', minute: '2-digit' });
+
+  return {
+    locale,
+    uses24Hours,
+    day,
+    time,
+    month: (month) => wallClock(firstDayOf(month), '00:00', { month: 'long', year: 'numeric' }),
+    weekday: (weekday, width = 'short') => wallClock(addDays(A_SUNDAY, weekday), '00:00', { weekday: width }),
+    // Hermes has neither formatRange nor ListFormat.
+    timeRange: (from, to) => t('common.range', { from: time(from), to: time(to) }),
+    period: ({ from, to }) =>
+      from === to
+        ? day(to)
+        : t('common.range', { from: day(from, yearOf(from) === yearOf(to) ? 'short' : 'medium'), to: day(to) }),
+    list: (items) => items.join(t('common.listSeparator')),
+    moment: (moment) => formatter({ ...STYLES.short, hour: 'numeric', minute: '2-digit' }).format(moment),
+    number: (value) => numbers.format(value),
+  };
+}

@@ -1,0 +1,89 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Action } from './buttons';
+import { Icon, type IconType } from './icon';
+import { Text } from './text';
+import { RADIUS, space, TARGET, type Tone } from './theme/tokens';
+import { useColors } from './theme/use-colors';
+import { Touchable } from './touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconType;
+}
+
+interface ChipProps extends Action {
+  /** Left out, the chip is a plain button. */
+  selected?: boolean;
+  role?: 'checkbox' | 'radio';
+}
+
+export function Chip({ label, icon, selected, role = 'checkbox', onPress }: ChipProps): ReactElement {
+  const colors = useColors();
+  const tone = selected ? 'accent' : 'ink';
+  const shownIcon = icon ?? (selected ? Check : undefined);
+  return (
+    <Touchable
+      {...(selected !== undefined && { role, 'aria-checked': selected })}
+      onPress={onPress}
+      style={[
+        styles.chip,
+        // Without an icon the padding stands in for the tick, so that choosing moves no chip.
+        !shownIcon && styles.withoutIcon,
+        selected
+          ? {
+              backgroundColor: colors.soft.accent,
+              borderColor: colors.accent,
+              boxShadow: `inset 0 0 0 1px ${colors.accent}`,
+            }
+          : { backgroundColor: colors.surface, borderColor: colors.outline },
+      ]}
+    >
+      {shownIcon && <Icon icon={shownIcon} tone={selected ? 'accent' : 'muted'} size={ICON_SIZE} />}
+      <Text variant="label" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A status or a kind. It cannot be tapped. */
+export function Tag({ label, tone = 'muted', icon }: { label: string; tone?: Tone; icon?: IconType }): ReactElement {
+  return (
+    <View style={[styles.tag, { backgroundColor: useColors().soft[tone] }]}>
+      {icon && <Icon icon={icon} tone={tone} size={14} />}
+      <Text variant="label" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const ICON_SIZE = 16;
+const ICON_GAP = 6;
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: ICON_GAP,
+  },
+  withoutIcon: { paddingHorizontal: space.md + (ICON_SIZE + ICON_GAP) / 2 },
+  tag: {
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Row } from '../layout/stack';
+import { Text } from '../text';
+import { FLOATING_SHADOW, RADIUS, space } from '../theme/tokens';
+import { useColors } from '../theme/use-colors';
+
+interface Props {
+  title: string;
+  /** Called for Escape and for Android's back. A stray tap outside closes nothing, so it loses no text. */
+  onClose(): void;
+  actions?: ReactNode;
+  /** False for content that scrolls by itself, which gets a tall dialog and no padding. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+/** Shown for as long as it is mounted. */
+export function Dialog({ title, onClose, actions, scroll = true, children }: Props): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
+        <View style={[styles.stage, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+          <View
+            style={[
+              styles.dialog,
+              !scroll && styles.tall,
+              { backgroundColor: colors.surface, borderColor: colors.rule },
+            ]}
+          >
+            <Text variant="heading" level={2} style={styles.title}>
+              {title}
+            </Text>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={styles.scroll}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+            {actions && (
+              <Row wrap style={styles.actions}>
+                {actions}
+              </Row>
+            )}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stage: { flex: 1, padding: space.lg, alignItems: 'center', justifyContent: 'center' },
+  dialog: {
+    width: '100%',
+    maxWidth: 440,
+    flexShrink: 1,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    boxShadow: FLOATING_SHADOW,
+  },
+  tall: { height: 600 },
+  title: { padding: 20, paddingBottom: space.md },
+  scroll: { flexGrow: 0 },
+  content: { paddingHorizontal: 20, paddingBottom: space.sm, gap: space.lg },
+  actions: { paddingHorizontal: 20, paddingVertical: space.lg, justifyContent: 'flex-end' },
+});

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProgressBar as PaperProgressBar } from 'react-native-paper';
+
+const HEIGHT = 4;
+
+/** `progress` runs from 0 to 1. Leave it out when the end is unknown. */
+export function ProgressBar({ label, progress }: { label: string; progress?: number }): ReactElement {
+  // In a browser Paper's bar is as tall as its parent.
+  return (
+    <View style={{ height: HEIGHT, alignSelf: 'stretch' }}>
+      <PaperProgressBar
+        aria-label={label}
+        progress={progress}
+        indeterminate={progress === undefined}
+        style={{ borderRadius: HEIGHT / 2 }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,114 @@
+import { searchByName } from '@rollbook/core/students/names';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactElement, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../buttons';
+import type { Option } from '../chips';
+import { Dialog } from '../feedback/dialog';
+import { Icon } from '../icon';
+import { Section } from '../layout/section';
+import { Column } from '../layout/stack';
+import { List } from '../lists/list';
+import { ListRow } from '../lists/list-row';
+import { SearchBar } from '../search-bar';
+import { Text } from '../text';
+import { Field, type FieldProps } from './field';
+import { PickerButton } from './picker-button';
+
+type Choice = string | number;
+const SEARCHABLE_FROM = 9;
+
+interface PickerProps {
+  title: string;
+  value: Choice | null;
+  options: readonly Option<Choice>[];
+  onPick(value: Choice): void;
+  onClose(): void;
+}
+
+function OptionPicker({ title, value, options, onPick, onClose }: PickerProps): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const isLong = options.length >= SEARCHABLE_FROM;
+  const found = searchByName(options, query, ({ label }) => label);
+  function pick(option: Option<Choice> | undefined): void {
+    if (!option) return;
+    onPick(option.value);
+    onClose();
+  }
+  const row = (option: Option<Choice>, key?: Choice): ReactElement => (
+    <ListRow
+      key={key}
+      title={option.label}
+      icon={option.icon}
+      selected={option.value === value}
+      trailing={option.value === value && <Icon icon={Check} tone="accent" />}
+      onPress={() => pick(option)}
+    />
+  );
+  return (
+    <Dialog
+      title={title}
+      scroll={!isLong}
+      onClose={onClose}
+      actions={<Button kind="secondary" label={t('common.cancel')} onPress={onClose} />}
+    >
+      {isLong ? (
+        <>
+          <Column padded gap="lg" style={{ paddingTop: 0 }}>
+            <SearchBar
+              autoFocus
+              label={t('common.search')}
+              value={query}
+              onChange={setQuery}
+              onSubmit={() => query && pick(found[0])}
+            />
+            {found.length === 0 && <Text tone="muted">{t('common.noMatches')}</Text>}
+          </Column>
+          <List
+            startsOverOn={query}
+            data={found}
+            keyExtractor={(option) => String(option.value)}
+            renderItem={({ item }) => row(item)}
+          />
+        </>
+      ) : (
+        <Section>{options.map((option) => row(option, option.value))}</Section>
+      )}
+    </Dialog>
+  );
+}
+
+/** One of many options, with a search when they are too many to scan. */
+export function SelectField<Values extends FieldValues>({
+  options,
+  ...props
+}: FieldProps<Values> & { options: readonly Option<Choice>[] }): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <Field<Values, Choice> {...props}>
+      {({ value, onChange, aria }) => (
+        <>
+          <PickerButton
+            shown={options.find((option) => option.value === value)?.label}
+            icon={ChevronDown}
+            aria={aria}
+            isOpen={isOpen}
+            onPress={() => setOpen(true)}
+          />
+          {isOpen && (
+            <OptionPicker
+              title={props.label}
+              value={value}
+              options={options}
+              onPick={onChange}
+              onClose={() => setOpen(false)}
+            />
+          )}
+        </>
+      )}
+    </Field>
+  );
+}

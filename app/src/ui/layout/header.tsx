@@ -1,0 +1,60 @@
+import type { Href } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../buttons';
+import { Text } from '../text';
+import { space } from '../theme/tokens';
+import { Row } from './stack';
+import { useGoBack } from './use-go-back';
+import { useIsWide } from './use-is-wide';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Shows a back button, which leads here when nothing lies behind the screen. */
+  back?: Href;
+  actions?: ReactNode;
+}
+
+function BackButton({ fallback }: { fallback: Href }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.back}>
+      <IconButton label={t('common.back')} icon={ArrowLeft} onPress={useGoBack(fallback)} />
+    </View>
+  );
+}
+
+export function Header({ title, subtitle, back, actions }: HeaderProps): ReactElement {
+  const isWide = useIsWide();
+  return (
+    <Row style={[styles.header, isWide && styles.wide]}>
+      {back && <BackButton fallback={back} />}
+      <View style={styles.titles}>
+        <Text variant={back && !isWide ? 'heading' : 'title'} level={1} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" tone="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions && (
+        <Row gap="xs" wrap style={styles.actions}>
+          {actions}
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  wide: { minHeight: 88, paddingTop: space.lg },
+  back: { marginLeft: -space.md, marginRight: -space.xs },
+  titles: { flex: 1 },
+  actions: { maxWidth: '60%', justifyContent: 'flex-end' },
+});

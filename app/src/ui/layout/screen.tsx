@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, space } from '../theme/tokens';
+import { useColors } from '../theme/use-colors';
+import { DocumentTitle } from './document-title';
+import { Header, type HeaderProps } from './header';
+
+/** Room at the end of whatever scrolls, so that its last line can clear a floating button or a toast. */
+export const END_CLEARANCE = 88;
+
+interface Props extends HeaderProps {
+  /** Stays under the header while the content scrolls. */
+  toolbar?: ReactNode;
+  /** Stays at the bottom, above the keyboard: the place for the main action. */
+  footer?: ReactNode;
+  fab?: ReactNode;
+  /** False for content that scrolls by itself, such as a `List`. */
+  scroll?: boolean;
+  width?: 'column' | 'full';
+  children?: ReactNode;
+}
+
+export function Screen({
+  toolbar,
+  footer,
+  fab,
+  scroll = true,
+  width = 'column',
+  children,
+  ...header
+}: Props): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const column = width === 'column' && styles.column;
+  return (
+    <View
+      style={[
+        styles.fill,
+        {
+          backgroundColor: colors.ground,
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <DocumentTitle title={header.title} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={column}>
+          <Header {...header} />
+          {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+        </View>
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, column, !!fab && { paddingBottom: END_CLEARANCE }]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, column]}>{children}</View>
+          )}
+          {fab && <View style={styles.fab}>{fab}</View>}
+        </View>
+        {footer && (
+          <View style={[styles.footerRule, { borderColor: colors.rule }]}>
+            <View style={[styles.footer, column]}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  toolbar: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.sm },
+  content: { flexGrow: 1, padding: space.lg, paddingTop: space.sm, paddingBottom: space.xl, gap: space.xl },
+  fab: { position: 'absolute', right: space.lg, bottom: space.lg },
+  footerRule: { borderTopWidth: 1 },
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
+});

@@ -1,0 +1,34 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconType } from '../icon';
+import { Touchable } from '../touchable';
+import { useRowStyle } from './row-style';
+import { RowText, type RowTextProps } from './row-text';
+
+interface Props extends RowTextProps {
+  icon?: IconType;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress?(): void;
+  selected?: boolean;
+  chevron?: boolean;
+}
+
+export function ListRow({ icon, leading, trailing, onPress, selected, chevron, ...text }: Props): ReactElement {
+  const style = useRowStyle(selected);
+  const content = (
+    <>
+      {icon ? <Icon icon={icon} tone={text.tone ?? 'muted'} /> : leading}
+      <RowText {...text} />
+      {trailing}
+      {chevron && <Icon icon={ChevronRight} tone="muted" size={18} />}
+    </>
+  );
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} aria-current={selected || undefined} style={style}>
+      {content}
+    </Touchable>
+  );
+}

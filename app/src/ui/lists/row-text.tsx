@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../text';
+import type { Tone } from '../theme/tokens';
+
+export interface RowTextProps {
+  title: string;
+  subtitle?: string | null;
+  tone?: Tone;
+}
+
+export function RowText({ title, subtitle, tone }: RowTextProps): ReactElement {
+  return (
+    <View style={{ flex: 1 }}>
+      <Text tone={tone} numberOfLines={2} style={{ fontWeight: '500' }}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="small" tone="muted" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { useLettering } from './theme/lettering';
+import type { Tone } from './theme/tokens';
+import { LETTERED, TYPE, type Variant } from './theme/type';
+import { useColors } from './theme/use-colors';
+
+interface Props extends TextProps {
+  variant?: Variant;
+  tone?: Tone;
+  align?: TextStyle['textAlign'];
+  /** Makes the text a heading of this level. */
+  level?: 1 | 2 | 3;
+}
+
+const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+
+export function Text({ variant = 'body', tone = 'ink', align, level, style, ...props }: Props): ReactElement {
+  const color = useColors()[tone];
+  const lettering = useLettering();
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      style={[TABULAR, TYPE[variant], LETTERED.includes(variant) && lettering, { color, textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { type InferType, object } from 'yup';
+import { RuleError } from '../problems';
+import { students } from '../tables/people';
+import { type Day, yearOf } from '../time/days';
+import { foldText, fullName, type Named } from './names';
+
+/** What an instructor types about a student. */
+export const studentDetails = object(students.fields).omit(['status']);
+export type StudentDetails = InferType<typeof studentDetails>;
+
+export const detailsOf = ({
+  firstName,
+  lastName,
+  birthDate,
+  contact,
+  joinedOn,
+  notes,
+}: StudentDetails): StudentDetails => ({
+  firstName,
+  lastName,
+  birthDate,
+  contact,
+  joinedOn,
+  notes,
+});
+
+export function checkBirthDate(birthDate: Day | null | undefined, today: Day): void {
+  if (birthDate && birthDate > today) throw new RuleError('bornInFuture', 'birthDate');
+}
+
+/** In whole years. Someone born on 29 February turns on 1 March in other years. */
+export const ageOn = (day: Day, birthDate: Day): number =>
+  yearOf(day) - yearOf(birthDate) - (day.slice(5) < birthDate.slice(5) ? 1 : 0);
+
+type Person = Named & { birthDate: Day | null };
+
+/** Someone of the same name, unless their birth dates tell the two apart. */
+export function likelyDuplicate<Known extends Person>(person: Person, known: readonly Known[]): Known | undefined {
+  const name = foldText(fullName(person));
+  return known.find(
+    (other) =>
+      (!person.birthDate || !other.birthDate || person.birthDate === other.birthDate) &&
+      foldText(fullName(other)) === name,
+  );
+}
