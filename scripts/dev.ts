@@ -3,7 +3,9 @@ import { createServer } from 'node:http';
 import { INTERFACE_PATH } from '@rollbook/server/http/served-paths';
 import getPort from 'get-port';
 import { createProxyServer, proxyUpgrade } from 'httpxy';
-import { exitCode, expo, launch, tool } from './programs';
+import { exitCode, expo, launch, stopWithParent, tool } from './programs';
+
+stopWithParent();
 
 const port = Number(process.env.PORT ?? 3000);
 const address = `http://localhost:${port}`;

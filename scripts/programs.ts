@@ -37,6 +37,16 @@ export function launch({ args, cwd = ROOT, env }: Program, stdio: SpawnOptions['
   return child;
 }
 
+/** npm passes SIGTERM only to the shell that runs a script. Debian's dies of it, and leaves the script running. */
+export function stopWithParent(): void {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 100).unref();
+}
+
 export async function exitCode(child: ChildProcess): Promise<number> {
   const [code] = await once(child, 'close');
   return code ?? 1;
