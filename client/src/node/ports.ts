@@ -44,7 +44,7 @@ export function memoryKeyValueStore(): KeyValueStore {
 
 export const systemClock: Clock = {
   now: () => Date.now(),
-  after(milliseconds, callback) {
+  after(milliseconds, callback): () => void {
     const timer = setTimeout(callback, milliseconds);
     return () => clearTimeout(timer);
   },

@@ -1,5 +1,5 @@
 import { RuleError } from '@rollbook/core/problems';
-import { type AnyRow, linksFrom, linksTo, type TableName } from '@rollbook/core/tables/tables';
+import { linksFrom, linksTo, type TableName } from '@rollbook/core/tables/tables';
 import type { Entry } from './entry';
 import { removed, restored } from './local-changes';
 import { IN_LIST, list } from './reader';
@@ -30,7 +30,7 @@ export async function restoreRows(tx: Transaction, table: TableName, ids: readon
 async function restoreEntries(tx: Transaction, table: TableName, entries: readonly Entry[]): Promise<string[]> {
   let restorable = entries.filter((entry) => !entry.row && entry.grave?.row);
   for (const link of linksFrom(table)) {
-    const parentOf = (entry: Entry): string | null => (entry.grave?.row as AnyRow)[link.field] as string | null;
+    const parentOf = (entry: Entry): string | null => entry.grave?.row?.[link.field] as string | null;
     const parentIds = [...new Set(restorable.flatMap((entry) => parentOf(entry) ?? []))];
     if (link.onDelete === 'holds') await restoreRows(tx, link.table, parentIds);
     const parents = await tx.entries(link.table, parentIds);

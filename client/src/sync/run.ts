@@ -1,10 +1,11 @@
 import type { NewClubRequest } from '@rollbook/core/sync/requests';
 import { isRefusal, Unreachable } from '../server/requests';
 import type { Link } from './link';
-import { countPending, fillOutbox } from './outbox';
+import { fillOutbox } from './outbox';
 import { pullAll } from './pull';
 import { sendOutbox } from './push';
 import { changeSyncState, readOutbox, readSyncState, setOutbox } from './state';
+import { countPending } from './unsent';
 
 /** How often one run starts over because the server moved on, before it counts as a failure. */
 const MOST_CONFLICTS = 10;

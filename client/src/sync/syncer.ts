@@ -2,10 +2,10 @@ import { Refusal } from '@rollbook/core/sync/wire';
 import type { Clock } from '../ports';
 import type { Call } from '../server/requests';
 import type { ClubStore } from '../store/club-store';
-import { countPending } from './outbox';
 import { runSync } from './run';
 import { readSyncState } from './state';
 import { INITIAL_STATUS, nextStatus, type SyncEvent, type SyncStatus } from './status';
+import { countPending } from './unsent';
 
 const POLL_MS = 60_000;
 const FIRST_RETRY_MS = 1000;

@@ -15,15 +15,15 @@ export function testClock(start: number | string = '2027-03-15T12:00:00Z'): Test
   const timers = new Set<{ dueAt: number; callback: () => void }>();
   return {
     now: () => now,
-    after(milliseconds, callback) {
+    after(milliseconds, callback): () => void {
       const timer = { dueAt: now + milliseconds, callback };
       timers.add(timer);
       return () => void timers.delete(timer);
     },
-    set(moment) {
+    set(moment): void {
       now = new Date(moment).getTime();
     },
-    advance(milliseconds) {
+    advance(milliseconds): void {
       now += milliseconds;
       for (const timer of [...timers]) if (timer.dueAt <= now && timers.delete(timer)) timer.callback();
     },

@@ -18,7 +18,7 @@ export const MOST_STRIPES = 12;
 export const ROLES = ['owner', 'instructor'] as const;
 export type Role = (typeof ROLES)[number];
 
-const position = () => integer(0, 100_000).default(0);
+const position = integer(0, 100_000).default(0);
 
 export const clubs = table(
   {
@@ -47,7 +47,7 @@ export const memberships = table(
   { writer: 'server' },
 );
 
-export const programmes = table({ name: text(LENGTHS.name), order: position() }, { writer: 'owner' });
+export const programmes = table({ name: text(LENGTHS.name), order: position }, { writer: 'owner' });
 
 export const ranks = table(
   {
@@ -55,7 +55,7 @@ export const ranks = table(
     name: text(LENGTHS.name),
     color: color(),
     secondColor: optional(color()),
-    order: position(),
+    order: position,
     maxStripes: integer(0, MOST_STRIPES).default(0),
     retired: flag(),
   },
