@@ -1,0 +1,148 @@
+import { occurrenceId } from '../ids';
+import { MOST_SESSIONS_IN_SERIES } from '../tables/sessions';
+import type { Series, Session } from '../tables/tables';
+import { addDays, at, type Day, dayOf, daysBetween, daysOf, startOfWeek, type Weekday, weekdayOf } from '../time/days';
+import { type GroupName, groupId, programmeId } from './academy';
+import type { Setting } from './setting';
+import { MAIN_MAT, type StandingClass, timetableOf } from './timetable';
+
+/** Sessions that the same people tend to come to: one class on one weekday, or a single event. */
+export interface Slot {
+  groups: GroupName[];
+  /** Only those whose roll was taken. */
+  sessions: Session[];
+}
+
+export interface Calendar {
+  series: Series[];
+  /** None is held yet: its marks make it so. */
+  sessions: Session[];
+  classes: (Slot & { weekday: Weekday; hasEnded: boolean })[];
+  events: Slot[];
+}
+
+const DAYS_STORED_AHEAD = 7;
+const WEEKS_PLANNED_AHEAD = 53;
+const WEEKS_BETWEEN_EVENTS = 6;
+const CANCELLED = 0.006;
+const WITHOUT_ROLL = 0.005;
+const HOLIDAYS = ['12-24', '12-25', '12-26', '01-01'];
+const CANCELLATIONS = ['The coach is ill.', 'Storm warning.', 'New mats are being laid.', 'No heating in the hall.'];
+const SEMINARS = ['Guard passing', 'Back attacks', 'Half guard', 'Escapes', 'Takedowns', 'Self-defence'];
+const COMPETITIONS = ['City Open', 'Coastal Cup', 'National Championship', 'No-Gi Open', 'Interclub Challenge'];
+
+export function generateCalendar(setting: Setting): Calendar {
+  const { random, size, today } = setting;
+  const standing = timetableOf(size).map((standingClass) => {
+    const series = seriesOf(setting, standingClass);
+    return { ...standingClass, series, sessions: series.flatMap((one) => occurrencesOf(setting, one)) };
+  });
+  const events = eventsOf(setting);
+  const past = standing.flatMap(({ sessions }) => sessions).filter(({ startsAt }) => dayOf(startsAt) < today);
+  for (const session of random.some(past, Math.ceil(past.length * CANCELLED)))
+    cancel(session, random.pick(CANCELLATIONS));
+  for (const session of past)
+    if (HOLIDAYS.includes(session.startsAt.slice(5, 10))) cancel(session, 'Closed for the holidays.');
+  const withoutRoll = new Set(random.some(past, Math.ceil(past.length * WITHOUT_ROLL)));
+  const hasRoll = (session: Session): boolean =>
+    dayOf(session.startsAt) < today && session.status !== 'cancelled' && !withoutRoll.has(session);
+  return {
+    series: standing.flatMap(({ series }) => series),
+    sessions: [...standing, ...events].flatMap(({ sessions }) => sessions).sort(byStart),
+    classes: standing.flatMap(({ weekdays, groups, sessions, hasEnded = false }) =>
+      weekdays.map((weekday) => ({
+        weekday,
+        groups,
+        hasEnded,
+        sessions: sessions.filter((session) => hasRoll(session) && weekdayOf(dayOf(session.startsAt)) === weekday),
+      })),
+    ),
+    events: events.map(({ groups, sessions }) => ({ groups, sessions: sessions.filter(hasRoll) })),
+  };
+}
+
+export const byStart = (a: Session, b: Session): number =>
+  Number(a.startsAt > b.startsAt) - Number(a.startsAt < b.startsAt);
+
+function cancel(session: Session, reason: string): void {
+  session.status = 'cancelled';
+  session.notes = reason;
+}
+
+/** A class that would outlive one series, with the year that is planned ahead, goes on in the next. */
+function seriesOf({ random, openedOn, today, clubId }: Setting, standing: StandingClass): Series[] {
+  const { title, weekdays, startTime, endTime, location, groups, programme, hasEnded } = standing;
+  const lastDay = hasEnded ? addDays(openedOn, Math.floor(daysBetween(openedOn, today) / 2)) : null;
+  const daysInSeries = 7 * (Math.floor(MOST_SESSIONS_IN_SERIES / weekdays.length) - WEEKS_PLANNED_AHEAD);
+  const count = Math.ceil(daysBetween(openedOn, lastDay ?? today) / daysInSeries);
+  const lineageId = random.id();
+  return Array.from({ length: count }, (_, index) => ({
+    id: index === 0 ? lineageId : random.id(),
+    lineageId,
+    rule: 'weekly',
+    weekdays,
+    interval: 1,
+    weekStart: 1,
+    startDate: addDays(openedOn, index * daysInSeries),
+    endDate: index === count - 1 ? lastDay : addDays(openedOn, (index + 1) * daysInSeries - 1),
+    count: null,
+    startTime,
+    endTime,
+    endsAfterDays: 0,
+    title,
+    kind: 'training',
+    location,
+    groupIds: groups.map((name) => groupId(name, clubId)),
+    programmeId: programmeId(programme, clubId),
+    notes: null,
+  }));
+}
+
+function occurrencesOf({ today }: Setting, series: Series): Session[] {
+  const { lineageId, title, kind, location, groupIds, programmeId, notes } = series;
+  return daysOf({ from: series.startDate, to: series.endDate ?? addDays(today, DAYS_STORED_AHEAD) })
+    .filter((day) => series.weekdays.includes(weekdayOf(day)))
+    .map((day) => ({
+      id: occurrenceId(day, lineageId),
+      seriesId: series.id,
+      lineageId,
+      plannedFor: day,
+      startsAt: at(day, series.startTime),
+      endsAt: at(day, series.endTime),
+      status: 'planned',
+      title,
+      kind,
+      location,
+      groupIds,
+      programmeId,
+      notes,
+    }));
+}
+
+/** Seminars and competitions take turns on Saturdays, the last two still to come. */
+function eventsOf({ random, openedOn, today, clubId }: Setting): Slot[] {
+  const saturdays: Day[] = [];
+  const lastSaturday = addDays(startOfWeek(today, 6), 7 * (WEEKS_BETWEEN_EVENTS + 2));
+  for (let day = lastSaturday; day > openedOn; day = addDays(day, -7 * WEEKS_BETWEEN_EVENTS)) saturdays.push(day);
+  return saturdays.map((day, index) => {
+    const isSeminar = index % 2 === 1;
+    const turn = Math.floor(index / 2);
+    const groups: GroupName[] = isSeminar ? ['Beginners', 'Advanced'] : ['Competition team', 'Juniors'];
+    const session: Session = {
+      id: random.id(),
+      seriesId: null,
+      lineageId: null,
+      plannedFor: null,
+      startsAt: at(day, isSeminar ? '15:00' : '09:00'),
+      endsAt: at(day, '18:00'),
+      status: 'planned',
+      title: isSeminar ? `${SEMINARS[turn % SEMINARS.length]} seminar` : `${COMPETITIONS[turn % COMPETITIONS.length]}`,
+      kind: isSeminar ? 'seminar' : 'competition',
+      location: isSeminar ? MAIN_MAT : 'Riverside Sports Arena',
+      groupIds: groups.map((name) => groupId(name, clubId)),
+      programmeId: isSeminar ? programmeId('Adults', clubId) : null,
+      notes: isSeminar ? 'With a guest instructor. Bring a gi.' : 'Weigh-in closes an hour before the first match.',
+    };
+    return { groups, sessions: [session] };
+  });
+}

@@ -1,0 +1,160 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { markId } from '../ids';
+import { parseRow } from '../tables/rows';
+import { MOST_SESSIONS_IN_SERIES } from '../tables/sessions';
+import { type AnyRow, TABLE_NAMES, type TableName } from '../tables/tables';
+import { addDays, dayOf, daysBetween, daysOf, weekdayOf } from '../time/days';
+import { generateClub, type SampleClub, type SampleOptions } from './generate-club';
+
+const OPTIONS: SampleOptions = {
+  size: 'small',
+  seed: 1,
+  today: '2027-03-15',
+  clubId: '3b9c1f0e-6a52-4d18-8f47-c20d5e7a91b4',
+  ownerId: 'a47e02d9-15c3-4b6f-9d80-7f31be64c2a5',
+};
+const REFERENCES: Record<string, TableName> = {
+  studentId: 'students',
+  visitorId: 'visitors',
+  groupId: 'groups',
+  groupIds: 'groups',
+  programmeId: 'programmes',
+  fromRankId: 'ranks',
+  toRankId: 'ranks',
+  seriesId: 'series',
+  lineageId: 'series',
+  sessionId: 'sessions',
+  priorSessionIds: 'sessions',
+};
+
+const byId = <Item extends { id: string }>(rows: Item[]) => new Map(rows.map((row) => [row.id, row]));
+
+function expectValidRows(club: SampleClub) {
+  const context = { userId: OPTIONS.ownerId, now: 0, currency: 'EUR' };
+  for (const table of TABLE_NAMES) {
+    expect(club[table].map((row) => parseRow(table, row, context))).toEqual(club[table]);
+  }
+}
+
+function expectReferencesHold(club: SampleClub) {
+  const ids = new Map(TABLE_NAMES.map((table) => [table, new Set(club[table].map(({ id }) => id))]));
+  for (const table of TABLE_NAMES) {
+    expect(ids.get(table)?.size, table).toBe(club[table].length);
+    for (const [field, parent] of Object.entries(REFERENCES)) {
+      const named = (club[table] as AnyRow[]).flatMap((row) => row[field] ?? []) as string[];
+      expect(
+        named.filter((id) => !ids.get(parent)?.has(id)),
+        `${table}.${field}`,
+      ).toEqual([]);
+    }
+  }
+}
+
+function expectPossibleHistory(club: SampleClub, today: string) {
+  const students = byId(club.students);
+  const sessions = byId(club.sessions);
+  const ranks = byId(club.ranks);
+  const held = club.sessions.filter(({ status }) => status === 'held');
+  expect(new Set(club.attendance.map(({ sessionId }) => sessionId))).toEqual(new Set(held.map(({ id }) => id)));
+  expect(held.filter(({ startsAt }) => dayOf(startsAt) >= today)).toEqual([]);
+
+  const isBeforeJoining = (studentId: string | null, day: string) =>
+    !!studentId && day < students.get(studentId).joinedOn;
+  expect(
+    club.attendance.filter((mark) => isBeforeJoining(mark.studentId, sessions.get(mark.sessionId).startsAt)),
+  ).toEqual([]);
+  expect(club.payments.filter(({ studentId, paidOn }) => paidOn > today || isBeforeJoining(studentId, paidOn))).toEqual(
+    [],
+  );
+  expect(club.students.filter(({ joinedOn }) => joinedOn > today)).toEqual([]);
+
+  const latest = new Map();
+  for (const promotion of club.promotions) {
+    const before = latest.get(promotion.studentId);
+    const rank = ranks.get(promotion.toRankId);
+    const height = rank.order * 100 + promotion.stripes;
+    expect(promotion.isStart).toBe(!before);
+    expect(promotion.stripes).toBeLessThanOrEqual(rank.maxStripes);
+    expect(!before || (height > before.height && promotion.date > before.date && promotion.date < today)).toBe(true);
+    latest.set(promotion.studentId, { height, date: promotion.date });
+  }
+  expect(latest.size).toBe(club.students.length);
+
+  const classDays = new Set(
+    club.sessions.filter(({ status }) => status === 'planned').map(({ plannedFor }) => plannedFor),
+  );
+  expect(daysOf({ from: today, to: addDays(today, 7) }).filter((day) => !classDays.has(day))).toEqual([]);
+}
+
+test('any seed on any day gives valid rows and a history that could have happened', () => {
+  const days = fc.integer({ min: 0, max: 3000 }).map((offset) => addDays('2026-01-01', offset));
+  fc.assert(
+    fc.property(fc.integer(), days, (seed, today) => {
+      const club = generateClub({ ...OPTIONS, seed, today });
+      expect(club.students).toHaveLength(30);
+      expectValidRows(club);
+      expectReferencesHold(club);
+      expectPossibleHistory(club, today);
+    }),
+    { numRuns: 4 },
+  );
+}, 60_000);
+
+test('the same seed gives the same club, and another seed another', () => {
+  expect(generateClub(OPTIONS)).toEqual(generateClub(OPTIONS));
+  const names = (seed: number) => generateClub({ ...OPTIONS, seed }).students.map(({ firstName }) => firstName);
+  expect(names(1)).not.toEqual(names(2));
+});
+
+describe('the typical club', () => {
+  const club = generateClub({ ...OPTIONS, size: 'typical' });
+
+  test('has 220 students and six years of sound history', () => {
+    expect(club.students).toHaveLength(220);
+    expect(daysBetween(dayOf(club.sessions[0].startsAt), OPTIONS.today) / 365).toBeCloseTo(6, 1);
+    expectValidRows(club);
+    expectReferencesHold(club);
+    expectPossibleHistory(club, OPTIONS.today);
+  }, 60_000);
+
+  test('has every case that a screen must show', () => {
+    const past = club.sessions.filter(({ startsAt }) => startsAt < OPTIONS.today);
+    expect(new Set(past.map(({ status }) => status))).toEqual(new Set(['held', 'cancelled', 'planned']));
+    expect(new Set(past.map(({ kind }) => kind))).toEqual(new Set(['training', 'seminar', 'competition']));
+    expect(new Set(club.students.map(({ status }) => status))).toEqual(new Set(['active', 'archived']));
+    expect(club.students.some(({ firstName }) => /[^\p{Script=Latin}-]/u.test(firstName))).toBe(true);
+    expect(new Set(club.students.map(({ contact }) => contact)).size).toBeLessThan(club.students.length - 5);
+    expect(club.students.filter(({ contact }) => !/^[a-z\d.]+@example\.com$/.test(contact))).toEqual([]);
+  });
+
+  test('has visitors who come back under one identity', () => {
+    const marks = club.attendance.filter(({ isVisitor }) => isVisitor);
+    expect(marks.length).toBeGreaterThan(club.visitors.length);
+    expect(marks.filter((mark) => mark.id !== markId(mark.visitorId, mark.sessionId))).toEqual([]);
+  });
+
+  test('stores only sessions that their series would give, and no series past its limit', () => {
+    for (const series of club.series) {
+      const days = daysOf({ from: series.startDate, to: series.endDate ?? addDays(OPTIONS.today, 366) });
+      const classDays = days.filter((day) => series.weekdays.includes(weekdayOf(day)));
+      const stored = club.sessions.filter(({ seriesId }) => seriesId === series.id).map(({ plannedFor }) => plannedFor);
+      expect(classDays.length).toBeLessThanOrEqual(MOST_SESSIONS_IN_SERIES);
+      expect(stored).toEqual(classDays.filter((day) => day <= addDays(OPTIONS.today, 7)));
+    }
+  });
+});
+
+test('the large club is within 2% of its stated size, whatever the seed and day', () => {
+  fc.assert(
+    fc.property(fc.integer(), fc.integer({ min: 0, max: 365 }), (seed, offset) => {
+      const club = generateClub({ ...OPTIONS, size: 'large', seed, today: addDays(OPTIONS.today, offset) });
+      expect(club.students).toHaveLength(1000);
+      for (const [table, stated] of Object.entries({ sessions: 15_000, attendance: 250_000, payments: 25_000 })) {
+        expect(Math.abs(club[table].length / stated - 1), table).toBeLessThan(0.02);
+      }
+      expectReferencesHold(club);
+    }),
+    { numRuns: 1, endOnFailure: true },
+  );
+}, 60_000);
