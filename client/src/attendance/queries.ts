@@ -14,7 +14,6 @@ export interface Roll {
   /** Everyone active, and archived students who attended. In no order. */
   students: RollStudent[];
   presentIds: string[];
-  /** In the order that they were added. */
   visitors: RollVisitor[];
   count: number;
 }
@@ -32,12 +31,16 @@ export async function rollOf(db: Reader, sessionId: string): Promise<Roll | null
      WHERE status = 'active' OR id IN (SELECT studentId FROM attendance WHERE sessionId = ?)`,
     [sessionId],
   );
-  const visitors = await db.query<RollVisitor>(
+  const visitors = await visitorsAt(db, sessionId);
+  const presentIds = marks.map(({ studentId }) => studentId);
+  return { session, students, presentIds, visitors, count: marks.length + visitors.length };
+}
+
+/** In the order that they were added. */
+export const visitorsAt = (db: Reader, sessionId: string): Promise<RollVisitor[]> =>
+  db.query<RollVisitor>(
     `SELECT attendance.id AS markId, coalesce(name, visitorName) AS name, coalesce(contact, visitorContact) AS contact
      FROM attendance LEFT JOIN visitors ON visitors.id = visitorId
      WHERE sessionId = ? AND isVisitor ORDER BY markedAt, attendance.id`,
     [sessionId],
   );
-  const presentIds = marks.map(({ studentId }) => studentId);
-  return { session, students, presentIds, visitors, count: marks.length + visitors.length };
-}

@@ -1,7 +1,10 @@
+import type { SessionInput } from '@rollbook/core/sessions/form';
 import { type Standing, standingOf } from '@rollbook/core/sessions/status';
-import { likelySpan, type Span } from '@rollbook/core/sessions/times';
+import { likelySpan } from '@rollbook/core/sessions/times';
+import type { Named } from '@rollbook/core/students/names';
 import type { Session } from '@rollbook/core/tables/tables';
 import { addDays, clockRange, type Day, dayOf, type Period, timeOf, weekdayOf } from '@rollbook/core/time/days';
+import { type RollVisitor, visitorsAt } from '../attendance/queries';
 import type { Reader } from '../store/reader';
 
 export interface SessionSummary
@@ -15,7 +18,8 @@ export interface SessionDetail {
   session: Session;
   standing: Standing;
   count: number;
-  visitorCount: number;
+  students: Named[];
+  visitors: RollVisitor[];
 }
 
 /** The sessions that start in a period, earliest first. */
@@ -40,23 +44,24 @@ export const countMarks = async (db: Reader, sessionId: string): Promise<number>
 export async function sessionDetail(db: Reader, id: string): Promise<SessionDetail | null> {
   const session = await db.find('sessions', id);
   if (!session) return null;
-  const visitorCount = await db.value<number>('SELECT count(*) FROM attendance WHERE sessionId = ? AND isVisitor', [
-    id,
-  ]);
+  const students = await db.query<Named>(
+    'SELECT firstName, lastName FROM attendance JOIN students ON students.id = studentId WHERE sessionId = ?',
+    [id],
+  );
+  const visitors = await visitorsAt(db, id);
   return {
     session,
     standing: standingOf(session, await db.clubTime()),
-    count: await countMarks(db, id),
-    visitorCount: visitorCount ?? 0,
+    count: students.length + visitors.length,
+    students,
+    visitors,
   };
 }
 
 const RECENT_DAYS = 28;
 
-export type SessionDraft = Pick<Session, 'kind' | 'location'> & Span & { title: string | null };
-
 /** What a new session on a day most likely is: the latest training on that weekday, or else one at the usual place. */
-export async function likelySession(db: Reader, day: Day): Promise<SessionDraft> {
+export async function likelySession(db: Reader, day: Day): Promise<SessionInput> {
   const recent = await db.rows(
     'sessions',
     "WHERE startsAt BETWEEN ? AND ? AND kind = 'training' AND status <> 'cancelled' ORDER BY startsAt DESC",
@@ -69,7 +74,8 @@ export async function likelySession(db: Reader, day: Day): Promise<SessionDraft>
     ({ startsAt }) => weekdayOf(dayOf(startsAt)) === weekdayOf(day) && !planned.has(timeOf(startsAt)),
   );
   return {
-    title: usual?.title ?? null,
+    title: usual?.title ?? '',
+    notes: null,
     kind: 'training',
     location: (usual ?? recent[0])?.location ?? null,
     ...likelySpan(day, usual),

@@ -55,7 +55,7 @@ test('a cancelled session keeps its marks, and is restored as held if it has any
   expect(await restoreSession(store, id)).toMatchObject({ status: 'planned' });
   await cancelSession(store, id);
   await addVisitor(store, id, { name: 'Sam Trial' });
-  expect(await detail()).toMatchObject({ standing: 'cancelled', count: 1, visitorCount: 1 });
+  expect(await detail()).toMatchObject({ standing: 'cancelled', count: 1, visitors: [{ name: 'Sam Trial' }] });
   expect(await restoreSession(store, id)).toMatchObject({ status: 'held' });
 });
 
@@ -79,5 +79,5 @@ test('a new session is proposed from the same weekday, unless that class is alre
   const { store } = await planned({ location: 'Mat 2' });
   const likely = (day: string) => store.read((db) => likelySession(db, day));
   expect(await likely('2027-03-22')).toMatchObject({ title: 'Fundamentals', endsAt: '2027-03-22T20:30' });
-  expect(await likely('2027-03-15')).toMatchObject({ title: null, location: 'Mat 2', startsAt: '2027-03-15T18:00' });
+  expect(await likely('2027-03-15')).toMatchObject({ title: '', location: 'Mat 2', startsAt: '2027-03-15T18:00' });
 });

@@ -1,0 +1,69 @@
+import type { Roll } from '@rollbook/client/attendance/queries';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useProblemText } from '../../i18n/use-problem-text';
+import { Button } from '../../ui/buttons';
+import { Banner } from '../../ui/feedback/banner';
+import { Row } from '../../ui/layout/stack';
+import { useGoBack } from '../../ui/layout/use-go-back';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme/tokens';
+import type { Ticks } from './use-ticks';
+
+interface Props {
+  roll: Roll;
+  failures: Ticks['failures'];
+  onAddVisitor(): void;
+}
+
+/** Notices stand under the list, where their coming and going moves no row. The count is of saved marks only. */
+export function RollFooter({ roll: { session, count, visitors }, failures, onAddVisitor }: Props): ReactElement {
+  const { t } = useTranslation();
+  const problemText = useProblemText();
+  const goBack = useGoBack(`/sessions/${session.id}`);
+  const failure = failures.at(-1);
+  return (
+    <>
+      {failure && (
+        <Banner
+          tone="accent"
+          message={t('attendance.notSaved', { name: failure.name, reason: problemText(failure.error) })}
+        />
+      )}
+      {session.status === 'cancelled' && <Banner tone="caution" message={t('sessions.notCounted')} />}
+      <Row wrap>
+        <View role="status" style={styles.count}>
+          <Text variant="figure">{t('sessions.present', { count })}</Text>
+          <Text variant="small" tone="muted">
+            {visitors.length > 0 ? t('attendance.visitors', { count: visitors.length }) : t('attendance.savedAtOnce')}
+          </Text>
+        </View>
+        <Row wrap style={styles.buttons}>
+          <Button
+            kind="secondary"
+            label={t('attendance.addVisitor')}
+            icon={UserPlus}
+            onPress={onAddVisitor}
+            style={styles.button}
+          />
+          <Button label={t('common.done')} onPress={goBack} style={styles.button} />
+        </Row>
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: {
+    flexGrow: 1,
+    flexBasis: 280,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
+  buttons: { flexGrow: 1, flexBasis: 280 },
+  button: { flexGrow: 1, flexBasis: 136 },
+});

@@ -1,0 +1,66 @@
+import { removeMark, undoRemoveMark } from '@rollbook/client/attendance/actions';
+import type { RollVisitor } from '@rollbook/client/attendance/queries';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../ui/buttons';
+import { Tag } from '../../ui/chips';
+import { useToast } from '../../ui/feedback/toast';
+import { useAttempt } from '../../ui/feedback/use-attempt';
+import { Row } from '../../ui/layout/stack';
+import { CheckRow } from '../../ui/lists/check-row';
+import { ListRow } from '../../ui/lists/list-row';
+import { useClub } from '../club';
+import type { Tap } from './use-ticks';
+
+interface StudentProps extends Tap {
+  hasFailed: boolean;
+  onTap(tap: Tap): void;
+}
+
+/** Takes only plain values, so that a tap draws one row again and not the list. */
+export const StudentRow = memo(function StudentRow({
+  studentId,
+  name,
+  present,
+  hasFailed,
+  onTap,
+}: StudentProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <CheckRow
+      title={name}
+      checked={present}
+      onChange={(checked) => onTap({ studentId, name, present: checked })}
+      trailing={hasFailed && <Tag label={t('attendance.rowNotSaved')} tone="caution" />}
+    />
+  );
+});
+
+export const VisitorRow = memo(function VisitorRow({ markId, name, contact }: RollVisitor): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useClub();
+  const toast = useToast();
+  const attempt = useAttempt();
+
+  async function remove(): Promise<void> {
+    await removeMark(store, markId);
+    toast(t('attendance.visitorRemoved', { name }), {
+      label: t('common.undo'),
+      onPress: () => attempt(() => undoRemoveMark(store, markId)),
+    });
+  }
+
+  const trailing = (
+    <Row gap="xs">
+      <Tag label={t('attendance.visitor')} />
+      <IconButton
+        label={t('attendance.removeVisitor', { name })}
+        icon={X}
+        tone="muted"
+        onPress={() => attempt(remove)}
+      />
+    </Row>
+  );
+  return <ListRow title={name} subtitle={contact ?? undefined} trailing={trailing} />;
+});

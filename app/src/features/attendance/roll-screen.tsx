@@ -1,0 +1,96 @@
+import { type Roll, rollOf } from '@rollbook/client/attendance/queries';
+import { dayOf } from '@rollbook/core/time/days';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { Screen } from '../../ui/layout/screen';
+import { List } from '../../ui/lists/list';
+import { SearchBar } from '../../ui/search-bar';
+import { useClubQuery } from '../club';
+import { SessionGone, useSessionTimes } from '../sessions';
+import { RollFooter } from './roll-footer';
+import { StudentRow, VisitorRow } from './roll-rows';
+import { type RollLine, useRollLines } from './use-roll-lines';
+import { useTicks } from './use-ticks';
+import { VisitorDialog } from './visitor-dialog';
+
+export function RollScreen(): ReactElement | null {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const roll = useClubQuery(rollOf, id);
+  if (!roll) return roll === null ? <SessionGone /> : null;
+  return <OpenRoll key={roll.session.id} roll={roll} />;
+}
+
+function OpenRoll({ roll }: { roll: Roll }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const timesOf = useSessionTimes();
+  const [search, setSearch] = useState('');
+  const [isAddingVisitor, setAddingVisitor] = useState(false);
+  const lines = useRollLines(roll, search);
+  const { ticked, tick, failures } = useTicks(roll);
+  const { session } = roll;
+
+  function renderLine({ item: { id, name, visitor } }: { item: RollLine }): ReactElement {
+    if (visitor) return <VisitorRow {...visitor} />;
+    const hasFailed = failures.some(({ studentId }) => studentId === id);
+    return <StudentRow studentId={id} name={name} present={ticked.has(id)} hasFailed={hasFailed} onTap={tick} />;
+  }
+
+  function finishVisitor(): void {
+    setAddingVisitor(false);
+    setSearch('');
+  }
+
+  return (
+    <Screen
+      title={session.title}
+      subtitle={t('sessions.dayAndTime', { day: format.day(dayOf(session.startsAt), 'short'), time: timesOf(session) })}
+      back={`/sessions/${session.id}`}
+      toolbar={<SearchBar label={t('attendance.search')} value={search} onChange={setSearch} />}
+      footer={<RollFooter roll={roll} failures={failures} onAddVisitor={() => setAddingVisitor(true)} />}
+      scroll={false}
+    >
+      {lines.length === 0 ? (
+        <NobodyListed isSearching={search !== ''} />
+      ) : (
+        <List
+          startsOverOn={search}
+          data={lines}
+          renderItem={renderLine}
+          keyExtractor={({ id }) => id}
+          getItemType={({ visitor }) => (visitor ? 'visitor' : 'student')}
+        />
+      )}
+      {isAddingVisitor && (
+        <VisitorDialog
+          sessionId={session.id}
+          likelyName={lines.length === 0 ? search : ''}
+          onAdded={finishVisitor}
+          onClose={() => setAddingVisitor(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function NobodyListed({ isSearching }: { isSearching: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  if (isSearching)
+    return (
+      <EmptyState icon={SearchX} title={t('attendance.noMatch.title')} message={t('attendance.noMatch.message')} />
+    );
+  return (
+    <EmptyState
+      icon={Users}
+      title={t('attendance.noStudents.title')}
+      message={t('attendance.noStudents.message')}
+      action={{ label: t('attendance.noStudents.action'), onPress: () => router.push('/students/new') }}
+    />
+  );
+}

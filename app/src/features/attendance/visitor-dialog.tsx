@@ -1,0 +1,52 @@
+import { addVisitor } from '@rollbook/client/attendance/actions';
+import { visitors } from '@rollbook/core/tables/people';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { Button } from '../../ui/buttons';
+import { Dialog } from '../../ui/feedback/dialog';
+import { Form } from '../../ui/forms/form';
+import { TextField } from '../../ui/forms/text-field';
+import { useSchemaForm } from '../../ui/forms/use-form';
+import { useSave } from '../../ui/forms/use-save';
+import { useClub } from '../club';
+
+const visitorForm = object(visitors.fields);
+
+interface Props {
+  sessionId: string;
+  likelyName: string;
+  onAdded(): void;
+  onClose(): void;
+}
+
+export function VisitorDialog({ sessionId, likelyName, onAdded, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useClub();
+  const form = useSchemaForm(visitorForm, { name: likelyName, contact: null });
+  const save = useSave(form, async (visitor) => {
+    await addVisitor(store, sessionId, visitor);
+    onAdded();
+  });
+  const actions = (
+    <>
+      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
+      <Button label={t('common.add')} busy={save.busy} onPress={save.submit} />
+    </>
+  );
+  return (
+    <Dialog title={t('attendance.addVisitor')} onClose={onClose} actions={actions}>
+      <Form save={save}>
+        <TextField
+          control={form.control}
+          name="name"
+          label={t('attendance.visitorName')}
+          autoFocus
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <TextField control={form.control} name="contact" label={t('attendance.visitorContact')} optional />
+      </Form>
+    </Dialog>
+  );
+}

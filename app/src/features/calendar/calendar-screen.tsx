@@ -1,0 +1,77 @@
+import { hasSessions, sessionsIn } from '@rollbook/client/sessions/queries';
+import { byStartDay, type CalendarView, periodShown } from '@rollbook/core/sessions/calendar';
+import { type Day, daysOf } from '@rollbook/core/time/days';
+import { useRouter } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Fab } from '../../ui/buttons';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { Screen } from '../../ui/layout/screen';
+import { Column } from '../../ui/layout/stack';
+import { useIsWide } from '../../ui/layout/use-is-wide';
+import { useClub, useClubQuery } from '../club';
+import { SyncBadge } from '../sync';
+import { CompactMonth } from './compact-month';
+import { DayAgenda } from './day-agenda';
+import type { Page } from './page';
+import { Pager } from './pager';
+import { TodaysClasses } from './todays-classes';
+import { WideGrid } from './wide-grid';
+
+export function CalendarScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const isWide = useIsWide();
+  const { club, today } = useClub();
+  const [view, setView] = useState<CalendarView>('month');
+  // Until a day is chosen the calendar follows today, also past midnight.
+  const [choice, choose] = useState<Day | null>(null);
+  const chosenDay = choice ?? today;
+  const period = periodShown(view, chosenDay, club.weekStart);
+  const isStarted = useClubQuery(hasSessions);
+  const days = byStartDay(useClubQuery(sessionsIn, period) ?? []);
+
+  const onPlan = (day: Day): void => router.push({ pathname: '/sessions/new', params: { day } });
+  const page: Page = { period, today, chosenDay, sessionsOn: (day) => days.get(day) ?? [], onPlan };
+  const plan = { label: t('calendar.plan'), icon: Plus, onPress: () => onPlan(chosenDay) };
+
+  function showWeek(day: Day): void {
+    choose(day);
+    setView('week');
+  }
+
+  return (
+    <Screen
+      title={t('calendar.title')}
+      subtitle={club.name}
+      width="full"
+      actions={
+        <>
+          <SyncBadge />
+          {isStarted && isWide && <Button {...plan} />}
+        </>
+      }
+      fab={isStarted && !isWide && <Fab {...plan} />}
+    >
+      {isStarted === false && (
+        <EmptyState icon={CalendarPlus} title={t('calendar.empty')} message={t('calendar.emptyHint')} action={plan} />
+      )}
+      {isStarted && (
+        <>
+          <TodaysClasses />
+          <Column gap="sm">
+            <Pager page={page} view={view} onView={setView} onChoose={choose} />
+            {isWide && <WideGrid page={page} view={view} onShowWeek={showWeek} />}
+            {!isWide && view === 'month' && <CompactMonth page={page} onChoose={choose} />}
+          </Column>
+          {!isWide &&
+            (view === 'month' ? [chosenDay] : daysOf(period)).map((day) => (
+              <DayAgenda key={day} page={page} day={day} />
+            ))}
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { type Day, monthOf } from '@rollbook/core/time/days';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../i18n/use-format';
+import { Icon } from '../../ui/icon';
+import { space, TARGET } from '../../ui/theme/tokens';
+import { useColors } from '../../ui/theme/use-colors';
+import { Touchable } from '../../ui/touchable';
+import { KIND_ICONS } from '../sessions';
+import { DayGrid, DayNumber } from './day-grid';
+import type { Page } from './page';
+
+const KIND_SIZE = 11;
+
+/** A month for a phone: each day shows which kinds of session it has. */
+export function CompactMonth({ page, onChoose }: { page: Page; onChoose(day: Day): void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const colors = useColors();
+
+  function renderDay(day: Day): ReactElement {
+    const sessions = page.sessionsOn(day);
+    const kinds = new Set(sessions.filter(({ status }) => status !== 'cancelled').map(({ kind }) => kind));
+    const isChosen = day === page.chosenDay;
+    return (
+      <Touchable
+        aria-label={t('calendar.dayWithSessions', { day: format.day(day, 'weekday'), count: sessions.length })}
+        aria-current={isChosen || undefined}
+        onPress={() => onChoose(day)}
+        style={[
+          styles.day,
+          isChosen && { backgroundColor: colors.soft.accent, boxShadow: `inset 0 -2px 0 ${colors.accent}` },
+        ]}
+      >
+        <DayNumber day={day} isToday={day === page.today} isOutside={monthOf(day) !== monthOf(page.chosenDay)} />
+        <View style={styles.kinds}>
+          {[...kinds].map((kind) => (
+            <Icon key={kind} icon={KIND_ICONS[kind]} tone={kind} size={KIND_SIZE} strokeWidth={2.5} />
+          ))}
+        </View>
+      </Touchable>
+    );
+  }
+
+  return <DayGrid period={page.period} renderDay={renderDay} />;
+}
+
+const styles = StyleSheet.create({
+  day: { flexGrow: 1, minHeight: TARGET, paddingTop: space.xs, alignItems: 'center', gap: 2 },
+  kinds: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 1 },
+});

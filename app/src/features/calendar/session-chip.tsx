@@ -1,0 +1,58 @@
+import type { SessionSummary } from '@rollbook/client/sessions/queries';
+import { timeOf } from '@rollbook/core/time/days';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../i18n/use-format';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout/stack';
+import { Text } from '../../ui/text';
+import { RADIUS, space, TARGET } from '../../ui/theme/tokens';
+import { useColors } from '../../ui/theme/use-colors';
+import { Touchable } from '../../ui/touchable';
+import { KIND_ICONS } from '../sessions';
+import { useSessionWords } from './use-session-words';
+
+export function SessionChip({ session, isRoomy }: { session: SessionSummary; isRoomy: boolean }): ReactElement {
+  const router = useRouter();
+  const format = useFormat();
+  const colors = useColors();
+  const { state, spoken } = useSessionWords(session);
+  const { id, title, kind, startsAt, standing } = session;
+  const isCancelled = standing === 'cancelled';
+  const tone = isCancelled ? 'muted' : kind;
+  return (
+    <Touchable
+      aria-label={spoken}
+      onPress={() => router.push(`/sessions/${id}`)}
+      style={[styles.chip, { backgroundColor: colors.soft[tone] }]}
+    >
+      <Row gap="xs">
+        <Icon icon={KIND_ICONS[kind]} tone={tone} size={14} />
+        <Text variant="small" tone={tone} numberOfLines={1}>
+          {format.time(timeOf(startsAt))}
+        </Text>
+      </Row>
+      <Text variant="label" numberOfLines={isRoomy ? 3 : 1} style={isCancelled && styles.cancelled}>
+        {title}
+      </Text>
+      {isRoomy && standing !== 'planned' && (
+        <Text variant="small" tone="muted">
+          {state}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: TARGET,
+    marginHorizontal: space.xs,
+    marginBottom: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: RADIUS,
+  },
+  cancelled: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,52 @@
+import type { SessionSummary } from '@rollbook/client/sessions/queries';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout/stack';
+import { useRowStyle } from '../../ui/lists/row-style';
+import { Text } from '../../ui/text';
+import { RADIUS, space } from '../../ui/theme/tokens';
+import { useColors } from '../../ui/theme/use-colors';
+import { Touchable } from '../../ui/touchable';
+import { KIND_ICONS, StandingTag } from '../sessions';
+import { useSessionWords } from './use-session-words';
+
+interface Props {
+  session: SessionSummary;
+  label?: string;
+  trailing?: ReactNode;
+  onPress(): void;
+}
+
+export function SessionRow({ session, label, trailing, onPress }: Props): ReactElement {
+  const colors = useColors();
+  const { state, timeAndPlace, spoken } = useSessionWords(session);
+  const { title, kind, standing } = session;
+  return (
+    <Touchable aria-label={label ?? spoken} onPress={onPress} style={[useRowStyle(), styles.row]}>
+      <View style={[styles.kind, { backgroundColor: colors.soft[kind] }]}>
+        <Icon icon={KIND_ICONS[kind]} tone={kind} />
+      </View>
+      <View style={styles.words}>
+        <Row wrap style={styles.titleLine}>
+          <Text variant="strong" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          {standing !== 'planned' && <StandingTag standing={standing} label={state} />}
+        </Row>
+        <Text variant="small" tone="muted" numberOfLines={2}>
+          {timeAndPlace}
+        </Text>
+      </View>
+      {trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, paddingHorizontal: space.md, paddingVertical: space.sm },
+  kind: { padding: space.sm, borderRadius: RADIUS },
+  words: { flex: 1 },
+  titleLine: { rowGap: 0 },
+  title: { flexShrink: 1 },
+});

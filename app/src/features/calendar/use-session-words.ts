@@ -1,0 +1,22 @@
+import type { SessionSummary } from '@rollbook/client/sessions/queries';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { useSessionTimes } from '../sessions';
+
+interface Words {
+  /** The count once it has been held, else how it stands. */
+  state: string;
+  timeAndPlace: string;
+  /** All that a row or a chip shows by colour, icon or text, for a screen reader. */
+  spoken: string;
+}
+
+export function useSessionWords(session: SessionSummary): Words {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const times = useSessionTimes()(session);
+  const { title, kind, location, standing, count } = session;
+  const state = standing === 'held' ? t('sessions.present', { count }) : t(`sessions.standings.${standing}`);
+  const timeAndPlace = location ? format.list([times, location]) : times;
+  return { state, timeAndPlace, spoken: format.list([title, t(`sessions.kinds.${kind}`), timeAndPlace, state]) };
+}
