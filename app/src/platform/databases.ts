@@ -36,7 +36,7 @@ async function open(name: string): Promise<SqlDatabase> {
         throw error;
       }
     },
-    async close() {
+    async close(): Promise<void> {
       for (const statement of idle.values()) await statement.finalizeAsync();
       idle.clear();
       await database.closeAsync();

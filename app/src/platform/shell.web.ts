@@ -1,4 +1,4 @@
-export const restartApp = (): void => location.reload();
+export const restartApp = (): void => location.assign('/');
 
 /** The service worker keeps the app's own files, so that it starts without a network. */
 export function keepAppOffline(): void {

@@ -1,0 +1,1 @@
+export { ClubPickerScreen as default } from '../../features/club';

@@ -1,0 +1,1 @@
+export { JoinClubScreen as default } from '../../features/club';

@@ -1,0 +1,1 @@
+export { CreateClubScreen as default } from '../../features/club';

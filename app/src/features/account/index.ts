@@ -1,0 +1,3 @@
+export { DeviceContext, useDevice, useDeviceState } from './device-context';
+export { SignInScreen } from './sign-in-screen';
+export { SignOutRow } from './sign-out-row';

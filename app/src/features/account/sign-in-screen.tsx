@@ -1,0 +1,26 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/buttons';
+import { AddressStep } from './address-step';
+import { CodeStep } from './code-step';
+import { Cover } from './cover';
+import { useDevice, useDeviceState } from './device-context';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const { user } = useDeviceState();
+  const [{ email, isSent }, setStep] = useState({ email: user?.email ?? '', isSent: false });
+  return (
+    <Cover>
+      {isSent ? (
+        <CodeStep email={email} onChangeAddress={() => setStep({ email, isSent: false })} />
+      ) : (
+        <AddressStep email={email} isReturning={!!user} onSent={(sentTo) => setStep({ email: sentTo, isSent: true })} />
+      )}
+      {user && (
+        <Button kind="secondary" label={t('account.signIn.continueOffline')} onPress={() => device.continueOffline()} />
+      )}
+    </Cover>
+  );
+}

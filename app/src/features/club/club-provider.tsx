@@ -1,0 +1,32 @@
+import type { OpenClub } from '@rollbook/client/account/open-club';
+import { clubStanding } from '@rollbook/client/club/standing';
+import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { useDeviceState } from '../account';
+import { ClubContext } from './club-context';
+import { DownloadScreen } from './download-screen';
+import { useStoreQuery } from './use-store-query';
+import { useToday } from './use-today';
+
+/** Shows its screens once the open club is whole on this device. */
+export function ClubProvider({ children }: PropsWithChildren): ReactNode {
+  const { open } = useDeviceState();
+  return (
+    open && (
+      <OpenClubProvider key={open.id} open={open}>
+        {children}
+      </OpenClubProvider>
+    )
+  );
+}
+
+function OpenClubProvider({ open, children }: PropsWithChildren<{ open: OpenClub }>): ReactNode {
+  const { store } = open;
+  const standing = useStoreQuery(store, 'everything', clubStanding, []);
+  const today = useToday(standing?.club.timeZone ?? 'UTC');
+  const current = useMemo(
+    () => standing && { ...standing, store, userId: store.context.userId, today },
+    [standing, store, today],
+  );
+  if (current === undefined) return null;
+  return current ? <ClubContext value={current}>{children}</ClubContext> : <DownloadScreen open={open} />;
+}

@@ -1,0 +1,6 @@
+export { useClub } from './club-context';
+export { ClubPickerScreen } from './club-picker-screen';
+export { ClubProvider } from './club-provider';
+export { CreateClubScreen } from './create-club-screen';
+export { JoinClubScreen } from './join-club-screen';
+export { useClubQuery } from './use-club-query';

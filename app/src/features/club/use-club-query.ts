@@ -1,0 +1,14 @@
+import { useIsFocused } from 'expo-router';
+import { useClub } from './club-context';
+import { type Query, useStoreQuery } from './use-store-query';
+
+/**
+ * A query's result, kept up to date while the screen is focused. It is undefined only until the first result.
+ * The query must be a module's own function, and its arguments are compared as JSON.
+ */
+export function useClubQuery<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useStoreQuery(useClub().store, useIsFocused() ? 'rows' : 'nothing', query, args);
+}

@@ -1,0 +1,2 @@
+export { CrashScreen, NotFoundScreen } from './notice-screens';
+export { RootLayout } from './root-layout';

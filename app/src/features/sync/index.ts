@@ -1,0 +1,2 @@
+export { SyncBadge } from './sync-badge';
+export { useSync } from './use-sync';

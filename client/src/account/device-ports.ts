@@ -1,0 +1,13 @@
+import type { Clock, DatabaseFiles, Fetch, KeyValueStore, NewId } from '../ports';
+
+export interface DevicePorts {
+  serverUrl: string;
+  fetch: Fetch;
+  databases: DatabaseFiles;
+  /** How many clubs the device can hold, over all of its accounts. */
+  mostDatabases: number;
+  settings: KeyValueStore;
+  secrets: KeyValueStore;
+  clock: Clock;
+  newId: NewId;
+}

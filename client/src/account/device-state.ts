@@ -1,0 +1,61 @@
+import type { User } from '@rollbook/core/sync/wire';
+import { type Catalogue, type Catalogues, EMPTY_CATALOGUE } from './catalogue';
+import type { OpenClub } from './open-club';
+
+export interface DeviceState {
+  user: User | null;
+  /** After "Continue offline" a rejected token is `setAside`, and Sign-in stays away until it is asked for. */
+  token: 'accepted' | 'rejected' | 'setAside';
+  catalogues: Catalogues;
+  open: OpenClub | null;
+  /** A club's database would not open or could not be removed. */
+  storageFailed: boolean;
+}
+
+export type DeviceEvent =
+  | { type: 'signedIn'; user: User }
+  | { type: 'signedOut' }
+  | { type: 'tokenRejected' }
+  | { type: 'continuedOffline' }
+  | { type: 'askedToSignIn' }
+  | { type: 'cataloguesChanged'; catalogues: Catalogues }
+  | { type: 'clubOpened'; club: OpenClub }
+  | { type: 'clubClosed' }
+  | { type: 'storageFailed' };
+
+export const FIRST_STATE: DeviceState = {
+  user: null,
+  token: 'accepted',
+  catalogues: {},
+  open: null,
+  storageFailed: false,
+};
+
+export function reduce(state: DeviceState, event: DeviceEvent): DeviceState {
+  switch (event.type) {
+    case 'signedIn':
+      return { ...state, user: event.user, token: 'accepted' };
+    case 'signedOut':
+      return { ...FIRST_STATE, catalogues: state.catalogues };
+    case 'tokenRejected':
+      return state.token === 'accepted' ? { ...state, token: 'rejected' } : state;
+    case 'continuedOffline':
+      return state.token === 'rejected' ? { ...state, token: 'setAside' } : state;
+    case 'askedToSignIn':
+      return state.token === 'setAside' ? { ...state, token: 'rejected' } : state;
+    case 'cataloguesChanged':
+      return { ...state, catalogues: event.catalogues };
+    case 'clubOpened':
+      return { ...state, open: event.club, storageFailed: false };
+    case 'clubClosed':
+      return { ...state, open: null, storageFailed: false };
+    case 'storageFailed':
+      return { ...state, storageFailed: true };
+  }
+}
+
+export const needsSignIn = ({ user, token }: DeviceState): boolean => !user || token === 'rejected';
+
+/** The signed-in account's clubs. No other account's are ever shown. */
+export const catalogueOf = ({ user, catalogues }: DeviceState): Catalogue =>
+  (user && catalogues[user.id]) ?? EMPTY_CATALOGUE;

@@ -1,0 +1,30 @@
+import type { Call } from '../server/requests';
+import { ClubStore } from '../store/club-store';
+import { Syncer } from '../sync/syncer';
+import type { DevicePorts } from './device-ports';
+
+export interface OpenClub {
+  id: string;
+  store: ClubStore;
+  syncer: Syncer;
+}
+
+export async function openClubFile(
+  { databases, clock, newId }: DevicePorts,
+  file: string,
+  { clubId, userId, call }: { clubId: string; userId: string; call: Call },
+): Promise<OpenClub> {
+  const sql = await databases.open(file);
+  try {
+    const store = await ClubStore.open(sql, { clubId, userId, clock, newId });
+    return { id: clubId, store, syncer: new Syncer(store, call, clock) };
+  } catch (error) {
+    await sql.close();
+    throw error;
+  }
+}
+
+export async function closeClubFile({ store, syncer }: OpenClub): Promise<void> {
+  syncer.stop();
+  await store.close();
+}
