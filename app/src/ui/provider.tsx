@@ -4,6 +4,8 @@ import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { PaperProvider } from 'react-native-paper';
 import { i18n } from '../i18n/i18n';
+// Loaded with the root, ahead of the router's history listener.
+import './forms/use-browser-guard';
 import { ConfirmProvider } from './feedback/confirm';
 import { ToastProvider } from './feedback/toast';
 import { LetteringProvider } from './theme/lettering';

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   rail: { borderRightWidth: 1 },
   railTabs: { padding: space.sm, gap: space.xs },
   railTab: { paddingVertical: space.md, borderRadius: RADIUS },
-  wordmark: { paddingTop: 35, paddingBottom: 19 },
+  wordmark: { paddingTop: 37, paddingBottom: 25 },
   tab: {
     minHeight: ROW_HEIGHT,
     paddingVertical: space.sm,

@@ -26,11 +26,11 @@ function Frame({ state, navigation, children }: FrameProps): ReactElement {
 
   // The calendar stays underneath every other tab: it keeps its month, and Back leads to it.
   function open(tab: Tab): void {
-    const routes = [...new Set([HOME.route, tab.route])].map((name) => {
-      const kept = state.routes.find((other) => other.name === name);
-      return { name, key: kept?.key, params: kept?.params };
-    });
-    navigation.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
+    const routes = [...new Set([HOME.route, tab.route])].map(
+      (name) => state.routes.find((kept) => kept.name === name) ?? { name, key: name },
+    );
+    // A whole state keeps the stack's key, which the browser's history needs to see a step and not a new start.
+    navigation.dispatch(CommonActions.reset({ ...state, index: routes.length - 1, routes }));
   }
 
   return (

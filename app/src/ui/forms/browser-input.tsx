@@ -10,6 +10,9 @@ import { useSubmit } from './form';
 /** The browser reports a half-typed date as empty. This stands for it, so that it is refused and not dropped. */
 const UNFINISHED = 'unfinished';
 
+/** The face that React Native for Web gives every other text. */
+const PLATFORM_FACE = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 /** The browser's own date or time input, whose values are already our `Day` and `Time`. */
 export function BrowserInput({
   type,
@@ -41,7 +44,7 @@ export function BrowserInput({
         boxSizing: 'border-box',
         width: '100%',
         appearance: 'none',
-        fontFamily: 'system-ui, sans-serif',
+        fontFamily: PLATFORM_FACE,
         fontSize: TYPE.body.fontSize,
         color: value ? colors.ink : colors.muted,
         colorScheme: scheme === 'dark' ? 'dark' : 'light',

@@ -52,8 +52,8 @@ export function Header({ title, subtitle, back, actions }: HeaderProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  wide: { minHeight: 88, paddingTop: space.lg },
+  header: { minHeight: 72, paddingHorizontal: space.lg, paddingVertical: space.md },
+  wide: { minHeight: 96, paddingTop: space.lg, paddingBottom: space.md },
   back: { marginLeft: -space.md, marginRight: -space.xs },
   titles: { flex: 1 },
   actions: { maxWidth: '60%', justifyContent: 'flex-end' },

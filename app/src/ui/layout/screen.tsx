@@ -50,7 +50,11 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={column}>
           <Header {...header} />
-          {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+          {toolbar && (
+            <View style={[styles.toolbar, !scroll && { borderBottomWidth: 1, borderColor: colors.rule }]}>
+              {toolbar}
+            </View>
+          )}
         </View>
         <View style={styles.fill}>
           {scroll ? (
