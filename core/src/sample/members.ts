@@ -80,7 +80,7 @@ export function generateMembers(setting: Setting): Member[] {
       ...course,
       stages: [
         { from: joinedOn, to: movesUpOn <= lastDay ? addDays(movesUpOn, -1) : lastDay, groups: groups[0] },
-        { from: movesUpOn > joinedOn ? movesUpOn : joinedOn, to: lastDay, groups: groups[1] },
+        { from: addDays(joinedOn, Math.max(0, daysBetween(joinedOn, movesUpOn))), to: lastDay, groups: groups[1] },
       ].filter(({ from, to }) => from <= to),
       lastDay,
       driftsFrom: drifts ? addDays(lastDay, -random.integer(22, 45)) : null,
