@@ -4,13 +4,15 @@ import { type Day, daysOf } from '@rollbook/core/time/days';
 import { useRouter } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Fab } from '../../ui/buttons';
 import { EmptyState } from '../../ui/feedback/empty-state';
-import { Screen } from '../../ui/layout/screen';
+import { END_CLEARANCE, Screen } from '../../ui/layout/screen';
 import { Column } from '../../ui/layout/stack';
 import { useIsWide } from '../../ui/layout/use-is-wide';
+import { space } from '../../ui/theme/tokens';
 import { useClub, useClubQuery } from '../club';
 import { SyncBadge } from '../sync';
 import { CompactMonth } from './compact-month';
@@ -28,6 +30,8 @@ export function CalendarScreen(): ReactElement {
   const [view, setView] = useState<CalendarView>('month');
   // Until a day is chosen the calendar follows today, also past midnight.
   const [choice, choose] = useState<Day | null>(null);
+  const scroller = useRef<ScrollView>(null);
+  const [todayHeight, setTodayHeight] = useState(0);
   const chosenDay = choice ?? today;
   const period = periodShown(view, chosenDay, club.weekStart);
   const isStarted = useClubQuery(hasSessions);
@@ -36,6 +40,12 @@ export function CalendarScreen(): ReactElement {
   const onPlan = (day: Day): void => router.push({ pathname: '/sessions/new', params: { day } });
   const page: Page = { period, today, chosenDay, sessionsOn: (day) => days.get(day) ?? [], onPlan };
   const plan = { label: t('calendar.plan'), icon: Plus, onPress: () => onPlan(chosenDay) };
+
+  // On a phone a day's sessions may lie below the edge, where choosing it would seem to do nothing.
+  function showDay(day: Day): void {
+    choose(day);
+    scroller.current?.scrollTo({ y: todayHeight + space.lg });
+  }
 
   function showWeek(day: Day): void {
     choose(day);
@@ -47,6 +57,7 @@ export function CalendarScreen(): ReactElement {
       title={t('calendar.title')}
       subtitle={club.name}
       width="full"
+      scroll={false}
       actions={
         <>
           <SyncBadge />
@@ -59,19 +70,25 @@ export function CalendarScreen(): ReactElement {
         <EmptyState icon={CalendarPlus} title={t('calendar.empty')} message={t('calendar.emptyHint')} action={plan} />
       )}
       {isStarted && (
-        <>
-          <TodaysClasses />
+        <ScrollView ref={scroller} contentContainerStyle={styles.content}>
+          <View onLayout={({ nativeEvent }) => setTodayHeight(nativeEvent.layout.height)}>
+            <TodaysClasses />
+          </View>
           <Column gap="sm">
             <Pager page={page} view={view} onView={setView} onChoose={choose} />
             {isWide && <WideGrid page={page} view={view} onShowWeek={showWeek} />}
-            {!isWide && view === 'month' && <CompactMonth page={page} onChoose={choose} />}
+            {!isWide && view === 'month' && <CompactMonth page={page} onChoose={showDay} />}
           </Column>
           {!isWide &&
             (view === 'month' ? [chosenDay] : daysOf(period)).map((day) => (
               <DayAgenda key={day} page={page} day={day} />
             ))}
-        </>
+        </ScrollView>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: END_CLEARANCE, gap: space.lg },
+});
