@@ -2,7 +2,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
+import { SAMPLE_CLUB } from '@rollbook/core/sample/setting';
+import type { ClubSize } from '@rollbook/core/sample/sizes';
+import { type LoadedClub, loadClub } from '@rollbook/server/testing/load-club';
 import getPort from 'get-port';
+import { openClub, signIn } from '../steps/account';
 import { type BrowserOptions, Device } from './device';
 import { Mailbox } from './mailbox';
 import { Server } from './server';
@@ -13,6 +17,8 @@ interface World {
   server: Server;
   /** Opens the app in a browser profile that has never seen it. */
   newDevice(options?: BrowserOptions): Promise<Device>;
+  /** Loads a generated club into the server, and opens it on a new device as its owner. */
+  sampleClub(size: ClubSize, options?: BrowserOptions): Promise<LoadedClub & { device: Device }>;
 }
 
 /** Each test has a server, a mail server and browser profiles of its own. */
@@ -53,5 +59,19 @@ export const test = base.extend<World>({
       devices.flatMap((device) => device.faults),
       'errors in the browser',
     ).toEqual([]);
+  },
+
+  sampleClub: async ({ server, mailbox, newDevice }, use) => {
+    await use(async (size, options) => {
+      const email = 'owner@example.com';
+      const device = await newDevice(options);
+      const verified = device.page.waitForResponse('/auth/verify');
+      await signIn(device.page, mailbox, email);
+      const { token } = await (await verified).json();
+      const club = await loadClub({ url: server.url, token, size });
+      await device.page.reload();
+      await openClub(device.page, SAMPLE_CLUB.name);
+      return { ...club, device };
+    });
   },
 });

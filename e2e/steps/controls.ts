@@ -1,0 +1,25 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+type Scope = Page | Locator;
+
+export const button = (scope: Scope, name: string | RegExp) => scope.getByRole('button', { name, exact: true });
+export const field = (scope: Scope, label: string) =>
+  scope.getByLabel(label, { exact: true }).filter({ visible: true });
+
+/** Screens further down the stack stay in the page, hidden. */
+export const shown = (scope: Scope, text: string | RegExp) =>
+  scope.getByText(text, { exact: true }).filter({ visible: true });
+
+export async function fill(scope: Scope, values: Record<string, string>) {
+  for (const [label, value] of Object.entries(values)) await field(scope, label).fill(value);
+}
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+
+/** The message must be tied to its field, as a screen reader finds it. */
+export async function expectProblem(scope: Scope, label: string, message: string | RegExp) {
+  await expect(field(scope, label)).toHaveAttribute('aria-invalid', 'true');
+  await expect(field(scope, label)).toHaveAccessibleDescription(message);
+}
+
+export const expectBadge = (page: Page, text: string | RegExp) => expect(shown(page, text)).toBeVisible();

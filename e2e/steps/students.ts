@@ -1,0 +1,18 @@
+import { expect, type Page } from '@playwright/test';
+import { button, fill, openTab, shown } from './controls';
+
+/** Each name is a first and a last name. Ends on the list of students. */
+export async function addStudents(page: Page, names: string[]) {
+  await openTab(page, 'Students');
+  await button(page, 'Add student').first().click();
+  for (const [added, name] of names.entries()) {
+    if (added > 0) {
+      await button(page, 'Save and add another').click();
+      await expect(shown(page, `${added} added so far`)).toBeVisible();
+    }
+    const [first, last] = name.split(' ');
+    await fill(page, { 'First name': first, 'Last name': last });
+  }
+  await button(page, 'Save').click();
+  await expect(page.getByRole('tab', { name: 'Students', selected: true })).toBeVisible();
+}
