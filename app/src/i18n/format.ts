@@ -49,7 +49,7 @@ export function createFormat(locale: string, t: TFunction): Format {
   const wallClock = (day: Day, time: Time, options: Intl.DateTimeFormatOptions): string =>
     formatter({ ...options, timeZone: 'UTC' }).format(Date.parse(`${at(day, time)}Z`));
   const numbers = new Intl.NumberFormat(locale);
-  const uses24Hours = !formatter({ hour: 'numeric' }).resolvedOptions().hour12;
+  const uses24Hours = wallClock(A_SUNDAY, '13:00', { hour: 'numeric' }).includes(numbers.format(13));
   const day: Format['day'] = (value, style = 'medium') => wallClock(value, '00:00', STYLES[style]);
   const time: Format['time'] = (value) =>
     wallClock(A_SUNDAY, value, { hour: uses24Hours ? '2-digit' : 'numeric', minute: '2-digit' });

@@ -1,8 +1,7 @@
-import { getLocales } from 'expo-localization';
 import { createFormat, type Format } from './format';
 import { i18n } from './i18n';
 
-const deviceFormat = createFormat(getLocales()[0].languageTag, i18n.t);
+const deviceFormat = createFormat(new Intl.DateTimeFormat().resolvedOptions().locale, i18n.t);
 
 /** Days, times and numbers as the device's locale writes them. */
 export const useFormat = (): Format => deviceFormat;

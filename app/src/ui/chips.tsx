@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Action } from './buttons';
@@ -23,15 +22,12 @@ interface ChipProps extends Action {
 export function Chip({ label, icon, selected, role = 'checkbox', onPress }: ChipProps): ReactElement {
   const colors = useColors();
   const tone = selected ? 'accent' : 'ink';
-  const shownIcon = icon ?? (selected ? Check : undefined);
   return (
     <Touchable
       {...(selected !== undefined && { role, 'aria-checked': selected })}
       onPress={onPress}
       style={[
         styles.chip,
-        // Without an icon the padding stands in for the tick, so that choosing moves no chip.
-        !shownIcon && styles.withoutIcon,
         selected
           ? {
               backgroundColor: colors.soft.accent,
@@ -41,7 +37,7 @@ export function Chip({ label, icon, selected, role = 'checkbox', onPress }: Chip
           : { backgroundColor: colors.surface, borderColor: colors.outline },
       ]}
     >
-      {shownIcon && <Icon icon={shownIcon} tone={selected ? 'accent' : 'muted'} size={ICON_SIZE} />}
+      {icon && <Icon icon={icon} tone={selected ? 'accent' : 'muted'} size={16} />}
       <Text variant="label" tone={tone} style={styles.label}>
         {label}
       </Text>
@@ -61,21 +57,19 @@ export function Tag({ label, tone = 'muted', icon }: { label: string; tone?: Ton
   );
 }
 
-const ICON_SIZE = 16;
-const ICON_GAP = 6;
-
 const styles = StyleSheet.create({
   chip: {
     minHeight: TARGET,
+    minWidth: TARGET,
     maxWidth: '100%',
     paddingHorizontal: space.md,
     borderWidth: 1,
     borderRadius: RADIUS,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: ICON_GAP,
+    justifyContent: 'center',
+    gap: 6,
   },
-  withoutIcon: { paddingHorizontal: space.md + (ICON_SIZE + ICON_GAP) / 2 },
   tag: {
     maxWidth: '100%',
     paddingHorizontal: space.sm,

@@ -7,9 +7,10 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
-import { Fab } from '../../ui/buttons';
+import { Button, Fab } from '../../ui/buttons';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
+import { useIsWide } from '../../ui/layout/use-is-wide';
 import { List } from '../../ui/lists/list';
 import { ListRow } from '../../ui/lists/list-row';
 import { Monogram } from '../../ui/lists/monogram';
@@ -25,6 +26,7 @@ export function StudentList({ students, selectedId, onOpen }: Props): ReactEleme
   const { t } = useTranslation();
   const format = useFormat();
   const router = useRouter();
+  const isWide = useIsWide();
   const [query, setQuery] = useState('');
   const found = useMemo(() => searchByName(students ?? [], query, fullName), [students, query]);
   const title = t('students.title');
@@ -64,7 +66,8 @@ export function StudentList({ students, selectedId, onOpen }: Props): ReactEleme
           onSubmit={() => query && found[0] && onOpen(found[0].id)}
         />
       }
-      fab={<Fab {...add} />}
+      actions={isWide && <Button {...add} />}
+      fab={!isWide && <Fab {...add} />}
     >
       <List
         data={found}

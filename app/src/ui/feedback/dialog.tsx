@@ -69,8 +69,8 @@ const styles = StyleSheet.create({
     boxShadow: FLOATING_SHADOW,
   },
   tall: { height: 600 },
-  title: { padding: 20, paddingBottom: space.md },
+  title: { padding: space.lg, paddingBottom: space.md },
   scroll: { flexGrow: 0 },
-  content: { paddingHorizontal: 20, paddingBottom: space.sm, gap: space.lg },
-  actions: { paddingHorizontal: 20, paddingVertical: space.lg, justifyContent: 'flex-end' },
+  content: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.lg },
+  actions: { padding: space.lg, justifyContent: 'flex-end' },
 });

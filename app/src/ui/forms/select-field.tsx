@@ -32,7 +32,9 @@ function OptionPicker({ title, value, options, onPick, onClose }: PickerProps): 
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const isLong = options.length >= SEARCHABLE_FROM;
-  const found = searchByName(options, query, ({ label }) => label);
+  // A long list starts with the present choice, which would otherwise be far out of view.
+  const ordered = [...options].sort((a, b) => Number(b.value === value) - Number(a.value === value));
+  const found = searchByName(ordered, query, ({ label }) => label);
   function pick(option: Option<Choice> | undefined): void {
     if (!option) return;
     onPick(option.value);

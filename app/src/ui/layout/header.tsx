@@ -43,7 +43,7 @@ export function Header({ title, subtitle, back, actions }: HeaderProps): ReactEl
         ) : null}
       </View>
       {actions && (
-        <Row gap="xs" wrap style={styles.actions}>
+        <Row wrap style={styles.actions}>
           {actions}
         </Row>
       )}

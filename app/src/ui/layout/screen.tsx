@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, space } from '../theme/tokens';
+import { COLUMN_WIDTH, RADIUS, space } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
 import { DocumentTitle } from './document-title';
 import { Header, type HeaderProps } from './header';
+import { useIsWide } from './use-is-wide';
 
 /** Room at the end of whatever scrolls, so that its last line can clear a floating button or a toast. */
 export const END_CLEARANCE = 88;
@@ -32,6 +33,7 @@ export function Screen({
 }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
   const column = width === 'column' && styles.column;
   return (
     <View
@@ -50,11 +52,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={column}>
           <Header {...header} />
-          {toolbar && (
-            <View style={[styles.toolbar, !scroll && { borderBottomWidth: 1, borderColor: colors.rule }]}>
-              {toolbar}
-            </View>
-          )}
+          {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         </View>
         <View style={styles.fill}>
           {scroll ? (
@@ -65,7 +63,17 @@ export function Screen({
               {children}
             </ScrollView>
           ) : (
-            <View style={[styles.fill, column]}>{children}</View>
+            <View style={[styles.fill, column]}>
+              <View
+                style={[
+                  styles.fill,
+                  !!toolbar && (isWide && column ? styles.sheet : styles.ruled),
+                  { borderColor: colors.rule },
+                ]}
+              >
+                {children}
+              </View>
+            </View>
           )}
           {fab && <View style={styles.fab}>{fab}</View>}
         </View>
@@ -84,6 +92,15 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   toolbar: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.sm },
   content: { flexGrow: 1, padding: space.lg, paddingTop: space.sm, paddingBottom: space.xl, gap: space.xl },
+  ruled: { borderTopWidth: 1 },
+  sheet: {
+    marginHorizontal: space.lg,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADIUS,
+    borderTopRightRadius: RADIUS,
+    overflow: 'hidden',
+  },
   fab: { position: 'absolute', right: space.lg, bottom: space.lg },
   footerRule: { borderTopWidth: 1 },
   footer: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },

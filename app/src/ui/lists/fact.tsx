@@ -8,7 +8,7 @@ import { useRowStyle } from './row-style';
 /** A labelled value on a detail screen, in full and ready to be copied. */
 export function Fact({ label, value, icon }: { label: string; value: string; icon?: IconType }): ReactElement {
   return (
-    <View style={[useRowStyle(), { paddingVertical: space.md, gap: space.lg }]}>
+    <View style={[useRowStyle(), { paddingVertical: space.md }]}>
       {icon && <Icon icon={icon} tone="muted" />}
       <View style={{ flex: 1 }}>
         <Text variant="small" tone="muted">
