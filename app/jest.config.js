@@ -5,6 +5,7 @@ const ES_MODULES = [
   '@formatjs',
   '@shopify',
   'color',
+  'country-to-currency',
   'lucide-react-native',
   'p-limit',
   'temporal-',
@@ -25,7 +26,6 @@ function project({ watchPlugins, ...preset }) {
 
 module.exports = {
   projects: [getIOSPreset(), getAndroidPreset()].map(project),
-  // better-sqlite3's addon belongs to the first test file that loads it in a process.
   maxWorkers: 2,
   testTimeout: 180_000,
 };

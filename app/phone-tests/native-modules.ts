@@ -1,0 +1,16 @@
+// Everything that needs a phone's native side and that jest-expo does not already replace.
+
+jest.mock('../src/platform/ports', () => ({ ports: require('./phone').ports }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// Nothing is laid out here, and a virtual list shows no rows until it has a size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const size = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: size(844),
+    measureFirstChildLayout: size(844),
+    measureItemLayout: size(56),
+  };
+});
