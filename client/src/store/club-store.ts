@@ -4,6 +4,7 @@ import { Editor } from './editor';
 import { migrate } from './migrations';
 import { Reader, type StoreContext } from './reader';
 import type { Transaction } from './transaction';
+import { reverse, type Undo } from './undo';
 
 export interface Commit {
   /** `user` for an action, whose rows now wait to be sent; `device` for syncing and housekeeping. */
@@ -34,6 +35,12 @@ export class ClubStore {
   /** Runs an action as one transaction, and resolves once it is on disk. */
   write<Result>(action: (db: Editor) => Promise<Result>): Promise<Result> {
     return this.transact('user', action);
+  }
+
+  /** As `write`, for an action that the user may take back. */
+  async writeWithUndo(action: (db: Editor) => Promise<unknown>): Promise<Undo> {
+    const steps = await this.write((db) => action(db).then(() => db.steps));
+    return () => this.write((db) => reverse(db, steps));
   }
 
   /** A transaction that is not the user's doing, and so gives sync nothing new to send. */

@@ -5,19 +5,21 @@ import { removed, restored } from './local-changes';
 import { IN_LIST, list } from './reader';
 import type { Transaction } from './transaction';
 
-/** Deletes rows and all that they take along, keeping each in its grave. */
-export async function removeRows(tx: Transaction, table: TableName, ids: readonly string[]): Promise<void> {
+/** Deletes rows and all that they take along, keeping each in its grave. Returns the ids that were there. */
+export async function removeRows(tx: Transaction, table: TableName, ids: readonly string[]): Promise<string[]> {
   const now = tx.context.clock.now();
   for (const link of linksTo(table, 'holds')) {
     const holder = await tx.value(`SELECT id FROM ${link.child} WHERE ${link.field} ${IN_LIST} LIMIT 1`, [list(ids)]);
     if (holder) throw new RuleError('hasAttendance');
   }
-  await tx.change(table, await tx.entries(table, ids), (entry) => removed(table, entry, now, null));
+  const live = (await tx.entries(table, ids)).filter(({ row }) => row);
+  await tx.change(table, live, (entry) => removed(table, entry, now, null));
   for (const link of linksTo(table, 'takesAlong')) {
     await tx.change(link.child, await tx.children(link, ids), (entry) =>
       removed(link.child, entry, now, entry.row?.[link.field] as string),
     );
   }
+  return live.map(({ id }) => id);
 }
 
 /** Brings rows back from their graves with all that they took along. Returns the ids that came back. */

@@ -4,9 +4,11 @@ import { parseRow } from '@rollbook/core/tables/rows';
 import type { WriteContext } from '@rollbook/core/tables/table';
 import { type AnyRow, linksFrom, mayWrite, type Row, roleIn, type TableName } from '@rollbook/core/tables/tables';
 import { removeRows, restoreRows } from './deletions';
+import type { Entry } from './entry';
 import { created, edited } from './local-changes';
 import { IN_LIST, list } from './reader';
 import { Transaction } from './transaction';
+import type { Step } from './undo';
 
 /** A field left out gets its default; a row left without an id gets a new one. */
 export type NewRow<T extends TableName> = Partial<Row<T>>;
@@ -14,6 +16,10 @@ export type Patch<T extends TableName> = Partial<Row<T>> & { id: string };
 
 /** What an action is handed. Each method checks its rows, throwing a `RuleError`, and marks them pending. */
 export class Editor extends Transaction {
+  /** What has been done so far, for Undo. */
+  readonly steps: Step[] = [];
+  private writeContext?: WriteContext & { role: Role };
+
   async create<T extends TableName>(table: T, input: NewRow<T>): Promise<Row<T>> {
     const [row] = await this.createAll(table, [input]);
     return row as Row<T>;
@@ -26,9 +32,7 @@ export class Editor extends Transaction {
     const rows = inputs.map((input) => parseRow(table, { ...input, id: input.id ?? this.context.newId() }, context));
     await this.requireParents(table, rows);
     const byId = new Map<string, AnyRow>(rows.map((row) => [row.id, row]));
-    await this.change(table, await this.entries(table, [...byId.keys()]), (entry) =>
-      created(table, entry, byId.get(entry.id) as AnyRow),
-    );
+    await this.write(table, [...byId.keys()], (entry) => created(table, entry, byId.get(entry.id) as AnyRow));
     return rows;
   }
 
@@ -42,30 +46,41 @@ export class Editor extends Transaction {
     if (patches.length === 0) return [];
     const context = await this.contextFor(table);
     const byId = new Map(patches.map((patch) => [patch.id, patch]));
-    const entries = await this.change(table, await this.entries(table, [...byId.keys()]), (entry) => {
+    const rows = await this.write(table, [...byId.keys()], (entry) => {
       if (!entry.row) throw new RuleError('gone');
       const given = Object.entries(byId.get(entry.id) ?? {}).filter(([, value]) => value !== undefined);
       return edited(table, entry, parseRow(table, { ...entry.row, ...Object.fromEntries(given) }, context));
     });
-    const rows = entries.map(({ row }) => row as Row<T>);
     await this.requireParents(table, rows);
-    return rows;
+    return rows as Row<T>[];
   }
 
   /** Also deletes what the rows take along. A session with attendance is refused. */
   async remove(table: TableName, ids: readonly string[]): Promise<void> {
     if (ids.length === 0) return;
     await this.contextFor(table);
-    await removeRows(this, table, ids);
+    this.steps.push({ table, did: 'remove', ids: await removeRows(this, table, ids) });
   }
 
   /** Undoes `remove`, or a deletion made elsewhere. Returns the ids that came back. */
   async restore(table: TableName, ids: readonly string[]): Promise<string[]> {
+    if (ids.length === 0) return [];
     await this.contextFor(table);
-    return restoreRows(this, table, ids);
+    const back = await restoreRows(this, table, ids);
+    this.steps.push({ table, did: 'add', ids: back });
+    return back;
   }
 
-  private writeContext?: WriteContext & { role: Role };
+  private async write(table: TableName, ids: readonly string[], change: (entry: Entry) => Entry): Promise<AnyRow[]> {
+    const entries = await this.entries(table, ids);
+    const rows = (await this.change(table, entries, change)).map(({ row }) => row as AnyRow);
+    const edits = entries.flatMap(({ row }, index) => (row ? { before: row, after: rows[index] as AnyRow } : []));
+    this.steps.push(
+      { table, did: 'add', ids: entries.flatMap(({ id, row }) => (row ? [] : id)) },
+      { table, did: 'edit', edits },
+    );
+    return rows;
+  }
 
   private async contextFor(table: TableName): Promise<WriteContext> {
     if (!this.writeContext || this.touched.has('clubs')) {
