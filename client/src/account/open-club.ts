@@ -1,3 +1,4 @@
+import { clubStanding, type Standing } from '../club/standing';
 import type { Call } from '../server/requests';
 import { ClubStore } from '../store/club-store';
 import { Syncer } from '../sync/syncer';
@@ -7,6 +8,8 @@ export interface OpenClub {
   id: string;
   store: ClubStore;
   syncer: Syncer;
+  /** As it was on opening, so that the first screen need not wait for a query. */
+  firstStanding: Standing | null;
 }
 
 export async function openClubFile(
@@ -17,7 +20,7 @@ export async function openClubFile(
   const sql = await databases.open(file);
   try {
     const store = await ClubStore.open(sql, { clubId, userId, clock, newId });
-    return { id: clubId, store, syncer: new Syncer(store, call, clock) };
+    return { id: clubId, store, syncer: new Syncer(store, call, clock), firstStanding: await store.read(clubStanding) };
   } catch (error) {
     await sql.close();
     throw error;

@@ -21,12 +21,12 @@ export function ClubProvider({ children }: PropsWithChildren): ReactNode {
 
 function OpenClubProvider({ open, children }: PropsWithChildren<{ open: OpenClub }>): ReactNode {
   const { store } = open;
-  const standing = useStoreQuery(store, 'everything', clubStanding, []);
+  // The router resets a deep link's address if the tabs mount later than the stack above them.
+  const standing = useStoreQuery(store, 'everything', clubStanding, []) ?? open.firstStanding;
   const today = useToday(standing?.club.timeZone ?? 'UTC');
   const current = useMemo(
     () => standing && { ...standing, store, userId: store.context.userId, today },
     [standing, store, today],
   );
-  if (current === undefined) return null;
   return current ? <ClubContext value={current}>{children}</ClubContext> : <DownloadScreen open={open} />;
 }
