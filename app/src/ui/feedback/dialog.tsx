@@ -7,6 +7,7 @@ import { FLOATING_SHADOW, RADIUS, space } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
 
 interface Props {
+  id?: string;
   title: string;
   /** Called for Escape and for Android's back. A stray tap outside closes nothing, so it loses no text. */
   onClose(): void;
@@ -17,13 +18,13 @@ interface Props {
 }
 
 /** Shown for as long as it is mounted. */
-export function Dialog({ title, onClose, actions, scroll = true, children }: Props): ReactElement {
+export function Dialog({ id, title, onClose, actions, scroll = true, children }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
-        <View style={[styles.stage, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+        <View id={id} style={[styles.stage, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <View
             style={[
               styles.dialog,

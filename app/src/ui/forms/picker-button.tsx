@@ -14,16 +14,18 @@ interface Props {
   icon: IconType;
   aria: ControlAria;
   isOpen: boolean;
+  pickerId?: string;
   onPress(): void;
 }
 
 /** Looks like a field, and opens a picker. */
-export function PickerButton({ shown, icon, aria, isOpen, onPress }: Props): ReactElement {
+export function PickerButton({ shown, icon, aria, isOpen, pickerId, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Touchable
       role="combobox"
       aria-expanded={isOpen}
+      aria-controls={isOpen ? pickerId : undefined}
       accessibilityValue={{ text: shown ?? undefined }}
       {...aria}
       onPress={onPress}

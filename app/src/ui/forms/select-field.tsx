@@ -1,7 +1,7 @@
 import { searchByName } from '@rollbook/core/students/names';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useId, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../buttons';
@@ -21,6 +21,7 @@ type Choice = string | number;
 const SEARCHABLE_FROM = 9;
 
 interface PickerProps {
+  id: string;
   title: string;
   value: Choice | null;
   options: readonly Option<Choice>[];
@@ -28,7 +29,7 @@ interface PickerProps {
   onClose(): void;
 }
 
-function OptionPicker({ title, value, options, onPick, onClose }: PickerProps): ReactElement {
+function OptionPicker({ id, title, value, options, onPick, onClose }: PickerProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const isLong = options.length >= SEARCHABLE_FROM;
@@ -52,6 +53,7 @@ function OptionPicker({ title, value, options, onPick, onClose }: PickerProps): 
   );
   return (
     <Dialog
+      id={id}
       title={title}
       scroll={!isLong}
       onClose={onClose}
@@ -88,6 +90,7 @@ export function SelectField<Values extends FieldValues>({
   options,
   ...props
 }: FieldProps<Values> & { options: readonly Option<Choice>[] }): ReactElement {
+  const pickerId = useId();
   const [isOpen, setOpen] = useState(false);
   return (
     <Field<Values, Choice> {...props}>
@@ -98,10 +101,12 @@ export function SelectField<Values extends FieldValues>({
             icon={ChevronDown}
             aria={aria}
             isOpen={isOpen}
+            pickerId={pickerId}
             onPress={() => setOpen(true)}
           />
           {isOpen && (
             <OptionPicker
+              id={pickerId}
               title={props.label}
               value={value}
               options={options}

@@ -8,7 +8,7 @@ export function useRowStyle(isMarked = false): ViewStyle {
   return {
     minHeight: ROW_HEIGHT,
     paddingHorizontal: space.lg,
-    paddingVertical: 6,
+    paddingVertical: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
