@@ -1,12 +1,15 @@
 import { removeMark, undoRemoveMark } from '@rollbook/client/attendance/actions';
 import type { RollVisitor } from '@rollbook/client/attendance/queries';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/buttons';
 import { Tag } from '../../ui/chips';
 import { useToast } from '../../ui/feedback/toast';
 import { useAttempt } from '../../ui/feedback/use-attempt';
+import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout/stack';
 import { CheckRow } from '../../ui/lists/check-row';
 import { ListRow } from '../../ui/lists/list-row';
@@ -14,6 +17,8 @@ import { useClub } from '../club';
 import type { Tap } from './use-ticks';
 
 interface StudentProps extends Tap {
+  /** What a tap still being written will make of `present`. The next tap undoes that. */
+  becoming?: boolean;
   hasFailed: boolean;
   onTap(tap: Tap): void;
 }
@@ -23,17 +28,27 @@ export const StudentRow = memo(function StudentRow({
   studentId,
   name,
   present,
+  becoming,
   hasFailed,
   onTap,
 }: StudentProps): ReactElement {
   const { t } = useTranslation();
+  const isSaving = becoming !== undefined;
   return (
-    <CheckRow
-      title={name}
-      checked={present}
-      onChange={(checked) => onTap({ studentId, name, present: checked })}
-      trailing={hasFailed && <Tag label={t('attendance.rowNotSaved')} tone="caution" />}
-    />
+    <View aria-busy={isSaving} style={isSaving && styles.saving}>
+      <CheckRow
+        title={name}
+        checked={present}
+        onChange={() => onTap({ studentId, name, present: !(becoming ?? present) })}
+        trailing={
+          hasFailed ? (
+            <Tag label={t('attendance.rowNotSaved')} tone="caution" />
+          ) : (
+            isSaving && <Icon icon={Ellipsis} tone="accent" />
+          )
+        }
+      />
+    </View>
   );
 });
 
@@ -64,3 +79,5 @@ export const VisitorRow = memo(function VisitorRow({ markId, name, contact }: Ro
   );
   return <ListRow title={name} subtitle={contact ?? undefined} trailing={trailing} />;
 });
+
+const styles = StyleSheet.create({ saving: { opacity: 0.7 } });

@@ -32,13 +32,23 @@ function OpenRoll({ roll }: { roll: Roll }): ReactElement {
   const [search, setSearch] = useState('');
   const [isAddingVisitor, setAddingVisitor] = useState(false);
   const lines = useRollLines(roll, search);
-  const { ticked, tick, failures } = useTicks(roll);
+  const { ticked, saving, tick, failures } = useTicks(roll);
   const { session } = roll;
 
   function renderLine({ item: { id, name, visitor } }: { item: RollLine }): ReactElement {
     if (visitor) return <VisitorRow {...visitor} />;
+    const becoming = saving.find(({ studentId }) => studentId === id)?.present;
     const hasFailed = failures.some(({ studentId }) => studentId === id);
-    return <StudentRow studentId={id} name={name} present={ticked.has(id)} hasFailed={hasFailed} onTap={tick} />;
+    return (
+      <StudentRow
+        studentId={id}
+        name={name}
+        present={ticked.has(id)}
+        becoming={becoming}
+        hasFailed={hasFailed}
+        onTap={tick}
+      />
+    );
   }
 
   function finishVisitor(): void {

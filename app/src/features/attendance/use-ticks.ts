@@ -10,7 +10,10 @@ export interface Tap {
 }
 
 export interface Ticks {
+  /** Who is present on disk. A tick never promises more than that. */
   ticked: ReadonlySet<string>;
+  /** Each row's latest tap, while it is being written. */
+  saving: readonly Tap[];
   tick(tap: Tap): Promise<void>;
   /** Taps that could not be saved, until their row is tapped again. */
   failures: readonly (Tap & { error: unknown })[];
@@ -19,36 +22,36 @@ export interface Ticks {
 const others = <T extends Tap>(taps: readonly T[], { studentId }: Tap): T[] =>
   taps.filter((tap) => tap.studentId !== studentId);
 
-/** The saved roll with each row's latest tap laid over it, so that a tick shows before its write ends. */
 export function useTicks({ session, presentIds }: Roll): Ticks {
   const { store } = useClub();
-  const [taps, setTaps] = useState<readonly (Tap & { isSaved?: boolean })[]>([]);
+  const [saving, setSaving] = useState<readonly Tap[]>([]);
+  const [saved, setSaved] = useState<readonly Tap[]>([]);
   const [failures, setFailures] = useState<Ticks['failures']>([]);
 
-  // A tap stands until the roll has been read again with it, or the tick would blink.
-  const unread = taps.filter((tap) => !tap.isSaved || presentIds.includes(tap.studentId) !== tap.present);
-  if (unread.length < taps.length) setTaps(unread);
+  // A saved tap shows without waiting for the roll to be read again, and gives way once it has been.
+  const unread = saved.filter((tap) => presentIds.includes(tap.studentId) !== tap.present);
+  if (unread.length < saved.length) setSaved(unread);
 
   const tick = useCallback(
     async (tap: Tap) => {
-      setTaps((all) => [...others(all, tap), tap]);
+      setSaving((all) => [...others(all, tap), tap]);
       setFailures((all) => others(all, tap));
       try {
         await (tap.present ? markStudent : unmarkStudent)(store, session.id, tap.studentId);
-        setTaps((all) => all.map((each) => (each === tap ? { ...tap, isSaved: true } : each)));
+        setSaved((all) => [...others(all, tap), tap]);
       } catch (error) {
-        setTaps((all) => all.filter((each) => each !== tap));
         setFailures((all) => [...others(all, tap), { ...tap, error }]);
       }
+      setSaving((all) => all.filter((each) => each !== tap));
     },
     [store, session.id],
   );
 
   const ticked = useMemo(() => {
     const ids = new Set(presentIds);
-    for (const { studentId, present } of taps) ids[present ? 'add' : 'delete'](studentId);
+    for (const { studentId, present } of saved) ids[present ? 'add' : 'delete'](studentId);
     return ids;
-  }, [presentIds, taps]);
+  }, [presentIds, saved]);
 
-  return { ticked, tick, failures };
+  return { ticked, saving, tick, failures };
 }
