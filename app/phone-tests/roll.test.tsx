@@ -1,4 +1,5 @@
 import { rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { Device } from '@rollbook/client/account/device';
 import { rollOf } from '@rollbook/client/attendance/queries';
 import { planSession } from '@rollbook/client/sessions/actions';
@@ -36,7 +37,7 @@ async function savedRoll(sessionId: string) {
 
 test(`an instructor takes the roll on ${Platform.OS} with no signal`, async () => {
   const { ids, sessionId } = await clubWithAClassToday();
-  renderRouter('./src/app');
+  renderRouter(join(__dirname, '../src/app'));
   const user = userEvent.setup();
   const tap = async (role: string, name: string | RegExp) => user.press(await screen.findByRole(role, { name }));
 
