@@ -59,16 +59,18 @@ CREATE TABLE sessions (
 CREATE INDEX sessionsByStart ON sessions (startsAt);
 CREATE INDEX sessionsByLineage ON sessions (lineageId, plannedFor) WHERE lineageId IS NOT NULL;
 CREATE TABLE attendance (
-  id TEXT PRIMARY KEY, sessionId TEXT, studentId TEXT, visitorId TEXT, visitorName TEXT, visitorContact TEXT,
+  id TEXT, sessionId TEXT, studentId TEXT, visitorId TEXT, visitorName TEXT, visitorContact TEXT,
   isVisitor INTEGER, markedBy TEXT, markedAt INTEGER,
   updatedAt INTEGER, updatedBy TEXT);
+CREATE UNIQUE INDEX attendanceById ON attendance (id);
 CREATE INDEX attendanceBySession ON attendance (sessionId, studentId);
 CREATE INDEX attendanceByStudent ON attendance (studentId) WHERE studentId IS NOT NULL;
 CREATE INDEX attendanceByVisitor ON attendance (visitorId) WHERE visitorId IS NOT NULL;
 CREATE TABLE payments (
-  id TEXT PRIMARY KEY, studentId TEXT, visitorId TEXT, amountMinor INTEGER, currency TEXT, method TEXT, paidOn TEXT,
+  id TEXT, studentId TEXT, visitorId TEXT, amountMinor INTEGER, currency TEXT, method TEXT, paidOn TEXT,
   periodMonth TEXT, note TEXT, recordedBy TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE UNIQUE INDEX paymentsById ON payments (id);
 CREATE INDEX paymentsByDay ON payments (paidOn);
 CREATE INDEX paymentsByStudent ON payments (studentId) WHERE studentId IS NOT NULL;
 CREATE INDEX paymentsByVisitor ON payments (visitorId) WHERE visitorId IS NOT NULL;

@@ -10,6 +10,8 @@ export interface SyncState {
   history: string | null;
   /** The server has lost writes, and is owed this device's copy before anything else. */
   mustOffer: boolean;
+  /** While a first download is under way, the counter value at which it ends. */
+  downloadUpTo: number | null;
   /** The device has had the whole club at least once. */
   isComplete: boolean;
 }
@@ -25,6 +27,7 @@ const NEW_DEVICE: SyncState = {
   cursor: 0,
   history: null,
   mustOffer: false,
+  downloadUpTo: null,
   isComplete: false,
 };
 

@@ -44,7 +44,18 @@ export type ByTable<T> = Partial<Record<TableName, T>>;
 /** When each deleted row was deleted, by id. */
 export type DeletionStamps = ByTable<Record<string, number>>;
 
+/** The tables that grow with the years. A first download asks for them packed. */
+export const PACKED_TABLES = ['attendance', 'payments'] as const satisfies TableName[];
+
+/** Rows that go from the server's database to the device's without being taken apart on the way. */
+export interface PackedRows {
+  columns: string[];
+  /** JSON text: a list of rows, each a list of stored values. */
+  rows: string;
+}
+
 export interface PullAnswer {
+  packed?: ByTable<PackedRows>;
   changes: ByTable<TableChanges<StampedRow>>;
   deletionStamps: DeletionStamps;
   /** The cursor for the next pull: a counter, not a clock. */

@@ -1,9 +1,17 @@
 import type { Schema } from 'yup';
-import { check, RuleError } from '../problems';
+import { RuleError } from '../problems';
+import { FieldCheck } from './field-check';
 import type { WriteContext } from './table';
 import { type AnyRow, type Row, TABLE_NAMES, TABLES, type TableName, tableOf } from './tables';
 
 const FIELD_NAMES = new Map(TABLE_NAMES.map((name) => [name, Object.keys(TABLES[name].fields)]));
+
+const FIELD_CHECKS = new Map(
+  TABLE_NAMES.map((name) => [
+    name,
+    Object.entries(TABLES[name].schema.fields).map(([field, schema]) => new FieldCheck(field, schema as Schema)),
+  ]),
+);
 
 /** A table's own fields: neither the id nor the server's stamps. */
 export const fieldsOf = (table: TableName): readonly string[] => FIELD_NAMES.get(table) ?? [];
@@ -13,18 +21,17 @@ export const fieldsOf = (table: TableName): readonly string[] => FIELD_NAMES.get
  * drops unknown fields. Throws a `RuleError` for the first fault.
  */
 export function parseRow<T extends TableName>(table: T, input: Record<string, unknown>, context: WriteContext): Row<T> {
-  const { fields, schema, rules, defaults } = tableOf(table);
+  const { rules, defaults } = tableOf(table);
   const fallbacks: Record<string, unknown> = defaults(context);
-  const row: Record<string, unknown> = { id: input.id };
-  for (const [name, field] of Object.entries(fields as Record<string, Schema>)) {
-    const given = input[name];
+  const row: Record<string, unknown> = {};
+  for (const field of FIELD_CHECKS.get(table) ?? []) {
+    const given = input[field.name];
     const value = typeof given === 'string' ? given.trim() || null : given;
-    row[name] = value ?? fallbacks[name] ?? field.getDefault() ?? null;
+    row[field.name] = field.check(value ?? fallbacks[field.name] ?? field.empty());
   }
-  const valid = check(schema, row) as AnyRow;
-  const broken = rules.find((rule) => !rule.holds(valid));
+  const broken = rules.find((rule) => !rule.holds(row as AnyRow));
   if (broken) throw new RuleError(broken.problem, broken.field);
-  return valid as Row<T>;
+  return row as Row<T>;
 }
 
 const sameValue = (a: unknown, b: unknown): boolean =>

@@ -19,6 +19,15 @@ export const among = (db: Knex, column: string, values: readonly string[]): Knex
     ? db.raw('?? = ANY(?)', [column, values as string[]])
     : db.raw('?? IN (SELECT value FROM json_each(?))', [column, JSON.stringify(values)]);
 
+/** All the selected rows as one JSON text, each a list of these columns' values. */
+export function asJsonLists(db: Knex, columns: readonly string[]): Knex.Raw {
+  const values = columns.map(() => '??').join(', ');
+  const sql = isPostgres(db)
+    ? `coalesce(json_agg(json_build_array(${values}))::text, '[]')`
+    : `json_group_array(json_array(${values}))`;
+  return db.raw(sql, [...columns]);
+}
+
 export const columnNames = (table: TableName): string[] => columnsOf(table).map(({ name }) => name);
 
 export async function selectRows(

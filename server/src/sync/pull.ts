@@ -1,10 +1,10 @@
 import type { StampedRow } from '@rollbook/core/sync/stamps';
-import { PULL_PAGE_ROWS, type PullAnswer, type TableChanges } from '@rollbook/core/sync/wire';
+import { PACKED_TABLES, PULL_PAGE_ROWS, type PullAnswer, type TableChanges } from '@rollbook/core/sync/wire';
 import { fromColumns } from '@rollbook/core/tables/columns';
 import { TABLE_NAMES, type TableName } from '@rollbook/core/tables/tables';
 import type { Knex } from 'knex';
 import { nextStamp, requireKnownHistory, requireMember } from './access';
-import { columnNames } from './club-rows';
+import { asJsonLists, columnNames } from './club-rows';
 import type { Author } from './club-write';
 import type { SyncQuery } from './requests';
 
@@ -13,11 +13,19 @@ export async function pull(db: Knex, { clubId, userId, now }: Author, query: Syn
   // The counter is read first. A row written after this has a greater value, and is left for the next pull.
   const log = await requireMember(db, clubId, userId);
   await requireKnownHistory(db, clubId, log, cursor, query.history);
-  const timestamp = Math.min(log.counter, cursor + PULL_PAGE_ROWS);
+  const packUpTo = query.packUpTo && query.packUpTo > cursor ? query.packUpTo : undefined;
+  const timestamp = Math.min(log.counter, cursor + PULL_PAGE_ROWS, packUpTo ?? Infinity);
+  const inPage: InPage = (table) =>
+    db(table)
+      .where({ clubId })
+      .whereBetween('counter', [cursor + 1, timestamp]);
+  const page =
+    timestamp > cursor
+      ? await readPage(inPage, packUpTo ? PACKED_TABLES : [])
+      : { changes: noChanges(), deletionStamps: {} };
   return {
-    ...(timestamp > cursor
-      ? await readPage(db, clubId, cursor, timestamp)
-      : { changes: noChanges(), deletionStamps: {} }),
+    ...page,
+    ...(packUpTo && { packed: await packPage(db, inPage) }),
     timestamp,
     hasMore: timestamp < log.counter,
     latest: log.counter,
@@ -34,18 +42,24 @@ function noChanges(): AllChanges {
   return changes as AllChanges;
 }
 
+type InPage = (table: string) => Knex.QueryBuilder;
+
+async function packPage(db: Knex, inPage: InPage): Promise<PullAnswer['packed']> {
+  const packed: PullAnswer['packed'] = {};
+  for (const table of PACKED_TABLES) {
+    const columns = columnNames(table);
+    const { rows } = await inPage(table).first({ rows: asJsonLists(db, columns) });
+    packed[table] = { columns, rows };
+  }
+  return packed;
+}
+
 async function readPage(
-  db: Knex,
-  clubId: string,
-  after: number,
-  upTo: number,
+  inPage: InPage,
+  leftOut: readonly TableName[],
 ): Promise<Pick<PullAnswer, 'changes' | 'deletionStamps'>> {
-  const inPage = (table: string): Knex.QueryBuilder =>
-    db(table)
-      .where({ clubId })
-      .whereBetween('counter', [after + 1, upTo]);
   const changes = noChanges();
-  for (const table of TABLE_NAMES) {
+  for (const table of TABLE_NAMES.filter((name) => !leftOut.includes(name))) {
     const rows: Record<string, unknown>[] = await inPage(table).select(columnNames(table));
     // Every live row goes under `updated`, so that no client takes the echo of its own push for a re-creation.
     changes[table].updated = rows.map((row) => fromColumns<StampedRow>(table, row));

@@ -10,6 +10,7 @@ export interface SyncQuery {
   history?: string;
   pushId?: string;
   stamp?: number;
+  packUpTo?: number;
 }
 
 const invalid = (message: string): Refusal => new Refusal('invalid', message);
@@ -32,6 +33,7 @@ export function readSyncQuery(query: unknown): SyncQuery {
     clubId: given.clubId,
     lastPulledAt: readNumber('lastPulledAt'),
     stamp: readNumber('stamp'),
+    packUpTo: readNumber('packUpTo'),
     history: read('history', /^[\w.:-]{1,100}$/, 'a mark from an earlier answer'),
     pushId: read('pushId', /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i, 'a UUID'),
   };

@@ -1,0 +1,63 @@
+import type { StampedRow } from '@rollbook/core/sync/stamps';
+import { PACKED_TABLES, type PackedRows, type PullAnswer } from '@rollbook/core/sync/wire';
+import { columnsOf, fromColumns } from '@rollbook/core/tables/columns';
+import { linksFrom, type TableName } from '@rollbook/core/tables/tables';
+import type { Transaction } from '../store/transaction';
+import { applyPulledRows } from './pulled-rows';
+import { changeSyncState, readSyncState } from './state';
+
+// A first download gathers the big tables in copies with no index, and indexes each once, at the end.
+// Adding every page to indexes of random ids takes several times as long. The download covers only
+// counter values that existed when it began, so no row can arrive twice.
+
+const copyOf = (table: TableName): string => `${table}Arriving`;
+
+export async function storePackedRows(tx: Transaction, page: PullAnswer): Promise<void> {
+  const downloadUpTo = (await readSyncState(tx)).downloadUpTo ?? (await startDownload(tx, page.latest));
+  for (const table of PACKED_TABLES) await gather(tx, table, page.packed?.[table] as PackedRows);
+  if (page.timestamp >= downloadUpTo) await finishDownload(tx);
+}
+
+async function startDownload(tx: Transaction, downloadUpTo: number): Promise<number> {
+  for (const table of PACKED_TABLES) await tx.query(`CREATE TABLE ${copyOf(table)} AS SELECT * FROM ${table} WHERE 0`);
+  await changeSyncState(tx, { downloadUpTo });
+  return downloadUpTo;
+}
+
+async function gather(tx: Transaction, table: TableName, { columns, rows }: PackedRows): Promise<void> {
+  const known = columnsOf(table).filter(({ name }) => columns.includes(name));
+  await tx.query(
+    `INSERT INTO ${copyOf(table)} (${known.map(({ name }) => `"${name}"`)})
+     SELECT ${known.map(({ name }) => `value ->> ${columns.indexOf(name)}`)} FROM json_each(?)`,
+    [rows],
+  );
+}
+
+async function finishDownload(tx: Transaction): Promise<void> {
+  for (const table of PACKED_TABLES) {
+    const toMerge = await takeOutRowsKnownHere(tx, table);
+    const indexes = await tx.query<{ sql: string }>(
+      "SELECT sql FROM sqlite_master WHERE type = 'index' AND tbl_name = ?",
+      [table],
+    );
+    await tx.query(`INSERT INTO ${copyOf(table)} SELECT * FROM ${table}`);
+    await tx.query(`DROP TABLE ${table}`);
+    await tx.query(`ALTER TABLE ${copyOf(table)} RENAME TO ${table}`);
+    for (const { sql } of indexes) await tx.query(sql);
+    tx.touched.add(table);
+    await applyPulledRows(tx, table, toMerge);
+  }
+  await changeSyncState(tx, { downloadUpTo: null });
+}
+
+/** The few rows that meet something done on this device meanwhile are merged like any pulled row. */
+async function takeOutRowsKnownHere(tx: Transaction, table: TableName): Promise<StampedRow[]> {
+  const knownIds = `SELECT id FROM ${table} UNION SELECT id FROM pending WHERE tableName = '${table}'`;
+  const deletedParents = "SELECT id FROM pending WHERE kind = 'delete'";
+  if (!(await tx.value(`${knownIds} UNION ${deletedParents} LIMIT 1`))) return [];
+  const conditions = [`id IN (${knownIds})`, ...linksFrom(table).map(({ field }) => `${field} IN (${deletedParents})`)];
+  const rows = await tx.query<Record<string, unknown>>(
+    `DELETE FROM ${copyOf(table)} WHERE ${conditions.join(' OR ')} RETURNING *`,
+  );
+  return rows.map((row) => fromColumns<StampedRow>(table, row));
+}
