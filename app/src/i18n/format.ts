@@ -10,9 +10,11 @@ import {
   yearOf,
 } from '@rollbook/core/time/days';
 import type { TFunction } from 'i18next';
+import { createMoneyFormat, type MoneyFormat } from './money-format';
 
 const STYLES = {
   short: { day: 'numeric', month: 'short' },
+  dayAndMonth: { day: 'numeric', month: 'long' },
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
   long: { day: 'numeric', month: 'long', year: 'numeric' },
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
@@ -20,11 +22,12 @@ const STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 const A_SUNDAY: Day = '2023-01-01';
 
-export interface Format {
+export interface Format extends MoneyFormat {
   locale: string;
   uses24Hours: boolean;
   day(day: Day, style?: keyof typeof STYLES): string;
   month(month: Month): string;
+  monthName(month: Month, width?: 'short' | 'long'): string;
   weekday(weekday: Weekday, width?: 'narrow' | 'short' | 'long'): string;
   time(time: Time): string;
   timeRange(from: Time, to: Time): string;
@@ -55,11 +58,13 @@ export function createFormat(locale: string, t: TFunction): Format {
     wallClock(A_SUNDAY, value, { hour: uses24Hours ? '2-digit' : 'numeric', minute: '2-digit' });
 
   return {
+    ...createMoneyFormat(locale),
     locale,
     uses24Hours,
     day,
     time,
     month: (month) => wallClock(firstDayOf(month), '00:00', { month: 'long', year: 'numeric' }),
+    monthName: (month, width = 'long') => wallClock(firstDayOf(month), '00:00', { month: width }),
     weekday: (weekday, width = 'short') => wallClock(addDays(A_SUNDAY, weekday), '00:00', { weekday: width }),
     // Hermes has neither formatRange nor ListFormat.
     timeRange: (from, to) => t('common.range', { from: time(from), to: time(to) }),
