@@ -12,18 +12,20 @@ export interface NumberMarks {
 export type AmountReading = { amountMinor: number; problem?: never } | { amountMinor?: never; problem: Problem };
 
 const LONGEST_TEXT = 40;
-/** Where the digits of the Arabic, Persian, Devanagari, Bengali, Thai and Burmese keypads start. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
+/** Where the digits of the Arabic, Persian, Devanagari, Bengali, Thai, Burmese and full-width keypads start. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040, 0xff10];
 const ARABIC_DECIMAL_MARK = '٫';
 /** Threes, or India's twos before the last three, all divided by the same mark. */
 const GROUPED = /^[1-9]\d{0,2}([.,' ’٬])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 
 function withPlainDigits(text: string): string {
-  return text.normalize('NFKC').replace(/[^ -~]/g, (character) => {
-    const code = character.charCodeAt(0);
-    const zero = ZEROS.find((start) => code >= start && code < start + 10);
-    return zero === undefined ? character : String(code - zero);
-  });
+  return text
+    .replace(/[\s，．]/g, (mark) => mark.normalize('NFKC'))
+    .replace(/[^ -~]/g, (character) => {
+      const code = character.charCodeAt(0);
+      const zero = ZEROS.find((start) => code >= start && code < start + 10);
+      return zero === undefined ? character : String(code - zero);
+    });
 }
 
 /** The digits before and after the decimal mark, or null for what is not a number. */

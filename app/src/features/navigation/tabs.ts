@@ -1,11 +1,13 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
 
 /** `route` is the tab's first screen, and `folders` hold the screens under it. */
 export const TABS = [
   { name: 'calendar', icon: CalendarDays, route: 'index', folders: ['index', 'sessions'] },
   { name: 'students', icon: Users, route: 'students/index', folders: ['students'] },
+  { name: 'payments', icon: Wallet, route: 'payments/index', folders: ['payments'] },
   { name: 'club', icon: Landmark, route: 'club/index', folders: ['club'] },
 ] as const;
 

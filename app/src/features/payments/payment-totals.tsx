@@ -1,0 +1,51 @@
+import type { ListedPayment } from '@rollbook/client/payments/queries';
+import { totalsByMethod } from '@rollbook/core/payments/methods';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../i18n/use-format';
+import { Column, Row } from '../../ui/layout/stack';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme/tokens';
+import { useColors } from '../../ui/theme/use-colors';
+
+export function PaymentTotals({ payments }: { payments: readonly Omit<ListedPayment, 'payer'>[] }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const colors = useColors();
+  const totals = useMemo(() => totalsByMethod(payments), [payments]);
+  return (
+    <Column
+      padded
+      gap="sm"
+      role="group"
+      aria-label={t('payments.totals')}
+      style={[styles.totals, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+    >
+      <Text variant="label" tone="muted">
+        {t('payments.count', { count: payments.length })}
+      </Text>
+      {totals.map(({ amountMinor, currency, methods }) => (
+        <Row key={currency} wrap style={styles.currency}>
+          <Text variant="display">{money(amountMinor, currency)}</Text>
+          <Row wrap style={styles.methods}>
+            {methods.map((part) => (
+              <View key={part.method}>
+                <Text variant="small" tone="muted">
+                  {t(`payments.methods.${part.method}`)}
+                </Text>
+                <Text variant="strong">{money(part.amountMinor, currency)}</Text>
+              </View>
+            ))}
+          </Row>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { borderBottomWidth: 1 },
+  currency: { justifyContent: 'space-between', columnGap: space.xl },
+  methods: { flexShrink: 1, columnGap: space.xl },
+});
