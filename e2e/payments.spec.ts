@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { expectCalendar, signIn } from './steps/account';
-import { button, expectProblem, field, fill, shown } from './steps/controls';
+import { button, expectProblem, field, fill, openTab, shown } from './steps/controls';
 import { expectPayments, paymentRows, paymentTotals, recordPayment, startPayment } from './steps/payments';
 import { addStudents } from './steps/students';
 import { test } from './world/fixtures';
@@ -13,7 +13,7 @@ async function createBerlinClub(page: Page, currency: string) {
   for (const [label, choice] of Object.entries({ Currency: currency, 'Time zone': 'Europe/Berlin' })) {
     await field(page, label).click();
     await page.getByRole('dialog').getByRole('searchbox').fill(choice);
-    await page.getByRole('dialog').getByRole('button', { name: choice }).click();
+    await button(page.getByRole('dialog'), new RegExp(`^${choice}`)).click();
   }
   await button(page, 'Create club').click();
   await expectCalendar(page);
@@ -30,11 +30,12 @@ for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
     const { page } = await newDevice({ timezoneId, locale: 'en-US' });
     await signIn(page, mailbox, 'owner@example.com');
     for (const { currency, amounts, total, tooFine } of CLUBS) {
-      await page.goto('/my-clubs');
       await createBerlinClub(page, currency);
       await addStudents(page, [ANA]);
       for (const amount of Object.keys(amounts)) await recordPayment(page, { payer: ANA, amount, date: '2024-01-31' });
 
+      // The address follows the screen a moment later.
+      await expect(page).toHaveURL('/payments');
       await page.reload();
       await button(page, 'Choose a period').click();
       await fill(page, { From: '2024-01-01', To: '2024-01-31' });
@@ -52,6 +53,8 @@ for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
       await button(page, 'Discard').click();
       await button(page, 'Next month').click();
       await expect(shown(page, 'No payments in this period')).toBeVisible();
+      await openTab(page, 'Club');
+      await button(page, 'Switch club').click();
     }
   });
 }

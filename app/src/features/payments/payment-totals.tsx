@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { Column, Row } from '../../ui/layout/stack';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
 
 export function PaymentTotals({ payments }: { payments: readonly Omit<ListedPayment, 'payer'>[] }): ReactElement {
@@ -26,9 +25,9 @@ export function PaymentTotals({ payments }: { payments: readonly Omit<ListedPaym
         {t('payments.count', { count: payments.length })}
       </Text>
       {totals.map(({ amountMinor, currency, methods }) => (
-        <Row key={currency} wrap style={styles.currency}>
+        <Row key={currency} wrap gap="md" style={styles.currency}>
           <Text variant="display">{money(amountMinor, currency)}</Text>
-          <Row wrap style={styles.methods}>
+          <Row wrap gap="lg" style={styles.methods}>
             {methods.map((part) => (
               <View key={part.method}>
                 <Text variant="small" tone="muted">
@@ -46,6 +45,6 @@ export function PaymentTotals({ payments }: { payments: readonly Omit<ListedPaym
 
 const styles = StyleSheet.create({
   totals: { borderBottomWidth: 1 },
-  currency: { justifyContent: 'space-between', columnGap: space.xl },
-  methods: { flexShrink: 1, columnGap: space.xl },
+  currency: { justifyContent: 'space-between' },
+  methods: { flexShrink: 1 },
 });
