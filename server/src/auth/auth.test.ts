@@ -67,6 +67,16 @@ describe.each(DATABASES)('signing in on %s', (database) => {
     expect((await verify('again@example.org', await askForCode('again@example.org'))).status).toBe(200);
   });
 
+  test('an address gets ten unused codes, however they are asked for, and more after an hour', async () => {
+    const ask = () => server.request('POST', '/auth/code', { body: { email: 'guessed@example.org' } });
+    const answers = await Promise.all(Array.from({ length: 12 }, ask));
+    expect(answers.map(({ status }) => status).sort()).toEqual([...Array(10).fill(204), 429, 429]);
+    clock += 60 * MINUTE - 1;
+    expect(await ask()).toMatchObject({ status: 429, body: { error: 'rate_limited' } });
+    clock += 1;
+    expect((await verify('guessed@example.org', await askForCode('guessed@example.org'))).status).toBe(200);
+  });
+
   test('asking for a code stores neither the code nor the address', async () => {
     const email = 'stranger@example.org';
     const code = await askForCode(email);

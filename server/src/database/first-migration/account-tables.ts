@@ -14,6 +14,7 @@ export async function createAccountTables(db: Knex): Promise<void> {
     table.text('userId').primary();
     table.text('codeHash').notNullable();
     table.integer('triesLeft').notNullable();
+    table.integer('unusedCodes').notNullable();
     table.bigInteger('expiresAt').notNullable().index();
   });
   await db.schema.createTable('signIns', (table) => {
