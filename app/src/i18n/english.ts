@@ -3,25 +3,13 @@ import attendance from './en/attendance.json';
 import calendar from './en/calendar.json';
 import club from './en/club.json';
 import common from './en/common.json';
-import documents from './en/documents.json';
-import passkeys from './en/passkeys.json';
 import payments from './en/payments.json';
-import ranks from './en/ranks.json';
-import reports from './en/reports.json';
-import series from './en/series.json';
 import sessions from './en/sessions.json';
-import settings from './en/settings.json';
 import students from './en/students.json';
 import sync from './en/sync.json';
 
 const subjects = {
-  passkeys,
-  settings,
-  documents,
-  reports,
   payments,
-  ranks,
-  series,
   account,
   attendance,
   calendar,

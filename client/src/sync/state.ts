@@ -8,8 +8,6 @@ export interface SyncState {
   cursor: number;
   /** The newest write that this device knows the server took. */
   history: string | null;
-  /** The server has lost writes, and is owed this device's copy before anything else. */
-  mustOffer: boolean;
   /** While a first download is under way, the counter value at which it ends. */
   downloadUpTo: number | null;
   /** The device has had the whole club at least once. */
@@ -26,7 +24,6 @@ const NEW_DEVICE: SyncState = {
   registration: null,
   cursor: 0,
   history: null,
-  mustOffer: false,
   downloadUpTo: null,
   isComplete: false,
 };

@@ -85,20 +85,6 @@ export interface PushAnswer {
   stamp: number;
 }
 
-/** What a device last had from the server, offered to a server that has lost it. */
-export interface OfferBody {
-  rows: ByTable<StampedRow[]>;
-  deletionStamps: DeletionStamps;
-}
-
-export interface OfferAnswer {
-  /** Rows that the server could not take. The device treats them as new entries of its own. */
-  rejected: Rejection[];
-  /** Offered values that gave way to an edit made without knowing of them. */
-  overruled: { table: TableName; id: string; values: Record<string, unknown> }[];
-  history: string;
-}
-
 export interface User {
   id: string;
   email: string;

@@ -10,8 +10,6 @@ export interface ClubLog {
   stamp: number;
   /** The mark of the newest write. */
   history: string;
-  /** The counter after the last offer that brought lost rows back. */
-  lastOfferCounter: number;
 }
 
 export interface Access extends ClubLog {
@@ -23,7 +21,7 @@ export async function requireMember(db: Knex, clubId: string, userId: string): P
   const found: (Access & { status: string; deletedAt: number | null }) | undefined = await db('memberships')
     .join('clubLogs', 'clubLogs.clubId', 'memberships.clubId')
     .where({ 'memberships.clubId': clubId, userId })
-    .first('role', 'status', 'clubLogs.counter', 'stamp', 'history', 'lastOfferCounter', 'deletedAt');
+    .first('role', 'status', 'clubLogs.counter', 'stamp', 'history', 'deletedAt');
   if (!found) throw new Refusal('not_a_member', 'You are not a member of this club.');
   if (found.deletedAt) throw new Refusal('club_deleted', 'This club has been deleted.');
   if (found.status !== 'active') throw new Refusal('membership_removed', 'You no longer have access to this club.');
@@ -39,11 +37,9 @@ export async function requireKnownHistory(
 ): Promise<void> {
   const isKnown =
     !history || history === log.history || (await db('clubWrites').where({ clubId, history }).first('history'));
-  if (!isKnown || cursor > log.counter) throw historyLost();
+  if (!isKnown || cursor > log.counter)
+    throw new Refusal('history_lost', 'The server has lost writes that this device knows of.');
 }
-
-export const historyLost = (): Refusal =>
-  new Refusal('history_lost', 'The server has lost writes that this device knows of. Offer them, then pull from 0.');
 
 /** Stamps only ever grow within a club, whatever the server's clock does. */
 export const nextStamp = (log: ClubLog, now: number): number => Math.max(now, log.stamp + 1);

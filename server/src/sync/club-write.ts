@@ -15,7 +15,7 @@ export interface Author {
 /** False if the id is taken. */
 export async function startClubLog(trx: Knex.Transaction, clubId: string): Promise<boolean> {
   const started = await trx('clubLogs')
-    .insert({ clubId, counter: 0, stamp: 0, history: '', lastOfferCounter: 0 })
+    .insert({ clubId, counter: 0, stamp: 0, history: '' })
     .onConflict('clubId')
     .ignore()
     .returning('clubId');
@@ -153,25 +153,22 @@ export class ClubWrite {
   }
 
   /** Records the write in the club's history and returns its mark. */
-  async finish(details: { pushId?: string; rejected?: string; isOffer?: boolean } = {}): Promise<string> {
+  async finish(details: { pushId?: string; rejected?: string } = {}): Promise<string> {
     const { clubId } = this.author;
-    const { isOffer, pushId, rejected } = details;
+    const { pushId, rejected } = details;
     const history = randomUUID();
     await this.trx('clubWrites').insert({
       clubId,
       history,
-      stamp: isOffer ? null : this.stamp,
+      stamp: this.stamp,
       pushId: pushId ?? null,
       rejected: rejected ?? null,
     });
-    await this.trx('clubLogs')
-      .where({ clubId })
-      .update({
-        history,
-        counter: this.counter,
-        stamp: this.greatestStamp,
-        lastOfferCounter: isOffer && this.hasWritten ? this.counter : this.log.lastOfferCounter,
-      });
+    await this.trx('clubLogs').where({ clubId }).update({
+      history,
+      counter: this.counter,
+      stamp: this.greatestStamp,
+    });
     return history;
   }
 

@@ -12,7 +12,7 @@ import {
   type TableName,
 } from '@rollbook/core/tables/tables';
 import type { Knex } from 'knex';
-import { historyLost, requireKnownHistory } from './access';
+import { requireKnownHistory } from './access';
 import type { Author, ClubWrite } from './club-write';
 import { brokenLinks, buryWithChildren, holdMarkedSessions, type Incoming, idsIn, receive, wholeRow } from './incoming';
 import type { Batch, SyncQuery, TableBatch } from './requests';
@@ -44,8 +44,6 @@ async function requireUpToDate({ write, batch }: Incoming, { lastPulledAt, stamp
   if (lastPulledAt === undefined) return;
   const bearing = await versionsBearingOn(write, batch);
   if (bearing.some(({ counter }) => counter > lastPulledAt)) {
-    // The change may be this very push, taken before a restore and offered back by another device.
-    if (stamp && write.log.lastOfferCounter > lastPulledAt) throw historyLost();
     throw new Refusal('pull_first', 'Some of these rows have changed. Pull, then push again.');
   }
   if (stamp && stamp <= write.stamp && bearing.every((version) => version.stamp < stamp)) write.stamp = stamp;

@@ -43,8 +43,7 @@ export interface TableBatch {
   rows: Map<string, AnyRow>;
   /** The ids of `rows` that came under `created`, and so may bring a deleted row back. */
   created: Set<string>;
-  /** Each with its stamp, if it is offered. */
-  deleted: Map<string, unknown>;
+  deleted: Set<string>;
 }
 
 export class Batch {
@@ -64,8 +63,8 @@ export class Batch {
     if (isCreated) batch?.created.add(id as string);
   }
 
-  addDeletion(table: string, id: unknown, stamp?: unknown): void {
-    this.admit(table, id)?.deleted.set(id as string, stamp);
+  addDeletion(table: string, id: unknown): void {
+    this.admit(table, id)?.deleted.add(id as string);
   }
 
   private admit(table: string, id: unknown): TableBatch | null {
@@ -75,7 +74,7 @@ export class Batch {
       this.reject(table, id, isTableName(table) ? 'id: badId' : 'unknownTable');
       return null;
     }
-    const batch = this.tables.get(table) ?? { rows: new Map(), created: new Set(), deleted: new Map() };
+    const batch = this.tables.get(table) ?? { rows: new Map(), created: new Set(), deleted: new Set() };
     this.tables.set(table, batch);
     return batch;
   }
@@ -98,18 +97,6 @@ export function readPush(body: unknown): Batch {
     for (const row of asList(created, 'created')) batch.addRow(table, row, true);
     for (const row of asList(updated, 'updated')) batch.addRow(table, row, false);
     for (const id of asList(deleted, 'deleted')) batch.addDeletion(table, id);
-  }
-  return batch;
-}
-
-export function readOffer(body: unknown): Batch {
-  const batch = new Batch();
-  const { rows, deletionStamps } = asObject(body, 'The body');
-  for (const [table, given] of Object.entries(asObject(rows, 'rows'))) {
-    for (const row of asList(given, "A table's rows")) batch.addRow(table, row, true);
-  }
-  for (const [table, given] of Object.entries(asObject(deletionStamps, 'deletionStamps'))) {
-    for (const [id, stamp] of Object.entries(asObject(given, "A table's stamps"))) batch.addDeletion(table, id, stamp);
   }
   return batch;
 }

@@ -135,7 +135,6 @@ export async function createClubTables(knex: Knex): Promise<void> {
     table.bigInteger('counter').notNullable();
     table.bigInteger('stamp').notNullable();
     table.text('history').notNullable();
-    table.bigInteger('lastOfferCounter').notNullable();
     table.bigInteger('deletedAt');
   });
   await knex.schema.createTable('clubWrites', (table) => {
