@@ -14,16 +14,19 @@ import type { Ticks } from './use-ticks';
 
 interface Props {
   roll: Roll;
+  ticked: Ticks['ticked'];
   failures: Ticks['failures'];
   onAddVisitor(): void;
 }
 
 /** Notices stand under the list, where their coming and going moves no row. The count is of saved marks only. */
-export function RollFooter({ roll: { session, count, visitors }, failures, onAddVisitor }: Props): ReactElement {
+export function RollFooter({ roll: { session, visitors }, ticked, failures, onAddVisitor }: Props): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
   const goBack = useGoBack(`/sessions/${session.id}`);
   const failure = failures.at(-1);
+  // Counted from the ticks, which show before the roll has been read again.
+  const count = ticked.size + visitors.length;
   return (
     <>
       {failure && (

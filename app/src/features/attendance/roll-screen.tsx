@@ -62,7 +62,9 @@ function OpenRoll({ roll }: { roll: Roll }): ReactElement {
       subtitle={t('sessions.dayAndTime', { day: format.day(dayOf(session.startsAt), 'short'), time: timesOf(session) })}
       back={`/sessions/${session.id}`}
       toolbar={<SearchBar label={t('attendance.search')} value={search} onChange={setSearch} />}
-      footer={<RollFooter roll={roll} failures={failures} onAddVisitor={() => setAddingVisitor(true)} />}
+      footer={
+        <RollFooter roll={roll} ticked={ticked} failures={failures} onAddVisitor={() => setAddingVisitor(true)} />
+      }
       scroll={false}
     >
       {lines.length === 0 ? (

@@ -4,7 +4,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Clock from 'lucide-react-native/icons/clock';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Flame from 'lucide-react-native/icons/flame';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -15,7 +15,7 @@ import type { IconType } from '../../ui/icon';
 import type { Tone } from '../../ui/theme/tokens';
 
 export const KIND_ICONS: Record<SessionKind, IconType> = {
-  training: Dumbbell,
+  training: Flame,
   seminar: GraduationCap,
   competition: Trophy,
   other: Shapes,

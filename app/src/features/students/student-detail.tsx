@@ -13,8 +13,10 @@ import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/buttons';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
+import { Row } from '../../ui/layout/stack';
 import { Fact } from '../../ui/lists/fact';
 import { useClub, useClubQuery } from '../club';
+import { BalanceStatus, StudentPayments } from '../payments';
 import { MissingStudent } from './missing-student';
 
 export function StudentDetail({ id, back }: { id: string; back?: Href }): ReactNode {
@@ -40,6 +42,9 @@ export function StudentDetail({ id, back }: { id: string; back?: Href }): ReactN
         />
       }
     >
+      <Row>
+        <BalanceStatus studentId={id} />
+      </Row>
       <Section>
         <Fact icon={CalendarCheck} label={t('students.fields.joinedOn')} value={format.day(joinedOn, 'long')} />
         {birthDate && (
@@ -52,6 +57,7 @@ export function StudentDetail({ id, back }: { id: string; back?: Href }): ReactN
         {contact && <Fact icon={Phone} label={t('students.fields.contact')} value={contact} />}
         {notes && <Fact icon={NotebookPen} label={t('students.fields.notes')} value={notes} />}
       </Section>
+      <StudentPayments studentId={id} />
     </Screen>
   );
 }
