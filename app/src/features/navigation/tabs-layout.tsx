@@ -5,7 +5,7 @@ import {
   type NavigationState,
   type ParamListBase,
 } from 'expo-router/react-navigation';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../ui/layout/use-is-wide';
@@ -23,6 +23,10 @@ function Frame({ state, navigation, children }: FrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const route = state.routes[state.index]?.name ?? HOME.route;
   const hasBar = !isWide && isTabRoute(route);
+
+  // After a first download the tabs mount late. Until their state is recorded, the router takes the first step for a
+  // replacement, and the browser's Back would leave the app.
+  useEffect(() => navigation.dispatch((current) => CommonActions.reset({ ...current })), [navigation]);
 
   // The calendar stays underneath every other tab: it keeps its month, and Back leads to it.
   function open(tab: Tab): void {
