@@ -1,14 +1,30 @@
 import account from './en/account.json';
 import attendance from './en/attendance.json';
+import belts from './en/belts.json';
 import calendar from './en/calendar.json';
 import club from './en/club.json';
 import common from './en/common.json';
+import documents from './en/documents.json';
+import groups from './en/groups.json';
+import instructors from './en/instructors.json';
+import passkeys from './en/passkeys.json';
 import payments from './en/payments.json';
+import promotions from './en/promotions.json';
+import reports from './en/reports.json';
+import series from './en/series.json';
 import sessions from './en/sessions.json';
 import students from './en/students.json';
 import sync from './en/sync.json';
 
 const subjects = {
+  instructors,
+  passkeys,
+  documents,
+  reports,
+  promotions,
+  groups,
+  belts,
+  series,
   payments,
   account,
   attendance,
