@@ -2,18 +2,17 @@ import { correctPayment, deletePayment } from '@rollbook/client/payments/actions
 import { findPayment, listPayers, type Payer } from '@rollbook/client/payments/queries';
 import { paymentForm, paymentValuesOf } from '@rollbook/core/payments/form';
 import type { Payment } from '@rollbook/core/tables/tables';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { IconButton } from '../../ui/buttons';
-import { EmptyState } from '../../ui/feedback/empty-state';
+import { GoneScreen } from '../../ui/feedback/gone-screen';
 import { useToast } from '../../ui/feedback/toast';
 import { useAttempt } from '../../ui/feedback/use-attempt';
 import { useSchemaForm } from '../../ui/forms/use-form';
-import { Screen } from '../../ui/layout/screen';
 import { useGoBack } from '../../ui/layout/use-go-back';
 import { useClub, useClubQuery } from '../club';
 import { PaymentEditor } from './payment-editor';
@@ -63,17 +62,7 @@ function EditPayment({ opened, payers }: { opened: Payment; payers: readonly Pay
 
 function MissingPayment(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
-  return (
-    <Screen title={t('payments.editor.editTitle')} back="/payments">
-      <EmptyState
-        icon={Wallet}
-        title={t('payments.gone.title')}
-        message={t('payments.gone.message')}
-        action={{ label: t('payments.gone.action'), onPress: () => router.dismissTo('/payments') }}
-      />
-    </Screen>
-  );
+  return <GoneScreen title={t('payments.editor.editTitle')} subject="payments" icon={Wallet} home="/payments" />;
 }
 
 export function EditPaymentScreen(): ReactNode {
