@@ -1,0 +1,24 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAttempt } from '../../ui/feedback/use-attempt';
+import { Section } from '../../ui/layout/section';
+import { ListRow } from '../../ui/lists/list-row';
+import { SignOutRow, useDevice } from '../account';
+
+export function AccountSection(): ReactElement {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const attempt = useAttempt();
+  return (
+    <Section title={t('account.title')}>
+      <ListRow
+        icon={ArrowLeftRight}
+        title={t('club.switch')}
+        chevron
+        onPress={() => attempt(() => device.clubs.close())}
+      />
+      <SignOutRow />
+    </Section>
+  );
+}
