@@ -2,6 +2,7 @@ import account from './en/account.json';
 import attendance from './en/attendance.json';
 import belts from './en/belts.json';
 import calendar from './en/calendar.json';
+import charts from './en/charts.json';
 import club from './en/club.json';
 import common from './en/common.json';
 import documents from './en/documents.json';
@@ -9,6 +10,7 @@ import groups from './en/groups.json';
 import instructors from './en/instructors.json';
 import passkeys from './en/passkeys.json';
 import payments from './en/payments.json';
+import periods from './en/periods.json';
 import promotions from './en/promotions.json';
 import reports from './en/reports.json';
 import series from './en/series.json';
@@ -17,6 +19,8 @@ import students from './en/students.json';
 import sync from './en/sync.json';
 
 const subjects = {
+  charts,
+  periods,
   instructors,
   passkeys,
   documents,

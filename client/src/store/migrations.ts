@@ -56,7 +56,7 @@ CREATE TABLE sessions (
   id TEXT PRIMARY KEY, seriesId TEXT, lineageId TEXT, plannedFor TEXT, startsAt TEXT, endsAt TEXT, status TEXT,
   title TEXT, kind TEXT, location TEXT, groupIds TEXT, programmeId TEXT, notes TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
-CREATE INDEX sessionsByStart ON sessions (startsAt);
+CREATE INDEX sessionsByStart ON sessions (startsAt, status, kind, id);
 CREATE INDEX sessionsByLineage ON sessions (lineageId, plannedFor) WHERE lineageId IS NOT NULL;
 CREATE TABLE attendance (
   id TEXT, sessionId TEXT, studentId TEXT, visitorId TEXT, visitorName TEXT, visitorContact TEXT,
@@ -64,14 +64,14 @@ CREATE TABLE attendance (
   updatedAt INTEGER, updatedBy TEXT);
 CREATE UNIQUE INDEX attendanceById ON attendance (id);
 CREATE INDEX attendanceBySession ON attendance (sessionId, studentId);
-CREATE INDEX attendanceByStudent ON attendance (studentId) WHERE studentId IS NOT NULL;
+CREATE INDEX attendanceByStudent ON attendance (studentId, sessionId) WHERE studentId IS NOT NULL;
 CREATE INDEX attendanceByVisitor ON attendance (visitorId) WHERE visitorId IS NOT NULL;
 CREATE TABLE payments (
   id TEXT, studentId TEXT, visitorId TEXT, amountMinor INTEGER, currency TEXT, method TEXT, paidOn TEXT,
   periodMonth TEXT, note TEXT, recordedBy TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE UNIQUE INDEX paymentsById ON payments (id);
-CREATE INDEX paymentsByDay ON payments (paidOn);
+CREATE INDEX paymentsByDay ON payments (paidOn, currency, amountMinor);
 CREATE INDEX paymentsByStudent ON payments (studentId) WHERE studentId IS NOT NULL;
 CREATE INDEX paymentsByVisitor ON payments (visitorId) WHERE visitorId IS NOT NULL;
 `;

@@ -1,6 +1,7 @@
 import { hasPayments, paymentsIn } from '@rollbook/client/payments/queries';
 import { searchByName } from '@rollbook/core/students/names';
-import { monthOf, monthPeriod, type Period } from '@rollbook/core/time/days';
+import type { Period } from '@rollbook/core/time/days';
+import { usualPeriods } from '@rollbook/core/time/periods';
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -12,21 +13,22 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { List } from '../../ui/lists/list';
+import { PeriodPager } from '../../ui/periods/period-pager';
 import { SearchBar } from '../../ui/search-bar';
 import { useClub, useClubQuery } from '../club';
 import { PaymentRow } from './payment-row';
 import { PaymentTotals } from './payment-totals';
-import { PeriodPager } from './period-pager';
 
 export function PaymentsScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const isWide = useIsWide();
-  const { today } = useClub();
+  const { today, club } = useClub();
   const [chosen, setChosen] = useState<Period>();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
-  const period = chosen ?? monthPeriod(monthOf(today));
+  const usual = usualPeriods(today, club.weekStart);
+  const period = chosen ?? usual.thisMonth;
   const payments = useClubQuery(paymentsIn, period);
   const hasAny = useClubQuery(hasPayments);
   const found = useMemo(
@@ -67,7 +69,7 @@ export function PaymentsScreen(): ReactElement {
       scroll={false}
       toolbar={
         <>
-          <PeriodPager period={period} onChoose={setChosen} />
+          <PeriodPager period={period} usual={usual} onChoose={setChosen} />
           <SearchBar label={t('payments.search')} value={typed} onChange={setTyped} />
         </>
       }

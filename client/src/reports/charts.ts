@@ -1,0 +1,66 @@
+import { type Money, totalsByCurrency } from '@rollbook/core/money/totals';
+import { type AttendanceSum, sumAttendance } from '@rollbook/core/reports/attendance';
+import { type Grain, type ReportRange, type Span, spansOf, sumBySpan } from '@rollbook/core/reports/spans';
+import { fullName, sortByName } from '@rollbook/core/students/names';
+import type { Student } from '@rollbook/core/tables/tables';
+import type { Period } from '@rollbook/core/time/days';
+import type { Reader } from '../store/reader';
+import { attendanceByDay, incomeByDay, recordedPeriod, visitsByStudent } from './queries';
+
+export interface OverTime<Sum> {
+  grain: Grain;
+  spans: (Span & Sum)[];
+  total: Sum;
+}
+
+export type Income = OverTime<Pick<Money, 'amountMinor'>> & Pick<Money, 'currency'>;
+
+export interface StudentTrainings {
+  id: string;
+  name: string;
+  isArchived: boolean;
+  trainings: number;
+}
+
+/** The participants and their trend. */
+export async function attendanceOverTime(db: Reader, range: ReportRange): Promise<OverTime<AttendanceSum>> {
+  const days = await attendanceByDay(db, range.period);
+  const spans = spansOf(range, await recordedPeriod(db));
+  return { grain: range.grain, spans: sumBySpan(spans, days, sumAttendance), total: sumAttendance(days) };
+}
+
+/** One for each currency that was paid in, or the club's own if nothing was paid. */
+export async function incomeOverTime(db: Reader, range: ReportRange): Promise<Income[]> {
+  const days = await incomeByDay(db, range.period);
+  const spans = spansOf(range, await recordedPeriod(db));
+  const totals = days.length > 0 ? totalsByCurrency(days) : [{ currency: (await db.club()).currency, amountMinor: 0 }];
+  return totals.map(({ currency, amountMinor }) => ({
+    currency,
+    grain: range.grain,
+    spans: sumBySpan(
+      spans,
+      days.filter((day) => day.currency === currency),
+      (paid) => ({ amountMinor: totalsByCurrency(paid)[0]?.amountMinor ?? 0 }),
+    ),
+    total: { amountMinor },
+  }));
+}
+
+/** Everyone who trained, the most often first, then the active students who had joined and did not. */
+export async function trainingsPerStudent(db: Reader, period: Period, locale?: string): Promise<StudentTrainings[]> {
+  const visits = await visitsByStudent(db, period, 'training');
+  const students = await db.query<Pick<Student, 'id' | 'firstName' | 'lastName' | 'status' | 'joinedOn'>>(
+    'SELECT id, firstName, lastName, status, joinedOn FROM students',
+  );
+  const listed = students.filter(
+    ({ id, status, joinedOn }) => visits.has(id) || (status === 'active' && joinedOn <= period.to),
+  );
+  return sortByName(listed, locale)
+    .map((student) => ({
+      id: student.id,
+      name: fullName(student),
+      isArchived: student.status === 'archived',
+      trainings: visits.get(student.id) ?? 0,
+    }))
+    .sort((a, b) => b.trainings - a.trainings);
+}
