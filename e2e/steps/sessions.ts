@@ -21,7 +21,15 @@ export const openRoll = (page: Page, title: string) =>
 
 /** From the calendar, for a session of the chosen day. */
 export const openSession = (page: Page, title: string) =>
-  button(page, new RegExp(`^(?!Take attendance).*${title}`)).click();
+  button(page, new RegExp(`^(?!Take attendance).*${title}`))
+    .first()
+    .click();
+
+/** From a session's own screen. */
+export async function cancelSession(page: Page) {
+  await button(page, 'Cancel session').click();
+  await expect(shown(page, 'Cancelled')).toBeVisible();
+}
 
 export const rollRow = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 

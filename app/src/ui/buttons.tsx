@@ -63,13 +63,20 @@ export function Button({
 
 interface IconButtonProps extends Required<Action> {
   tone?: Tone;
+  /** For a screen's main action. */
+  filled?: boolean;
   disabled?: boolean;
 }
 
-export function IconButton({ label, icon, tone, ...props }: IconButtonProps): ReactElement {
+export function IconButton({ label, icon, tone, filled, ...props }: IconButtonProps): ReactElement {
+  const { accent } = useColors();
   return (
-    <Touchable aria-label={label} style={styles.iconButton} {...props}>
-      <Icon icon={icon} tone={tone} size={22} />
+    <Touchable
+      aria-label={label}
+      style={[styles.iconButton, filled && { backgroundColor: accent, outlineOffset: 2 }]}
+      {...props}
+    >
+      <Icon icon={icon} tone={filled ? 'onAccent' : tone} size={22} />
     </Touchable>
   );
 }

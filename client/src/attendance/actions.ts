@@ -3,8 +3,13 @@ import { RuleError } from '@rollbook/core/problems';
 import { statusAfterMark } from '@rollbook/core/sessions/status';
 import { findReturningVisitor } from '@rollbook/core/sessions/visitors';
 import type { Mark, Visitor } from '@rollbook/core/tables/tables';
+import { dayOf } from '@rollbook/core/time/days';
 import type { ClubStore } from '../store/club-store';
 import type { Editor, NewRow } from '../store/editor';
+import { IN_LIST, list } from '../store/reader';
+import type { Undo } from '../store/undo';
+import { moveJoinDate } from '../students/join-date';
+import { knownVisitors } from './queries';
 
 export interface NewVisitor {
   name: string;
@@ -36,6 +41,14 @@ export const undoRemoveMark = (store: ClubStore, id: string): Promise<void> =>
     await holdSession(db, (await db.get('attendance', id)).sessionId);
   });
 
+/** Moves joining dates back to a session's day. */
+export const joinBySession = (store: ClubStore, sessionId: string, studentIds: readonly string[]): Promise<Undo> =>
+  store.writeWithUndo(async (db) => {
+    const day = dayOf((await db.get('sessions', sessionId)).startsAt);
+    const late = await db.rows('students', `WHERE id ${IN_LIST} AND joinedOn > ?`, [list(studentIds), day]);
+    for (const { id } of late) await moveJoinDate(db, id, day);
+  });
+
 async function addMark(db: Editor, sessionId: string, mark: NewRow<'attendance'>): Promise<Mark> {
   await holdSession(db, sessionId);
   return db.create('attendance', { ...mark, sessionId });
@@ -48,7 +61,7 @@ async function holdSession(db: Editor, id: string): Promise<void> {
 }
 
 async function visitorFor(db: Editor, { name, contact }: NewVisitor): Promise<Visitor> {
-  const known = findReturningVisitor(await db.rows('visitors', 'ORDER BY id'), name, contact);
+  const known = findReturningVisitor(await knownVisitors(db), name, contact);
   if (!known) return db.create('visitors', { name, contact });
   return known.contact ? known : db.update('visitors', { id: known.id, contact });
 }

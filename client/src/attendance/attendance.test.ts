@@ -1,8 +1,9 @@
+import { studentGroupId } from '@rollbook/core/ids';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { planSession } from '../sessions/actions';
 import { testStore } from '../testing/test-store';
-import { addVisitor, markStudent, removeMark, undoRemoveMark, unmarkStudent } from './actions';
+import { addVisitor, joinBySession, markStudent, removeMark, undoRemoveMark, unmarkStudent } from './actions';
 import { rollOf } from './queries';
 
 const EVENING = { title: 'Fundamentals', startsAt: '2027-03-15T18:00', endsAt: '2027-03-15T19:00' };
@@ -81,4 +82,42 @@ test('removing a visitor can be undone', async () => {
   expect((await roll())?.visitors).toEqual([]);
   await undoRemoveMark(store, mark.id);
   expect((await roll())?.visitors).toMatchObject([{ markId: mark.id }]);
+});
+
+test('a roll lists the invited groups and anyone marked, or everyone once those groups are deleted', async () => {
+  const { store, id, ana, roll } = await onTheMat();
+  const { kids, kid, adult } = await store.write(async (db) => {
+    const kids = await db.create('groups', { name: 'Kids', color: '#336699' });
+    const [kid, adult, archived] = await db.createAll('students', [
+      { firstName: 'Kid', joinedOn: '2027-01-01' },
+      { firstName: 'Adult', joinedOn: '2027-01-01' },
+      { firstName: 'Archived', joinedOn: '2027-01-01', status: 'archived' },
+    ]);
+    for (const student of [kid, archived])
+      await db.create('studentGroups', {
+        id: studentGroupId(student.id, kids.id),
+        studentId: student.id,
+        groupId: kids.id,
+      });
+    await db.update('sessions', { id, groupIds: [kids.id] });
+    return { kids: kids.id, kid: kid.id, adult: adult.id };
+  });
+  const listed = async () => new Set((await roll())?.listedIds);
+  expect(await listed()).toEqual(new Set([kid]));
+  expect((await roll())?.students).toHaveLength(3);
+  await markStudent(store, id, ana);
+  expect(await listed()).toEqual(new Set([kid, ana]));
+  await store.write((db) => db.remove('groups', [kids]));
+  expect(await listed()).toEqual(new Set([kid, ana, adult]));
+});
+
+test('joining dates move back to a session, never forward, and that can be undone', async () => {
+  const { store, id, ana } = await onTheMat();
+  const late = await store.write((db) => db.create('students', { firstName: 'Ben', joinedOn: '2027-03-16' }));
+  const joinDates = async () =>
+    (await store.read((db) => db.rows('students', 'ORDER BY firstName'))).map(({ joinedOn }) => joinedOn);
+  const undo = await joinBySession(store, id, [ana, late.id]);
+  expect(await joinDates()).toEqual(['2027-01-01', '2027-03-15']);
+  await undo();
+  expect(await joinDates()).toEqual(['2027-01-01', '2027-03-16']);
 });

@@ -1,7 +1,7 @@
-import type { Session, Student } from '@rollbook/core/tables/tables';
-import type { Reader } from '../store/reader';
+import type { Session, Student, Visitor } from '@rollbook/core/tables/tables';
+import { IN_LIST, list, type Reader } from '../store/reader';
 
-export type RollStudent = Pick<Student, 'id' | 'firstName' | 'lastName'>;
+export type RollStudent = Pick<Student, 'id' | 'firstName' | 'lastName' | 'joinedOn'>;
 
 export interface RollVisitor {
   markId: string;
@@ -13,6 +13,10 @@ export interface Roll {
   session: Session;
   /** Everyone active, and archived students who attended. In no order. */
   students: RollStudent[];
+  /** The groups that the roll lists. With none, it lists everyone. */
+  groupNames: string[];
+  /** Who is listed without a search: the invited, and anyone marked. */
+  listedIds: string[];
   presentIds: string[];
   visitors: RollVisitor[];
   count: number;
@@ -27,14 +31,30 @@ export async function rollOf(db: Reader, sessionId: string): Promise<Roll | null
     [sessionId],
   );
   const students = await db.query<RollStudent>(
-    `SELECT id, firstName, lastName FROM students
+    `SELECT id, firstName, lastName, joinedOn FROM students
      WHERE status = 'active' OR id IN (SELECT studentId FROM attendance WHERE sessionId = ?)`,
     [sessionId],
   );
   const visitors = await visitorsAt(db, sessionId);
   const presentIds = marks.map(({ studentId }) => studentId);
-  return { session, students, presentIds, visitors, count: marks.length + visitors.length };
+  const groupNames = await invitedGroupNames(db, session);
+  const invited =
+    groupNames.length === 0
+      ? students
+      : await db.query<{ id: string }>(
+          `SELECT students.id FROM studentGroups JOIN students ON students.id = studentId
+           WHERE groupId ${IN_LIST} AND status = 'active'`,
+          [list(session.groupIds)],
+        );
+  const listedIds = [...new Set([...invited.map(({ id }) => id), ...presentIds])];
+  return { session, students, groupNames, listedIds, presentIds, visitors, count: marks.length + visitors.length };
 }
+
+/** A session may still name a group that has been deleted, which invites nobody. */
+export const invitedGroupNames = async (db: Reader, { groupIds }: Session): Promise<string[]> =>
+  (await db.rows('groups', `WHERE id ${IN_LIST} ORDER BY name`, [list(groupIds)])).map(({ name }) => name);
+
+export const knownVisitors = (db: Reader): Promise<Visitor[]> => db.rows('visitors', 'ORDER BY id');
 
 /** In the order that they were added. */
 export const visitorsAt = (db: Reader, sessionId: string): Promise<RollVisitor[]> =>

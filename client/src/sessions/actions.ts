@@ -1,6 +1,7 @@
-import { type StatusChange, statusAfter } from '@rollbook/core/sessions/status';
+import { type StatusChange, statusAfter, statusAfterMark } from '@rollbook/core/sessions/status';
 import type { Session } from '@rollbook/core/tables/tables';
 import type { ClubStore } from '../store/club-store';
+import type { Undo } from '../store/undo';
 import { countMarks } from './queries';
 
 export type SessionChanges = Partial<
@@ -33,6 +34,17 @@ const changeStatus =
     });
 
 export const markHeld = changeStatus('markHeld');
-export const cancelSession = changeStatus('cancel');
 export const reopenSession = changeStatus('reopen');
 export const restoreSession = changeStatus('restore');
+
+/** Unlike Restore, its undo remembers that a session with nobody marked had been held. */
+export const cancelSession = (store: ClubStore, id: string): Promise<Undo> =>
+  store.write(async (db) => {
+    const { status } = await db.get('sessions', id);
+    await db.update('sessions', { id, status: 'cancelled' });
+    return () =>
+      store.write(async (later) => {
+        const isMarked = (await countMarks(later, id)) > 0;
+        await later.update('sessions', { id, status: isMarked ? statusAfterMark(status) : status });
+      });
+  });

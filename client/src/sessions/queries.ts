@@ -4,7 +4,7 @@ import { likelySpan } from '@rollbook/core/sessions/times';
 import type { Named } from '@rollbook/core/students/names';
 import type { Session } from '@rollbook/core/tables/tables';
 import { addDays, clockRange, type Day, dayOf, type Period, timeOf, weekdayOf } from '@rollbook/core/time/days';
-import { type RollVisitor, visitorsAt } from '../attendance/queries';
+import { invitedGroupNames, type RollVisitor, visitorsAt } from '../attendance/queries';
 import type { Reader } from '../store/reader';
 
 export interface SessionSummary
@@ -17,6 +17,8 @@ export interface SessionSummary
 export interface SessionDetail {
   session: Session;
   standing: Standing;
+  groupNames: string[];
+  programmeName: string | null;
   count: number;
   students: Named[];
   visitors: RollVisitor[];
@@ -52,6 +54,8 @@ export async function sessionDetail(db: Reader, id: string): Promise<SessionDeta
   return {
     session,
     standing: standingOf(session, await db.clubTime()),
+    groupNames: await invitedGroupNames(db, session),
+    programmeName: await db.value<string>('SELECT name FROM programmes WHERE id = ?', [session.programmeId]),
     count: students.length + visitors.length,
     students,
     visitors,

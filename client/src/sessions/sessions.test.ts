@@ -81,3 +81,15 @@ test('a new session is proposed from the same weekday, unless that class is alre
   expect(await likely('2027-03-22')).toMatchObject({ title: 'Fundamentals', endsAt: '2027-03-22T20:30' });
   expect(await likely('2027-03-15')).toMatchObject({ title: '', location: 'Mat 2', startsAt: '2027-03-15T18:00' });
 });
+
+test('undoing a cancellation gives the status back, or held if someone was marked meanwhile', async () => {
+  const { store, id, detail } = await planned();
+  await markHeld(store, id);
+  await (await cancelSession(store, id))();
+  expect(await detail()).toMatchObject({ standing: 'held', count: 0 });
+  await reopenSession(store, id);
+  const undo = await cancelSession(store, id);
+  await addVisitor(store, id, { name: 'Sam Trial' });
+  await undo();
+  expect(await detail()).toMatchObject({ standing: 'held', count: 1 });
+});

@@ -5,14 +5,12 @@ import { keepOrder } from './roll-order';
 const people = fc.uniqueArray(fc.record({ id: fc.constantFrom(...'abcdefgh'), name: fc.string() }), {
   selector: ({ id }) => id,
 });
-type Person = { id: string; name: string };
-const byName = (rows: Person[]) => [...rows].sort((a, b) => a.name.localeCompare(b.name));
-const ids = (rows: Person[]) => rows.map(({ id }) => id);
+const ids = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
 test('whoever joins, leaves or is renamed, no line moves and everyone is listed once', () => {
   fc.assert(
     fc.property(people, people, (shown, current) => {
-      const rows = keepOrder(shown, current, byName);
+      const rows = keepOrder(shown, current);
       expect(ids(rows).slice(0, shown.length)).toEqual(ids(shown));
       expect(rows).toEqual(expect.arrayContaining(current));
       expect(new Set(ids(rows)).size).toBe(rows.length);

@@ -3,11 +3,10 @@ import type { Session } from '../tables/tables';
 import type { WallClock } from '../time/days';
 
 export type SessionStatus = Session['status'];
-export type StatusChange = 'markHeld' | 'cancel' | 'reopen' | 'restore';
+export type StatusChange = 'markHeld' | 'reopen' | 'restore';
 
 /** The status after a change. A change that a colleague has already made is no error. */
 export function statusAfter(change: StatusChange, status: SessionStatus, markCount: number): SessionStatus {
-  if (change === 'cancel') return 'cancelled';
   if (change === 'restore') {
     if (status !== 'cancelled') return status;
     return markCount > 0 ? 'held' : 'planned';

@@ -10,6 +10,8 @@ import { Row } from '../../ui/layout/stack';
 import { useGoBack } from '../../ui/layout/use-go-back';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
+import { StatusOffer } from '../sessions';
+import { JoiningOffer } from './joining-offer';
 import type { Ticks } from './use-ticks';
 
 interface Props {
@@ -20,8 +22,9 @@ interface Props {
 }
 
 /** Notices stand under the list, where their coming and going moves no row. The count is of saved marks only. */
-export function RollFooter({ roll: { session, visitors }, ticked, failures, onAddVisitor }: Props): ReactElement {
+export function RollFooter({ roll, ticked, failures, onAddVisitor }: Props): ReactElement {
   const { t } = useTranslation();
+  const { session, visitors } = roll;
   const problemText = useProblemText();
   const goBack = useGoBack(`/sessions/${session.id}`);
   const failure = failures.at(-1);
@@ -35,7 +38,8 @@ export function RollFooter({ roll: { session, visitors }, ticked, failures, onAd
           message={t('attendance.notSaved', { name: failure.name, reason: problemText(failure.error) })}
         />
       )}
-      {session.status === 'cancelled' && <Banner tone="caution" message={t('sessions.notCounted')} />}
+      <StatusOffer session={session} count={count} />
+      <JoiningOffer roll={roll} ticked={ticked} />
       <Row wrap>
         <View role="status" style={styles.count}>
           <Text variant="figure">{t('sessions.present', { count })}</Text>

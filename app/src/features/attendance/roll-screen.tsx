@@ -8,8 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
+import { Column } from '../../ui/layout/stack';
 import { List } from '../../ui/lists/list';
 import { SearchBar } from '../../ui/search-bar';
+import { Text } from '../../ui/text';
 import { useClubQuery } from '../club';
 import { SessionGone, useSessionTimes } from '../sessions';
 import { RollFooter } from './roll-footer';
@@ -31,9 +33,12 @@ function OpenRoll({ roll }: { roll: Roll }): ReactElement {
   const timesOf = useSessionTimes();
   const [search, setSearch] = useState('');
   const [isAddingVisitor, setAddingVisitor] = useState(false);
+  const [addedMarkId, setAddedMarkId] = useState<string>();
   const lines = useRollLines(roll, search);
   const { ticked, saving, tick, failures } = useTicks(roll);
-  const { session } = roll;
+  const { session, groupNames } = roll;
+  // Forgotten on a search, after which the list starts at its top again.
+  if (search && addedMarkId) setAddedMarkId(undefined);
 
   function renderLine({ item: { id, name, visitor } }: { item: RollLine }): ReactElement {
     if (visitor) return <VisitorRow {...visitor} />;
@@ -51,7 +56,8 @@ function OpenRoll({ roll }: { roll: Roll }): ReactElement {
     );
   }
 
-  function finishVisitor(): void {
+  function finishVisitor(markId: string): void {
+    setAddedMarkId(markId);
     setAddingVisitor(false);
     setSearch('');
   }
@@ -68,11 +74,21 @@ function OpenRoll({ roll }: { roll: Roll }): ReactElement {
       scroll={false}
     >
       {lines.length === 0 ? (
-        <NobodyListed isSearching={search !== ''} />
+        <NobodyListed isSearching={search !== ''} hasStudents={roll.students.length > 0} />
       ) : (
         <List
           startsOverOn={search}
+          showsEndOn={lines.find(({ id }) => id === addedMarkId)?.id}
           data={lines}
+          ListFooterComponent={
+            groupNames.length > 0 && !search ? (
+              <Column padded>
+                <Text variant="small" tone="muted" align="center">
+                  {t('attendance.listedGroups', { groups: format.list(groupNames) })}
+                </Text>
+              </Column>
+            ) : null
+          }
           renderItem={renderLine}
           keyExtractor={({ id }) => id}
           getItemType={({ visitor }) => (visitor ? 'visitor' : 'student')}
@@ -90,12 +106,20 @@ function OpenRoll({ roll }: { roll: Roll }): ReactElement {
   );
 }
 
-function NobodyListed({ isSearching }: { isSearching: boolean }): ReactElement {
+function NobodyListed({ isSearching, hasStudents }: { isSearching: boolean; hasStudents: boolean }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   if (isSearching)
     return (
       <EmptyState icon={SearchX} title={t('attendance.noMatch.title')} message={t('attendance.noMatch.message')} />
+    );
+  if (hasStudents)
+    return (
+      <EmptyState
+        icon={Users}
+        title={t('attendance.emptyGroups.title')}
+        message={t('attendance.emptyGroups.message')}
+      />
     );
   return (
     <EmptyState

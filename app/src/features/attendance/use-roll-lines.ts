@@ -1,7 +1,7 @@
 import type { Roll, RollVisitor } from '@rollbook/client/attendance/queries';
 import { keepOrder } from '@rollbook/core/sessions/roll-order';
 import { fullName, searchByName, sortByName } from '@rollbook/core/students/names';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useFormat } from '../../i18n/use-format';
 
 export interface RollLine {
@@ -10,18 +10,32 @@ export interface RollLine {
   visitor?: RollVisitor;
 }
 
-/** Students in the order that the roll opened with, then visitors, narrowed by the search. */
-export function useRollLines({ students, visitors }: Roll, search: string): readonly RollLine[] {
-  const { locale } = useFormat();
-  const [order, setOrder] = useState(() => ({ of: students, rows: sortByName(students, locale) }));
-  if (order.of !== students)
-    setOrder({ of: students, rows: keepOrder(order.rows, students, (rows) => sortByName(rows, locale)) });
+/** Listed students by name, then any others that a search finds, then visitors. */
+function linesOf({ students, listedIds, visitors }: Roll, search: string, locale: string): RollLine[] {
+  const listed = new Set(listedIds);
+  const found = search.trim() ? searchByName(students, search, fullName) : students.filter(({ id }) => listed.has(id));
+  return [
+    ...sortByName(found, locale)
+      .sort((a, b) => Number(listed.has(b.id)) - Number(listed.has(a.id)))
+      .map((student) => ({ id: student.id, name: fullName(student) })),
+    ...searchByName(visitors, search, ({ name }) => name).map((visitor) => ({
+      id: visitor.markId,
+      name: visitor.name,
+      visitor,
+    })),
+  ];
+}
 
-  return useMemo(() => {
-    const lines = [
-      ...order.rows.map((student) => ({ id: student.id, name: fullName(student) })),
-      ...visitors.map((visitor) => ({ id: visitor.markId, name: visitor.name, visitor })),
-    ];
-    return searchByName(lines, search, ({ name }) => name);
-  }, [order, visitors, search]);
+/** Only a change of the search sorts the roll afresh, since no finger is on the list then. */
+export function useRollLines(roll: Roll, search: string): readonly RollLine[] {
+  const { locale } = useFormat();
+  const [shown, setShown] = useState(() => ({ roll, search, lines: linesOf(roll, search, locale) }));
+  if (shown.roll !== roll || shown.search !== search) {
+    // A visitor's line is their mark, and goes with it.
+    const staying = shown.lines.filter(
+      ({ id, visitor }) => !visitor || roll.visitors.some(({ markId }) => markId === id),
+    );
+    setShown({ roll, search, lines: keepOrder(shown.search === search ? staying : [], linesOf(roll, search, locale)) });
+  }
+  return shown.lines;
 }

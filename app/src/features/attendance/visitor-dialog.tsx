@@ -1,6 +1,7 @@
 import { addVisitor } from '@rollbook/client/attendance/actions';
 import { visitors } from '@rollbook/core/tables/people';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { Button } from '../../ui/buttons';
@@ -10,13 +11,14 @@ import { TextField } from '../../ui/forms/text-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
 import { useClub } from '../club';
+import { ReturningVisitors } from './returning-visitors';
 
 const visitorForm = object(visitors.fields);
 
 interface Props {
   sessionId: string;
   likelyName: string;
-  onAdded(): void;
+  onAdded(markId: string): void;
   onClose(): void;
 }
 
@@ -24,9 +26,9 @@ export function VisitorDialog({ sessionId, likelyName, onAdded, onClose }: Props
   const { t } = useTranslation();
   const { store } = useClub();
   const form = useSchemaForm(visitorForm, { name: likelyName, contact: null });
+  const typed = useWatch({ control: form.control, name: 'name' });
   const save = useSave(form, async (visitor) => {
-    await addVisitor(store, sessionId, visitor);
-    onAdded();
+    onAdded((await addVisitor(store, sessionId, visitor)).id);
   });
   const actions = (
     <>
@@ -46,6 +48,7 @@ export function VisitorDialog({ sessionId, likelyName, onAdded, onClose }: Props
           autoCorrect={false}
         />
         <TextField control={form.control} name="contact" label={t('attendance.visitorContact')} optional />
+        <ReturningVisitors typed={typed} onChoose={({ name, contact }) => form.reset({ name, contact })} />
       </Form>
     </Dialog>
   );

@@ -1,21 +1,22 @@
 import { hasSessions, sessionsIn } from '@rollbook/client/sessions/queries';
 import { byStartDay, type CalendarView, periodShown } from '@rollbook/core/sessions/calendar';
-import { type Day, daysOf } from '@rollbook/core/time/days';
+import type { Day } from '@rollbook/core/time/days';
 import { useRouter } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button, Fab } from '../../ui/buttons';
+import { Button, IconButton } from '../../ui/buttons';
 import { EmptyState } from '../../ui/feedback/empty-state';
-import { END_CLEARANCE, Screen } from '../../ui/layout/screen';
+import { Screen } from '../../ui/layout/screen';
 import { Column } from '../../ui/layout/stack';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { space } from '../../ui/theme/tokens';
 import { useClub, useClubQuery } from '../club';
 import { SyncBadge } from '../sync';
 import { CompactMonth } from './compact-month';
+import { CompactWeek } from './compact-week';
 import { DayAgenda } from './day-agenda';
 import type { Page } from './page';
 import { Pager } from './pager';
@@ -44,7 +45,7 @@ export function CalendarScreen(): ReactElement {
   // On a phone a day's sessions may lie below the edge, where choosing it would seem to do nothing.
   function showDay(day: Day): void {
     choose(day);
-    scroller.current?.scrollTo({ y: todayHeight + space.lg });
+    scroller.current?.scrollTo({ y: day === today ? 0 : todayHeight + space.lg });
   }
 
   function showWeek(day: Day): void {
@@ -61,10 +62,9 @@ export function CalendarScreen(): ReactElement {
       actions={
         <>
           <SyncBadge />
-          {isStarted && isWide && <Button {...plan} />}
+          {isStarted && (isWide ? <Button {...plan} /> : <IconButton {...plan} filled />)}
         </>
       }
-      fab={isStarted && !isWide && <Fab {...plan} />}
     >
       {isStarted === false && (
         <EmptyState icon={CalendarPlus} title={t('calendar.empty')} message={t('calendar.emptyHint')} action={plan} />
@@ -78,11 +78,9 @@ export function CalendarScreen(): ReactElement {
             <Pager page={page} view={view} onView={setView} onChoose={choose} />
             {isWide && <WideGrid page={page} view={view} onShowWeek={showWeek} />}
             {!isWide && view === 'month' && <CompactMonth page={page} onChoose={showDay} />}
+            {!isWide && view === 'week' && <CompactWeek page={page} />}
           </Column>
-          {!isWide &&
-            (view === 'month' ? [chosenDay] : daysOf(period)).map((day) => (
-              <DayAgenda key={day} page={page} day={day} />
-            ))}
+          {!isWide && view === 'month' && <DayAgenda page={page} />}
         </ScrollView>
       )}
     </Screen>
@@ -90,5 +88,5 @@ export function CalendarScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingBottom: END_CLEARANCE, gap: space.lg },
+  content: { paddingHorizontal: space.lg, paddingBottom: space.xl, gap: space.lg },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { Icon } from '../../ui/icon';
-import { space, TARGET } from '../../ui/theme/tokens';
+import { RADIUS, space, TARGET } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
 import { Touchable } from '../../ui/touchable';
 import { KIND_ICONS } from '../sessions';
@@ -28,15 +28,14 @@ export function CompactMonth({ page, onChoose }: { page: Page; onChoose(day: Day
         aria-label={t('calendar.dayWithSessions', { day: format.day(day, 'weekday'), count: sessions.length })}
         aria-current={isChosen || undefined}
         onPress={() => onChoose(day)}
-        style={[
-          styles.day,
-          isChosen && { backgroundColor: colors.soft.accent, boxShadow: `inset 0 -2px 0 ${colors.accent}` },
-        ]}
+        style={[styles.day, isChosen && { borderRadius: RADIUS, boxShadow: `inset 0 0 0 2px ${colors.accent}` }]}
       >
         <DayNumber day={day} isToday={day === page.today} isOutside={monthOf(day) !== monthOf(page.chosenDay)} />
         <View style={styles.kinds}>
           {[...kinds].map((kind) => (
-            <Icon key={kind} icon={KIND_ICONS[kind]} tone={kind} size={KIND_SIZE} strokeWidth={2.5} />
+            <View key={kind} style={[styles.kind, { backgroundColor: colors.soft[kind] }]}>
+              <Icon icon={KIND_ICONS[kind]} tone={kind} size={KIND_SIZE} strokeWidth={2.5} />
+            </View>
           ))}
         </View>
       </Touchable>
@@ -47,6 +46,7 @@ export function CompactMonth({ page, onChoose }: { page: Page; onChoose(day: Day
 }
 
 const styles = StyleSheet.create({
-  day: { flexGrow: 1, minHeight: TARGET, paddingTop: space.xs, alignItems: 'center', gap: 2 },
-  kinds: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 1 },
+  day: { flexGrow: 1, minHeight: TARGET, padding: space.xs, alignItems: 'center', gap: 2 },
+  kinds: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'stretch', gap: 1 },
+  kind: { flexGrow: 1, paddingVertical: 2, borderRadius: RADIUS / 2, alignItems: 'center' },
 });

@@ -1,5 +1,6 @@
 import type { SessionSummary } from '@rollbook/client/sessions/queries';
-import type { ReactElement, ReactNode } from 'react';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout/stack';
@@ -11,19 +12,17 @@ import { Touchable } from '../../ui/touchable';
 import { KIND_ICONS, StandingTag } from '../sessions';
 import { useSessionWords } from './use-session-words';
 
-interface Props {
-  session: SessionSummary;
-  label?: string;
-  trailing?: ReactNode;
-  onPress(): void;
-}
-
-export function SessionRow({ session, label, trailing, onPress }: Props): ReactElement {
+export function SessionRow({ session, label }: { session: SessionSummary; label?: string }): ReactElement {
+  const router = useRouter();
   const colors = useColors();
   const { state, timeAndPlace, spoken } = useSessionWords(session);
   const { title, kind, standing } = session;
   return (
-    <Touchable aria-label={label ?? spoken} onPress={onPress} style={[useRowStyle(), styles.row]}>
+    <Touchable
+      aria-label={label ?? spoken}
+      onPress={() => router.push(`/sessions/${session.id}`)}
+      style={[useRowStyle(), styles.row]}
+    >
       <View style={[styles.kind, { backgroundColor: colors.soft[kind] }]}>
         <Icon icon={KIND_ICONS[kind]} tone={kind} />
       </View>
@@ -38,13 +37,12 @@ export function SessionRow({ session, label, trailing, onPress }: Props): ReactE
           {timeAndPlace}
         </Text>
       </View>
-      {trailing}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, paddingHorizontal: space.md, paddingVertical: space.sm },
+  row: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md, paddingVertical: space.sm },
   kind: { padding: space.sm, borderRadius: RADIUS },
   words: { flex: 1 },
   titleLine: { rowGap: 0 },

@@ -1,15 +1,16 @@
 import { type SessionSummary, sessionsIn } from '@rollbook/client/sessions/queries';
 import { useRouter } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { Icon } from '../../ui/icon';
 import { Section } from '../../ui/layout/section';
-import { Row } from '../../ui/layout/stack';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
+import { Touchable } from '../../ui/touchable';
 import { useClub, useClubQuery } from '../club';
 import { SessionRow } from './session-row';
 import { useSessionWords } from './use-session-words';
@@ -19,7 +20,7 @@ export function TodaysClasses(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useClub();
-  const classes = useClubQuery(sessionsIn, { from: today, to: today })?.filter(({ status }) => status !== 'cancelled');
+  const classes = useClubQuery(sessionsIn, { from: today, to: today });
   if (!classes?.length) return null;
   return (
     <Section
@@ -43,22 +44,22 @@ function TodaysClass({ session }: { session: SessionSummary }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { spoken } = useSessionWords(session);
-  const toRoll = (
-    <Row gap="xs">
-      <Text variant="strong" tone="accent">
-        {t('calendar.roll')}
-      </Text>
-      <Icon icon={ChevronRight} tone="accent" size={18} />
-    </Row>
-  );
+  const colors = useColors();
   return (
-    <View style={[styles.class, { borderColor: useColors().rule }]}>
-      <SessionRow
-        session={session}
-        label={t('calendar.rollOf', { session: spoken })}
-        trailing={toRoll}
-        onPress={() => router.push(`/sessions/${session.id}/roll`)}
-      />
+    <View style={[styles.class, { borderColor: colors.rule }]}>
+      <SessionRow session={session} label={t('calendar.todaysSession', { session: spoken })} />
+      {session.status !== 'cancelled' && (
+        <Touchable
+          aria-label={t('calendar.rollOf', { session: spoken })}
+          onPress={() => router.push(`/sessions/${session.id}/roll`)}
+          style={[styles.roll, { borderColor: colors.rule, backgroundColor: colors.soft.accent }]}
+        >
+          <Icon icon={ListChecks} tone="accent" />
+          <Text variant="label" tone="accent">
+            {t('calendar.roll')}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -66,5 +67,6 @@ function TodaysClass({ session }: { session: SessionSummary }): ReactElement {
 const styles = StyleSheet.create({
   // The last rule of each line would double the sheet's edge.
   classes: { flexDirection: 'row', flexWrap: 'wrap', marginRight: -1 },
-  class: { flexGrow: 1, flexShrink: 1, flexBasis: 320, borderRightWidth: 1 },
+  class: { flexGrow: 1, flexShrink: 1, flexBasis: 320, flexDirection: 'row', borderRightWidth: 1 },
+  roll: { minWidth: 72, padding: space.sm, borderBottomWidth: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -46,7 +46,9 @@ export function WideGrid({ page, view, onShowWeek }: Props): ReactElement {
           />
         </Touchable>
         {shown.map((session) => (
-          <SessionChip key={session.id} session={session} isRoomy={isWeek} />
+          <View key={session.id}>
+            <SessionChip session={session} isRoomy={isWeek} />
+          </View>
         ))}
         {more.count > 0 && (
           <Button
@@ -65,7 +67,15 @@ export function WideGrid({ page, view, onShowWeek }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   // The rule of a week's first day lies under the sheet's edge.
-  day: { flexGrow: 1, minHeight: 96, paddingTop: space.xxl, marginLeft: -1, borderLeftWidth: 1 },
+  day: {
+    flexGrow: 1,
+    minHeight: 96,
+    padding: space.xs,
+    paddingTop: space.xxl,
+    gap: space.xs,
+    marginLeft: -1,
+    borderLeftWidth: 1,
+  },
   tall: { minHeight: 400 },
   blank: { position: 'absolute', inset: 0, padding: space.xs, alignItems: 'center' },
 });

@@ -3,4 +3,4 @@ export { ClubPickerScreen } from './club-picker-screen';
 export { ClubProvider } from './club-provider';
 export { CreateClubScreen } from './create-club-screen';
 export { JoinClubScreen } from './join-club-screen';
-export { useClubQuery } from './use-club-query';
+export { useClubQuery, useClubSnapshot } from './use-club-query';

@@ -12,3 +12,11 @@ export function useClubQuery<Args extends unknown[], Result>(
 ): Result | undefined {
   return useStoreQuery(useClub().store, useIsFocused() ? 'rows' : 'nothing', query, args);
 }
+
+/** A query's result as the screen opened, for what is too costly to read again after every commit. */
+export function useClubSnapshot<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useStoreQuery(useClub().store, 'nothing', query, args);
+}

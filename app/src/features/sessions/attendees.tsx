@@ -23,7 +23,7 @@ export function Attendees({
       note={standing === 'cancelled' && count > 0 ? t('sessions.notCounted') : undefined}
       padded={count === 0}
     >
-      {count === 0 && <Text tone="muted">{t('sessions.nobody')}</Text>}
+      {count === 0 && <Text tone="muted">{t(standing === 'noRoll' ? 'sessions.noRoll' : 'sessions.nobody')}</Text>}
       {students.length > 0 && (
         <Fact
           icon={Users}
