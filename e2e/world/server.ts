@@ -1,6 +1,8 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { join } from 'node:path';
 import { expect } from '@playwright/test';
+import Database from 'better-sqlite3';
 import { SERVER_BUNDLE } from '../../scripts/paths';
 
 interface Settings {
@@ -37,6 +39,11 @@ export class Server {
       );
     await expect.poll(async () => child.exitCode !== null || (await isHealthy())).toBe(true);
     expect(child.exitCode, `The server stopped:\n${this.log}`).toBeNull();
+  }
+
+  /** Changes the embedded database behind the server's back, as a fault or an administrator would. */
+  runSql(sql: string) {
+    new Database(join(this.settings.dataDir, 'rollbook.db')).exec(sql).close();
   }
 
   /** Ends the process with no chance to tidy up. */

@@ -1,6 +1,6 @@
 import type { ClubListing } from '@rollbook/core/sync/wire';
 import type { KeyValueStore } from '../ports';
-import type { UnsentEntry } from '../sync/unsent';
+import type { KeptEntry } from '../sync/kept-entries';
 
 const KEY = 'catalogue';
 
@@ -16,7 +16,7 @@ export interface LostClub {
   id: string;
   name: string;
   reason: LossReason;
-  unsent: UnsentEntry[];
+  unsent: KeptEntry[];
 }
 
 /** One account's clubs, as this device knows them. */
@@ -48,7 +48,13 @@ export function withListing(catalogue: Catalogue, listing: readonly ClubListing[
     role,
     file: held.find((club) => club.id === id)?.file ?? null,
   }));
-  return { ...catalogue, clubs: [...listed, ...held.filter(({ id }) => !listed.some((club) => club.id === id))] };
+  const isUnlisted = ({ id }: { id: string }): boolean => !listed.some((club) => club.id === id);
+  return {
+    ...catalogue,
+    clubs: [...listed, ...held.filter(isUnlisted)],
+    // Someone who has been invited back need not be told that they were out.
+    lost: catalogue.lost.filter((club) => isUnlisted(club) || club.unsent.length > 0),
+  };
 }
 
 /** Entries from an earlier loss of the same club stay, and none is listed twice. */

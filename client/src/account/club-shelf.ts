@@ -2,9 +2,10 @@ import { derivedId } from '@rollbook/core/ids';
 import { RuleError, withLimit } from '@rollbook/core/problems';
 import type { ClubListing } from '@rollbook/core/sync/wire';
 import pLimit from 'p-limit';
+import { deleteFromServer } from '../club/delete-club';
 import { type ClubDetails, foundClub } from '../club/found-club';
 import type { Call } from '../server/requests';
-import { listUnsent, type UnsentEntry } from '../sync/unsent';
+import { type KeptEntry, listKeptEntries } from '../sync/kept-entries';
 import {
   type Catalogue,
   countDatabases,
@@ -48,7 +49,11 @@ export class ClubShelf {
   }
 
   merge(listing: readonly ClubListing[]): Promise<void> {
-    return this.inTurn(() => this.record((catalogue) => withListing(catalogue, listing)));
+    return this.inTurn(async () => {
+      await this.record((catalogue) => withListing(catalogue, listing));
+      // Being left out wipes nothing, but a sync gets the explicit answer without the club having to be opened.
+      for (const club of this.held()) if (!listing.some(({ id }) => id === club.id)) await this.send(club);
+    });
   }
 
   create(details: ClubDetails): Promise<void> {
@@ -109,6 +114,14 @@ export class ClubShelf {
       }
       const lost = unsent === 'keep' ? this.catalogue.lost.filter((club) => club.unsent.length > 0) : [];
       await this.record(() => ({ clubs: this.held(), lost, lastOpenId: null }));
+    });
+  }
+
+  /** Deletes a club for everyone. It stays on the device unless the server has let go of it. */
+  delete(clubId: string): Promise<void> {
+    return this.inTurn(async () => {
+      await this.visit(this.find(clubId), deleteFromServer);
+      await this.remove(clubId, (catalogue) => withoutClub(catalogue, clubId));
     });
   }
 
@@ -187,8 +200,8 @@ export class ClubShelf {
     return work(visited).finally(() => closeClubFile(visited));
   }
 
-  private unsentIn(club: KnownClub): Promise<UnsentEntry[]> {
-    return this.visit(club, ({ store }) => store.read(listUnsent));
+  private unsentIn(club: KnownClub): Promise<KeptEntry[]> {
+    return this.visit(club, ({ store }) => store.read(listKeptEntries));
   }
 
   /** Syncs a club and counts what is left unsent. Only the server's explicit answer wipes it. */

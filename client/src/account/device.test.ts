@@ -4,11 +4,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startTestServer, type TestServer } from '@rollbook/server/testing/test-server';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { listInstructors } from '../club/instructors';
+import { markStudent } from '../attendance/actions';
+import { createInvite, listInstructors, listInvites, removeInstructor, withdrawInvite } from '../club/instructors';
 import { clubStanding } from '../club/standing';
 import { databaseFilesIn, memoryKeyValueStore, systemClock } from '../node/ports';
 import type { Fetch } from '../ports';
 import { planSession } from '../sessions/actions';
+import { addStudent, editStudent } from '../students/actions';
 import { Device } from './device';
 import { catalogueOf, needsSignIn } from './device-state';
 
@@ -83,7 +85,7 @@ async function ownerWithClub() {
 
 async function coachInvitedBy(owner: Phone) {
   const phone = await phoneOf(COACH);
-  await phone.device.joinClub((await owner.device.createInvite()).code, 'Ben');
+  await phone.device.joinClub((await createInvite(owner.open)).code, 'Ben');
   await phone.open.syncer.sync();
   return phone;
 }
@@ -160,6 +162,7 @@ describe('signing in', () => {
     await phone.open.syncer.sync();
     expect(needsSignIn(phone.device.state)).toBe(false);
     expect(await phone.titles()).toEqual(['Randori']);
+    expect(phone.open.syncer.status.failures).toBe(0);
     await phone.signIn(OWNER);
     await expect.poll(serverTitles).toEqual(['Randori']);
   });
@@ -286,5 +289,81 @@ describe('Only an explicit answer wipes a device', () => {
     await phone.plan('Randori');
     expect(await phone.device.clubs.sendAll()).toBe(1);
     expect(await phone.titles()).toEqual(['Randori']);
+  });
+});
+
+describe('instructors', () => {
+  test('inviting, withdrawing and removing need a connection and say so', async () => {
+    const owner = await ownerWithClub();
+    await createInvite(owner.open);
+    const [{ id }] = await listInvites(owner.open);
+    owner.network = offline;
+    const steps = [createInvite, listInvites, withdrawInvite, removeInstructor];
+    for (const step of steps) await expect(step(owner.open, id)).rejects.toMatchObject({ problem: 'unreachable' });
+    owner.network = fetch;
+    await withdrawInvite(owner.open, id);
+    await expect(withdrawInvite(owner.open, id)).rejects.toMatchObject({ problem: 'inviteGone' });
+  });
+
+  test('a removed one keeps the names that their entries need, and no detail that others entered', async () => {
+    const owner = await ownerWithClub();
+    const ana = await addStudent(owner.open.store, { firstName: 'Ana', contact: '555 0100', birthDate: '2015-02-03' });
+    const session = await owner.plan('Randori');
+    const coach = await coachInvitedBy(owner);
+    coach.network = offline;
+    await markStudent(coach.open.store, session.id, ana.id);
+    await editStudent(coach.open.store, ana, { notes: 'Sore knee' });
+    await coach.device.clubs.close();
+    await removeInstructor(owner.open, coach.device.state.user.id);
+    expect(await owner.open.store.read(listInstructors)).toMatchObject([{ role: 'owner' }]);
+
+    coach.network = fetch;
+    await coach.device.refreshClubs();
+    const [{ unsent }] = coach.catalogue.lost;
+    expect(coach.files).toEqual([]);
+    expect(unsent).toMatchObject([
+      { table: 'students', change: 'update', row: { firstName: 'Ana', notes: 'Sore knee' } },
+      { table: 'sessions', change: 'update', row: { status: 'held' } },
+      { table: 'attendance', change: 'create', names: { person: 'Ana', session: 'Randori' } },
+    ]);
+    expect(JSON.stringify(unsent)).not.toMatch(/555 0100|2015-02-03/);
+  });
+
+  test('one who is invited back is no longer told that they are out', async () => {
+    const owner = await ownerWithClub();
+    const coach = await coachInvitedBy(owner);
+    await removeInstructor(owner.open, coach.device.state.user.id);
+    await coach.device.clubs.sendAll();
+    expect(coach.catalogue.lost).toHaveLength(1);
+    await coach.device.joinClub((await createInvite(owner.open)).code);
+    expect(coach.catalogue.lost).toEqual([]);
+  });
+});
+
+describe('deleting a club', () => {
+  test('needs a connection, and then wipes every device', async () => {
+    const owner = await ownerWithClub();
+    await owner.plan('Randori');
+    const coach = await coachInvitedBy(owner);
+    const { id } = owner.open;
+    await expect(coach.device.clubs.delete(id)).rejects.toMatchObject({ problem: 'owner_only' });
+    owner.network = offline;
+    await expect(owner.device.clubs.delete(id)).rejects.toMatchObject({ problem: 'unreachable' });
+    expect(await owner.titles()).toEqual(['Randori']);
+
+    owner.network = fetch;
+    await owner.device.clubs.delete(id);
+    await coach.device.clubs.sendAll();
+    expect([owner.files, owner.catalogue.clubs, owner.catalogue.lost, coach.files]).toEqual([[], [], [], []]);
+    expect(coach.catalogue.lost).toMatchObject([{ id, reason: 'club_deleted' }]);
+    expect(await serverTitles()).toEqual([]);
+  });
+
+  test('that was never uploaded needs no connection', async () => {
+    const owner = await phoneOf(OWNER);
+    owner.network = offline;
+    await owner.device.clubs.create(DOJO);
+    await owner.device.clubs.delete(owner.open.id);
+    expect([owner.files, owner.catalogue.clubs, owner.device.state.open]).toEqual([[], [], null]);
   });
 });

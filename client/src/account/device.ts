@@ -1,5 +1,5 @@
 import { RuleError } from '@rollbook/core/problems';
-import type { ClubListing, Invite, SignInAnswer } from '@rollbook/core/sync/wire';
+import type { ClubListing, SignInAnswer } from '@rollbook/core/sync/wire';
 import { createRequester, type Requester } from '../server/requests';
 import { readCatalogues } from './catalogue';
 import { ClubShelf } from './club-shelf';
@@ -103,14 +103,6 @@ export class Device {
       .catch(explain({ not_found: unknown }));
     await this.refreshClubs();
     await this.clubs.open(clubId);
-  }
-
-  async createInvite(): Promise<Invite> {
-    const { open } = this.state;
-    if (!open) throw new Error('No club is open');
-    // A club made offline must reach the server first.
-    await open.syncer.sync();
-    return this.account.credentials.call<Invite>('POST', '/invites', { clubId: open.id }).catch(explain());
   }
 
   private get account(): { credentials: Credentials; clubs: ClubShelf } {

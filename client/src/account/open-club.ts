@@ -8,6 +8,8 @@ export interface OpenClub {
   id: string;
   store: ClubStore;
   syncer: Syncer;
+  /** For what only the server can do, such as inviting. */
+  call: Call;
   /** As it was on opening, so that the first screen need not wait for a query. */
   firstStanding: Standing | null;
 }
@@ -20,7 +22,13 @@ export async function openClubFile(
   const sql = await databases.open(file);
   try {
     const store = await ClubStore.open(sql, { clubId, userId, clock, newId });
-    return { id: clubId, store, syncer: new Syncer(store, call, clock), firstStanding: await store.read(clubStanding) };
+    return {
+      id: clubId,
+      store,
+      call,
+      syncer: new Syncer(store, call, clock),
+      firstStanding: await store.read(clubStanding),
+    };
   } catch (error) {
     await sql.close();
     throw error;

@@ -1,4 +1,8 @@
+import { RuleError } from '@rollbook/core/problems';
+import type { Invite, OpenInvite } from '@rollbook/core/sync/wire';
 import type { Membership } from '@rollbook/core/tables/tables';
+import { explain } from '../account/explain';
+import type { OpenClub } from '../account/open-club';
 import type { Reader } from '../store/reader';
 import { readSyncState } from '../sync/state';
 
@@ -13,4 +17,24 @@ export async function listInstructors(db: Reader): Promise<Instructor[]> {
   if (members.length > 0) return members;
   const { registration } = await readSyncState(db);
   return [{ userId: (await db.club()).ownerId, role: 'owner', displayName: registration?.displayName ?? null }];
+}
+
+// These two sync first, since a club made offline must reach the server before it can have invites.
+
+export async function createInvite({ id, call, syncer }: OpenClub): Promise<Invite> {
+  await syncer.sync();
+  return call<Invite>('POST', '/invites', { clubId: id }).catch(explain());
+}
+
+export async function listInvites({ id, call, syncer }: OpenClub): Promise<OpenInvite[]> {
+  await syncer.sync();
+  return (await call<{ invites: OpenInvite[] }>('GET', `/clubs/${id}/invites`).catch(explain())).invites;
+}
+
+export const withdrawInvite = ({ id, call }: OpenClub, inviteId: string): Promise<void> =>
+  call<void>('DELETE', `/clubs/${id}/invites/${inviteId}`).catch(explain({ not_found: new RuleError('inviteGone') }));
+
+export async function removeInstructor({ id, call, syncer }: OpenClub, userId: string): Promise<void> {
+  await call('DELETE', `/clubs/${id}/members/${userId}`).catch(explain());
+  await syncer.sync();
 }

@@ -1,6 +1,8 @@
 import type { AnyRow, TableName } from '@rollbook/core/tables/tables';
-import { list, type Reader } from '../store/reader';
+import type { ClubStore } from '../store/club-store';
+import { IN_LIST, list, type Reader } from '../store/reader';
 import type { Transaction } from '../store/transaction';
+import { type NamedRow, withNames } from './named-rows';
 
 export type NoticeDetails = { table: TableName; row: AnyRow } & (
   | /** A colleague deleted the row, and changes made here went with it. */ { kind: 'deleted' }
@@ -25,4 +27,15 @@ export async function addNotices(tx: Transaction, notices: readonly NoticeDetail
 export async function listNotices(db: Reader): Promise<Notice[]> {
   const stored = await db.query<{ id: number; notice: string }>('SELECT id, notice FROM notices ORDER BY id');
   return stored.map(({ id, notice }) => ({ ...JSON.parse(notice), id }));
+}
+
+export async function listDeletionNotices(db: Reader): Promise<(Notice & NamedRow)[]> {
+  return withNames(
+    db,
+    (await listNotices(db)).filter(({ kind }) => kind === 'deleted'),
+  );
+}
+
+export async function dismissNotices(store: ClubStore, ids: readonly number[]): Promise<void> {
+  await store.maintain((tx) => tx.query(`DELETE FROM notices WHERE id ${IN_LIST}`, [list(ids)]));
 }

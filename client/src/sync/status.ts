@@ -1,5 +1,5 @@
 import { type ErrorCode, Refusal } from '@rollbook/core/sync/wire';
-import { Unreachable } from '../server/requests';
+import { isRefusal, Unreachable } from '../server/requests';
 
 const FAILURES_BEFORE_ERROR = 3;
 
@@ -52,7 +52,8 @@ export function nextStatus(status: SyncStatus, event: SyncEvent): SyncStatus {
       return {
         ...ended,
         isOffline: false,
-        failures: status.failures + 1,
+        // A rejected token asks for a sign-in, after which no old failure should show.
+        failures: isRefusal(event.error, 'unauthorized') ? 0 : status.failures + 1,
         refusal: event.error instanceof Refusal ? event.error.code : null,
       };
   }

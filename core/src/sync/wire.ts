@@ -105,3 +105,9 @@ export interface Invite {
   code: string;
   expiresAt: number;
 }
+
+/** An invite that nobody has used yet. The server does not keep its code. */
+export interface OpenInvite {
+  id: string;
+  expiresAt: number;
+}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { SignInAnswer } from '@rollbook/core/sync/wire';
+import { TABLE_NAMES } from '@rollbook/core/tables/tables';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { DATABASES, startTestServer, type TestServer } from '../testing/test-server';
 
@@ -143,5 +144,76 @@ describe.each(DATABASES)('clubs on %s', (database) => {
     expect(await remove(owner, { user: { id: 'nobody' } })).toEqual(refusal(400, 'invalid'));
     expect((await remove(instructor, instructor)).status).toBe(204);
     expect(await clubsOf(instructor)).toEqual([]);
+  });
+
+  const invitesOf = ({ token }, id = clubId) => server.request('GET', `/clubs/${id}/invites`, { token });
+  const withdraw = ({ token }, inviteId, id = clubId) =>
+    server.request('DELETE', `/clubs/${id}/invites/${inviteId}`, { token });
+  const deleteClub = ({ token }) => server.request('DELETE', `/clubs/${clubId}`, { token });
+  const push = ({ token }, id = clubId) => {
+    const student = { id: randomUUID(), firstName: 'Ana', joinedOn: '2027-01-04' };
+    const changes = { students: { created: [student], deleted: [randomUUID()] } };
+    return server.request('POST', `/sync/push?clubId=${id}`, { token, body: { changes } });
+  };
+  async function tablesHolding(id) {
+    const tables = [...TABLE_NAMES, 'deletions', 'clubWrites', 'invites'];
+    const found = await Promise.all(tables.map((table) => server.db(table).where({ clubId: id }).first()));
+    return tables.filter((_, index) => found[index]);
+  }
+
+  test('the owner alone sees the invites that are neither used nor expired, without their codes', async () => {
+    await newCode();
+    clock += WEEK;
+    [owner, instructor] = await Promise.all([owner, instructor].map(({ user }) => server.signIn(user.email)));
+    await newCode();
+    expect((await invitesOf(owner)).body).toEqual({ invites: [{ id: expect.any(String), expiresAt: clock + WEEK }] });
+    expect(await invitesOf(instructor)).toEqual(refusal(403, 'owner_only'));
+  });
+
+  test('a withdrawn code lets nobody in, and only its own club’s owner can withdraw it', async () => {
+    const withdrawn = await newCode();
+    clock += 1;
+    const kept = await newCode();
+    const [first, second] = (await invitesOf(owner)).body.invites;
+    expect(await withdraw(instructor, first.id)).toEqual(refusal(403, 'owner_only'));
+    expect(await withdraw(stranger, first.id, await server.createClub(stranger))).toEqual(refusal(404, 'not_found'));
+    expect((await withdraw(owner, first.id)).status).toBe(204);
+    expect(await accept(stranger, withdrawn)).toEqual(refusal(404, 'not_found'));
+    expect((await accept(stranger, kept)).status).toBe(200);
+    expect(await withdraw(owner, second.id)).toEqual(refusal(404, 'not_found'));
+  });
+
+  test('only the owner deletes the club', async () => {
+    expect(await deleteClub(instructor)).toEqual(refusal(403, 'owner_only'));
+    expect(await deleteClub(stranger)).toEqual(refusal(403, 'not_a_member'));
+    expect((await pull(instructor)).status).toBe(200);
+  });
+
+  test('a deleted club keeps no rows or names, tells its members so, and takes no other club along', async () => {
+    const otherId = await server.createClub(owner, { name: 'South Dojo' });
+    await Promise.all([push(owner), push(owner, otherId)]);
+    const code = await newCode();
+    expect((await deleteClub(owner)).status).toBe(204);
+
+    expect(await tablesHolding(clubId)).toEqual(['memberships']);
+    expect(await server.db('memberships').where({ clubId }).pluck('displayName')).toEqual([null, null]);
+    expect(await tablesHolding(otherId)).toEqual(['clubs', 'memberships', 'students', 'deletions', 'clubWrites']);
+    const answers = [pull(instructor), push(instructor), pull(owner), create(owner, { id: clubId }), deleteClub(owner)];
+    expect(await Promise.all(answers)).toEqual(Array(5).fill(refusal(403, 'club_deleted')));
+    expect(await pull(stranger)).toEqual(refusal(403, 'not_a_member'));
+    expect(await accept(stranger, code)).toEqual(refusal(404, 'not_found'));
+    expect(await clubsOf(owner)).toMatchObject([{ id: otherId }]);
+  });
+
+  test('pushes that race a deletion leave nothing behind', async () => {
+    const answers = await Promise.all([
+      push(instructor),
+      push(owner),
+      deleteClub(owner),
+      push(instructor),
+      push(owner),
+    ]);
+    expect(answers.filter(({ status }) => ![200, 204, 403].includes(status))).toEqual([]);
+    expect(await tablesHolding(clubId)).toEqual(['memberships']);
   });
 });

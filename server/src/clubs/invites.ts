@@ -1,11 +1,10 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { INVITE_CODE_LENGTH } from '@rollbook/core/sync/requests';
-import { type Invite, Refusal, type User } from '@rollbook/core/sync/wire';
+import { type Invite, type OpenInvite, Refusal, type User } from '@rollbook/core/sync/wire';
 import { hashCode } from '../auth/signing-key';
 import type { Context } from '../context';
-import { requireMember } from '../sync/access';
 import { writeToClub } from '../sync/club-write';
-import { newMembership } from './members';
+import { newMembership, requireOwner } from './members';
 
 /** Without 0 and O, 1, I and L, or U beside V, which are taken for one another. */
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -15,12 +14,32 @@ const noSuchInvite = (): Refusal =>
   new Refusal('not_found', "That invite code is unknown, used or expired. Ask the club's owner for a new one.");
 
 export async function createInvite({ db, key, now }: Context, userId: string, clubId: string): Promise<Invite> {
-  const { role } = await requireMember(db, clubId, userId);
-  if (role !== 'owner') throw new Refusal('owner_only', "Only the club's owner can invite an instructor.");
+  await requireOwner(db, clubId, userId, 'invite an instructor');
   const code = Array.from({ length: INVITE_CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
   const expiresAt = now() + LIFETIME_MS;
-  await db('invites').insert({ codeHash: hashCode(key, 'invite', code), clubId, createdBy: userId, expiresAt });
+  await db('invites').insert({
+    id: randomUUID(),
+    codeHash: hashCode(key, 'invite', code),
+    clubId,
+    createdBy: userId,
+    expiresAt,
+  });
   return { code, expiresAt };
+}
+
+export async function listInvites({ db, now }: Context, userId: string, clubId: string): Promise<OpenInvite[]> {
+  await requireOwner(db, clubId, userId, 'see its invites');
+  return db('invites')
+    .where({ clubId, usedBy: null })
+    .where('expiresAt', '>', now())
+    .orderBy(['expiresAt', 'id'])
+    .select('id', 'expiresAt');
+}
+
+export async function withdrawInvite({ db }: Context, userId: string, clubId: string, id: string): Promise<void> {
+  await requireOwner(db, clubId, userId, 'withdraw an invite');
+  const withdrawn = await db('invites').where({ clubId, id, usedBy: null }).delete();
+  if (withdrawn === 0) throw new Refusal('not_found', 'That invite is unknown, used or already withdrawn.');
 }
 
 /** Answers the id of the club joined. Someone who is in it already leaves the code for another. */

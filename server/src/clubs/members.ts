@@ -3,6 +3,7 @@ import { Refusal, type User } from '@rollbook/core/sync/wire';
 import type { Role } from '@rollbook/core/tables/club';
 import { LENGTHS } from '@rollbook/core/tables/fields';
 import type { Membership } from '@rollbook/core/tables/tables';
+import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { requireMember } from '../sync/access';
 import { writeToClub } from '../sync/club-write';
@@ -17,6 +18,12 @@ export const newMembership = (clubId: string, user: User, role: Role, displayNam
   status: 'active',
 });
 
+/** `deed` completes "Only the club's owner can…". */
+export async function requireOwner(db: Knex, clubId: string, userId: string, deed: string): Promise<void> {
+  const { role } = await requireMember(db, clubId, userId);
+  if (role !== 'owner') throw new Refusal('owner_only', `Only the club's owner can ${deed}.`);
+}
+
 /** The row stays, so that past entries keep their author's name and the removed device is told why. */
 export async function removeMember(
   { db, now }: Context,
@@ -24,10 +31,8 @@ export async function removeMember(
   clubId: string,
   userId: string,
 ): Promise<void> {
-  const { role } = await requireMember(db, clubId, callerId);
-  if (role !== 'owner' && userId !== callerId) {
-    throw new Refusal('owner_only', "Only the club's owner can remove another instructor.");
-  }
+  if (userId === callerId) await requireMember(db, clubId, callerId);
+  else await requireOwner(db, clubId, callerId, 'remove another instructor');
   const id = membershipId(userId, clubId);
   await db.transaction((trx) =>
     writeToClub(trx, { clubId, userId: callerId, now: now() }, async (write) => {

@@ -5,10 +5,12 @@ import { object } from 'yup';
 import { requireUser } from '../auth/users';
 import type { Context } from '../context';
 import { readFields } from '../http/bodies';
-import { createClub, listClubs } from './clubs';
-import { acceptInvite, createInvite } from './invites';
+import { createClub, deleteClub, listClubs } from './clubs';
+import { acceptInvite, createInvite, listInvites, withdrawInvite } from './invites';
 import { removeMember } from './members';
 
+const clubPath = object({ clubId: id() });
+const invitePath = object({ clubId: id(), inviteId: id() });
 const memberPath = object({ clubId: id(), userId: id() });
 
 export function clubRoutes(app: FastifyInstance, context: Context): void {
@@ -20,9 +22,24 @@ export function clubRoutes(app: FastifyInstance, context: Context): void {
 
   app.get('/clubs', async (request) => ({ clubs: await listClubs(context, request.userId) }));
 
+  app.delete('/clubs/:clubId', async (request, reply) => {
+    await deleteClub(context, request.userId, readFields(clubPath, request.params).clubId);
+    return reply.code(204).send();
+  });
+
   app.delete('/clubs/:clubId/members/:userId', async (request, reply) => {
     const { clubId, userId } = readFields(memberPath, request.params);
     await removeMember(context, request.userId, clubId, userId);
+    return reply.code(204).send();
+  });
+
+  app.get('/clubs/:clubId/invites', async (request) => ({
+    invites: await listInvites(context, request.userId, readFields(clubPath, request.params).clubId),
+  }));
+
+  app.delete('/clubs/:clubId/invites/:inviteId', async (request, reply) => {
+    const { clubId, inviteId } = readFields(invitePath, request.params);
+    await withdrawInvite(context, request.userId, clubId, inviteId);
     return reply.code(204).send();
   });
 

@@ -9,6 +9,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../ui/layout/use-is-wide';
+import { WithDeletionNotice } from '../club';
 import { TabBar } from './tab-bar';
 import { HOME, isTabRoute, type Tab, tabOf } from './tabs';
 
@@ -42,7 +43,7 @@ function Frame({ state, navigation, children }: FrameProps): ReactElement {
       {isWide && <TabBar shape="rail" current={tabOf(route)} onOpen={open} />}
       <SafeAreaInsetsContext value={{ ...insets, left: isWide ? 0 : insets.left, bottom: hasBar ? 0 : insets.bottom }}>
         <View role="main" style={styles.fill}>
-          {children}
+          <WithDeletionNotice>{children}</WithDeletionNotice>
         </View>
       </SafeAreaInsetsContext>
       {hasBar && <TabBar shape="bar" current={tabOf(route)} onOpen={open} />}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../ui/layout/screen';
 import { useClub } from '../club';
+import { DeleteClubSection, InstructorsSection } from '../instructors';
 import { SyncBadge } from '../sync';
 import { AccountSection } from './account-section';
 import { DetailsSection } from './details-section';
-import { InstructorsSection } from './instructors-section';
 
 export function ClubScreen(): ReactElement {
   const { club } = useClub();
@@ -13,6 +13,7 @@ export function ClubScreen(): ReactElement {
       <InstructorsSection />
       <DetailsSection />
       <AccountSection />
+      <DeleteClubSection />
     </Screen>
   );
 }

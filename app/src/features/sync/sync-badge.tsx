@@ -1,4 +1,4 @@
-import type { SyncStatus } from '@rollbook/client/sync/status';
+import { hasFailed, type SyncStatus } from '@rollbook/client/sync/status';
 import type { Syncer } from '@rollbook/client/sync/syncer';
 import { useIsFocused } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -7,10 +7,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Tag } from '../../ui/chips';
+import { useToast } from '../../ui/feedback/toast';
 import { useAnnouncement } from '../../ui/feedback/use-announcement';
 import { RADIUS, TARGET } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -43,14 +44,25 @@ export function SyncBadge(): ReactNode {
 function Badge({ syncer }: { syncer: Syncer }): ReactElement {
   const { t } = useTranslation();
   const { status, trouble, retry } = useSync(syncer);
-  const look = lookOf(status, trouble);
+  const toast = useToast();
+  const [isRetrying, setRetrying] = useState(false);
+  const look = isRetrying ? 'syncing' : lookOf(status, trouble);
   const tag = <Tag label={t(`sync.${look}`, { count: status.pending })} {...LOOKS[look]} />;
   // A phone speaks only of trouble, not of every tap on the roll.
   useAnnouncement(trouble ? t(`sync.${trouble}`) : undefined);
+
+  // Without this a retry that fails at once would look like a dead button.
+  async function retryVisibly(): Promise<void> {
+    setRetrying(true);
+    await syncer.sync();
+    setRetrying(false);
+    if (hasFailed(syncer.status)) toast(t('sync.failedAgain'));
+  }
+
   return (
     <View role="status" style={styles.badge}>
       {look === 'failed' || look === 'signIn' ? (
-        <Touchable onPress={retry} style={styles.button}>
+        <Touchable onPress={look === 'failed' ? retryVisibly : retry} style={styles.button}>
           {tag}
         </Touchable>
       ) : (

@@ -25,6 +25,7 @@ export async function createAccountTables(db: Knex): Promise<void> {
   });
   await db.schema.createTable('invites', (table) => {
     table.text('codeHash').primary();
+    table.text('id').notNullable();
     table.text('clubId').notNullable().index();
     table.text('createdBy').notNullable();
     table.bigInteger('expiresAt').notNullable();

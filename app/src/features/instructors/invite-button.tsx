@@ -1,3 +1,4 @@
+import { createInvite } from '@rollbook/client/club/instructors';
 import type { Invite } from '@rollbook/core/sync/wire';
 import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
@@ -14,25 +15,28 @@ import { Column } from '../../ui/layout/stack';
 import { Text } from '../../ui/text';
 import { RADIUS } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
-import { useDevice } from '../account';
+import { useOpenClub } from './use-open-club';
 
-export function InviteButton(): ReactElement {
+export function InviteButton({ onInvited }: { onInvited?(): void }): ReactElement {
   const { t } = useTranslation();
-  const device = useDevice();
+  const open = useOpenClub();
   const problemText = useProblemText();
   const [{ busy, invite, failure }, setProgress] = useState<{ busy?: boolean; invite?: Invite; failure?: string }>({});
 
-  function createInvite(): void {
+  function create(): void {
     setProgress({ busy: true });
-    device.createInvite().then(
-      (created) => setProgress({ invite: created }),
+    createInvite(open).then(
+      (created) => {
+        setProgress({ invite: created });
+        onInvited?.();
+      },
       (error: unknown) => setProgress({ failure: problemText(error) }),
     );
   }
 
   return (
     <>
-      <Button icon={UserPlus} label={t('club.instructors.invite')} busy={busy} onPress={createInvite} />
+      <Button icon={UserPlus} label={t('instructors.invite.label')} busy={busy} onPress={create} />
       {failure && <Banner tone="accent" message={failure} />}
       {invite && <InviteDialog invite={invite} onClose={() => setProgress({})} />}
     </>
@@ -49,21 +53,21 @@ function InviteDialog({ invite, onClose }: { invite: Invite; onClose(): void }):
       <Button
         kind="secondary"
         icon={isCopied ? Check : Copy}
-        label={t(isCopied ? 'club.invite.copied' : 'club.invite.copy')}
+        label={t(isCopied ? 'instructors.invite.copied' : 'instructors.invite.copy')}
         onPress={() => setStringAsync(invite.code).then(setCopied)}
       />
       <Button label={t('common.done')} onPress={onClose} />
     </>
   );
   return (
-    <Dialog title={t('club.instructors.invite')} onClose={onClose} actions={actions}>
-      <Text>{t('club.invite.message')}</Text>
+    <Dialog title={t('instructors.invite.label')} onClose={onClose} actions={actions}>
+      <Text>{t('instructors.invite.message')}</Text>
       <Column padded gap="xs" style={{ backgroundColor: ground, borderRadius: RADIUS }}>
         <Text variant="display" align="center" selectable style={{ letterSpacing: 4 }}>
           {invite.code}
         </Text>
         <Text variant="small" tone="muted" align="center">
-          {t('club.invite.expires', { moment: format.moment(invite.expiresAt) })}
+          {t('instructors.invite.expires', { moment: format.moment(invite.expiresAt) })}
         </Text>
       </Column>
     </Dialog>

@@ -1,0 +1,1 @@
+export { InstructorsScreen as default } from '../../../features/instructors';

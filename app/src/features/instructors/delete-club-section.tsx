@@ -1,0 +1,67 @@
+import { RuleError } from '@rollbook/core/problems';
+import { foldText } from '@rollbook/core/students/names';
+import { clubs } from '@rollbook/core/tables/club';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { Button } from '../../ui/buttons';
+import { Dialog } from '../../ui/feedback/dialog';
+import { useToast } from '../../ui/feedback/toast';
+import { Form } from '../../ui/forms/form';
+import { TextField } from '../../ui/forms/text-field';
+import { useSchemaForm } from '../../ui/forms/use-form';
+import { useSave } from '../../ui/forms/use-save';
+import { Section } from '../../ui/layout/section';
+import { ListRow } from '../../ui/lists/list-row';
+import { Text } from '../../ui/text';
+import { useDevice } from '../account';
+import { useClub } from '../club';
+
+const confirmation = object({ name: clubs.fields.name });
+
+export function DeleteClubSection(): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useClub();
+  const [isAsking, setAsking] = useState(false);
+  if (role !== 'owner') return null;
+  return (
+    <Section>
+      <ListRow
+        icon={Trash}
+        tone="accent"
+        title={t('instructors.deleteClub.label')}
+        subtitle={t('instructors.deleteClub.hint')}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && <DeleteClubDialog onClose={() => setAsking(false)} />}
+    </Section>
+  );
+}
+
+function DeleteClubDialog({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const { id, name } = useClub().club;
+  const toast = useToast();
+  const form = useSchemaForm(confirmation, { name: '' });
+  const save = useSave(form, async (typed) => {
+    if (foldText(typed.name) !== foldText(name)) throw new RuleError('notClubName', 'name');
+    await device.clubs.delete(id);
+    toast(t('instructors.deleteClub.done', { name }));
+  });
+  const actions = (
+    <>
+      <Button kind="secondary" label={t('common.cancel')} disabled={save.busy} onPress={onClose} />
+      <Button kind="danger" label={t('instructors.deleteClub.label')} busy={save.busy} onPress={save.submit} />
+    </>
+  );
+  return (
+    <Dialog title={t('instructors.deleteClub.title', { name })} onClose={onClose} actions={actions}>
+      <Text tone="muted">{t('instructors.deleteClub.message')}</Text>
+      <Form save={save}>
+        <TextField control={form.control} name="name" label={t('instructors.deleteClub.field')} autoCorrect={false} />
+      </Form>
+    </Dialog>
+  );
+}

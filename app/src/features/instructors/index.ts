@@ -1,0 +1,3 @@
+export { DeleteClubSection } from './delete-club-section';
+export { InstructorsScreen } from './instructors-screen';
+export { InstructorsSection } from './instructors-section';
