@@ -6,6 +6,8 @@ const ES_MODULES = [
   '@shopify',
   'color',
   'country-to-currency',
+  'd3-',
+  'internmap',
   'lucide-react-native',
   'p-limit',
   'temporal-',

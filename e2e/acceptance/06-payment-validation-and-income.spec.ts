@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { createClub, signIn } from '../steps/account';
 import { button, expectProblem, fill } from '../steps/controls';
 import { expectPayments, paymentRows, paymentTotals, startPayment } from '../steps/payments';
+import { chartValues, showReports } from '../steps/reports';
 import { addStudents } from '../steps/students';
 import { test } from '../world/fixtures';
 
@@ -21,4 +22,7 @@ test('6. Payment validation and income', { tag: '@acceptance' }, async ({ newDev
   await expectPayments(page);
   await expect(paymentRows(page, 'Ana Silva')).toHaveText([/£50\.00$/]);
   await expect(paymentTotals(page)).toContainText('£50.00');
+
+  await showReports(page, 'This month', 'Monthly');
+  await expect(chartValues(page, 'Income')).toHaveText(/^\w+ \d{4} \(partial\)Income £50\.00$/);
 });

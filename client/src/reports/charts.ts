@@ -5,7 +5,7 @@ import { fullName, sortByName } from '@rollbook/core/students/names';
 import type { Student } from '@rollbook/core/tables/tables';
 import type { Period } from '@rollbook/core/time/days';
 import type { Reader } from '../store/reader';
-import { attendanceByDay, incomeByDay, recordedPeriod, visitsByStudent } from './queries';
+import { attendanceByDay, countDifferentPeople, incomeByDay, recordedPeriod, visitsByStudent } from './queries';
 
 export interface OverTime<Sum> {
   grain: Grain;
@@ -21,6 +21,21 @@ export interface StudentTrainings {
   isArchived: boolean;
   trainings: number;
 }
+
+interface ClubReport {
+  attendance: OverTime<AttendanceSum>;
+  people: number;
+  students: StudentTrainings[];
+  incomes: Income[];
+}
+
+/** Every chart in one read, so that all of them show the same period and the same moment. */
+export const clubReport = async (db: Reader, range: ReportRange, locale?: string): Promise<ClubReport> => ({
+  attendance: await attendanceOverTime(db, range),
+  people: await countDifferentPeople(db, range.period),
+  students: await trainingsPerStudent(db, range.period, locale),
+  incomes: await incomeOverTime(db, range),
+});
 
 /** The participants and their trend. */
 export async function attendanceOverTime(db: Reader, range: ReportRange): Promise<OverTime<AttendanceSum>> {

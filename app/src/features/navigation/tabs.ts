@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -8,6 +9,7 @@ export const TABS = [
   { name: 'calendar', icon: CalendarDays, route: 'index', folders: ['index', 'sessions'] },
   { name: 'students', icon: Users, route: 'students/index', folders: ['students'] },
   { name: 'payments', icon: Wallet, route: 'payments/index', folders: ['payments'] },
+  { name: 'reports', icon: ChartColumn, route: 'reports/index', folders: ['reports'] },
   { name: 'club', icon: Landmark, route: 'club/index', folders: ['club'] },
 ] as const;
 

@@ -1,0 +1,34 @@
+import type { Income } from '@rollbook/client/reports/charts';
+import { digitsOf } from '@rollbook/core/money/currencies';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { TimeChart } from '../../ui/charts/time-chart';
+import { useTimeAxis } from './use-time-axis';
+
+export function IncomeChart({ income, isOnlyCurrency }: { income: Income; isOnlyCurrency: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { money, number } = useFormat();
+  const { currency, total, grain } = income;
+  const label = t('reports.income.title');
+  const axis = useTimeAxis(
+    income,
+    ({ amountMinor }) => [amountMinor / 10 ** digitsOf(currency)],
+    ({ amountMinor }) => [money(amountMinor, currency)],
+  );
+  return (
+    <TimeChart
+      chart={{
+        ...axis,
+        title: isOnlyCurrency ? label : t('reports.income.titleIn', { currency }),
+        shape: 'columns',
+        unit: t(`reports.${grain}.income`, { currency }),
+        formatTick: number,
+        series: [{ label, tone: 'good' }],
+        columns: [label],
+      }}
+      figures={[{ value: money(total.amountMinor, currency), label: t('reports.income.received') }]}
+      nothing={total.amountMinor === 0 ? t('reports.income.none') : undefined}
+    />
+  );
+}
