@@ -1,23 +1,11 @@
 import { expect, type Page } from '@playwright/test';
-import { expectCalendar, signIn } from './steps/account';
+import { createClub, expectCalendar, signIn } from './steps/account';
 import { button, expectProblem, field, fill, openTab, shown } from './steps/controls';
 import { expectPayments, paymentRows, paymentTotals, recordPayment, startPayment } from './steps/payments';
 import { addStudents } from './steps/students';
 import { test } from './world/fixtures';
 
 const ANA = 'Ana Silva';
-
-async function createBerlinClub(page: Page, currency: string) {
-  await button(page, 'Create club').click();
-  await fill(page, { 'Club name': 'North Dojo', Sport: 'Judo' });
-  for (const [label, choice] of Object.entries({ Currency: currency, 'Time zone': 'Europe/Berlin' })) {
-    await field(page, label).click();
-    await page.getByRole('dialog').getByRole('searchbox').fill(choice);
-    await button(page.getByRole('dialog'), new RegExp(`^${choice}`)).click();
-  }
-  await button(page, 'Create club').click();
-  await expectCalendar(page);
-}
 
 const CLUBS = [
   { currency: 'JPY', amounts: { '10000': '¥10,000' }, total: '¥10,000', tooFine: '49.5' },
@@ -30,7 +18,7 @@ for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
     const { page } = await newDevice({ timezoneId, locale: 'en-US' });
     await signIn(page, mailbox, 'owner@example.com');
     for (const { currency, amounts, total, tooFine } of CLUBS) {
-      await createBerlinClub(page, currency);
+      await createClub(page, 'North Dojo', { currency, timeZone: 'Europe/Berlin' });
       await addStudents(page, [ANA]);
       for (const amount of Object.keys(amounts)) await recordPayment(page, { payer: ANA, amount, date: '2024-01-31' });
 

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { Mailbox } from '../world/mailbox';
-import { button, fill, openTab, shown } from './controls';
+import { button, fill, openTab, searchAndPick, shown } from './controls';
 
 export async function signIn(page: Page, mailbox: Mailbox, email: string) {
   await fill(page, { 'E-mail address': email });
@@ -13,9 +13,20 @@ export async function signIn(page: Page, mailbox: Mailbox, email: string) {
 export const expectCalendar = (page: Page) =>
   expect(page.getByRole('tab', { name: 'Calendar', selected: true })).toBeVisible();
 
-export async function createClub(page: Page, name: string) {
+/** `belts` names a template, such as 'Adult BJJ'. Without one the club has no ranks. */
+export async function createClub(
+  page: Page,
+  name: string,
+  { belts, currency, timeZone }: { belts?: string; currency?: string; timeZone?: string } = {},
+) {
   await button(page, 'Create club').click();
   await fill(page, { 'Club name': name, Sport: 'Judo' });
+  if (belts) {
+    await button(page, 'Show all templates').click();
+    await page.getByRole('radio', { name: belts, exact: true }).click();
+  }
+  if (currency) await searchAndPick(page, 'Currency', currency);
+  if (timeZone) await searchAndPick(page, 'Time zone', timeZone.replaceAll('_', ' '));
   await button(page, 'Create club').click();
   await expectCalendar(page);
 }

@@ -14,7 +14,8 @@ export async function fill(scope: Scope, values: Record<string, string>) {
   for (const [label, value] of Object.entries(values)) await field(scope, label).fill(value);
 }
 
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+export const openTab = (page: Page, name: string) =>
+  page.getByRole('navigation', { name: 'Main' }).getByRole('tab', { name, exact: true }).click();
 
 /** The message must be tied to its field, as a screen reader finds it. */
 export async function expectProblem(scope: Scope, label: string, message: string | RegExp) {
@@ -23,3 +24,10 @@ export async function expectProblem(scope: Scope, label: string, message: string
 }
 
 export const expectBadge = (page: Page, text: string | RegExp) => expect(shown(page, text)).toBeVisible();
+
+/** Picks from a list that is long enough to have a search. */
+export async function searchAndPick(page: Page, label: string, start: string) {
+  await field(page, label).click();
+  await page.getByRole('dialog').getByRole('searchbox').fill(start);
+  await button(page.getByRole('dialog'), new RegExp(`^${start}`)).click();
+}

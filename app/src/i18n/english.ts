@@ -15,10 +15,12 @@ import promotions from './en/promotions.json';
 import reports from './en/reports.json';
 import series from './en/series.json';
 import sessions from './en/sessions.json';
+import settings from './en/settings.json';
 import students from './en/students.json';
 import sync from './en/sync.json';
 
 const subjects = {
+  settings,
   charts,
   periods,
   instructors,

@@ -1,53 +1,55 @@
+import type { RankDetails } from '../belts/details';
+import { type TemplateKey, type TemplateRank, templateRanks } from '../belts/templates';
+import { GROUP_COLORS } from '../club/group-colors';
 import { derivedId } from '../ids';
 import type { Group, Programme, Rank } from '../tables/tables';
 
 export type ProgrammeName = 'Adults' | 'Kids';
 
-export interface Belt {
-  name: string;
-  color: string;
-  secondColor?: string;
-  maxStripes: number;
+interface Pace {
   classesPerStripe: number;
   leastMonths: number;
   fromAge: number;
 }
 
-const WHITE = '#F5F3EE';
-const BLACK = '#1A1A1A';
-const KIDS_PACE = { maxStripes: 4, classesPerStripe: 20, leastMonths: 0 };
+export type Belt = RankDetails & Pace;
 
-const kidsBelts = (name: string, color: string, fromAge: number): Belt[] => [
-  { name: `${name} and white`, color, secondColor: WHITE, fromAge, ...KIDS_PACE },
-  { name, color, fromAge, ...KIDS_PACE },
-  { name: `${name} and black`, color, secondColor: BLACK, fromAge, ...KIDS_PACE },
+const ADULT_PACES: readonly Pace[] = [
+  { classesPerStripe: 40, leastMonths: 0, fromAge: 0 },
+  { classesPerStripe: 65, leastMonths: 24, fromAge: 16 },
+  { classesPerStripe: 65, leastMonths: 18, fromAge: 16 },
+  { classesPerStripe: 65, leastMonths: 12, fromAge: 18 },
+  { classesPerStripe: 450, leastMonths: 372, fromAge: 19 },
 ];
+const KIDS_AGES = [0, 4, 4, 4, 7, 7, 7, 10, 10, 10, 13, 13, 13];
+
+function englishName({ color, secondColor }: TemplateRank): string {
+  const name = color.charAt(0).toUpperCase() + color.slice(1);
+  return secondColor ? `${name} and ${secondColor}` : name;
+}
+
+/** As many of the template's ranks as there are paces. */
+function paced(template: TemplateKey, paces: readonly Pace[]): Belt[] {
+  const ranks = templateRanks(template, englishName);
+  return paces.map((pace, order) => ({ ...(ranks[order] as RankDetails), ...pace }));
+}
 
 export const BELTS: Record<ProgrammeName, readonly Belt[]> = {
-  Adults: [
-    { name: 'White', color: WHITE, maxStripes: 4, classesPerStripe: 40, leastMonths: 0, fromAge: 0 },
-    { name: 'Blue', color: '#1F56B5', maxStripes: 4, classesPerStripe: 65, leastMonths: 24, fromAge: 16 },
-    { name: 'Purple', color: '#66329B', maxStripes: 4, classesPerStripe: 65, leastMonths: 18, fromAge: 16 },
-    { name: 'Brown', color: '#6B4226', maxStripes: 4, classesPerStripe: 65, leastMonths: 12, fromAge: 18 },
-    { name: 'Black', color: BLACK, maxStripes: 6, classesPerStripe: 450, leastMonths: 372, fromAge: 19 },
-  ],
-  Kids: [
-    { name: 'White', color: WHITE, fromAge: 0, ...KIDS_PACE },
-    ...kidsBelts('Grey', '#8C9096', 4),
-    ...kidsBelts('Yellow', '#F2C318', 7),
-    ...kidsBelts('Orange', '#EE7A1A', 10),
-    ...kidsBelts('Green', '#2B8A47', 13),
-  ],
+  Adults: paced('bjjAdults', ADULT_PACES),
+  Kids: paced(
+    'bjjKids',
+    KIDS_AGES.map((fromAge) => ({ classesPerStripe: 20, leastMonths: 0, fromAge })),
+  ),
 };
 
-const GROUP_COLORS = {
-  Beginners: '#3F7CAC',
-  Advanced: '#66329B',
-  'Competition team': '#9B1C22',
-  'Little kids': '#C98A12',
-  Juniors: '#2C7A4B',
+const GROUPS = {
+  Beginners: GROUP_COLORS.blue,
+  Advanced: GROUP_COLORS.purple,
+  'Competition team': GROUP_COLORS.red,
+  'Little kids': GROUP_COLORS.yellow,
+  Juniors: GROUP_COLORS.green,
 };
-export type GroupName = keyof typeof GROUP_COLORS;
+export type GroupName = keyof typeof GROUPS;
 
 export const programmeId = (name: ProgrammeName, clubId: string): string => derivedId(`programme ${name}`, clubId);
 export const groupId = (name: GroupName, clubId: string): string => derivedId(`group ${name}`, clubId);
@@ -59,7 +61,7 @@ export function academyRows(clubId: string): { programmes: Programme[]; ranks: R
   return {
     programmes: programmes.map((name, order) => ({ id: programmeId(name, clubId), name, order })),
     ranks: programmes.flatMap((programme) =>
-      BELTS[programme].map(({ name, color, secondColor = null, maxStripes }, order) => ({
+      BELTS[programme].map(({ name, color, secondColor, maxStripes }, order) => ({
         id: rankId(programme, order, clubId),
         programmeId: programmeId(programme, clubId),
         name,
@@ -70,7 +72,7 @@ export function academyRows(clubId: string): { programmes: Programme[]; ranks: R
         retired: false,
       })),
     ),
-    groups: Object.entries(GROUP_COLORS).map(([name, color]) => ({
+    groups: Object.entries(GROUPS).map(([name, color]) => ({
       id: groupId(name as GroupName, clubId),
       name,
       color,

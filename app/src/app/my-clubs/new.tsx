@@ -1,1 +1,1 @@
-export { CreateClubScreen as default } from '../../features/club';
+export { CreateClubScreen as default } from '../../features/settings';

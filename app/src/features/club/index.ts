@@ -1,7 +1,8 @@
 export { useClub } from './club-context';
 export { ClubPickerScreen } from './club-picker-screen';
 export { ClubProvider } from './club-provider';
-export { CreateClubScreen } from './create-club-screen';
 export { WithDeletionNotice } from './deletion-notice';
 export { JoinClubScreen } from './join-club-screen';
+export { OwnerOnly, OwnersRow } from './owner-only';
 export { useClubQuery, useClubSnapshot } from './use-club-query';
+export { useLikelyName, YourNameField } from './your-name-field';

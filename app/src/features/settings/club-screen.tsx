@@ -5,11 +5,13 @@ import { DeleteClubSection, InstructorsSection } from '../instructors';
 import { SyncBadge } from '../sync';
 import { AccountSection } from './account-section';
 import { DetailsSection } from './details-section';
+import { TrainingSection } from './training-section';
 
 export function ClubScreen(): ReactElement {
   const { club } = useClub();
   return (
     <Screen title={club.name} subtitle={club.sport} actions={<SyncBadge />}>
+      <TrainingSection />
       <InstructorsSection />
       <DetailsSection />
       <AccountSection />

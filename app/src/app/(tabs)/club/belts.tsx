@@ -1,0 +1,1 @@
+export { BeltsScreen as default } from '../../../features/belts';

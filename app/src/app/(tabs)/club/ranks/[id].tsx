@@ -1,0 +1,1 @@
+export { EditRankScreen as default } from '../../../../features/belts';

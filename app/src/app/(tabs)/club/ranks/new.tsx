@@ -1,0 +1,1 @@
+export { NewRankScreen as default } from '../../../../features/belts';

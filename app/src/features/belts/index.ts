@@ -1,0 +1,4 @@
+export { BeltsScreen } from './belts-screen';
+export { EditProgrammeScreen, NewProgrammeScreen } from './programme-editor';
+export { EditRankScreen, NewRankScreen } from './rank-editor';
+export { TemplateField, templateChoice } from './template-choice';

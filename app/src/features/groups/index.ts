@@ -1,0 +1,2 @@
+export { EditGroupScreen, NewGroupScreen } from './group-editor';
+export { GroupsScreen } from './groups-screen';

@@ -1,0 +1,23 @@
+import { rankForm } from '@rollbook/core/belts/details';
+import { TEMPLATE_KEYS, type TemplateKey } from '@rollbook/core/belts/templates';
+import { expect, test } from 'vitest';
+import { templatePlan } from './belt-templates';
+import { i18n } from './i18n';
+
+const names = (key: TemplateKey) => templatePlan(i18n.t, key).ranks.map(({ name }) => name);
+
+test.each(TEMPLATE_KEYS)('%s has valid ranks, each with words and a name of its own', (key) => {
+  const plan = templatePlan(i18n.t, key);
+  for (const rank of plan.ranks) rankForm.validateSync(rank, { strict: true });
+  expect([plan.name, ...names(key)].join()).not.toMatch(/belts\.|\{\{/);
+  expect(new Set(names(key)).size).toBe(plan.ranks.length);
+});
+
+test('names follow each art', () => {
+  expect(names('bjjAdults').join()).toBe('White,Blue,Purple,Brown,Black,Red and black,Red and white,Red');
+  expect(names('bjjKids')).toHaveLength(13);
+  expect(names('shotokan').slice(7, 12).join()).toBe('Brown (3rd kyu),Brown (2nd kyu),Brown (1st kyu),1st dan,2nd dan');
+  expect(names('kyokushin').slice(0, 3).join()).toBe('White,Orange (10th kyu),Orange striped (9th kyu)');
+  expect(names('taekwondoItf').slice(8, 10).join()).toBe('Red (2nd gup),Black tag (1st gup)');
+  expect(names('aikido')[0]).toBe('5th kyu');
+});
