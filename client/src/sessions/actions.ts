@@ -1,5 +1,6 @@
 import { type StatusChange, statusAfter, statusAfterMark } from '@rollbook/core/sessions/status';
 import type { Session } from '@rollbook/core/tables/tables';
+import { deriveOccurrences } from '../series/derive';
 import type { ClubStore } from '../store/club-store';
 import type { Undo } from '../store/undo';
 import { countMarks } from './queries';
@@ -23,6 +24,7 @@ export const deleteSession = (store: ClubStore, id: string): Promise<void> =>
 export const undoDeleteSession = (store: ClubStore, id: string): Promise<void> =>
   store.write(async (db) => {
     await db.restore('sessions', [id]);
+    await deriveOccurrences(db, (await db.find('sessions', id))?.lineageId);
   });
 
 const changeStatus =

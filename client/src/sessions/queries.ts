@@ -82,6 +82,8 @@ export async function likelySession(db: Reader, day: Day): Promise<SessionInput>
     notes: null,
     kind: 'training',
     location: (usual ?? recent[0])?.location ?? null,
+    groupIds: usual?.groupIds ?? [],
+    programmeId: usual?.programmeId ?? null,
     ...likelySpan(day, usual),
   };
 }

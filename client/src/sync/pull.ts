@@ -1,5 +1,6 @@
 import type { PullAnswer } from '@rollbook/core/sync/wire';
 import { DELETION_ORDER, TABLE_NAMES } from '@rollbook/core/tables/tables';
+import { deriveOccurrences } from '../series/derive';
 import type { Transaction } from '../store/transaction';
 import { applyPulledDeletions } from './deletions';
 import { storePackedRows } from './download';
@@ -38,6 +39,7 @@ async function applyPage(tx: Transaction, page: PullAnswer): Promise<void> {
   for (const table of DELETION_ORDER) {
     await applyPulledDeletions(tx, table, new Map(Object.entries(page.deletionStamps[table] ?? {})));
   }
+  if (!page.hasMore) await deriveOccurrences(tx);
   await changeSyncState(tx, {
     cursor: page.timestamp,
     history: page.history,

@@ -2,6 +2,7 @@ import { type StampedRow, stampCreation, stampEdit, type Write } from '@rollbook
 import type { PushAnswer } from '@rollbook/core/sync/wire';
 import { changedFields } from '@rollbook/core/tables/rows';
 import { type AnyRow, DELETION_ORDER, TABLE_NAMES, TABLES, type TableName } from '@rollbook/core/tables/tables';
+import { deriveOccurrences } from '../series/derive';
 import { restoreRows } from '../store/deletions';
 import { type Entry, serverRow } from '../store/entry';
 import type { Transaction } from '../store/transaction';
@@ -42,6 +43,8 @@ export async function settleOutbox(
   }
   for (const table of DELETION_ORDER)
     await settleDeletions(tx, table, changes[table]?.deleted ?? [], reasonsIn(table), write);
+  // A rejected series has just been taken back.
+  if (changes.series) await deriveOccurrences(tx);
   await setOutbox(tx, null);
 }
 

@@ -8,6 +8,7 @@ import { dayOf } from '@rollbook/core/time/days';
 import { wallClockAt } from '@rollbook/core/time/zones';
 import { openDatabase } from '../node/ports';
 import type { Clock } from '../ports';
+import { deriveOccurrences } from '../series/derive';
 import { ClubStore } from '../store/club-store';
 import { changeSyncState } from '../sync/state';
 import { testClock } from './test-store';
@@ -30,6 +31,7 @@ export async function sampleStore(
         table,
         club[table].map((row) => stampCreation(table, row, write, false)),
       );
+    await deriveOccurrences(tx);
     await changeSyncState(tx, { isComplete: true });
   });
   return store;

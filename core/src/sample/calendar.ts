@@ -1,7 +1,7 @@
-import { occurrenceId } from '../ids';
+import { occurrenceOf, turnsOf } from '../series/lineage';
 import { MOST_SESSIONS_IN_SERIES } from '../tables/sessions';
 import type { Series, Session } from '../tables/tables';
-import { addDays, at, type Day, dayOf, daysBetween, daysOf, startOfWeek, type Weekday, weekdayOf } from '../time/days';
+import { addDays, at, type Day, dayOf, daysBetween, startOfWeek, type Weekday, weekdayOf } from '../time/days';
 import { type GroupName, groupId, programmeId } from './academy';
 import type { Setting } from './setting';
 import { MAIN_MAT, type StandingClass, timetableOf } from './timetable';
@@ -21,7 +21,6 @@ export interface Calendar {
   events: Slot[];
 }
 
-const DAYS_STORED_AHEAD = 7;
 const WEEKS_PLANNED_AHEAD = 53;
 const WEEKS_BETWEEN_EVENTS = 6;
 const CANCELLED = 0.006;
@@ -35,7 +34,7 @@ export function generateCalendar(setting: Setting): Calendar {
   const { random, size, today } = setting;
   const standing = timetableOf(size).map((standingClass) => {
     const series = seriesOf(setting, standingClass);
-    return { ...standingClass, series, sessions: series.flatMap((one) => occurrencesOf(setting, one)) };
+    return { ...standingClass, series, sessions: turnsOf(series, today).map(occurrenceOf) };
   });
   const events = eventsOf(setting);
   const past = standing.flatMap(({ sessions }) => sessions).filter(({ startsAt }) => dayOf(startsAt) < today);
@@ -96,27 +95,6 @@ function seriesOf({ random, openedOn, today, clubId }: Setting, standing: Standi
     programmeId: programmeId(programme, clubId),
     notes: null,
   }));
-}
-
-function occurrencesOf({ today }: Setting, series: Series): Session[] {
-  const { lineageId, title, kind, location, groupIds, programmeId, notes } = series;
-  return daysOf({ from: series.startDate, to: series.endDate ?? addDays(today, DAYS_STORED_AHEAD) })
-    .filter((day) => series.weekdays.includes(weekdayOf(day)))
-    .map((day) => ({
-      id: occurrenceId(day, lineageId),
-      seriesId: series.id,
-      lineageId,
-      plannedFor: day,
-      startsAt: at(day, series.startTime),
-      endsAt: at(day, series.endTime),
-      status: 'planned',
-      title,
-      kind,
-      location,
-      groupIds,
-      programmeId,
-      notes,
-    }));
 }
 
 /** Seminars and competitions take turns on Saturdays, the last two still to come. */

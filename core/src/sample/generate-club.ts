@@ -1,5 +1,5 @@
 import { membershipId } from '../ids';
-import type { Row, TableName } from '../tables/tables';
+import type { Row, Session, TableName } from '../tables/tables';
 import { addDays, type Day } from '../time/days';
 import { academyRows } from './academy';
 import { generateCalendar } from './calendar';
@@ -60,7 +60,10 @@ export function generateClub({ size, seed, today, clubId, ownerId }: SampleOptio
     studentGroups: members.flatMap((member) => placesInGroups(member, clubId)),
     promotions: visits.flatMap((member) => promotionsOf(setting, member)),
     series: calendar.series,
-    sessions: calendar.sessions.map((session) => (held.has(session.id) ? { ...session, status: 'held' } : session)),
+    sessions: calendar.sessions
+      .map((session): Session => (held.has(session.id) ? { ...session, status: 'held' } : session))
+      // Each device derives the occurrences that nobody has touched.
+      .filter(({ lineageId, status }) => !lineageId || status !== 'planned'),
     attendance,
     payments: scale.payments ? random.some(payments, scale.payments) : payments,
   };

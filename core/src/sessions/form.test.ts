@@ -8,6 +8,8 @@ const camp = {
   startsAt: '2027-03-19T18:00',
   endsAt: '2027-03-21T12:00',
   location: 'Hall',
+  groupIds: [],
+  programmeId: null,
   notes: null,
 } as Session;
 const changesAfter = (typed: object) =>

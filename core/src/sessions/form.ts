@@ -1,4 +1,5 @@
 import { type InferType, mixed, object } from 'yup';
+import { repeatFields } from '../series/form';
 import { day, flag, time } from '../tables/fields';
 import { changedFields, pickFields } from '../tables/rows';
 import { sessionDetails } from '../tables/sessions';
@@ -6,23 +7,23 @@ import type { Session } from '../tables/tables';
 import { at, dayOf, timeOf } from '../time/days';
 import { endsOnLaterDay, type Span } from './times';
 
-const { title, kind, location, notes } = sessionDetails;
-
 /** A session as it is entered: days and times apart, and a second day only when it is needed. */
 export const sessionForm = object({
-  title,
-  kind,
+  ...sessionDetails,
   day: day(),
   startTime: time(),
   endTime: time(),
   endsLater: flag(),
   endDay: day().when('endsLater', ([endsLater], field) => (endsLater ? field : mixed().nullable())),
-  location,
-  notes,
 });
 
+/** All that the editor asks for. */
+export const plannerForm = sessionForm.shape(repeatFields);
+
+export type PlannerValues = InferType<typeof plannerForm>;
 export type SessionValues = InferType<typeof sessionForm>;
-export type SessionInput = Pick<Session, 'title' | 'kind' | 'location' | 'notes'> & Span;
+type Details = Pick<Session, keyof typeof sessionDetails>;
+export type SessionInput = Details & Span;
 type TimeValues = Pick<SessionValues, 'day' | 'startTime' | 'endTime' | 'endsLater' | 'endDay'>;
 
 export const timeValuesOf = (span: Span): TimeValues => ({
@@ -38,21 +39,25 @@ export const spanOf = (values: TimeValues): Span => ({
   endsAt: at(values.endsLater ? values.endDay : values.day, values.endTime),
 });
 
-export const valuesOf = ({ title, kind, location, notes, ...span }: SessionInput): SessionValues => ({
+const detailsOf = ({ title, kind, location, groupIds, programmeId, notes }: Details): Details => ({
   title,
   kind,
   location,
+  groupIds,
+  programmeId,
   notes,
-  ...timeValuesOf(span),
 });
 
-export const inputOf = ({ title, kind, location, notes, ...times }: SessionValues): SessionInput => ({
-  title,
-  kind,
-  location,
-  notes,
-  ...spanOf(times),
+/** The choice that stands for no programme in particular. The form reads it back as null. */
+export const ALL_PROGRAMMES = '';
+
+export const valuesOf = (input: SessionInput): SessionValues => ({
+  ...detailsOf(input),
+  programmeId: input.programmeId ?? ALL_PROGRAMMES,
+  ...timeValuesOf(input),
 });
+
+export const inputOf = (values: SessionValues): SessionInput => ({ ...detailsOf(values), ...spanOf(values) });
 
 /** What the user changed since the form opened. Only that is saved, so a colleague's edits meanwhile stand. */
 export function changesTo(opened: Session, input: SessionInput): Partial<SessionInput> {

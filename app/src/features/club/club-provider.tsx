@@ -1,6 +1,8 @@
 import type { OpenClub } from '@rollbook/client/account/open-club';
 import { clubStanding } from '@rollbook/client/club/standing';
-import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { rollSeriesForward } from '@rollbook/client/series/derive';
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
+import { useAttempt } from '../../ui/feedback/use-attempt';
 import { useDeviceState } from '../account';
 import { ClubContext } from './club-context';
 import { DownloadScreen } from './download-screen';
@@ -24,6 +26,11 @@ function OpenClubProvider({ open, children }: PropsWithChildren<{ open: OpenClub
   // The router resets a deep link's address if the tabs mount later than the stack above them.
   const standing = useStoreQuery(store, 'everything', clubStanding, []) ?? open.firstStanding;
   const today = useToday(standing?.club.timeZone ?? 'UTC');
+  const attempt = useAttempt();
+  const shownDay = standing ? today : null;
+  useEffect(() => {
+    if (shownDay) void attempt(() => rollSeriesForward(store));
+  }, [attempt, store, shownDay]);
   const current = useMemo(
     () => standing && { ...standing, store, userId: store.context.userId, today },
     [standing, store, today],

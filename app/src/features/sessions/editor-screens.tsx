@@ -1,46 +1,69 @@
+import { planSeries, repeatSession } from '@rollbook/client/series/actions';
+import { editFollowing } from '@rollbook/client/series/edit-following';
+import { type SessionInSeries, sessionInSeries } from '@rollbook/client/series/queries';
 import { editSession, planSession } from '@rollbook/client/sessions/actions';
-import { likelySession, sessionDetail } from '@rollbook/client/sessions/queries';
-import { changesTo, type SessionInput } from '@rollbook/core/sessions/form';
-import type { Session } from '@rollbook/core/tables/tables';
+import { likelySession } from '@rollbook/client/sessions/queries';
+import { changesTo } from '@rollbook/core/sessions/form';
 import { isDay } from '@rollbook/core/time/days';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGoBack } from '../../ui/layout/use-go-back';
 import { useClub, useClubQuery } from '../club';
-import { SessionEditor } from './session-editor';
+import { type Plan, SessionEditor } from './session-editor';
 import { SessionGone } from './session-gone';
 
 export function NewSessionScreen(): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
+  const goBack = useGoBack('/');
   const { store, today } = useClub();
   const { day } = useLocalSearchParams<{ day?: string }>();
   const likely = useClubQuery(likelySession, day && isDay(day) ? day : today);
 
-  async function plan(input: SessionInput): Promise<void> {
-    const { id } = await planSession(store, input);
-    router.replace(`/sessions/${id}`);
+  async function plan({ input, repeat }: Plan): Promise<void> {
+    if (repeat) {
+      await planSeries(store, input, repeat);
+      goBack();
+    } else {
+      router.replace(`/sessions/${(await planSession(store, input)).id}`);
+    }
   }
 
-  return likely ? <SessionEditor title={t('sessions.new')} back="/" initial={likely} onSave={plan} /> : null;
+  return likely ? <SessionEditor title={t('sessions.new')} back="/" initial={likely} mayRepeat onSave={plan} /> : null;
 }
 
 export function EditSessionScreen(): ReactElement | null {
   const { t } = useTranslation();
+  const router = useRouter();
   const { store } = useClub();
   const { id } = useLocalSearchParams<{ id: string }>();
   const goBack = useGoBack(`/sessions/${id}`);
-  const detail = useClubQuery(sessionDetail, id);
+  const found = useClubQuery(sessionInSeries, id);
   // Changes are measured from the session as it was opened, whatever a sync brings meanwhile.
-  const [opened, setOpened] = useState<Session>();
-  if (detail && !opened) setOpened(detail.session);
-  if (!opened) return detail === null ? <SessionGone /> : null;
+  const [opened, setOpened] = useState<SessionInSeries>();
+  if (found && !opened) setOpened(found);
+  if (!opened) return found === null ? <SessionGone /> : null;
+  const { session, recurrence } = opened;
 
-  const edit = async (input: SessionInput): Promise<void> => {
-    await editSession(store, id, changesTo(opened, input));
-    goBack();
-  };
+  async function edit({ input, repeat, scope }: Plan): Promise<void> {
+    const changes = changesTo(session, input);
+    if (scope === 'following') await editFollowing(store, id, changes, repeat);
+    else if (repeat) await repeatSession(store, id, input, repeat);
+    else await editSession(store, id, changes);
+    // A class that has moved to other days has no session left to go back to.
+    if (await store.read((db) => db.find('sessions', id))) goBack();
+    else router.dismissTo('/');
+  }
 
-  return <SessionEditor title={t('sessions.edit')} back={`/sessions/${id}`} initial={opened} onSave={edit} />;
+  return (
+    <SessionEditor
+      title={t('sessions.edit')}
+      back={`/sessions/${id}`}
+      initial={session}
+      recurrence={recurrence}
+      mayRepeat={!!recurrence || (!session.lineageId && session.status === 'planned')}
+      onSave={edit}
+    />
+  );
 }

@@ -1,8 +1,11 @@
 import { RuleError } from '@rollbook/core/problems';
-import { inputOf, type SessionInput, sessionForm, valuesOf } from '@rollbook/core/sessions/form';
+import { changedRepeat, repeatOf, repeatValuesOf } from '@rollbook/core/series/form';
+import type { Recurrence, Repeat } from '@rollbook/core/series/recurrence';
+import { inputOf, type PlannerValues, plannerForm, type SessionInput, valuesOf } from '@rollbook/core/sessions/form';
 import { SESSION_KINDS } from '@rollbook/core/tables/sessions';
+import { type Day, dayOf } from '@rollbook/core/time/days';
 import type { Href } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../ui/forms/choice-field';
@@ -14,29 +17,76 @@ import { TextField } from '../../ui/forms/text-field';
 import { TimeField } from '../../ui/forms/time-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
+import { AudienceFields } from './audience-fields';
+import { RepeatFields } from './repeat-fields';
+import { type Scope, ScopeDialog } from './scope-dialog';
 import { KIND_ICONS } from './session-tags';
 import { useEndFollowsStart } from './use-end-follows-start';
+import { useWeekdaysFollowDay } from './use-weekdays-follow-day';
+
+export interface Plan {
+  input: SessionInput;
+  /** Given only if the user set or changed it. */
+  repeat?: Repeat;
+  scope: Scope;
+}
 
 interface Props {
   title: string;
   back: Href;
   initial: SessionInput;
-  onSave(input: SessionInput): Promise<void>;
+  /** How the session goes on, if it is one of a series. */
+  recurrence?: Recurrence | null;
+  mayRepeat: boolean;
+  onSave(plan: Plan): Promise<void>;
 }
 
-export function SessionEditor({ title, back, initial, onSave }: Props): ReactElement {
+/** Shows a fault in a row's field beside the form's field for it. */
+function inFormTerms(error: unknown, { endsLater, ends }: PlannerValues): unknown {
+  if (!(error instanceof RuleError)) return error;
+  const endField = endsLater ? 'endDay' : 'endTime';
+  const fields: Record<string, keyof PlannerValues> = {
+    endsAt: endField,
+    endTime: endField,
+    endsAfterDays: endField,
+    endDate: ends === 'onDate' ? 'endDate' : 'ends',
+  };
+  return new RuleError(error.problem, fields[error.field ?? ''] ?? error.field);
+}
+
+export function SessionEditor({ title, back, initial, recurrence = null, mayRepeat, onSave }: Props): ReactElement {
   const { t } = useTranslation();
-  const form = useSchemaForm(sessionForm, valuesOf(initial));
+  const [openedDay] = useState(dayOf(initial.startsAt));
+  const plannedFor = recurrence?.startDate ?? openedDay;
+  // A session that was moved on its own still holds its old place in the series.
+  const startDateOf = useCallback((day: Day): Day => (day === openedDay ? plannedFor : day), [openedDay, plannedFor]);
+  const form = useSchemaForm(plannerForm, { ...valuesOf(initial), ...repeatValuesOf(recurrence, plannedFor) });
   const { control } = form;
   const endsLater = useWatch({ control, name: 'endsLater' });
   useEndFollowsStart(form);
+  useWeekdaysFollowDay(form, startDateOf);
 
-  const save = useSave(form, (values) =>
-    onSave(inputOf(values)).catch((error: unknown) => {
-      const isAboutEnd = error instanceof RuleError && error.field === 'endsAt';
-      throw isAboutEnd ? new RuleError(error.problem, values.endsLater ? 'endDay' : 'endTime') : error;
-    }),
-  );
+  function repeatIn(values: PlannerValues): Repeat | undefined {
+    const startDate = startDateOf(values.day);
+    return changedRepeat(recurrence, repeatOf(values, startDate), startDate);
+  }
+  const write = (scope: Scope, values: PlannerValues): Promise<void> =>
+    onSave({ input: inputOf(values), repeat: repeatIn(values), scope }).catch((error: unknown) => {
+      throw inFormTerms(error, values);
+    });
+  const [question, setQuestion] = useState<{ onlyFollowing: boolean }>();
+  const [lastScope, setLastScope] = useState<Scope>('one');
+  const saves = {
+    one: useSave(form, (values) => write('one', values)),
+    following: useSave(form, (values) => write('following', values)),
+  };
+  const ask = form.handleSubmit((values) => setQuestion({ onlyFollowing: !!repeatIn(values) }));
+  const save = recurrence ? { ...saves[lastScope], submit: () => ask() } : saves.one;
+  function saveFor(scope: Scope): void {
+    setLastScope(scope);
+    void saves[scope].submit();
+  }
+
   const kinds = SESSION_KINDS.map((kind) => ({
     value: kind,
     label: t(`sessions.kinds.${kind}`),
@@ -54,8 +104,13 @@ export function SessionEditor({ title, back, initial, onSave }: Props): ReactEle
       </FieldRow>
       <SwitchField control={control} name="endsLater" label={t('sessions.fields.endsLater')} />
       {endsLater && <DayField control={control} name="endDay" label={t('sessions.fields.endDay')} />}
+      {mayRepeat && <RepeatFields control={control} opened={recurrence} startDateOf={startDateOf} />}
+      <AudienceFields control={control} />
       <TextField control={control} name="location" label={t('sessions.fields.location')} optional />
       <TextField control={control} name="notes" label={t('sessions.fields.notes')} optional multiline />
+      {question && (
+        <ScopeDialog action="edit" {...question} onChoose={saveFor} onClose={() => setQuestion(undefined)} />
+      )}
     </FormScreen>
   );
 }

@@ -1,11 +1,11 @@
-import { type SessionValues, spanOf, timeValuesOf } from '@rollbook/core/sessions/form';
+import { type PlannerValues, spanOf, timeValuesOf } from '@rollbook/core/sessions/form';
 import { moveSpan } from '@rollbook/core/sessions/times';
 import { addDays, isDay, isWallClock } from '@rollbook/core/time/days';
 import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 /** A new date moves the whole session. So does a new start time, until the user has chosen an end. */
-export function useEndFollowsStart({ watch, getValues, setValue }: UseFormReturn<SessionValues>): void {
+export function useEndFollowsStart({ watch, getValues, setValue }: UseFormReturn<PlannerValues>): void {
   useEffect(() => {
     let span = spanOf(getValues());
     let hasChosenEnd = false;
