@@ -1,10 +1,12 @@
 import { removeMark, undoRemoveMark } from '@rollbook/client/attendance/actions';
 import type { RollVisitor } from '@rollbook/client/attendance/queries';
+import type { HeldRank } from '@rollbook/core/promotions/history';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Belt } from '../../ui/belt';
 import { IconButton } from '../../ui/buttons';
 import { Tag } from '../../ui/chips';
 import { useToast } from '../../ui/feedback/toast';
@@ -20,16 +22,18 @@ interface StudentProps extends Tap {
   /** What a tap still being written will make of `present`. The next tap undoes that. */
   becoming?: boolean;
   hasFailed: boolean;
+  belt?: HeldRank;
   onTap(tap: Tap): void;
 }
 
-/** Takes only plain values, so that a tap draws one row again and not the list. */
+/** Takes only stable values, so that a tap draws one row again and not the list. */
 export const StudentRow = memo(function StudentRow({
   studentId,
   name,
   present,
   becoming,
   hasFailed,
+  belt,
   onTap,
 }: StudentProps): ReactElement {
   const { t } = useTranslation();
@@ -41,11 +45,11 @@ export const StudentRow = memo(function StudentRow({
         checked={present}
         onChange={() => onTap({ studentId, name, present: !(becoming ?? present) })}
         trailing={
-          hasFailed ? (
-            <Tag label={t('attendance.rowNotSaved')} tone="caution" />
-          ) : (
-            isSaving && <Icon icon={Ellipsis} tone="accent" />
-          )
+          <>
+            {hasFailed && <Tag label={t('attendance.rowNotSaved')} tone="caution" />}
+            {isSaving && <Icon icon={Ellipsis} tone="accent" />}
+            {belt && <Belt {...belt} />}
+          </>
         }
       />
     </View>

@@ -1,4 +1,6 @@
 import { type Roll, rollOf } from '@rollbook/client/attendance/queries';
+import { currentRanks } from '@rollbook/client/promotions/current-ranks';
+import { inProgramme } from '@rollbook/core/promotions/history';
 import { dayOf } from '@rollbook/core/time/days';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -12,7 +14,7 @@ import { Column } from '../../ui/layout/stack';
 import { List } from '../../ui/lists/list';
 import { SearchBar } from '../../ui/search-bar';
 import { Text } from '../../ui/text';
-import { useClubQuery } from '../club';
+import { useClubQuery, useClubSnapshot } from '../club';
 import { SessionGone, useSessionTimes } from '../sessions';
 import { RollFooter } from './roll-footer';
 import { StudentRow, VisitorRow } from './roll-rows';
@@ -34,6 +36,7 @@ function OpenRoll({ roll }: { roll: Roll }): ReactElement {
   const [search, setSearch] = useState('');
   const [isAddingVisitor, setAddingVisitor] = useState(false);
   const [addedMarkId, setAddedMarkId] = useState<string>();
+  const ranks = useClubSnapshot(currentRanks);
   const lines = useRollLines(roll, search);
   const { ticked, saving, tick, failures } = useTicks(roll);
   const { session, groupNames } = roll;
@@ -44,6 +47,7 @@ function OpenRoll({ roll }: { roll: Roll }): ReactElement {
     if (visitor) return <VisitorRow {...visitor} />;
     const becoming = saving.find(({ studentId }) => studentId === id)?.present;
     const hasFailed = failures.some(({ studentId }) => studentId === id);
+    const held = ranks?.[id] ?? [];
     return (
       <StudentRow
         studentId={id}
@@ -51,6 +55,7 @@ function OpenRoll({ roll }: { roll: Roll }): ReactElement {
         present={ticked.has(id)}
         becoming={becoming}
         hasFailed={hasFailed}
+        belt={session.programmeId ? inProgramme(held, session.programmeId) : held[0]}
         onTap={tick}
       />
     );

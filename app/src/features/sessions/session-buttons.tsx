@@ -10,6 +10,7 @@ import { useToast } from '../../ui/feedback/toast';
 import { useAttempt } from '../../ui/feedback/use-attempt';
 import { Row } from '../../ui/layout/stack';
 import { useClub } from '../club';
+import { ClassPdfButton } from '../documents';
 
 export function SessionButtons({ session: { id, title, status } }: { session: Session }): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export function SessionButtons({ session: { id, title, status } }: { session: Se
 
   return (
     <Row wrap>
+      <ClassPdfButton sessionId={id} style={styles.button} />
       {status === 'planned' && (
         <Button
           kind="secondary"
