@@ -1,11 +1,14 @@
+import { endsOnLaterDay, type Span } from '@rollbook/core/sessions/times';
 import {
   addDays,
   at,
   type Day,
+  dayOf,
   firstDayOf,
   type Month,
   type Period,
   type Time,
+  timeOf,
   type Weekday,
   yearOf,
 } from '@rollbook/core/time/days';
@@ -31,6 +34,8 @@ export interface Format extends MoneyFormat {
   weekday(weekday: Weekday, width?: 'narrow' | 'short' | 'long'): string;
   time(time: Time): string;
   timeRange(from: Time, to: Time): string;
+  /** "18:00 – 19:30", with the day of the end when that is a later one. */
+  span(span: Span): string;
   period(period: Period): string;
   /** Milliseconds since 1970, on this device's clock. */
   moment(moment: number): string;
@@ -68,6 +73,13 @@ export function createFormat(locale: string, t: TFunction): Format {
     weekday: (weekday, width = 'short') => wallClock(addDays(A_SUNDAY, weekday), '00:00', { weekday: width }),
     // Hermes has neither formatRange nor ListFormat.
     timeRange: (from, to) => t('common.range', { from: time(from), to: time(to) }),
+    span: (span) => {
+      const end = time(timeOf(span.endsAt));
+      const to = endsOnLaterDay(span)
+        ? t('sessions.dayAndTime', { day: day(dayOf(span.endsAt), 'short'), time: end })
+        : end;
+      return t('common.range', { from: time(timeOf(span.startsAt)), to });
+    },
     period: ({ from, to }) =>
       from === to
         ? day(to)

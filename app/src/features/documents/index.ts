@@ -1,0 +1,2 @@
+export { ClassPdfButton } from './class-pdf-button';
+export { MonthlyPdfButton } from './monthly-pdf-button';

@@ -1,0 +1,20 @@
+import type { Span } from '../sessions/times';
+import type { Day, Month } from '../time/days';
+import type { Paper } from './paper';
+
+export interface DocumentFormat {
+  locale: string;
+  day(day: Day, style: 'short' | 'long' | 'full'): string;
+  month(month: Month): string;
+  span(span: Span): string;
+  number(value: number): string;
+  money(amountMinor: number, currency: string): string;
+}
+
+/** All that a document knows of its reader. Each document names the message keys that it needs. */
+export interface Wording<Key extends string> {
+  t: (key: Key, values?: Record<string, string | number>) => string;
+  language: string;
+  format: DocumentFormat;
+  paper: Paper;
+}
