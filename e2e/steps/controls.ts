@@ -31,3 +31,9 @@ export async function searchAndPick(page: Page, label: string, start: string) {
   await page.getByRole('dialog').getByRole('searchbox').fill(start);
   await button(page.getByRole('dialog'), new RegExp(`^${start}`)).click();
 }
+
+/** For a list short enough to have no search. */
+export async function choose(page: Page, label: string, option: string) {
+  await page.getByRole('combobox', { name: label, exact: true }).click();
+  await button(page.getByRole('dialog'), option).click();
+}

@@ -16,3 +16,19 @@ export async function addStudents(page: Page, names: string[]) {
   await button(page, 'Save').click();
   await expect(page.getByRole('tab', { name: 'Students', selected: true })).toBeVisible();
 }
+
+export const studentRow = (page: Page, name: string) => button(page, new RegExp(`^${name}`));
+
+export async function openStudent(page: Page, name: string) {
+  await openTab(page, 'Students');
+  await studentRow(page, name).click();
+  await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+}
+
+export const showStudentTab = (page: Page, name: 'Overview' | 'Attendance' | 'Payments' | 'Promotions') =>
+  page.getByRole('tablist', { name: 'About the student' }).getByRole('tab', { name }).click();
+
+export const expectSessionsAtRank = (page: Page, count: number) =>
+  expect(shown(page.getByRole('group', { name: 'Sessions at current rank' }), String(count))).toBeVisible();
+
+export const promotionRows = (page: Page) => page.getByRole('list', { name: 'Promotions' }).getByRole('listitem');

@@ -11,6 +11,8 @@ export interface Option<Value> {
   value: Value;
   label: string;
   icon?: IconType;
+  /** Drawn before the label in a picker's list. */
+  picture?: ReactElement;
 }
 
 interface ChipProps extends Action {

@@ -13,6 +13,8 @@ interface Props<Value> {
   onChange(value: Value): void;
 }
 
+const ROOMY_UP_TO = 3;
+
 /** Switches between a few views of one thing. */
 export function Segmented<Value extends string>({ label, value, options, onChange }: Props<Value>): ReactElement {
   const colors = useColors();
@@ -27,7 +29,7 @@ export function Segmented<Value extends string>({ label, value, options, onChang
             role="tab"
             aria-selected={isChosen}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, options.length > ROOMY_UP_TO && styles.tight]}
           >
             {isChosen && (
               <View
@@ -45,7 +47,8 @@ export function Segmented<Value extends string>({ label, value, options, onChang
 }
 
 const styles = StyleSheet.create({
-  segments: { flexDirection: 'row' },
+  segments: { flexDirection: 'row', flexWrap: 'wrap' },
+  tight: { paddingHorizontal: space.xs },
   track: { position: 'absolute', top: 6, bottom: 6, left: 0, right: 0, borderRadius: RADIUS },
   segment: {
     flexGrow: 1,

@@ -1,29 +1,59 @@
+import { studentGroupId } from '@rollbook/core/ids';
 import { checkBirthDate, type StudentDetails } from '@rollbook/core/students/details';
-import type { Row } from '@rollbook/core/tables/tables';
+import type { Student } from '@rollbook/core/tables/tables';
+import { saveStartingBelts } from '../promotions/starting-belts';
 import type { ClubStore } from '../store/club-store';
+import type { Editor } from '../store/editor';
+import { patchSince } from '../store/patch';
+import type { Undo } from '../store/undo';
+import { moveJoinDate } from './join-date';
 
 type NewStudent = Pick<StudentDetails, 'firstName'> & Partial<StudentDetails>;
 
 /** Without a join date, they join today. */
-export const addStudent = (store: ClubStore, details: NewStudent): Promise<Row<'students'>> =>
+export const addStudent = (store: ClubStore, { groupIds = [], belts = [], ...details }: NewStudent): Promise<Student> =>
   store.write(async (db) => {
     const today = await db.today();
     const student = await db.create('students', { ...details, joinedOn: details.joinedOn ?? today });
     checkBirthDate(student.birthDate, today);
+    await changeGroups(db, student.id, [], groupIds);
+    await saveStartingBelts(db, student, belts);
     return student;
   });
 
 /** Writes only what differs from `opened`, so a colleague's change that arrived while the form was open survives. */
 export const editStudent = (
   store: ClubStore,
-  opened: Row<'students'>,
-  details: Partial<StudentDetails>,
-): Promise<Row<'students'>> =>
+  opened: Pick<Student, 'id'> & Partial<StudentDetails>,
+  { groupIds, belts = [], ...details }: Partial<StudentDetails>,
+): Promise<Student> =>
   store.write(async (db) => {
-    const changes: Partial<StudentDetails> = Object.fromEntries(
-      Object.entries(details).filter(([field, value]) => value !== opened[field as keyof StudentDetails]),
-    );
-    const student = await db.update('students', { ...changes, id: opened.id });
+    const { joinedOn, ...changes } = patchSince(opened, details);
+    if (joinedOn) await moveJoinDate(db, opened.id, joinedOn);
+    const student = await db.update('students', changes);
     checkBirthDate(changes.birthDate, await db.today());
+    if (groupIds) await changeGroups(db, student.id, opened.groupIds ?? [], groupIds);
+    await saveStartingBelts(db, student, belts, opened.belts);
     return student;
   });
+
+export const setStudentStatus = (store: ClubStore, id: string, status: Student['status']): Promise<Undo> =>
+  store.writeWithUndo((db) => db.update('students', { id, status }));
+
+/** Their marks, payments, promotions and places in groups go too. */
+export const deleteStudent = (store: ClubStore, id: string): Promise<Undo> =>
+  store.writeWithUndo((db) => db.remove('students', [id]));
+
+async function changeGroups(db: Editor, studentId: string, before: string[], after: string[]): Promise<void> {
+  const left = before.filter((groupId) => !after.includes(groupId));
+  await db.remove(
+    'studentGroups',
+    left.map((groupId) => studentGroupId(studentId, groupId)),
+  );
+  // A group that was deleted while the form was open can no longer be unticked, so it is passed over.
+  const joined = (await db.rows('groups')).filter(({ id }) => after.includes(id) && !before.includes(id));
+  await db.createAll(
+    'studentGroups',
+    joined.map(({ id: groupId }) => ({ id: studentGroupId(studentId, groupId), studentId, groupId })),
+  );
+}

@@ -55,3 +55,7 @@ export function nextStep(held: HeldRank | undefined, ladder: readonly Rank[]): H
     .sort(compareRanks)
     .find((step) => !step.rank.retired && (!held || compareRanks(step, held) > 0));
 }
+
+/** A programme's ranks that can be given. A retired one is offered only to someone who already has it. */
+export const ladderOf = (ranks: readonly Rank[], programmeId: string, keptIds: readonly unknown[] = []): Rank[] =>
+  ranks.filter((rank) => rank.programmeId === programmeId && (!rank.retired || keptIds.includes(rank.id)));

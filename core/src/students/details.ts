@@ -1,28 +1,18 @@
 import { type InferType, object } from 'yup';
 import { RuleError } from '../problems';
+import { startingBelt } from '../promotions/details';
+import { id, listOf } from '../tables/fields';
 import { students } from '../tables/people';
 import { type Day, yearOf } from '../time/days';
 import { foldText, fullName, type Named } from './names';
 
-/** What an instructor types about a student. */
-export const studentDetails = object(students.fields).omit(['status']);
+/** What an instructor enters about a student. `belts` has one entry for each programme. */
+export const studentDetails = object({
+  ...students.fields,
+  groupIds: listOf(id()),
+  belts: listOf(startingBelt),
+}).omit(['status']);
 export type StudentDetails = InferType<typeof studentDetails>;
-
-export const detailsOf = ({
-  firstName,
-  lastName,
-  birthDate,
-  contact,
-  joinedOn,
-  notes,
-}: StudentDetails): StudentDetails => ({
-  firstName,
-  lastName,
-  birthDate,
-  contact,
-  joinedOn,
-  notes,
-});
 
 export function checkBirthDate(birthDate: Day | null | undefined, today: Day): void {
   if (birthDate && birthDate > today) throw new RuleError('bornInFuture', 'birthDate');

@@ -1,7 +1,6 @@
 import { editStudent } from '@rollbook/client/students/actions';
-import { findStudent } from '@rollbook/client/students/queries';
-import { detailsOf, studentDetails } from '@rollbook/core/students/details';
-import type { Row } from '@rollbook/core/tables/tables';
+import { findStudentDetails } from '@rollbook/client/students/queries';
+import { type StudentDetails, studentDetails } from '@rollbook/core/students/details';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,29 +12,29 @@ import { useClub, useClubQuery } from '../club';
 import { MissingStudent } from './missing-student';
 import { StudentFields } from './student-fields';
 
-function StudentEditor({ opened }: { opened: Row<'students'> }): ReactElement {
+function StudentEditor({ id, opened }: { id: string; opened: StudentDetails }): ReactElement {
   const { t } = useTranslation();
   const { store } = useClub();
-  const back = `/students/${opened.id}` as const;
+  const back = `/students/${id}` as const;
   const goBack = useGoBack(back);
-  const form = useSchemaForm(studentDetails, detailsOf(opened));
+  const form = useSchemaForm(studentDetails, opened);
   const save = useSave(form, async (details) => {
-    await editStudent(store, opened, details);
+    await editStudent(store, { ...opened, id }, details);
     goBack();
   });
   return (
     <FormScreen title={t('students.editor.editTitle')} back={back} form={form} save={save}>
-      <StudentFields control={form.control} id={opened.id} />
+      <StudentFields form={form} id={id} />
     </FormScreen>
   );
 }
 
 export function EditStudentScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const student = useClubQuery(findStudent, id);
+  const details = useClubQuery(findStudentDetails, id);
   // The form keeps the student as first read, so that no sync changes or closes it under the typist.
-  const [opened, setOpened] = useState(student);
-  if (student && !opened) setOpened(student);
-  if (opened) return <StudentEditor opened={opened} />;
-  return student === null && <MissingStudent />;
+  const [opened, setOpened] = useState(details);
+  if (details && !opened) setOpened(details);
+  if (opened) return <StudentEditor id={id} opened={opened} />;
+  return details === null && <MissingStudent />;
 }

@@ -1,33 +1,38 @@
+import { listProgrammes } from '@rollbook/client/belts/queries';
 import { addStudent } from '@rollbook/client/students/actions';
+import { startingBeltOf } from '@rollbook/core/promotions/details';
 import { type StudentDetails, studentDetails } from '@rollbook/core/students/details';
 import { fullName } from '@rollbook/core/students/names';
+import type { Programme } from '@rollbook/core/tables/tables';
 import type { Day } from '@rollbook/core/time/days';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../ui/feedback/toast';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
 import { useGoBack } from '../../ui/layout/use-go-back';
-import { useClub } from '../club';
+import { useClub, useClubQuery } from '../club';
 import { StudentFields } from './student-fields';
 
-const blank = (joinedOn: Day): StudentDetails => ({
+const blank = (programmes: readonly Programme[], joinedOn: Day, groupIds: string[] = []): StudentDetails => ({
   firstName: '',
   lastName: null,
   birthDate: null,
   contact: null,
   joinedOn,
   notes: null,
+  groupIds,
+  belts: programmes.map(({ id }) => startingBeltOf(id)),
 });
 
-export function NewStudentScreen(): ReactElement {
+function NewStudent({ programmes }: { programmes: readonly Programme[] }): ReactElement {
   const { t } = useTranslation();
   const { store, today } = useClub();
   const toast = useToast();
   const goBack = useGoBack('/students');
   const [addedCount, setAddedCount] = useState(0);
-  const form = useSchemaForm(studentDetails, blank(today));
+  const form = useSchemaForm(studentDetails, blank(programmes, today));
 
   async function add(details: StudentDetails): Promise<void> {
     toast(t('students.editor.added', { name: fullName(await addStudent(store, details)) }));
@@ -38,8 +43,8 @@ export function NewStudentScreen(): ReactElement {
   });
   const saveAndAdd = useSave(form, async (details) => {
     await add(details);
-    // Students entered together mostly joined together.
-    form.reset(blank(details.joinedOn));
+    // Students entered together mostly joined together, and train together.
+    form.reset(blank(programmes, details.joinedOn, details.groupIds));
     setAddedCount(addedCount + 1);
   });
 
@@ -53,7 +58,12 @@ export function NewStudentScreen(): ReactElement {
       otherSave={{ label: t('students.editor.saveAndAdd'), save: saveAndAdd, takesEnter: addedCount > 0 }}
     >
       {/* Fresh fields put the cursor back in the first name. */}
-      <StudentFields key={addedCount} control={form.control} />
+      <StudentFields key={addedCount} form={form} />
     </FormScreen>
   );
+}
+
+export function NewStudentScreen(): ReactNode {
+  const programmes = useClubQuery(listProgrammes);
+  return programmes && <NewStudent programmes={programmes} />;
 }

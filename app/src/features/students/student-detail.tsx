@@ -1,63 +1,85 @@
-import { findStudent } from '@rollbook/client/students/queries';
-import { ageOn } from '@rollbook/core/students/details';
+import { findRankRecord } from '@rollbook/client/promotions/queries';
 import { fullName } from '@rollbook/core/students/names';
 import { type Href, useRouter } from 'expo-router';
-import Cake from 'lucide-react-native/icons/cake';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Award from 'lucide-react-native/icons/award';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
-import type { ReactNode } from 'react';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
-import { Button } from '../../ui/buttons';
+import { StyleSheet } from 'react-native';
+import { Button, IconButton } from '../../ui/buttons';
 import { Screen } from '../../ui/layout/screen';
-import { Section } from '../../ui/layout/section';
 import { Row } from '../../ui/layout/stack';
-import { Fact } from '../../ui/lists/fact';
-import { useClub, useClubQuery } from '../club';
-import { BalanceStatus, StudentPayments } from '../payments';
+import { Segmented } from '../../ui/segmented';
+import { useClubQuery } from '../club';
+import { StudentPayments } from '../payments';
+import { PromotionList } from '../promotions';
 import { MissingStudent } from './missing-student';
+import { StudentMenu } from './student-menu';
+import { StudentOverview } from './student-overview';
+import { StudentVisits } from './student-visits';
 
-export function StudentDetail({ id, back }: { id: string; back?: Href }): ReactNode {
+const TABS = ['overview', 'attendance', 'payments', 'promotions'] as const;
+
+interface Props {
+  id: string;
+  back?: Href;
+  onDeleted?(): void;
+}
+
+export function StudentDetail({ id, back, onDeleted }: Props): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const router = useRouter();
-  const { today } = useClub();
-  const student = useClubQuery(findStudent, id);
-  if (student === undefined) return null;
-  if (student === null) return <MissingStudent />;
+  const [tab, setTab] = useState<(typeof TABS)[number]>('overview');
+  const record = useClubQuery(findRankRecord, id);
+  if (!record) return record === null && <MissingStudent />;
 
-  const { birthDate, contact, joinedOn, notes } = student;
+  const { student, ranks } = record;
   return (
     <Screen
       title={fullName(student)}
       back={back}
       actions={
-        <Button
-          kind="secondary"
-          icon={Pencil}
-          label={t('common.edit')}
-          onPress={() => router.push(`/students/${student.id}/edit`)}
+        <Row gap="xs">
+          <IconButton label={t('common.edit')} icon={Pencil} onPress={() => router.push(`/students/${id}/edit`)} />
+          <StudentMenu student={student} onDeleted={onDeleted} />
+        </Row>
+      }
+      toolbar={
+        <Segmented
+          label={t('students.tabs.label')}
+          value={tab}
+          options={TABS.map((value) => ({ value, label: t(`students.tabs.${value}`) }))}
+          onChange={setTab}
         />
       }
-    >
-      <Row>
-        <BalanceStatus studentId={id} />
-      </Row>
-      <Section>
-        <Fact icon={CalendarCheck} label={t('students.fields.joinedOn')} value={format.day(joinedOn, 'long')} />
-        {birthDate && (
-          <Fact
-            icon={Cake}
-            label={t('students.fields.birthDate')}
-            value={t('students.born', { day: format.day(birthDate, 'long'), count: ageOn(today, birthDate) })}
+      footer={
+        <Row wrap>
+          {ranks.length > 0 && (
+            <Button
+              kind={tab === 'promotions' ? 'primary' : 'secondary'}
+              label={t('promotions.promote')}
+              icon={Award}
+              style={styles.action}
+              onPress={() => router.push(`/students/${id}/promotions/new`)}
+            />
+          )}
+          <Button
+            kind={tab === 'promotions' ? 'secondary' : 'primary'}
+            label={t('payments.record')}
+            icon={Wallet}
+            style={styles.action}
+            onPress={() => router.push(`/payments/new?studentId=${id}`)}
           />
-        )}
-        {contact && <Fact icon={Phone} label={t('students.fields.contact')} value={contact} />}
-        {notes && <Fact icon={NotebookPen} label={t('students.fields.notes')} value={notes} />}
-      </Section>
-      <StudentPayments studentId={id} />
+        </Row>
+      }
+    >
+      {tab === 'overview' && <StudentOverview record={record} />}
+      {tab === 'attendance' && <StudentVisits key={student.id} studentId={student.id} />}
+      {tab === 'payments' && <StudentPayments studentId={student.id} />}
+      {tab === 'promotions' && <PromotionList record={record} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

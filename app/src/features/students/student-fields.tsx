@@ -1,22 +1,25 @@
+import { listGroups } from '@rollbook/client/groups/queries';
 import { listStudents } from '@rollbook/client/students/queries';
 import { likelyDuplicate, type StudentDetails } from '@rollbook/core/students/details';
 import { fullName } from '@rollbook/core/students/names';
 import type { ReactElement, ReactNode } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/feedback/banner';
 import { DayField } from '../../ui/forms/day-field';
 import { FieldRow } from '../../ui/forms/form';
+import { MultiChoiceField } from '../../ui/forms/multi-choice-field';
 import { TextField } from '../../ui/forms/text-field';
 import { useClubQuery } from '../club';
+import { StartingBeltFields } from '../promotions';
 
 interface Props {
-  control: Control<StudentDetails>;
+  form: UseFormReturn<StudentDetails>;
   /** Left out for a new student. */
   id?: string;
 }
 
-function DuplicateWarning({ control, id }: Props): ReactNode {
+function DuplicateWarning({ form: { control }, id }: Props): ReactNode {
   const { t } = useTranslation();
   const students = useClubQuery(listStudents) ?? [];
   const [firstName, lastName, birthDate] = useWatch({ control, name: ['firstName', 'lastName', 'birthDate'] });
@@ -26,13 +29,15 @@ function DuplicateWarning({ control, id }: Props): ReactNode {
       { firstName, lastName, birthDate },
       students.filter((other) => other.id !== id),
     );
-  return duplicate ? (
-    <Banner tone="caution" message={t('students.editor.namesake', { name: fullName(duplicate) })} />
-  ) : null;
+  if (!duplicate) return null;
+  const warning = duplicate.status === 'archived' ? 'archivedNamesake' : 'namesake';
+  return <Banner tone="caution" message={t(`students.editor.${warning}`, { name: fullName(duplicate) })} />;
 }
 
-export function StudentFields({ control, id }: Props): ReactElement {
+export function StudentFields({ form, id }: Props): ReactElement {
   const { t } = useTranslation();
+  const { control } = form;
+  const groups = useClubQuery(listGroups) ?? [];
   return (
     <>
       <FieldRow>
@@ -53,7 +58,7 @@ export function StudentFields({ control, id }: Props): ReactElement {
           autoCorrect={false}
         />
       </FieldRow>
-      <DuplicateWarning control={control} id={id} />
+      <DuplicateWarning form={form} id={id} />
       <TextField
         control={control}
         name="contact"
@@ -67,6 +72,16 @@ export function StudentFields({ control, id }: Props): ReactElement {
         <DayField control={control} name="birthDate" label={t('students.fields.birthDate')} optional />
         <DayField control={control} name="joinedOn" label={t('students.fields.joinedOn')} />
       </FieldRow>
+      {groups.length > 0 && (
+        <MultiChoiceField
+          control={control}
+          name="groupIds"
+          label={t('students.fields.groups')}
+          optional
+          options={groups.map((group) => ({ value: group.id, label: group.name }))}
+        />
+      )}
+      <StartingBeltFields form={form} studentId={id} />
       <TextField control={control} name="notes" label={t('students.fields.notes')} optional multiline />
     </>
   );

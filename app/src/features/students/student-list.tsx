@@ -1,34 +1,47 @@
-import type { ListedStudent } from '@rollbook/client/students/queries';
-import { fullName, searchByName } from '@rollbook/core/students/names';
+import type { DirectoryEntry } from '@rollbook/client/students/queries';
+import { filterStudents, type StudentFilter } from '@rollbook/core/students/filter';
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactElement, useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
 import { Button, Fab } from '../../ui/buttons';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { List } from '../../ui/lists/list';
-import { ListRow } from '../../ui/lists/list-row';
-import { Monogram } from '../../ui/lists/monogram';
 import { SearchBar } from '../../ui/search-bar';
+import { type FilterProps, StudentFilters } from './student-filters';
+import { StudentRow } from './student-row';
 
-interface Props {
-  students: ListedStudent[] | undefined;
+interface Props extends FilterProps {
+  students: readonly DirectoryEntry[] | undefined;
+  found: readonly DirectoryEntry[];
   selectedId: string | undefined;
   onOpen(id: string): void;
 }
 
-export function StudentList({ students, selectedId, onOpen }: Props): ReactElement {
+function NoMatch({ students = [], filter, onFilter }: Pick<Props, 'students' | 'filter' | 'onFilter'>): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+  const query = filter.query.trim();
+  const everyone: StudentFilter = { query, groupId: null, status: 'any' };
+  return filterStudents(students, everyone).length > 0 ? (
+    <EmptyState
+      icon={Search}
+      title={t('students.noMatch.filtered')}
+      message={t('students.noMatch.others')}
+      action={{ label: t('students.noMatch.showAll'), onPress: () => onFilter(everyone) }}
+    />
+  ) : (
+    <EmptyState icon={Search} title={t('students.noMatch.title', { query })} message={t('students.noMatch.message')} />
+  );
+}
+
+export function StudentList({ students, found, groups, filter, onFilter, selectedId, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
   const router = useRouter();
   const isWide = useIsWide();
-  const [query, setQuery] = useState('');
-  const found = useMemo(() => searchByName(students ?? [], query, fullName), [students, query]);
   const title = t('students.title');
   const add = { label: t('students.add'), icon: Plus, onPress: () => router.push('/students/new') };
 
@@ -47,7 +60,7 @@ export function StudentList({ students, selectedId, onOpen }: Props): ReactEleme
     );
   }
 
-  const total = students.length;
+  const total = filterStudents(students, { ...filter, query: '', groupId: null }).length;
   return (
     <Screen
       title={title}
@@ -59,37 +72,33 @@ export function StudentList({ students, selectedId, onOpen }: Props): ReactEleme
       width="full"
       scroll={false}
       toolbar={
-        <SearchBar
-          label={t('students.search')}
-          value={query}
-          onChange={setQuery}
-          onSubmit={() => query && found[0] && onOpen(found[0].id)}
-        />
+        <>
+          <SearchBar
+            label={t('students.search')}
+            value={filter.query}
+            onChange={(query) => onFilter({ ...filter, query })}
+            onSubmit={() => filter.query && found[0] && onOpen(found[0].id)}
+          />
+          <StudentFilters groups={groups} filter={filter} onFilter={onFilter} />
+        </>
       }
       actions={isWide && <Button {...add} />}
       fab={!isWide && <Fab {...add} />}
     >
       <List
         data={found}
-        startsOverOn={query}
+        startsOverOn={JSON.stringify(filter)}
         extraData={selectedId}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <ListRow
-            title={fullName(item)}
-            subtitle={t('students.joined', { day: format.day(item.joinedOn) })}
-            leading={<Monogram name={fullName(item)} />}
+          <StudentRow
+            student={item}
+            groups={groups}
             selected={item.id === selectedId}
             onPress={() => onOpen(item.id)}
           />
         )}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Search}
-            title={t('students.noMatch.title', { query: query.trim() })}
-            message={t('students.noMatch.message')}
-          />
-        }
+        ListEmptyComponent={<NoMatch students={students} filter={filter} onFilter={onFilter} />}
       />
     </Screen>
   );

@@ -1,6 +1,9 @@
-import { listStudents } from '@rollbook/client/students/queries';
+import { listGroups } from '@rollbook/client/groups/queries';
+import { studentDirectory } from '@rollbook/client/students/queries';
+import { filterStudents, type StudentFilter } from '@rollbook/core/students/filter';
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { SplitView } from '../../ui/layout/split-view';
 import { useIsWide } from '../../ui/layout/use-is-wide';
@@ -11,10 +14,30 @@ import { StudentList } from './student-list';
 export function StudentsScreen(): ReactElement {
   const router = useRouter();
   const isWide = useIsWide();
-  const students = useClubQuery(listStudents, useFormat().locale);
+  const students = useClubQuery(studentDirectory, useFormat().locale);
+  const groups = useClubQuery(listGroups) ?? [];
+  const [filter, setFilter] = useState<StudentFilter>({ query: '', groupId: null, status: 'active' });
+  // A group that has been deleted would otherwise go on hiding everyone.
+  const groupId = groups.some(({ id }) => id === filter.groupId) ? filter.groupId : null;
+  const found = useMemo(() => filterStudents(students ?? [], { ...filter, groupId }), [students, filter, groupId]);
   const { student: wantedId } = useLocalSearchParams<{ student?: string }>();
-  const shown = isWide ? (students?.find(({ id }) => id === wantedId) ?? students?.[0]) : undefined;
-  const open = (id: string): void => (isWide ? router.setParams({ student: id }) : router.push(`/students/${id}`));
-  const list = <StudentList students={students} selectedId={shown?.id} onOpen={open} />;
-  return <SplitView list={list} detail={shown && <StudentDetail id={shown.id} />} />;
+  const shown = isWide ? (students?.find(({ id }) => id === wantedId) ?? found[0]) : undefined;
+  const list = (
+    <StudentList
+      students={students}
+      found={found}
+      groups={groups}
+      filter={{ ...filter, groupId }}
+      onFilter={setFilter}
+      selectedId={shown?.id}
+      onOpen={(id) => (isWide ? router.setParams({ student: id }) : router.push(`/students/${id}`))}
+    />
+  );
+  // An empty pane keeps the list its width while a search finds nobody.
+  return (
+    <SplitView
+      list={list}
+      detail={!!students?.length && <View style={{ flex: 1 }}>{shown && <StudentDetail id={shown.id} />}</View>}
+    />
+  );
 }

@@ -14,7 +14,7 @@ import { List } from '../lists/list';
 import { ListRow } from '../lists/list-row';
 import { SearchBar } from '../search-bar';
 import { Text } from '../text';
-import { Field, type FieldProps } from './field';
+import { type ControlAria, Field, type FieldProps } from './field';
 import { PickerButton } from './picker-button';
 
 type Choice = string | number;
@@ -46,6 +46,7 @@ function OptionPicker({ id, title, value, options, onPick, onClose }: PickerProp
       key={key}
       title={option.label}
       icon={option.icon}
+      leading={option.picture}
       selected={option.value === value}
       trailing={option.value === value && <Icon icon={Check} tone="accent" />}
       onPress={() => pick(option)}
@@ -85,37 +86,49 @@ function OptionPicker({ id, title, value, options, onPick, onClose }: PickerProp
   );
 }
 
-/** One of many options, with a search when they are too many to scan. */
+interface SelectProps<Value> {
+  value: Value | null;
+  options: readonly Option<Value>[];
+  aria: ControlAria;
+  onChange(value: Value): void;
+}
+
+/** One of many options, with a search when they are too many to scan. By itself it serves as a list's filter. */
+export function Select<Value extends Choice>({ value, options, aria, onChange }: SelectProps<Value>): ReactElement {
+  const pickerId = useId();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <PickerButton
+        shown={options.find((option) => option.value === value)?.label}
+        icon={ChevronDown}
+        aria={aria}
+        isOpen={isOpen}
+        pickerId={pickerId}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <OptionPicker
+          id={pickerId}
+          title={aria['aria-label']}
+          value={value}
+          options={options}
+          onPick={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** An option whose value is empty text stands for "none". */
 export function SelectField<Values extends FieldValues>({
   options,
   ...props
 }: FieldProps<Values> & { options: readonly Option<Choice>[] }): ReactElement {
-  const pickerId = useId();
-  const [isOpen, setOpen] = useState(false);
   return (
     <Field<Values, Choice> {...props}>
-      {({ value, onChange, aria }) => (
-        <>
-          <PickerButton
-            shown={options.find((option) => option.value === value)?.label}
-            icon={ChevronDown}
-            aria={aria}
-            isOpen={isOpen}
-            pickerId={pickerId}
-            onPress={() => setOpen(true)}
-          />
-          {isOpen && (
-            <OptionPicker
-              id={pickerId}
-              title={props.label}
-              value={value}
-              options={options}
-              onPick={onChange}
-              onClose={() => setOpen(false)}
-            />
-          )}
-        </>
-      )}
+      {({ value, onChange, aria }) => <Select value={value ?? ''} options={options} aria={aria} onChange={onChange} />}
     </Field>
   );
 }

@@ -1,6 +1,6 @@
 import { RuleError } from '@rollbook/core/problems';
 import { useState } from 'react';
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { type FieldValues, get, type Path, type UseFormReturn } from 'react-hook-form';
 import { useProblemText } from '../../i18n/use-problem-text';
 
 export interface Save {
@@ -28,7 +28,7 @@ export function useSave<Values extends FieldValues>(
   const [failure, setFailure] = useState<string>();
 
   function show(error: unknown): void {
-    if (error instanceof RuleError && error.field && error.field in form.getValues()) {
+    if (error instanceof RuleError && error.field && get(form.getValues(), error.field) !== undefined) {
       form.setError(error.field as Path<Values>, { message: error.problem }, { shouldFocus: true });
     } else {
       setFailure(problemText(error));

@@ -1,0 +1,1 @@
+export { CorrectPromotionScreen as default } from '../../../../../features/promotions';

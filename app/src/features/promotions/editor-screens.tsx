@@ -1,0 +1,145 @@
+import { correctPromotion, promote, removePromotion } from '@rollbook/client/promotions/actions';
+import { findRankRecord, type RankRecord } from '@rollbook/client/promotions/queries';
+import type { Undo } from '@rollbook/client/store/undo';
+import { likelyProgrammeId, likelyStep, promotionForm } from '@rollbook/core/promotions/details';
+import { fullName } from '@rollbook/core/students/names';
+import type { Promotion } from '@rollbook/core/tables/tables';
+import { useLocalSearchParams } from 'expo-router';
+import Award from 'lucide-react-native/icons/award';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../ui/buttons';
+import { GoneScreen } from '../../ui/feedback/gone-screen';
+import { useToast } from '../../ui/feedback/toast';
+import { useAttempt } from '../../ui/feedback/use-attempt';
+import { FormScreen } from '../../ui/forms/form-screen';
+import { useSchemaForm } from '../../ui/forms/use-form';
+import { useSave } from '../../ui/forms/use-save';
+import { Screen } from '../../ui/layout/screen';
+import { useGoBack } from '../../ui/layout/use-go-back';
+import { useClub, useClubQuery } from '../club';
+import { NoRanks } from './no-ranks';
+import { PromotionFields } from './promotion-fields';
+import { useRankName } from './use-rank-name';
+
+/** Leaves the editor, saying what was done and offering to take it back. */
+function useFinish(studentId: string): (message: string, undo: Undo) => void {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const attempt = useAttempt();
+  const goBack = useGoBack(`/students/${studentId}`);
+  return (message, undo) => {
+    toast(message, { label: t('common.undo'), onPress: () => attempt(undo) });
+    goBack();
+  };
+}
+
+/** The record as first read, so that no sync changes or closes the form under the typist. */
+function useOpenedRecord(): RankRecord | null | undefined {
+  const record = useClubQuery(findRankRecord, useLocalSearchParams<{ id: string }>().id);
+  const [opened, setOpened] = useState(record);
+  if (record?.ranks.length && !opened) setOpened(record);
+  return opened ?? record;
+}
+
+function Missing(): ReactElement {
+  const { t } = useTranslation();
+  return <GoneScreen title={t('promotions.title')} subject="promotions" icon={Award} home="/students" />;
+}
+
+function Promote({ record, programmeId }: { record: RankRecord; programmeId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { store, today } = useClub();
+  const rankName = useRankName();
+  const { student, ranks, held } = record;
+  const finish = useFinish(student.id);
+  const step = likelyStep(held, ranks, programmeId);
+  const form = useSchemaForm(promotionForm, { ...step, programmeId, date: today, note: null });
+  const save = useSave(form, async ({ toRankId, stripes, date, note }) => {
+    const undo = await promote(store, [{ studentId: student.id, toRankId, stripes, date, note }]);
+    const rank = ranks.find(({ id }) => id === toRankId);
+    finish(
+      t('promotions.editor.promoted', { name: fullName(student), rank: rankName(rank && { rank, stripes }) }),
+      undo,
+    );
+  });
+  return (
+    <FormScreen
+      title={t('promotions.promote')}
+      subtitle={fullName(student)}
+      back={`/students/${student.id}`}
+      form={form}
+      save={save}
+    >
+      <PromotionFields form={form} record={record} />
+    </FormScreen>
+  );
+}
+
+function Correct({ record, opened }: { record: RankRecord; opened: Promotion }): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useClub();
+  const attempt = useAttempt();
+  const { student, ranks, held } = record;
+  const finish = useFinish(student.id);
+  const [isRemoving, setRemoving] = useState(false);
+  const form = useSchemaForm(promotionForm, {
+    programmeId: ranks.find(({ id }) => id === opened.toRankId)?.programmeId ?? likelyProgrammeId(held, ranks),
+    toRankId: opened.toRankId,
+    stripes: opened.stripes,
+    date: opened.date,
+    note: opened.note,
+  });
+  const save = useSave(form, async ({ toRankId, stripes, date, note }) => {
+    finish(t('promotions.editor.corrected'), await correctPromotion(store, opened, { toRankId, stripes, date, note }));
+  });
+  async function remove(): Promise<void> {
+    // Unsaved corrections go with the promotion, so leaving asks nothing about them.
+    form.reset(form.getValues());
+    setRemoving(true);
+    await attempt(async () => finish(t('promotions.editor.removed'), await removePromotion(store, opened.id)));
+    setRemoving(false);
+  }
+  return (
+    <FormScreen
+      title={t('promotions.editor.correctTitle')}
+      subtitle={fullName(student)}
+      back={`/students/${student.id}`}
+      form={form}
+      save={save}
+      actions={
+        <IconButton
+          label={t('promotions.editor.remove')}
+          icon={Trash}
+          tone="accent"
+          disabled={isRemoving}
+          onPress={remove}
+        />
+      }
+    >
+      <PromotionFields form={form} record={record} replacesId={opened.id} />
+    </FormScreen>
+  );
+}
+
+export function PromoteScreen(): ReactNode {
+  const { t } = useTranslation();
+  const record = useOpenedRecord();
+  if (!record) return record === null && <Missing />;
+  const programmeId = likelyProgrammeId(record.held, record.ranks);
+  if (programmeId) return <Promote record={record} programmeId={programmeId} />;
+  return (
+    <Screen title={t('promotions.promote')} back={`/students/${record.student.id}`}>
+      <NoRanks />
+    </Screen>
+  );
+}
+
+export function CorrectPromotionScreen(): ReactNode {
+  const { promotionId } = useLocalSearchParams<{ promotionId: string }>();
+  const record = useOpenedRecord();
+  if (record === undefined) return null;
+  const opened = record?.history.find(({ id, isStart }) => id === promotionId && !isStart);
+  return record && opened ? <Correct record={record} opened={opened} /> : <Missing />;
+}

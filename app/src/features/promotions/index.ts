@@ -1,0 +1,5 @@
+export { CorrectPromotionScreen, PromoteScreen } from './editor-screens';
+export { PromotionList } from './promotion-list';
+export { RankCards } from './rank-cards';
+export { StartingBeltFields } from './starting-belt-fields';
+export { useRankName } from './use-rank-name';

@@ -1,0 +1,90 @@
+import { deleteStudent } from '@rollbook/client/students/actions';
+import { lostWithStudent } from '@rollbook/client/students/queries';
+import { fullName } from '@rollbook/core/students/names';
+import type { Student } from '@rollbook/core/tables/tables';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { Button } from '../../ui/buttons';
+import { Dialog } from '../../ui/feedback/dialog';
+import { useToast } from '../../ui/feedback/toast';
+import { useAttempt } from '../../ui/feedback/use-attempt';
+import { Menu } from '../../ui/menu';
+import { Text } from '../../ui/text';
+import { useClub, useClubQuery } from '../club';
+import { useArchive } from './use-archive';
+
+interface Props {
+  student: Student;
+  onDeleted?(): void;
+}
+
+function DeleteDialog({ student, onDeleted, onClose }: Props & { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { store } = useClub();
+  const toast = useToast();
+  const attempt = useAttempt();
+  const archive = useArchive(student);
+  const lost = useClubQuery(lostWithStudent, student.id);
+  if (!lost) return null;
+
+  const name = fullName(student);
+  const isActive = student.status === 'active';
+  const sum = format.list(lost.paid.map(({ amountMinor, currency }) => format.money(amountMinor, currency)));
+  async function remove(): Promise<void> {
+    onClose();
+    const undo = await deleteStudent(store, student.id);
+    onDeleted?.();
+    toast(t('students.delete.done', { name }), { label: t('common.undo'), onPress: () => attempt(undo) });
+  }
+  function archiveInstead(): void {
+    onClose();
+    archive.onPress();
+  }
+  return (
+    <Dialog
+      title={t('students.delete.title', { name })}
+      onClose={onClose}
+      actions={
+        <>
+          <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
+          <Button kind="danger" label={t('common.delete')} onPress={() => attempt(remove)} />
+          {isActive && <Button label={t('students.delete.instead')} onPress={archiveInstead} />}
+        </>
+      }
+    >
+      <Text>
+        {t('students.delete.loses', {
+          visits: t('students.delete.visits', { count: lost.visits }),
+          paid: sum ? t('students.delete.paid', { sum }) : t('students.delete.nothingPaid'),
+        })}
+      </Text>
+      {isActive && <Text tone="muted">{t('students.delete.orArchive')}</Text>}
+    </Dialog>
+  );
+}
+
+export function StudentMenu({ student, onDeleted }: Props): ReactElement {
+  const { t } = useTranslation();
+  // Kept by id, so that a sync which puts another student on show cannot turn the question on them.
+  const [askedId, setAskedId] = useState<string>();
+  const archive = useArchive(student);
+  return (
+    <>
+      <Menu
+        label={t('common.more')}
+        items={[
+          { ...archive, icon: student.status === 'active' ? Archive : ArchiveRestore },
+          { label: t('students.delete.action'), icon: Trash, danger: true, onPress: () => setAskedId(student.id) },
+        ]}
+      />
+      {askedId === student.id && (
+        <DeleteDialog student={student} onDeleted={onDeleted} onClose={() => setAskedId(undefined)} />
+      )}
+    </>
+  );
+}
