@@ -1,5 +1,5 @@
-import { expect, type Page } from '@playwright/test';
-import { createClub, expectCalendar, signIn } from './steps/account';
+import { expect } from '@playwright/test';
+import { createClub, signIn } from './steps/account';
 import { button, expectProblem, field, fill, openTab, shown } from './steps/controls';
 import { expectPayments, paymentRows, paymentTotals, recordPayment, startPayment } from './steps/payments';
 import { addStudents } from './steps/students';

@@ -78,6 +78,7 @@ test('the owner sets a club up offline, and an instructor can only read it', asy
     await expect(paymentTotals(page)).toContainText('€49.50');
   });
 
+  await openTab(page, 'Club');
   await owner.goOnline();
   await expectBadge(page, 'Synced');
   const code = await invite(page);

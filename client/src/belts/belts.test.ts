@@ -5,8 +5,8 @@ import type { ClubStore } from '../store/club-store';
 import { startTestClub } from '../testing/test-club';
 import { testStore } from '../testing/test-store';
 import { addProgramme, applyTemplate, removeProgramme, renameProgramme } from './programmes';
-import { listLadders, listRanks } from './queries';
-import { addRank, editRank, moveRank, reinstateRank, removeRank } from './ranks';
+import { listLadders, listMissedRankIds, listRanks } from './queries';
+import { addRank, editRank, moveRank, reinstateRank, removeRank, restoreMissedRanks } from './ranks';
 
 const rank = (name: string) => ({ name, color: '#1F56B5', secondColor: null, maxStripes: 4 });
 const ADULTS = { name: 'Adults', ranks: ['White', 'Blue', 'Black'].map(rank) };
@@ -102,5 +102,26 @@ test('one name given on two offline devices is kept twice and flagged; an instru
   for (const { store } of [a, b, laptop]) {
     expect(await outline(store)).toEqual(['Judo: Green,Green']);
     expect(sharingAName(await store.read(listRanks)).size).toBe(2);
+  }
+});
+
+test('a rank deleted while an offline instructor gave it comes back retired, with its programme', async () => {
+  const server = await startTestServer();
+  onTestFinished(() => server.close());
+  const { a, b, student, everywhere } = await startTestClub(server);
+  await applyTemplate(a.store, { name: 'Adults', ranks: [] });
+  const kids = await addProgramme(a.store, { name: 'Kids', ranks: [rank('Grey'), rank('Yellow')] });
+  await everywhere();
+  const [grey] = await b.store.read(listRanks);
+  await b.create('promotions', { studentId: student.id, toRankId: grey?.id, date: '2026-02-01' });
+  await removeProgramme(a.store, kids.id);
+  await everywhere();
+  expect(await a.store.read(listMissedRankIds)).toEqual([grey?.id]);
+
+  await restoreMissedRanks(a.store);
+  for (const { store } of await everywhere()) {
+    expect(await outline(store)).toEqual(['Adults: ', 'Kids: Grey']);
+    expect(await store.read(listRanks)).toMatchObject([{ retired: true }]);
+    expect(await store.read(listMissedRankIds)).toEqual([]);
   }
 });

@@ -37,3 +37,12 @@ export const isAnyRankUsed = async (db: Reader, rankIds: readonly string[]): Pro
     list(rankIds),
     list(rankIds),
   ])) !== null;
+
+/** Ranks that the owner deleted while an offline device was giving them to someone, and that this device can restore. */
+export async function listMissedRankIds(db: Reader): Promise<string[]> {
+  const missed = await db.query<{ id: string }>(
+    `SELECT id FROM graves
+     WHERE tableName = 'ranks' AND row IS NOT NULL AND id IN (SELECT toRankId FROM promotions)`,
+  );
+  return missed.map(({ id }) => id);
+}

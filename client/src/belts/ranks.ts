@@ -6,7 +6,7 @@ import type { ClubStore } from '../store/club-store';
 import { patchSince } from '../store/patch';
 import type { Undo } from '../store/undo';
 import { appendRanks, firstProgramme } from './programmes';
-import { isAnyRankUsed, ranksOf } from './queries';
+import { isAnyRankUsed, listMissedRankIds, ranksOf } from './queries';
 
 /** Adds it as the highest rank of the programme, or of the club's first. */
 export const addRank = (store: ClubStore, details: RankDetails, programmeId?: string): Promise<void> =>
@@ -46,3 +46,14 @@ export const removeRank = (store: ClubStore, id: string): Promise<Undo> =>
 
 export const reinstateRank = (store: ClubStore, id: string): Promise<Undo> =>
   store.writeWithUndo((db) => db.update('ranks', { id, retired: false }));
+
+/** They come back retired, as they would have been had the owner known that they were in use. */
+export const restoreMissedRanks = (store: ClubStore): Promise<void> =>
+  store.write(async (db) => {
+    const ids = await db.restore('ranks', await listMissedRankIds(db));
+    const ranks = await db.updateAll(
+      'ranks',
+      ids.map((id) => ({ id, retired: true })),
+    );
+    await db.restore('programmes', [...new Set(ranks.map(({ programmeId }) => programmeId))]);
+  });

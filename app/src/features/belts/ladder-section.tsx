@@ -83,11 +83,7 @@ export function LadderSection({ programme, ranks, isNamed, mode }: Props): React
         {ranks.map((rank, index) => (
           <ListRow
             key={rank.id}
-            leading={
-              <Column aria-hidden>
-                <Belt rank={rank} />
-              </Column>
-            }
+            leading={<Belt rank={rank} />}
             title={rank.name}
             subtitle={noteOn(rank)}
             tone={rank.retired ? 'muted' : undefined}

@@ -9,7 +9,6 @@ import { Belt } from '../../ui/belt';
 import { ColorField } from '../../ui/forms/color-field';
 import { NumberField } from '../../ui/forms/number-field';
 import { TextField } from '../../ui/forms/text-field';
-import { Column } from '../../ui/layout/stack';
 
 type RankForm = UseFormReturn<RankDetails>;
 
@@ -39,9 +38,7 @@ export function RankFields({ form, autoFocus }: { form: RankForm; autoFocus?: bo
   const maxStripes = Math.min(Number(typedStripes) || 0, MOST_STRIPES);
   return (
     <>
-      <Column aria-hidden style={{ alignItems: 'center' }}>
-        <Belt rank={{ name: '', color, secondColor, maxStripes }} stripes={maxStripes} size="large" />
-      </Column>
+      <Belt rank={{ color, secondColor, maxStripes }} stripes={maxStripes} size="large" />
       <TextField control={control} name="name" label={t('belts.rank.name')} autoFocus={autoFocus} />
       <NumberField
         control={control}

@@ -1,5 +1,5 @@
 import { TEMPLATE_KEYS, type TemplateKey } from '@rollbook/core/belts/templates';
-import { choice, optional } from '@rollbook/core/tables/fields';
+import { choice } from '@rollbook/core/tables/fields';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
@@ -20,7 +20,7 @@ import { space } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/touchable';
 
 /** The schema of a `TemplateField`'s value: null starts empty. */
-export const templateChoice = optional(choice(TEMPLATE_KEYS));
+export const templateChoice = choice(TEMPLATE_KEYS).nullable();
 
 interface RowProps {
   template: TemplateKey | null;
@@ -35,7 +35,7 @@ function TemplateRow({ template, isChosen, onPress }: RowProps): ReactElement {
   const plan = template && templatePlan(t, template);
   const name = plan?.name ?? t('belts.template.empty');
   const isRadio = isChosen !== undefined;
-  // Several grades in a row may wear the same belt, which is drawn once.
+  // Several grades in a row may wear the same belt, which is drawn once. A bar would hide its colour at this size.
   const belts = new Map(plan?.ranks.map((rank) => [`${rank.color}${rank.secondColor}`, rank]));
   return (
     <Touchable
@@ -53,9 +53,9 @@ function TemplateRow({ template, isChosen, onPress }: RowProps): ReactElement {
           </Text>
         </Row>
         {plan && (
-          <Row wrap gap="xs" aria-hidden>
+          <Row wrap gap="xs">
             {[...belts].map(([key, rank]) => (
-              <Belt key={key} rank={rank} size="small" />
+              <Belt key={key} rank={{ ...rank, maxStripes: 0 }} size="small" />
             ))}
           </Row>
         )}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../ui/layout/screen';
+import { MissedRanksBanner } from '../belts';
 import { useClub } from '../club';
 import { DeleteClubSection, InstructorsSection } from '../instructors';
 import { SyncBadge } from '../sync';
@@ -11,6 +12,7 @@ export function ClubScreen(): ReactElement {
   const { club } = useClub();
   return (
     <Screen title={club.name} subtitle={club.sport} actions={<SyncBadge />}>
+      <MissedRanksBanner />
       <TrainingSection />
       <InstructorsSection />
       <DetailsSection />

@@ -27,7 +27,7 @@ export function TrainingSection(): ReactElement {
   }
 
   return (
-    <Section title={t('settings.training')}>
+    <Section>
       <ListRow
         icon={Award}
         title={t('belts.title')}

@@ -29,7 +29,7 @@ export function ColorField<Values extends FieldValues>({
   const chosenLook = { borderColor: colors.accent, backgroundColor: colors.soft.accent };
 
   function choices(value: string | null): [ColorName, string | null][] {
-    const all: Partial<Record<ColorName, string | null>> = { ...(props.optional && { none: null }), ...palette };
+    const all: Partial<Record<ColorName, string | null>> = { ...palette, ...(props.optional && { none: null }) };
     if (value && !Object.values(all).includes(value)) all.other = value;
     return Object.entries(all) as [ColorName, string | null][];
   }
