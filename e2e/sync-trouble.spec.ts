@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { createClub, signIn } from './steps/account';
 import { button, expectBadge, expectProblem, fill, openTab, shown } from './steps/controls';
-import { openInstructors, reconnect, shareClub } from './steps/instructors';
+import { openInstructors, reconnect, shareClub, waitForSync } from './steps/instructors';
 import { expectPayments, paymentRows, recordPayment } from './steps/payments';
 import { addStudents } from './steps/students';
 import { test } from './world/fixtures';
@@ -16,6 +16,7 @@ test('a failing server and a rejected token are shown, and lose nothing', async 
   await test.step('after three failures the badge offers Retry, but not while offline', async () => {
     server.runSql('ALTER TABLE clubLogs RENAME TO broken');
     await addStudents(page, ['Ana Silva']);
+    await openTab(page, 'Calendar');
     await button(page, 'Sync failed · Retry').click();
     await expect(shown(page, /^Sync failed again/)).toBeVisible();
     await device.goOffline();
@@ -35,11 +36,13 @@ test('a failing server and a rejected token are shown, and lose nothing', async 
     await addStudents(page, ['Bo Lund']);
     await expect(shown(page, 'Ana Silva')).toBeVisible();
 
+    await openTab(page, 'Calendar');
     await button(page, 'Sign in to sync').click();
     await button(page, 'Send code').click();
     await fill(page, { 'Sign-in code': await mailbox.takeCode('owner@example.com') });
     await button(page, 'Sign in').click();
     await expectBadge(page, 'Synced');
+    await openTab(page, 'Students');
     await expect(shown(page, 'Bo Lund')).toBeVisible();
   });
 });
@@ -51,8 +54,9 @@ test('an instructor is told what the owner deleted, down to the club itself', as
 
   await test.step('a deletion beats an offline edit, and its notice follows the user until dismissed', async () => {
     await recordPayment(ben.page, { payer: 'Ana Silva', amount: '50' });
-    await expectBadge(ben.page, 'Synced');
+    await waitForSync(ben.page);
     await ben.goOffline();
+    await openTab(ben.page, 'Payments');
     await paymentRows(ben.page, 'Ana Silva').click();
     await fill(ben.page, { Amount: '55' });
     await button(ben.page, 'Save').click();
@@ -63,7 +67,7 @@ test('an instructor is told what the owner deleted, down to the club itself', as
     await paymentRows(owner.page, 'Ana Silva').click();
     await button(owner.page, 'Delete payment').click();
     await expectPayments(owner.page);
-    await expectBadge(owner.page, 'Synced');
+    await waitForSync(owner.page);
 
     await ben.goOnline();
     const notice = ben.page.getByRole('alert').filter({ hasText: 'dropped: Payment of £55.00 by Ana Silva' });

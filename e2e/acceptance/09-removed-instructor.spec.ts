@@ -12,8 +12,8 @@ test('9. Removed instructor', { tag: '@acceptance' }, async ({ newDevice, mailbo
   await recordPayment(ben.page, { payer: 'Ana Silva', amount: '50' });
 
   await openInstructors(owner.page);
-  await removeInstructor(owner.page, 'ben');
-  await expect(shown(owner.page, 'ben')).toBeHidden();
+  await removeInstructor(owner.page, 'Ben');
+  await expect(shown(owner.page, 'Ben')).toBeHidden();
 
   await ben.goOnline();
   await expect(shown(ben.page, 'You no longer have access to this club')).toBeVisible();

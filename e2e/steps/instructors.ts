@@ -5,16 +5,22 @@ import { createClub, invite, joinClub, signIn } from './account';
 import { button, expectBadge, openTab, shown } from './controls';
 import { addStudents } from './students';
 
-/** North Dojo, with the student Ana Silva and an instructor who goes by "ben". Both end synced on the Calendar. */
+/** Ends on the Calendar, which has the badge. */
+export async function waitForSync(page: Page) {
+  await openTab(page, 'Calendar');
+  await expectBadge(page, 'Synced');
+}
+
+/** North Dojo, with the student Ana Silva and the instructor Ben. Both end synced on the Calendar. */
 export async function shareClub(owner: Page, instructor: Page, mailbox: Mailbox) {
   await signIn(owner, mailbox, 'owner@example.com');
   await createClub(owner, 'North Dojo');
   await addStudents(owner, ['Ana Silva']);
   const code = await invite(owner);
-  await openTab(owner, 'Calendar');
+  await waitForSync(owner);
   await signIn(instructor, mailbox, 'ben@example.com');
   await joinClub(instructor, code);
-  await expectBadge(instructor, 'Synced');
+  await waitForSync(instructor);
 }
 
 export async function openInstructors(page: Page) {

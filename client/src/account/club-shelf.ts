@@ -214,8 +214,10 @@ export class ClubShelf {
     if (reason && this.owner.state().open?.id === club.id) await this.shut();
     const unsent = await this.unsentIn(club);
     if (!reason) return unsent.length;
+    // The catalogue's name is as old as the last visit to the picker.
+    const { name } = (await this.visit(club, ({ store }) => store.read((db) => db.find('clubs', club.id)))) ?? club;
     // The entries are safe in the catalogue before their database goes.
-    await this.record((catalogue) => withLoss(catalogue, { id: club.id, name: club.name, reason, unsent }));
+    await this.record((catalogue) => withLoss(catalogue, { id: club.id, name, reason, unsent }));
     await this.remove(club.id, (catalogue) => withoutClub(catalogue, club.id));
     return 0;
   }

@@ -92,7 +92,9 @@ export function ClubPickerScreen(): ReactElement {
       ) : listing.status === 'loading' ? (
         <ProgressBar label={t('club.picker.loading')} />
       ) : (
-        <EmptyState icon={BookOpen} title={t('club.picker.emptyTitle')} message={t('club.picker.emptyMessage')} />
+        lost.length === 0 && (
+          <EmptyState icon={BookOpen} title={t('club.picker.emptyTitle')} message={t('club.picker.emptyMessage')} />
+        )
       )}
       <Section title={t('account.title')}>
         <SignOutRow />

@@ -18,7 +18,7 @@ export function InstructorsSection(): ReactElement {
   const names = useInstructors()?.map(({ name }) => name) ?? [];
   return (
     <Column gap="md">
-      <Section>
+      <Section title={t('instructors.heading')}>
         <ListRow
           icon={Users}
           title={t('instructors.title')}
