@@ -46,6 +46,7 @@ export const cancelSession = (store: ClubStore, id: string): Promise<Undo> =>
     await db.update('sessions', { id, status: 'cancelled' });
     return () =>
       store.write(async (later) => {
+        if ((await later.get('sessions', id)).status !== 'cancelled') return;
         const isMarked = (await countMarks(later, id)) > 0;
         await later.update('sessions', { id, status: isMarked ? statusAfterMark(status) : status });
       });

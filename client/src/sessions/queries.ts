@@ -18,6 +18,7 @@ export interface SessionDetail {
   session: Session;
   standing: Standing;
   groupNames: string[];
+  /** A club with one programme never sees the word. */
   programmeName: string | null;
   count: number;
   students: Named[];
@@ -55,7 +56,10 @@ export async function sessionDetail(db: Reader, id: string): Promise<SessionDeta
     session,
     standing: standingOf(session, await db.clubTime()),
     groupNames: await invitedGroupNames(db, session),
-    programmeName: await db.value<string>('SELECT name FROM programmes WHERE id = ?', [session.programmeId]),
+    programmeName: await db.value<string>(
+      'SELECT name FROM programmes WHERE id = ? AND (SELECT count(*) FROM programmes) > 1',
+      [session.programmeId],
+    ),
     count: students.length + visitors.length,
     students,
     visitors,

@@ -87,7 +87,10 @@ test('undoing a cancellation gives the status back, or held if someone was marke
   await markHeld(store, id);
   await (await cancelSession(store, id))();
   expect(await detail()).toMatchObject({ standing: 'held', count: 0 });
-  await reopenSession(store, id);
+  const outdated = await cancelSession(store, id);
+  await restoreSession(store, id);
+  await outdated();
+  expect(await detail()).toMatchObject({ standing: 'planned' });
   const undo = await cancelSession(store, id);
   await addVisitor(store, id, { name: 'Sam Trial' });
   await undo();

@@ -2,8 +2,9 @@ import type { SessionSummary } from '@rollbook/client/sessions/queries';
 import { timeOf } from '@rollbook/core/time/days';
 import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout/stack';
@@ -33,6 +34,11 @@ export function SessionChip({ session, isRoomy }: { session: SessionSummary; isR
         <Text variant="small" tone={tone} numberOfLines={1}>
           {format.time(timeOf(startsAt))}
         </Text>
+        {standing === 'noRoll' && (
+          <View style={styles.count}>
+            <Icon icon={CircleDashed} tone="caution" size={14} />
+          </View>
+        )}
         {standing === 'held' && (
           <Row gap="xs" style={styles.count}>
             <Icon icon={Check} tone="muted" size={12} strokeWidth={3} />

@@ -19,7 +19,6 @@ export function Attendees({
   return (
     <Section
       title={t('sessions.attendance')}
-      action={<Text variant="figure">{t('sessions.present', { count })}</Text>}
       note={standing === 'cancelled' && count > 0 ? t('sessions.notCounted') : undefined}
       padded={count === 0}
     >

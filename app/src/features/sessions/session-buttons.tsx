@@ -9,6 +9,7 @@ import { Button } from '../../ui/buttons';
 import { useToast } from '../../ui/feedback/toast';
 import { useAttempt } from '../../ui/feedback/use-attempt';
 import { Row } from '../../ui/layout/stack';
+import { space } from '../../ui/theme/tokens';
 import { useClub } from '../club';
 import { ClassPdfButton } from '../documents';
 
@@ -37,7 +38,7 @@ export function SessionButtons({ session: { id, title, status } }: { session: Se
       )}
       {status !== 'cancelled' && (
         <Button
-          kind="danger"
+          kind="secondary"
           label={t('sessions.cancel')}
           icon={Ban}
           onPress={() => attempt(cancel)}
@@ -48,4 +49,4 @@ export function SessionButtons({ session: { id, title, status } }: { session: Se
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: space.md } });

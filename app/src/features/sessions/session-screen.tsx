@@ -5,10 +5,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../ui/buttons';
 import { Screen } from '../../ui/layout/screen';
-import { Row } from '../../ui/layout/stack';
+import { Column, Row } from '../../ui/layout/stack';
 import { Menu } from '../../ui/menu';
+import { Text } from '../../ui/text';
 import { useClubQuery } from '../club';
 import { Attendees } from './attendees';
 import { SessionButtons } from './session-buttons';
@@ -51,15 +53,22 @@ function OpenSession({ detail }: { detail: SessionDetail }): ReactElement {
 
   return (
     <Screen title={session.title} back="/" actions={actions} footer={footer}>
-      <Row wrap>
-        <KindTag kind={session.kind} />
-        <StandingTag standing={standing} />
-      </Row>
-      <StatusOffer session={session} count={detail.count} />
+      <Column gap="md">
+        <Row wrap>
+          <KindTag kind={session.kind} />
+          <StandingTag standing={standing} />
+          <Text variant="figure" style={styles.count}>
+            {t('sessions.present', { count: detail.count })}
+          </Text>
+        </Row>
+        <StatusOffer session={session} count={detail.count} />
+        <SessionButtons session={session} />
+      </Column>
       <SessionFacts detail={detail} />
       <Attendees detail={detail} />
-      <SessionButtons session={session} />
       {dialog}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ count: { marginLeft: 'auto' } });
