@@ -11,7 +11,7 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Europe/Berlin'])(
     const format = createFormat('de-DE', i18n.t);
     expect(format.day('2027-03-28', 'full')).toBe('Sonntag, 28. März 2027');
     expect(format.month('2027-01')).toBe('Januar 2027');
-    expect(format.timeRange('00:15', '02:30')).toBe('00:15 – 02:30');
+    expect(format.span({ startsAt: '2027-03-28T00:15', endsAt: '2027-03-28T02:30' })).toBe('00:15 – 02:30');
     expect([1, 7].map((weekday) => format.weekday(weekday, 'long'))).toEqual(['Montag', 'Sonntag']);
   },
 );

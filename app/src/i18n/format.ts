@@ -33,7 +33,6 @@ export interface Format extends MoneyFormat {
   monthName(month: Month, width?: 'short' | 'long'): string;
   weekday(weekday: Weekday, width?: 'narrow' | 'short' | 'long'): string;
   time(time: Time): string;
-  timeRange(from: Time, to: Time): string;
   /** "18:00 – 19:30", with the day of the end when that is a later one. */
   span(span: Span): string;
   period(period: Period): string;
@@ -72,7 +71,6 @@ export function createFormat(locale: string, t: TFunction): Format {
     monthName: (month, width = 'long') => wallClock(firstDayOf(month), '00:00', { month: width }),
     weekday: (weekday, width = 'short') => wallClock(addDays(A_SUNDAY, weekday), '00:00', { weekday: width }),
     // Hermes has neither formatRange nor ListFormat.
-    timeRange: (from, to) => t('common.range', { from: time(from), to: time(to) }),
     span: (span) => {
       const end = time(timeOf(span.endsAt));
       const to = endsOnLaterDay(span)

@@ -1,3 +1,4 @@
+import { barOf, LEAST_PLACES, TAPE } from '@rollbook/core/belts/bar';
 import type { Rank } from '@rollbook/core/tables/tables';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,11 +11,7 @@ const SIZES = {
 } as const;
 
 // Cloth and tape keep their colours in both themes.
-const BLACK_BAR = '#161412';
-const RED_BAR = '#B3232A';
-const TAPE = '#FFFFFF';
 const STITCH = '#80808059';
-const LEAST_PLACES = 4;
 
 interface Props {
   rank: Pick<Rank, 'color' | 'secondColor' | 'maxStripes'>;
@@ -23,12 +20,11 @@ interface Props {
   size?: keyof typeof SIZES;
 }
 
-const isBlack = (color: string): boolean => [1, 3, 5].every((at) => Number.parseInt(color.slice(at, at + 2), 16) < 56);
-
 /** A belt with its second colour, bar and stripes. It stands beside the rank's name, so screen readers pass it over. */
 export function Belt({ rank, stripes = 0, size = 'medium' }: Props): ReactElement {
   const { outline } = useColors();
   const { width, height, stripe } = SIZES[size];
+  const bar = barOf(rank, stripes);
   const places = Math.max(LEAST_PLACES, stripes);
   // Many stripes are drawn thinner, so that the bar never fills the belt.
   const barWidth = stripe * (2 * Math.min(places, LEAST_PLACES * 2) + 1);
@@ -37,7 +33,7 @@ export function Belt({ rank, stripes = 0, size = 'medium' }: Props): ReactElemen
     <View aria-hidden style={[styles.belt, { width, height, backgroundColor: rank.color, borderColor: outline }]}>
       {rank.secondColor && <View style={[styles.band, { backgroundColor: rank.secondColor }]} />}
       {size === 'large' && <View style={styles.stitching} />}
-      {(rank.maxStripes > 0 || stripes > 0) && (
+      {bar && (
         <View
           style={{
             width: barWidth,
@@ -45,7 +41,7 @@ export function Belt({ rank, stripes = 0, size = 'medium' }: Props): ReactElemen
             paddingHorizontal: tapeWidth,
             gap: tapeWidth,
             flexDirection: 'row-reverse',
-            backgroundColor: isBlack(rank.color) ? RED_BAR : BLACK_BAR,
+            backgroundColor: bar,
           }}
         >
           {Array.from({ length: stripes }, (_, place) => place).map((place) => (

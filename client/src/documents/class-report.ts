@@ -4,6 +4,7 @@ import { standingOf } from '@rollbook/core/sessions/status';
 import type { Named } from '@rollbook/core/students/names';
 import { dayOf } from '@rollbook/core/time/days';
 import { visitorsAt } from '../attendance/queries';
+import { listRanks } from '../belts/queries';
 import type { Reader } from '../store/reader';
 import { letterheadOf } from './letterhead';
 
@@ -20,7 +21,7 @@ export async function classReport(db: Reader, sessionId: string): Promise<ClassR
     sessionId,
     dayOf(session.startsAt),
   ]);
-  const ranks = (await db.rows('ranks')).filter(
+  const ranks = (await listRanks(db)).filter(
     (rank) => !session.programmeId || rank.programmeId === session.programmeId,
   );
   return {

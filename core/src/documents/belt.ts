@@ -1,5 +1,5 @@
 import { html } from 'hono/html';
-import { BELT_COLORS } from '../belts/colors';
+import { barOf, LEAST_PLACES, TAPE } from '../belts/bar';
 import type { HeldRank } from '../promotions/history';
 import { aside, type Markup, typed } from './markup';
 import type { Wording } from './wording';
@@ -13,13 +13,13 @@ const band = (x: number, length: number, color: string, inset = 0): Markup =>
   html`<rect x="${x}" y="${inset}" width="${length}" height="${WIDTH - 2 * inset}" fill="${color}"/>`;
 
 function drawing({ rank, stripes }: HeldRank): Markup {
-  const slot = BAR.length / (Math.max(rank.maxStripes, stripes, 4) + 0.5);
-  const bar = rank.color === BELT_COLORS.black ? BELT_COLORS.red : BELT_COLORS.black;
+  const slot = BAR.length / (Math.max(LEAST_PLACES, stripes) + 0.5);
+  const bar = barOf(rank, stripes);
   const bands = [
     band(0, LENGTH, rank.color),
     rank.secondColor && band(0, LENGTH, rank.secondColor, WIDTH / 3),
-    (rank.maxStripes > 0 || stripes > 0) && band(BAR.start, BAR.length, bar),
-    Array.from({ length: stripes }, (_, index) => band(BAR.start + (index + 0.5) * slot, slot / 2, '#fff')),
+    bar && band(BAR.start, BAR.length, bar),
+    Array.from({ length: stripes }, (_, index) => band(BAR.start + BAR.length - (index + 1) * slot, slot / 2, TAPE)),
   ];
   return html`<svg class="belt" viewBox="0 0 ${LENGTH} ${WIDTH}" aria-hidden="true">${bands}</svg>`;
 }

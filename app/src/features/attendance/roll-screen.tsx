@@ -15,7 +15,7 @@ import { List } from '../../ui/lists/list';
 import { SearchBar } from '../../ui/search-bar';
 import { Text } from '../../ui/text';
 import { useClubQuery, useClubSnapshot } from '../club';
-import { SessionGone, useSessionTimes } from '../sessions';
+import { SessionGone } from '../sessions';
 import { RollFooter } from './roll-footer';
 import { StudentRow, VisitorRow } from './roll-rows';
 import { type RollLine, useRollLines } from './use-roll-lines';
@@ -32,7 +32,6 @@ export function RollScreen(): ReactElement | null {
 function OpenRoll({ roll }: { roll: Roll }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const timesOf = useSessionTimes();
   const [search, setSearch] = useState('');
   const [isAddingVisitor, setAddingVisitor] = useState(false);
   const [addedMarkId, setAddedMarkId] = useState<string>();
@@ -70,7 +69,10 @@ function OpenRoll({ roll }: { roll: Roll }): ReactElement {
   return (
     <Screen
       title={session.title}
-      subtitle={t('sessions.dayAndTime', { day: format.day(dayOf(session.startsAt), 'short'), time: timesOf(session) })}
+      subtitle={t('sessions.dayAndTime', {
+        day: format.day(dayOf(session.startsAt), 'short'),
+        time: format.span(session),
+      })}
       back={`/sessions/${session.id}`}
       toolbar={<SearchBar label={t('attendance.search')} value={search} onChange={setSearch} />}
       footer={

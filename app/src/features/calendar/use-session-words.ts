@@ -1,7 +1,6 @@
 import type { SessionSummary } from '@rollbook/client/sessions/queries';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
-import { useSessionTimes } from '../sessions';
 
 interface Words {
   /** The count once it has been held, else how it stands. */
@@ -14,7 +13,7 @@ interface Words {
 export function useSessionWords(session: SessionSummary): Words {
   const { t } = useTranslation();
   const format = useFormat();
-  const times = useSessionTimes()(session);
+  const times = format.span(session);
   const { title, kind, location, standing, count } = session;
   const state = standing === 'held' ? t('sessions.present', { count }) : t(`sessions.standings.${standing}`);
   const timeAndPlace = location ? format.list([times, location]) : times;

@@ -3,4 +3,3 @@ export { SessionGone } from './session-gone';
 export { SessionScreen } from './session-screen';
 export { KIND_ICONS, StandingTag } from './session-tags';
 export { StatusOffer } from './status-offer';
-export { useSessionTimes } from './use-session-times';

@@ -12,7 +12,6 @@ import { useFormat } from '../../i18n/use-format';
 import { Section } from '../../ui/layout/section';
 import { Fact } from '../../ui/lists/fact';
 import { RepeatSummary } from './repeat-summary';
-import { useSessionTimes } from './use-session-times';
 
 export function SessionFacts({
   detail: { session, groupNames, programmeName },
@@ -21,11 +20,10 @@ export function SessionFacts({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const timesOf = useSessionTimes();
   return (
     <Section>
       <Fact icon={CalendarDays} label={t('sessions.fields.day')} value={format.day(dayOf(session.startsAt), 'full')} />
-      <Fact icon={Clock} label={t('sessions.fields.time')} value={timesOf(session)} />
+      <Fact icon={Clock} label={t('sessions.fields.time')} value={format.span(session)} />
       <RepeatSummary session={session} />
       {session.location && <Fact icon={MapPin} label={t('sessions.fields.location')} value={session.location} />}
       {groupNames.length > 0 && (
