@@ -6,7 +6,7 @@ export async function showReports(page: Page, period: string, grain: 'Weekly' | 
   await openTab(page, 'Reports');
   await button(page, 'Choose a period').click();
   await page.getByRole('radio', { name: period }).click();
-  await openTab(page, grain);
+  await page.getByRole('tab', { name: grain }).click();
 }
 
 export const chart = (page: Page, title: string) => page.getByRole('region', { name: title, exact: true });

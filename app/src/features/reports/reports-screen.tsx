@@ -50,7 +50,7 @@ export function ReportsScreen(): ReactElement {
       <View style={isWide && styles.period}>
         <PeriodPager period={period} usual={usual} onChoose={setPeriod} />
       </View>
-      <Segmented
+      <Segmented<Grain>
         label={t('reports.grain')}
         value={grain}
         options={GRAINS.map((value) => ({ value, label: t(`reports.${value}.grain`) }))}
