@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Row } from '../layout/stack';
 import { Text } from '../text';
@@ -27,7 +27,7 @@ function Entry({ label, children }: { label: string; children: ReactNode }): Rea
 export function Legend({ chart: { series, points, partialLabel } }: { chart: Chart }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row wrap gap="xs" role="group" aria-label={t('charts.legend')} style={styles.legend}>
+    <View role="group" aria-label={t('charts.legend')} style={styles.legend}>
       {series.map((one) => (
         <Entry key={one.label} label={one.label}>
           <Filled d={SWATCH} series={one} />
@@ -38,8 +38,8 @@ export function Legend({ chart: { series, points, partialLabel } }: { chart: Cha
           <Dashed d={SWATCH} />
         </Entry>
       )}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ legend: { columnGap: space.md } });
+const styles = StyleSheet.create({ legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md } });
