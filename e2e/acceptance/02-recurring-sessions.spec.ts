@@ -4,7 +4,7 @@ import { chipsOf, expectTimes, startClubWithSeries } from '../steps/series';
 import { test } from '../world/fixtures';
 
 test('2. Recurring sessions', { tag: '@acceptance' }, async ({ newDevice, mailbox }) => {
-  const { page } = await newDevice({ viewport: { width: 1280, height: 900 } });
+  const { page } = await newDevice({ viewport: { width: 1280, height: 900 }, timezoneId: 'Pacific/Auckland' });
   await startClubWithSeries(page, mailbox);
   await expectTimes(page, 'Judo', Array(8).fill('18:00'));
 

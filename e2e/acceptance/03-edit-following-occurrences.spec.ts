@@ -4,7 +4,7 @@ import { chipsOf, expectTimes, startClubWithSeries } from '../steps/series';
 import { test } from '../world/fixtures';
 
 test('3. Edit following occurrences', { tag: '@acceptance' }, async ({ newDevice, mailbox }) => {
-  const { page } = await newDevice({ viewport: { width: 1280, height: 900 } });
+  const { page } = await newDevice({ viewport: { width: 1280, height: 900 }, timezoneId: 'America/Los_Angeles' });
   await startClubWithSeries(page, mailbox);
 
   await chipsOf(page, 'Judo').nth(2).click();

@@ -8,12 +8,12 @@ export const choose = (page: Page, name: string) => page.getByRole('radio', { na
 /** The calendar's chips for a class, earliest first. */
 export const chipsOf = (page: Page, title: string) => button(page, new RegExp(`^${title}, Training`));
 
-/** A new club whose March 2027 has Judo at 18:00 on Mondays and Wednesdays for four weeks. Ends on the calendar. */
+/** A Berlin club whose March 2027 has Judo at 18:00 on Mondays and Wednesdays for four weeks. Ends on the calendar. */
 export async function startClubWithSeries(page: Page, mailbox: Mailbox) {
   await page.clock.setFixedTime('2027-03-02T12:00:00Z');
   await page.reload();
   await signIn(page, mailbox, 'owner@example.com');
-  await createClub(page, 'North Dojo');
+  await createClub(page, 'North Dojo', { timeZone: 'Europe/Berlin' });
   await button(page, 'Plan a session').first().click();
   await fill(page, { Title: 'Judo', Date: '2027-03-01', 'Start time': '18:00', 'End time': '19:30' });
   await choose(page, 'Weekly');

@@ -1,3 +1,5 @@
+import { listProgrammes } from '@rollbook/client/belts/queries';
+import { listGroups } from '@rollbook/client/groups/queries';
 import { RuleError } from '@rollbook/core/problems';
 import { changedRepeat, repeatOf, repeatValuesOf } from '@rollbook/core/series/form';
 import type { Recurrence, Repeat } from '@rollbook/core/series/recurrence';
@@ -17,6 +19,7 @@ import { TextField } from '../../ui/forms/text-field';
 import { TimeField } from '../../ui/forms/time-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
+import { useClubQuery } from '../club';
 import { AudienceFields } from './audience-fields';
 import { RepeatFields } from './repeat-fields';
 import { type Scope, ScopeDialog } from './scope-dialog';
@@ -54,8 +57,17 @@ function inFormTerms(error: unknown, { endsLater, ends }: PlannerValues): unknow
   return new RuleError(error.problem, fields[error.field ?? ''] ?? error.field);
 }
 
-export function SessionEditor({ title, back, initial, recurrence = null, mayRepeat, onSave }: Props): ReactElement {
+export function SessionEditor({
+  title,
+  back,
+  initial,
+  recurrence = null,
+  mayRepeat,
+  onSave,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
+  const groups = useClubQuery(listGroups);
+  const programmes = useClubQuery(listProgrammes);
   const [openedDay] = useState(dayOf(initial.startsAt));
   const plannedFor = recurrence?.startDate ?? openedDay;
   // A session that was moved on its own still holds its old place in the series.
@@ -87,6 +99,7 @@ export function SessionEditor({ title, back, initial, recurrence = null, mayRepe
     void saves[scope].submit();
   }
 
+  if (!groups || !programmes) return null;
   const kinds = SESSION_KINDS.map((kind) => ({
     value: kind,
     label: t(`sessions.kinds.${kind}`),
@@ -105,7 +118,7 @@ export function SessionEditor({ title, back, initial, recurrence = null, mayRepe
       <SwitchField control={control} name="endsLater" label={t('sessions.fields.endsLater')} />
       {endsLater && <DayField control={control} name="endDay" label={t('sessions.fields.endDay')} />}
       {mayRepeat && <RepeatFields control={control} opened={recurrence} startDateOf={startDateOf} />}
-      <AudienceFields control={control} />
+      <AudienceFields control={control} groups={groups} programmes={programmes} />
       <TextField control={control} name="location" label={t('sessions.fields.location')} optional />
       <TextField control={control} name="notes" label={t('sessions.fields.notes')} optional multiline />
       {question && (
