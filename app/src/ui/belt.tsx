@@ -39,6 +39,8 @@ export function Belt({ rank, stripes = 0, size = 'medium' }: Props): ReactElemen
             width: barWidth,
             marginRight: stripe * 3,
             paddingHorizontal: tapeWidth,
+            // Without an edge of bar around it, tape on a white belt reads as a gap.
+            paddingVertical: height / 8,
             gap: tapeWidth,
             flexDirection: 'row-reverse',
             backgroundColor: bar,

@@ -14,6 +14,7 @@ import { GoneScreen } from '../../ui/feedback/gone-screen';
 import { useToast } from '../../ui/feedback/toast';
 import { useAttempt } from '../../ui/feedback/use-attempt';
 import { FormScreen } from '../../ui/forms/form-screen';
+import { useClosingStep } from '../../ui/forms/use-closing-step';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
 import { Screen } from '../../ui/layout/screen';
@@ -80,10 +81,8 @@ function Promote({ record, programmeId }: { record: RankRecord; programmeId: str
 function Correct({ record, opened }: { record: RankRecord; opened: Promotion }): ReactElement {
   const { t } = useTranslation();
   const { store } = useClub();
-  const attempt = useAttempt();
   const { student, ranks, held } = record;
   const finish = useFinish(student.id);
-  const [isRemoving, setRemoving] = useState(false);
   const form = useSchemaForm(promotionForm, {
     programmeId: ranks.find(({ id }) => id === opened.toRankId)?.programmeId ?? likelyProgrammeId(held, ranks),
     toRankId: opened.toRankId,
@@ -94,13 +93,7 @@ function Correct({ record, opened }: { record: RankRecord; opened: Promotion }):
   const save = useSave(form, async ({ toRankId, stripes, date, note }) => {
     finish(t('promotions.editor.corrected'), await correctPromotion(store, opened, { toRankId, stripes, date, note }));
   });
-  async function remove(): Promise<void> {
-    // Unsaved corrections go with the promotion, so leaving asks nothing about them.
-    form.reset(form.getValues());
-    setRemoving(true);
-    await attempt(async () => finish(t('promotions.editor.removed'), await removePromotion(store, opened.id)));
-    setRemoving(false);
-  }
+  const closeWith = useClosingStep(form, `/students/${student.id}`);
   return (
     <FormScreen
       title={t('promotions.editor.correctTitle')}
@@ -113,8 +106,7 @@ function Correct({ record, opened }: { record: RankRecord; opened: Promotion }):
           label={t('promotions.editor.remove')}
           icon={Trash}
           tone="accent"
-          disabled={isRemoving}
-          onPress={remove}
+          onPress={() => closeWith(() => removePromotion(store, opened.id), t('promotions.editor.removed'))}
         />
       }
     >
