@@ -20,6 +20,7 @@ import { StudentOverview } from './student-overview';
 import { StudentVisits } from './student-visits';
 
 const TABS = ['overview', 'attendance', 'payments', 'promotions'] as const;
+type Tab = (typeof TABS)[number];
 
 interface Props {
   id: string;
@@ -30,7 +31,7 @@ interface Props {
 export function StudentDetail({ id, back, onDeleted }: Props): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('overview');
+  const [tab, setTab] = useState<Tab>('overview');
   const record = useClubQuery(findRankRecord, id);
   if (!record) return record === null && <MissingStudent />;
 
@@ -46,7 +47,7 @@ export function StudentDetail({ id, back, onDeleted }: Props): ReactNode {
         </Row>
       }
       toolbar={
-        <Segmented
+        <Segmented<Tab>
           label={t('students.tabs.label')}
           value={tab}
           options={TABS.map((value) => ({ value, label: t(`students.tabs.${value}`) }))}
