@@ -75,6 +75,7 @@ export class ClubShelf {
 
   close(): Promise<void> {
     return this.inTurn(async () => {
+      await this.noteName();
       await this.shut();
       await this.record((catalogue) => ({ ...catalogue, lastOpenId: null }));
     });
@@ -200,6 +201,21 @@ export class ClubShelf {
     return work(visited).finally(() => closeClubFile(visited));
   }
 
+  /** The catalogue's own name for a club is as old as the server's last listing. */
+  private async latestName(club: KnownClub): Promise<string> {
+    const row = await this.visit(club, ({ store }) => store.read((db) => db.find('clubs', club.id)));
+    return (row ?? club).name;
+  }
+
+  private async noteName(): Promise<void> {
+    const { open } = this.owner.state();
+    if (!open) return;
+    const club = this.find(open.id);
+    // Leaving a club must work even when its database does not.
+    const name = await this.latestName(club).catch(() => club.name);
+    await this.record((catalogue) => withClub(catalogue, { ...club, name }));
+  }
+
   private unsentIn(club: KnownClub): Promise<KeptEntry[]> {
     return this.visit(club, ({ store }) => store.read(listKeptEntries));
   }
@@ -214,8 +230,7 @@ export class ClubShelf {
     if (reason && this.owner.state().open?.id === club.id) await this.shut();
     const unsent = await this.unsentIn(club);
     if (!reason) return unsent.length;
-    // The catalogue's name is as old as the last visit to the picker.
-    const { name } = (await this.visit(club, ({ store }) => store.read((db) => db.find('clubs', club.id)))) ?? club;
+    const name = await this.latestName(club);
     // The entries are safe in the catalogue before their database goes.
     await this.record((catalogue) => withLoss(catalogue, { id: club.id, name, reason, unsent }));
     await this.remove(club.id, (catalogue) => withoutClub(catalogue, club.id));

@@ -202,6 +202,14 @@ describe('clubs', () => {
     ]);
   });
 
+  test('one renamed offline is listed by its new name', async () => {
+    const phone = await ownerWithClub();
+    phone.network = offline;
+    await phone.open.store.write(async (db) => db.update('clubs', { id: phone.open.id, name: 'South Dojo' }));
+    await phone.device.clubs.close();
+    expect(phone.catalogue.clubs).toMatchObject([{ name: 'South Dojo' }]);
+  });
+
   test('bad details leave no club and no file behind', async () => {
     const phone = await phoneOf(OWNER);
     await expect(phone.device.clubs.create({ ...DOJO, currency: 'GOLD' })).rejects.toMatchObject({ field: 'currency' });
