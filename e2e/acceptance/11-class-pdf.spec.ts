@@ -5,7 +5,9 @@ import { addVisitor, leaveRoll, openRoll, openSession, planSession, tick } from 
 import { addStudents } from '../steps/students';
 import { test } from '../world/fixtures';
 
-const STUDENTS = ['Łucja Żółć', 'Дмитрий Щукин', '山田 さくら', 'ليلى حسن'];
+const LEFT_TO_RIGHT = ['Łucja Żółć', 'Дмитрий Щукин', '山田 さくら'];
+const ARABIC = 'ليلى حسن';
+const STUDENTS = [...LEFT_TO_RIGHT, ARABIC];
 const VISITOR = "<b>O'Neil & Sons";
 const TIME_ZONE = 'America/Los_Angeles';
 
@@ -28,7 +30,9 @@ test('11. Class PDF', { tag: '@acceptance' }, async ({ newDevice, mailbox }) => 
   expect(pdf.lines).toEqual(
     expect.arrayContaining(['Throws', today, '6:00 PM – 7:30 PM', 'Training', `5 ${VISITOR} Visitor`]),
   );
-  for (const name of STUDENTS) expect(pdf.text).toContain(name);
+  for (const name of LEFT_TO_RIGHT) expect(pdf.text).toContain(name);
+  // The page is read from left to right, so a name that is drawn the right way round comes back reversed.
+  expect(pdf.lines).toContain(`3 ${[...ARABIC].reverse().join('')}`);
   expect(pdf.lines.filter((line) => line.endsWith('Visitor'))).toHaveLength(1);
   expect(pdf.text).not.toContain('Away Today');
 });
