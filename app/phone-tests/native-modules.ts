@@ -1,6 +1,7 @@
 // Everything that needs a phone's native side and that jest-expo does not already replace.
 
 jest.mock('../src/platform/ports', () => ({ ports: require('./phone').ports }));
+jest.mock('react-native-passkeys', () => ({ isSupported: () => true, create: jest.fn(), get: jest.fn() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 

@@ -3,6 +3,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import type { Knex } from 'knex';
 import { authenticateByDefault, PUBLIC } from './auth/authenticate';
 import type { SendCode } from './auth/mail';
+import { passkeyRoutes } from './auth/passkey-routes';
 import { authRoutes } from './auth/routes';
 import { loadSigningKey } from './auth/signing-key';
 import { clubRoutes } from './clubs/routes';
@@ -50,6 +51,7 @@ export async function buildServer({
     return { status: 'ok' };
   });
   authRoutes(app, context, sendCode);
+  passkeyRoutes(app, context, { id: new URL(publicUrl).hostname, origins: [publicUrl] });
   clubRoutes(app, context);
   syncRoutes(app, { db, now });
   await webApp(app, webDir);

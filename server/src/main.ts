@@ -26,7 +26,8 @@ async function serve(): Promise<void> {
     server.close().catch(fail);
   };
   process.on('SIGTERM', stop).on('SIGINT', stop);
-  console.log(`Rollbook is running at ${server.url}`);
+  // Passkeys work only at the public address, which cannot name a port that the system picked.
+  console.log(`Rollbook is running at ${config.port === 0 ? server.url : config.publicUrl}`);
   if (!config.mail) console.log('SMTP_URL is not set, so sign-in codes are printed here.');
 }
 

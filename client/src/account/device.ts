@@ -1,12 +1,13 @@
 import { RuleError } from '@rollbook/core/problems';
 import type { ClubListing, SignInAnswer } from '@rollbook/core/sync/wire';
-import { createRequester, type Requester } from '../server/requests';
+import { type Call, createRequester, type Requester } from '../server/requests';
 import { readCatalogues } from './catalogue';
 import { ClubShelf } from './club-shelf';
 import { Credentials, readSignIn } from './credentials';
 import type { DevicePorts } from './device-ports';
 import { catalogueOf, type DeviceEvent, type DeviceState, FIRST_STATE, reduce } from './device-state';
 import { explain } from './explain';
+import { type Authenticator, provePasskey } from './passkeys';
 
 /** People copy codes with the spaces and dashes that make them readable. */
 const compact = (code: string): string => code.replace(/[^a-z\d]/gi, '');
@@ -43,6 +44,9 @@ export class Device {
     return this.account.clubs;
   }
 
+  /** Makes a request as the signed-in user. */
+  readonly call: Call = (...request) => this.account.credentials.call(...request);
+
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
@@ -57,14 +61,11 @@ export class Device {
     const signIn = await this.request<SignInAnswer>('POST', '/auth/verify', { body }).catch(
       explain({ unauthorized: new RuleError('wrongSignInCode', 'code') }),
     );
-    if (this.state.user?.id !== signIn.user.id) {
-      await this.signedIn?.clubs.release();
-      await this.signedIn?.credentials.forget();
-      this.become(signIn);
-    }
-    await this.account.credentials.keep(signIn.token);
-    this.dispatch({ type: 'signedIn', user: signIn.user });
-    this.wake();
+    await this.accept(signIn);
+  }
+
+  async signInWithPasskey(authenticator: Authenticator): Promise<void> {
+    await this.accept(await provePasskey(this.request, authenticator));
   }
 
   continueOffline(): void {
@@ -108,6 +109,17 @@ export class Device {
   private get account(): { credentials: Credentials; clubs: ClubShelf } {
     if (!this.signedIn) throw new Error('Nobody is signed in');
     return this.signedIn;
+  }
+
+  private async accept(signIn: SignInAnswer): Promise<void> {
+    if (this.state.user?.id !== signIn.user.id) {
+      await this.signedIn?.clubs.release();
+      await this.signedIn?.credentials.forget();
+      this.become(signIn);
+    }
+    await this.account.credentials.keep(signIn.token);
+    this.dispatch({ type: 'signedIn', user: signIn.user });
+    this.wake();
   }
 
   private become(signIn: SignInAnswer): void {

@@ -9,6 +9,7 @@ import { useSave } from '../../ui/forms/use-save';
 import { Column } from '../../ui/layout/stack';
 import { Text } from '../../ui/text';
 import { useDevice } from './device-context';
+import { PasskeyButton } from './passkey-button';
 
 interface Props {
   email: string;
@@ -46,6 +47,7 @@ export function AddressStep({ email, isReturning, onSent }: Props): ReactElement
         />
       </Form>
       <Button label={t(save.failure ? 'common.retry' : 'account.signIn.send')} busy={save.busy} onPress={save.submit} />
+      <PasskeyButton />
     </>
   );
 }

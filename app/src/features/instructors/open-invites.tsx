@@ -1,44 +1,33 @@
-import { withdrawInvite } from '@rollbook/client/club/instructors';
+import { listInvites, withdrawInvite } from '@rollbook/client/club/instructors';
 import type { OpenInvite } from '@rollbook/core/sync/wire';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
-import { useProblemText } from '../../i18n/use-problem-text';
-import { Button } from '../../ui/buttons';
-import { Banner } from '../../ui/feedback/banner';
-import { ProgressBar } from '../../ui/feedback/progress-bar';
 import { useToast } from '../../ui/feedback/toast';
-import { useAttempt } from '../../ui/feedback/use-attempt';
-import { Section } from '../../ui/layout/section';
+import { useFetched } from '../../ui/feedback/use-fetched';
 import { Column } from '../../ui/layout/stack';
+import { ChangeButton, FetchedSection } from '../../ui/lists/fetched-section';
 import { ListRow } from '../../ui/lists/list-row';
-import { Text } from '../../ui/text';
 import { InviteButton } from './invite-button';
-import { useInvites } from './use-invites';
 import { useOpenClub } from './use-open-club';
 
 export function OpenInvites(): ReactElement {
   const { t } = useTranslation();
-  const problemText = useProblemText();
-  const { invites, error, refresh } = useInvites();
-  const hasAny = !!invites?.length;
+  const open = useOpenClub();
+  const invites = useFetched(useCallback(() => listInvites(open), [open]));
+  const { items, refresh } = invites;
+  // Whoever joins uses an invite up.
+  useEffect(() => open.store.subscribe(({ tables }) => tables.has('memberships') && refresh()), [open, refresh]);
   return (
     <Column gap="md">
-      <Section
+      <FetchedSection
         title={t('instructors.invites.title')}
-        padded={!hasAny}
-        note={hasAny ? t('instructors.invites.note') : undefined}
-      >
-        {invites?.map((invite) => (
-          <InviteRow key={invite.id} invite={invite} onChanged={refresh} />
-        ))}
-        {invites?.length === 0 && <Text tone="muted">{t('instructors.invites.none')}</Text>}
-        {!invites && !error && <ProgressBar label={t('instructors.invites.loading')} />}
-        {!!error && (
-          <Banner tone="caution" message={problemText(error)} action={{ label: t('common.retry'), onPress: refresh }} />
-        )}
-      </Section>
+        note={items?.length ? t('instructors.invites.note') : undefined}
+        emptyText={t('instructors.invites.none')}
+        fetched={invites}
+        row={(invite) => <InviteRow key={invite.id} invite={invite} onChanged={refresh} />}
+      />
       <InviteButton onInvited={refresh} />
     </Column>
   );
@@ -47,33 +36,19 @@ export function OpenInvites(): ReactElement {
 function InviteRow({ invite, onChanged }: { invite: OpenInvite; onChanged(): Promise<void> }): ReactElement {
   const { t } = useTranslation();
   const open = useOpenClub();
-  const attempt = useAttempt();
   const toast = useToast();
-  const [busy, setBusy] = useState(false);
   const moment = useFormat().moment(invite.expiresAt);
-
-  async function withdraw(): Promise<void> {
-    setBusy(true);
-    await attempt(async () => {
-      await withdrawInvite(open, invite.id);
-      toast(t('instructors.invites.withdrawn'));
-    });
-    await onChanged();
-    setBusy(false);
-  }
-
   return (
     <ListRow
       icon={Ticket}
       title={t('instructors.invites.row')}
       subtitle={t('instructors.invites.expires', { moment })}
       trailing={
-        <Button
-          kind="quiet"
+        <ChangeButton
           label={t('instructors.invites.withdraw')}
           aria-label={t('instructors.invites.withdrawLabel', { moment })}
-          busy={busy}
-          onPress={withdraw}
+          change={() => withdrawInvite(open, invite.id).then(() => toast(t('instructors.invites.withdrawn')))}
+          onChanged={onChanged}
         />
       }
     />

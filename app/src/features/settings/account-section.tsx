@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../ui/feedback/use-attempt';
 import { Section } from '../../ui/layout/section';
 import { ListRow } from '../../ui/lists/list-row';
-import { SignOutRow, useDevice } from '../account';
+import { PasskeysRow, SignOutRow, useDevice } from '../account';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();
@@ -18,6 +18,7 @@ export function AccountSection(): ReactElement {
         chevron
         onPress={() => attempt(() => device.clubs.close())}
       />
+      <PasskeysRow />
       <SignOutRow />
     </Section>
   );

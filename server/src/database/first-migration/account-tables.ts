@@ -23,6 +23,19 @@ export async function createAccountTables(db: Knex): Promise<void> {
     table.bigInteger('createdAt').notNullable();
     table.bigInteger('usedAt').notNullable();
   });
+  await db.schema.createTable('passkeys', (table) => {
+    table.text('id').primary();
+    table.text('userId').notNullable().index();
+    table.text('name');
+    table.text('publicKey').notNullable();
+    table.bigInteger('counter').notNullable();
+    table.bigInteger('createdAt').notNullable();
+    table.bigInteger('usedAt');
+  });
+  await db.schema.createTable('passkeyChallenges', (table) => {
+    table.text('hash').primary();
+    table.bigInteger('expiresAt').notNullable().index();
+  });
   await db.schema.createTable('invites', (table) => {
     table.text('codeHash').primary();
     table.text('id').notNullable();
