@@ -6,7 +6,7 @@ import { clockRange, type Day, type Period } from '@rollbook/core/time/days';
 import type { Reader } from '../store/reader';
 
 /** The sessions that count in a period, given its `clockRange`. A session counts on the day it starts. */
-export const HELD_IN = `sessions.status = 'held' AND startsAt BETWEEN ? AND ?`;
+const HELD_IN = `sessions.status = 'held' AND startsAt BETWEEN ? AND ?`;
 // CROSS JOIN makes SQLite start from the sessions, and so read only their marks.
 const MARKS_BY_SESSION = 'sessions CROSS JOIN attendance ON sessionId = sessions.id';
 
