@@ -4,6 +4,7 @@ import type { Membership } from '@rollbook/core/tables/tables';
 import { explain } from '../account/explain';
 import type { OpenClub } from '../account/open-club';
 import type { Reader } from '../store/reader';
+import { rememberRemoval } from '../sync/removals';
 import { readSyncState } from '../sync/state';
 
 export type Instructor = Pick<Membership, 'userId' | 'role'> & { displayName: string | null };
@@ -34,7 +35,8 @@ export async function listInvites({ id, call, syncer }: OpenClub): Promise<OpenI
 export const withdrawInvite = ({ id, call }: OpenClub, inviteId: string): Promise<void> =>
   call<void>('DELETE', `/clubs/${id}/invites/${inviteId}`).catch(explain({ not_found: new RuleError('inviteGone') }));
 
-export async function removeInstructor({ id, call, syncer }: OpenClub, userId: string): Promise<void> {
+export async function removeInstructor({ id, call, store, syncer }: OpenClub, userId: string): Promise<void> {
   await call('DELETE', `/clubs/${id}/members/${userId}`).catch(explain());
+  await rememberRemoval(store, userId);
   await syncer.sync();
 }

@@ -33,7 +33,7 @@ async function gather(tx: Transaction, table: TableName, { columns, rows }: Pack
   );
 }
 
-async function finishDownload(tx: Transaction): Promise<void> {
+export async function finishDownload(tx: Transaction): Promise<void> {
   for (const table of PACKED_TABLES) {
     const toMerge = await takeOutRowsKnownHere(tx, table);
     const indexes = await tx.query<{ sql: string }>(

@@ -6,6 +6,10 @@ import { type NamedRow, withNames } from './named-rows';
 
 export type NoticeDetails = { table: TableName; row: AnyRow } & (
   | /** A colleague deleted the row, and changes made here went with it. */ { kind: 'deleted' }
+  | /** After a server restore these values met another's, and lost. With no fields, the row lost to a deletion. */ {
+      kind: 'overruled';
+      fields: readonly string[];
+    }
   | /** The server rejected this change, which waits to be fixed or discarded. */ {
       kind: 'setAside';
       change: 'create' | 'update' | 'delete';

@@ -1,9 +1,11 @@
 import type { NewClubRequest } from '@rollbook/core/sync/requests';
 import { isRefusal, Unreachable } from '../server/requests';
 import type { Link } from './link';
+import { sendOffer, startOffer } from './offer';
 import { fillOutbox } from './outbox';
 import { pullAll } from './pull';
 import { sendOutbox } from './push';
+import { repeatRemovals } from './removals';
 import { changeSyncState, readOutbox, readSyncState, setOutbox } from './state';
 import { countPending } from './unsent';
 
@@ -16,15 +18,18 @@ export async function runSync(link: Link, onProgress: (fraction: number) => void
   await registerClub(link);
   for (let conflicts = 0; ; ) {
     try {
+      await sendOffer(link);
       // An unanswered push is settled before anything is merged, or its echo would look like a colleague's edit.
       const outbox = await store.read(readOutbox);
       if (outbox) await sendOutbox(link, outbox);
       const stamp = await pullAll(link, onProgress);
+      if (await repeatRemovals(link)) continue;
       if ((await store.read(countPending)) === 0) return;
       await store.maintain((tx) => fillOutbox(tx, stamp));
     } catch (error) {
-      if (!isRefusal(error, 'pull_first')) throw error;
-      await store.maintain((tx) => setOutbox(tx, null));
+      if (isRefusal(error, 'history_lost')) await store.maintain(startOffer);
+      else if (isRefusal(error, 'pull_first')) await store.maintain((tx) => setOutbox(tx, null));
+      else throw error;
       if (++conflicts > MOST_CONFLICTS) throw error;
     }
   }

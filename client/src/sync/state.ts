@@ -2,12 +2,20 @@ import type { PushBody } from '@rollbook/core/sync/wire';
 import type { Reader } from '../store/reader';
 import type { Transaction } from '../store/transaction';
 
+/** Where the next batch of an offer starts. */
+export interface OfferProgress {
+  step: number;
+  afterId: string;
+}
+
 export interface SyncState {
   /** Set while the server has yet to be told of a club made on this device. */
   registration: { displayName: string | null } | null;
   cursor: number;
   /** The newest write that this device knows the server took. */
   history: string | null;
+  /** Set while a restored server is owed this device's copy, which goes before anything else. */
+  offer: OfferProgress | null;
   /** While a first download is under way, the counter value at which it ends. */
   downloadUpTo: number | null;
   /** The device has had the whole club at least once. */
@@ -24,6 +32,7 @@ const NEW_DEVICE: SyncState = {
   registration: null,
   cursor: 0,
   history: null,
+  offer: null,
   downloadUpTo: null,
   isComplete: false,
 };

@@ -85,6 +85,25 @@ export interface PushAnswer {
   stamp: number;
 }
 
+/** What a device last had from the server, offered to a server that has lost it. */
+export interface OfferBody {
+  changes: ByTable<Omit<TableChanges<StampedRow>, 'created'>>;
+  deletionStamps: DeletionStamps;
+}
+
+/** Values that gave way to a write made without knowing of them. No fields means the whole row, lost to a deletion. */
+export interface OverruledRow {
+  table: TableName;
+  row: AnyRow;
+  fields: readonly string[];
+}
+
+export interface OfferAnswer {
+  rejected: Rejection[];
+  overruled: OverruledRow[];
+  history: string;
+}
+
 export interface User {
   id: string;
   email: string;

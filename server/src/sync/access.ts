@@ -37,9 +37,11 @@ export async function requireKnownHistory(
 ): Promise<void> {
   const isKnown =
     !history || history === log.history || (await db('clubWrites').where({ clubId, history }).first('history'));
-  if (!isKnown || cursor > log.counter)
-    throw new Refusal('history_lost', 'The server has lost writes that this device knows of.');
+  if (!isKnown || cursor > log.counter) throw historyLost();
 }
+
+export const historyLost = (): Refusal =>
+  new Refusal('history_lost', 'The server has lost writes that this device knows of. Offer them, then pull from 0.');
 
 /** Stamps only ever grow within a club, whatever the server's clock does. */
 export const nextStamp = (log: ClubLog, now: number): number => Math.max(now, log.stamp + 1);

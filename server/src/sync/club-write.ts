@@ -49,7 +49,8 @@ export class ClubWrite {
   private constructor(
     readonly trx: Knex.Transaction,
     readonly author: Author,
-    readonly log: ClubLog,
+    /** `lastOfferCounter` is the counter after the last offer that brought lost rows back. */
+    readonly log: ClubLog & { lastOfferCounter: number },
   ) {
     this.stamp = nextStamp(log, author.now);
     this.counter = log.counter;
@@ -153,22 +154,25 @@ export class ClubWrite {
   }
 
   /** Records the write in the club's history and returns its mark. */
-  async finish(details: { pushId?: string; rejected?: string } = {}): Promise<string> {
+  async finish(details: { pushId?: string; rejected?: string; isOffer?: boolean } = {}): Promise<string> {
     const { clubId } = this.author;
-    const { pushId, rejected } = details;
+    const { pushId, rejected, isOffer } = details;
     const history = randomUUID();
     await this.trx('clubWrites').insert({
       clubId,
       history,
-      stamp: this.stamp,
+      stamp: isOffer ? null : this.stamp,
       pushId: pushId ?? null,
       rejected: rejected ?? null,
     });
-    await this.trx('clubLogs').where({ clubId }).update({
-      history,
-      counter: this.counter,
-      stamp: this.greatestStamp,
-    });
+    await this.trx('clubLogs')
+      .where({ clubId })
+      .update({
+        history,
+        counter: this.counter,
+        stamp: this.greatestStamp,
+        lastOfferCounter: isOffer ? this.counter : this.log.lastOfferCounter,
+      });
     return history;
   }
 

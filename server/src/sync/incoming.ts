@@ -9,7 +9,7 @@ import type { Deletion, StoredRow } from './club-rows';
 import { type Author, ClubWrite } from './club-write';
 import type { Batch } from './requests';
 
-// The steps of taking in a batch of rows.
+// The steps that a push and an offer share.
 
 export interface Incoming {
   write: ClubWrite;

@@ -12,7 +12,7 @@ import {
   type TableName,
 } from '@rollbook/core/tables/tables';
 import type { Knex } from 'knex';
-import { requireKnownHistory } from './access';
+import { historyLost, requireKnownHistory } from './access';
 import type { Author, ClubWrite } from './club-write';
 import { brokenLinks, buryWithChildren, holdMarkedSessions, type Incoming, idsIn, receive, wholeRow } from './incoming';
 import type { Batch, SyncQuery, TableBatch } from './requests';
@@ -43,9 +43,10 @@ async function earlierAnswer({ trx, author }: ClubWrite, pushId: string): Promis
 async function requireUpToDate({ write, batch }: Incoming, { lastPulledAt, stamp }: SyncQuery): Promise<void> {
   if (lastPulledAt === undefined) return;
   const bearing = await versionsBearingOn(write, batch);
-  if (bearing.some(({ counter }) => counter > lastPulledAt)) {
-    throw new Refusal('pull_first', 'Some of these rows have changed. Pull, then push again.');
-  }
+  const unseen = bearing.filter(({ counter }) => counter > lastPulledAt);
+  // The change may be this very push, taken before a restore and offered back by another device.
+  if (stamp && unseen.length > 0 && write.log.lastOfferCounter > lastPulledAt) throw historyLost();
+  if (unseen.length > 0) throw new Refusal('pull_first', 'Some of these rows have changed. Pull, then push again.');
   if (stamp && stamp <= write.stamp && bearing.every((version) => version.stamp < stamp)) write.stamp = stamp;
 }
 

@@ -2,6 +2,8 @@ import { PUSH_BODY_BYTES } from '@rollbook/core/sync/wire';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Knex } from 'knex';
 import type { Author } from './club-write';
+import { takeOffer } from './offer';
+import { readOffer } from './offered';
 import { pull } from './pull';
 import { push } from './push';
 import { readPush, readSyncQuery, type SyncQuery } from './requests';
@@ -13,6 +15,9 @@ export function syncRoutes(app: FastifyInstance, { db, now }: { db: Knex; now: (
   };
 
   app.get('/sync/pull', (request) => pull(db, ...read(request)));
+  app.post('/sync/offer', { bodyLimit: PUSH_BODY_BYTES }, (request) =>
+    takeOffer(db, ...read(request), readOffer(request.body)),
+  );
   app.post('/sync/push', { bodyLimit: PUSH_BODY_BYTES }, (request) =>
     push(db, ...read(request), readPush(request.body)),
   );

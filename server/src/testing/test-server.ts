@@ -5,6 +5,7 @@ import type { Knex } from 'knex';
 import type { SendCode } from '../auth/mail';
 import type { Config } from '../config';
 import { type RunningServer, startServer } from '../start-server';
+import { backUpClub } from './club-backup';
 import { createTestDatabase, type DatabaseKind } from './databases';
 
 export { DATABASES } from './databases';
@@ -35,6 +36,8 @@ export interface TestServer {
   createClub(owner: SignInAnswer, club?: Partial<NewClubRequest>): Promise<string>;
   /** Invites an instructor, who accepts. */
   addInstructor(owner: SignInAnswer, clubId: string, instructor: SignInAnswer): Promise<void>;
+  /** Gives the function that puts the club back as it is now, as restoring a backup would. */
+  backUp(clubId: string): Promise<() => Promise<void>>;
   /** Stops listening and keeps the data. */
   stop(): Promise<void>;
   /** Starts again, stopped or not, on the same port and data. */
@@ -106,6 +109,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       const { code } = await post<Invite>('/invites', { token: owner.token, body: { clubId } });
       await post(`/invites/${code}/accept`, { token: instructor.token });
     },
+    backUp: (clubId) => backUpClub(() => running.db, clubId),
     stop: () => running.close(),
     async restart(): Promise<void> {
       await running.close();

@@ -135,6 +135,7 @@ export async function createClubTables(knex: Knex): Promise<void> {
     table.bigInteger('counter').notNullable();
     table.bigInteger('stamp').notNullable();
     table.text('history').notNullable();
+    table.bigInteger('lastOfferCounter').notNullable().defaultTo(0);
     table.bigInteger('deletedAt');
   });
   await knex.schema.createTable('clubWrites', (table) => {
