@@ -50,7 +50,7 @@ for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
 test('a payment is suggested, saved once, corrected, deleted and brought back', async ({ newDevice, mailbox }) => {
   const { page } = await newDevice();
   await signIn(page, mailbox, 'owner@example.com');
-  await createBerlinClub(page, 'EUR');
+  await createClub(page, 'North Dojo', { currency: 'EUR', timeZone: 'Europe/Berlin' });
   await addStudents(page, [ANA, 'Élodie Roux']);
   await recordPayment(page, { payer: 'Élodie Roux', amount: '45', method: 'Card' });
 
