@@ -10,10 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { IconButton } from '../../ui/buttons';
 import { GoneScreen } from '../../ui/feedback/gone-screen';
-import { useToast } from '../../ui/feedback/toast';
-import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useClosingStep } from '../../ui/forms/use-closing-step';
 import { useSchemaForm } from '../../ui/forms/use-form';
-import { useGoBack } from '../../ui/layout/use-go-back';
 import { useClub, useClubQuery } from '../club';
 import { PaymentEditor } from './payment-editor';
 
@@ -21,24 +19,11 @@ function EditPayment({ opened, payers }: { opened: Payment; payers: readonly Pay
   const { t } = useTranslation();
   const { money, numberMarks } = useFormat();
   const { store } = useClub();
-  const toast = useToast();
-  const attempt = useAttempt();
-  const goBack = useGoBack('/payments');
-  const [isDeleting, setDeleting] = useState(false);
   const form = useSchemaForm(paymentForm(opened.currency, numberMarks), paymentValuesOf(opened, numberMarks));
-
-  async function remove(): Promise<void> {
-    // Unsaved corrections go with the payment, so leaving asks nothing about them.
-    form.reset(form.getValues());
-    setDeleting(true);
-    const undo = await deletePayment(store, opened.id).catch((error: unknown) => {
-      setDeleting(false);
-      throw error;
-    });
-    const amount = money(opened.amountMinor, opened.currency);
-    toast(t('payments.editor.deleted', { amount }), { label: t('common.undo'), onPress: () => attempt(undo) });
-    goBack();
-  }
+  const close = useClosingStep(form, '/payments');
+  const amount = money(opened.amountMinor, opened.currency);
+  const remove = (): Promise<void> =>
+    close(() => deletePayment(store, opened.id), t('payments.editor.deleted', { amount }));
 
   return (
     <PaymentEditor
@@ -46,15 +31,7 @@ function EditPayment({ opened, payers }: { opened: Payment; payers: readonly Pay
       form={form}
       currency={opened.currency}
       payers={payers}
-      actions={
-        <IconButton
-          label={t('payments.editor.delete')}
-          icon={Trash}
-          tone="accent"
-          disabled={isDeleting}
-          onPress={() => attempt(remove)}
-        />
-      }
+      actions={<IconButton label={t('payments.editor.delete')} icon={Trash} tone="accent" onPress={remove} />}
       onSave={(input) => correctPayment(store, opened, input)}
     />
   );

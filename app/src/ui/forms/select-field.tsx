@@ -19,6 +19,8 @@ import { PickerButton } from './picker-button';
 
 type Choice = string | number;
 const SEARCHABLE_FROM = 9;
+// A ladder of belts stays under this, and so keeps its order.
+const CHOICE_FIRST_FROM = 30;
 
 interface PickerProps {
   id: string;
@@ -33,8 +35,9 @@ function OptionPicker({ id, title, value, options, onPick, onClose }: PickerProp
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const isLong = options.length >= SEARCHABLE_FROM;
-  // A long list starts with the present choice, which would otherwise be far out of view.
-  const ordered = [...options].sort((a, b) => Number(b.value === value) - Number(a.value === value));
+  // A very long list starts with the present choice, which would otherwise be far out of view.
+  const isFirst = (option: Option<Choice>): boolean => options.length >= CHOICE_FIRST_FROM && option.value === value;
+  const ordered = [...options].sort((a, b) => Number(isFirst(b)) - Number(isFirst(a)));
   const found = searchByName(ordered, query, ({ label }) => label);
   function pick(option: Option<Choice> | undefined): void {
     if (!option) return;
