@@ -1,5 +1,6 @@
 import type { TableName } from '@rollbook/core/tables/tables';
 import type { SqlDatabase } from '../ports';
+import { DeviceFull, isOutOfRoom } from './device-full';
 import { Editor } from './editor';
 import { migrate } from './migrations';
 import { Reader, type StoreContext } from './reader';
@@ -61,15 +62,15 @@ export class ClubStore {
   private async transact<Result>(by: Commit['by'], work: (db: Editor) => Promise<Result>): Promise<Result> {
     const editor = new Editor(this.sql, this.context);
     const result = await this.enqueue(async () => {
-      await this.sql.exec('BEGIN IMMEDIATE');
       try {
+        await this.sql.exec('BEGIN IMMEDIATE');
         const value = await work(editor);
         await this.sql.exec('COMMIT');
         return value;
       } catch (error) {
         // After a full disk SQLite has already rolled back, and refuses to do so again.
         await this.sql.exec('ROLLBACK').catch(() => {});
-        throw error;
+        throw isOutOfRoom(error) ? new DeviceFull() : error;
       }
     });
     for (const listener of [...this.listeners]) listener({ by, tables: editor.touched });

@@ -1,5 +1,6 @@
 import { type ErrorCode, Refusal } from '@rollbook/core/sync/wire';
 import { isRefusal, Unreachable } from '../server/requests';
+import { DeviceFull } from '../store/device-full';
 
 const FAILURES_BEFORE_ERROR = 3;
 
@@ -11,6 +12,8 @@ export interface SyncStatus {
   failures: number;
   /** Why the server refused the last run, if it did. */
   refusal: ErrorCode | null;
+  /** The last run stopped because the device is out of space. */
+  isDeviceFull: boolean;
   lastSyncedAt: number | null;
   /** The device has had the whole club at least once. */
   isComplete: boolean;
@@ -31,13 +34,14 @@ export const INITIAL_STATUS: SyncStatus = {
   isOffline: false,
   failures: 0,
   refusal: null,
+  isDeviceFull: false,
   lastSyncedAt: null,
   isComplete: false,
   progress: null,
 };
 
 export function nextStatus(status: SyncStatus, event: SyncEvent): SyncStatus {
-  const ended = { ...status, isRunning: false, progress: null };
+  const ended = { ...status, isRunning: false, isDeviceFull: false, progress: null };
   switch (event.type) {
     case 'counted':
       return { ...status, pending: event.pending, isComplete: event.isComplete };
@@ -52,6 +56,7 @@ export function nextStatus(status: SyncStatus, event: SyncEvent): SyncStatus {
       return {
         ...ended,
         isOffline: false,
+        isDeviceFull: event.error instanceof DeviceFull,
         // A rejected token asks for a sign-in, after which no old failure should show.
         failures: isRefusal(event.error, 'unauthorized') ? 0 : status.failures + 1,
         refusal: event.error instanceof Refusal ? event.error.code : null,
@@ -60,4 +65,5 @@ export function nextStatus(status: SyncStatus, event: SyncEvent): SyncStatus {
 }
 
 /** The badge shows an error, and offers Retry. */
-export const hasFailed = (status: SyncStatus): boolean => !status.isOffline && status.failures >= FAILURES_BEFORE_ERROR;
+export const hasFailed = (status: SyncStatus): boolean =>
+  status.isDeviceFull || (!status.isOffline && status.failures >= FAILURES_BEFORE_ERROR);
