@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{core,client,server,app}/src/**/*.test.ts', '{bench,scripts}/**/*.test.ts'],
+    include: ['{core,client,server,app}/src/**/*.test.ts', '{bench,scripts,simulation}/**/*.test.ts'],
     globalSetup: ['server/src/testing/postgres.ts'],
     setupFiles: ['scripts/testing/seed-properties.ts'],
     // Generous, so that a busy machine fails nothing. Speed is the benchmark's business.

@@ -1,0 +1,45 @@
+import type { ClubStore } from '@rollbook/client/store/club-store';
+import type { Undo } from '@rollbook/client/store/undo';
+import { RuleError } from '@rollbook/core/problems';
+import type { Random } from '@rollbook/core/sample/random';
+import type { Row, TableName } from '@rollbook/core/tables/tables';
+import { addDays, type Day } from '@rollbook/core/time/days';
+
+export const FIRST_DAY = '2027-03-15';
+
+/** An instructor at one device, who chooses at random among what it shows. */
+export class User {
+  constructor(
+    readonly store: ClubStore,
+    readonly random: Random,
+    /** What the toasts on this device offer to take back, oldest first. */
+    readonly undos: Undo[],
+  ) {}
+
+  /** Favours the first few rows, so that devices often meet on one. */
+  async pick<T extends TableName>(table: T, where = 'true'): Promise<Row<T>> {
+    const rows = await this.store.read((db) => db.rows(table, `WHERE ${where} ORDER BY id`));
+    if (rows.length === 0) throw new RuleError('gone');
+    return this.random.pick(this.random.chance(0.6) ? rows.slice(0, 2) : rows);
+  }
+
+  async pickId(table: TableName, where?: string): Promise<string> {
+    return (await this.pick(table, where)).id;
+  }
+
+  /** Practically unique, so that the model can tell whose value it is. */
+  text(): string {
+    return `t${this.random.id().slice(0, 6)}`;
+  }
+
+  day(least: number, most: number): Day {
+    return addDays(FIRST_DAY, this.random.integer(least, most));
+  }
+
+  async keepUndo(action: Promise<Undo>): Promise<void> {
+    this.undos.push(await action);
+  }
+}
+
+/** Each is drawn as often as its weight says. The model learns what it did by watching the device. */
+export type Actions = Record<string, [weight: number, act: (user: User) => Promise<unknown>]>;

@@ -1,0 +1,25 @@
+import { addStudent, deleteStudent, editStudent, setStudentStatus } from '@rollbook/client/students/actions';
+import type { Actions } from './action';
+
+export const students: Actions = {
+  addStudent: [2, (user) => addStudent(user.store, { firstName: user.text(), joinedOn: user.day(-90, 5) })],
+  editStudent: [
+    5,
+    async (user) => {
+      const field = user.random.pick(['firstName', 'contact', 'notes']);
+      await editStudent(user.store, await user.pick('students'), { [field]: user.text() });
+    },
+  ],
+  changeJoinDate: [
+    1,
+    async (user) => editStudent(user.store, await user.pick('students'), { joinedOn: user.day(-90, 0) }),
+  ],
+  archiveOrReturn: [
+    1,
+    async (user) => {
+      const { id, status } = await user.pick('students');
+      await user.keepUndo(setStudentStatus(user.store, id, status === 'active' ? 'archived' : 'active'));
+    },
+  ],
+  deleteStudent: [3, async (user) => user.keepUndo(deleteStudent(user.store, await user.pickId('students')))],
+};

@@ -1,0 +1,25 @@
+import type { Actions } from './action';
+import { attendance } from './attendance';
+import { club } from './club';
+import { groups } from './groups';
+import { payments } from './payments';
+import { promotions } from './promotions';
+import { ranks } from './ranks';
+import { series } from './series';
+import { sessions } from './sessions';
+import { students } from './students';
+import { undo } from './undo';
+
+/** Everything that a user can do to a club's rows. A new feature adds its file here. */
+export const SUBJECTS: Actions[] = [
+  attendance,
+  club,
+  groups,
+  payments,
+  promotions,
+  ranks,
+  series,
+  sessions,
+  students,
+  undo,
+];

@@ -1,0 +1,138 @@
+import { linksFrom, TABLES } from '@rollbook/core/tables/tables';
+import { type Deed, describeChange, valuesOf } from './deeds';
+import type { Model } from './knowledge';
+import { keyOf, type Shown, type View } from './view';
+
+export class Broken extends Error {
+  constructor(
+    readonly promise: string,
+    details: string,
+  ) {
+    super(`${promise}: ${details}`);
+  }
+}
+
+const describe = (deed: Deed): string => `${deed.by}'s ${describeChange(deed)}`;
+
+export function checkSame(name: string, view: View, servers: View): void {
+  for (const key of new Set([...view.keys(), ...servers.keys()])) {
+    const [here, there] = [view.get(key)?.row, servers.get(key)?.row];
+    if (JSON.stringify(here) === JSON.stringify(there)) continue;
+    const fields = Object.keys({ ...here, ...there }).filter(
+      (field) => JSON.stringify(here?.[field]) !== JSON.stringify(there?.[field]),
+    );
+    const show = (row: typeof here): string => (row ? JSON.stringify(fields.map((field) => row[field])) : 'nothing');
+    const what = here && there ? ` ${fields}` : '';
+    throw new Broken(
+      'Devices converge',
+      `for ${key}${what}, ${name} has ${show(here)} and a new device ${show(there)}`,
+    );
+  }
+}
+
+/** Holds the club, as every device ends with it, against what the users did. */
+export class Verdict {
+  constructor(
+    private readonly model: Model,
+    private readonly view: View,
+    /** Rows of which a user was shown what gave way after a restore. */
+    private readonly overruled: ReadonlySet<string>,
+  ) {}
+
+  check(): void {
+    // A deed that only a removed instructor's device knew of may count, and need not.
+    for (const deed of this.model.deeds.filter((each) => this.isHeard(each))) {
+      if (deed.kind === 'delete') this.checkStaysDeleted(deed);
+      else this.checkStaysSaved(deed);
+    }
+    for (const [key, shown] of this.view) {
+      this.checkParents(key, shown);
+      this.checkValues(key, shown);
+    }
+  }
+
+  private isHeard(deed: Deed): boolean {
+    return this.model.serverKnows.has(deed);
+  }
+
+  private deedsOn(key: string, kind?: Deed['kind']): Deed[] {
+    return this.model.deeds.filter((deed) => deed.key === key && (!kind || deed.kind === kind));
+  }
+
+  private marksAt(key: string): Deed[] {
+    return this.model.deeds.filter(
+      ({ table, kind, row }) => table === 'attendance' && kind === 'add' && keyOf('sessions', row.sessionId) === key,
+    );
+  }
+
+  /** All that have ever been able to take the row along. */
+  private parentsOf({ key, table }: Deed): string[] {
+    const links = linksFrom(table).filter(({ onDelete }) => onDelete === 'takesAlong');
+    return this.deedsOn(key).flatMap(({ row }) => links.map((link) => keyOf(link.table, row[link.field])));
+  }
+
+  private checkStaysSaved(saved: Deed): void {
+    if (this.view.has(saved.key) || saved.followsSeries) return;
+    const deletions = [
+      ...this.deedsOn(saved.key, 'delete'),
+      ...this.parentsOf(saved).flatMap((parent) =>
+        this.deedsOn(parent, 'delete').filter((deletion) => !this.undoMustBringBack(deletion, saved)),
+      ),
+    ];
+    if (deletions.every((deletion) => saved.knew.has(deletion))) throw new Broken('Nothing vanishes', describe(saved));
+  }
+
+  private undoMustBringBack(deletion: Deed, child: Deed): boolean {
+    const undo = this.deedsOn(deletion.key, 'add').find((add) => add.by === deletion.by && add.knew.has(deletion));
+    return !!undo && this.isHeard(undo) && deletion.serverKnew.has(child) && this.model.restores === 0;
+  }
+
+  private checkStaysDeleted(deletion: Deed): void {
+    if (!this.view.has(deletion.key)) return;
+    const returns = [deletion.key, ...this.parentsOf(deletion)].flatMap((key) => this.deedsOn(key, 'add'));
+    if ([...returns, ...this.marksAt(deletion.key)].every((add) => deletion.knew.has(add))) {
+      throw new Broken('Nothing deleted returns', describe(deletion));
+    }
+  }
+
+  private checkParents(key: string, { table, row }: Shown): void {
+    for (const link of linksFrom(table).filter(({ field }) => row[field])) {
+      const parent = this.view.get(keyOf(link.table, row[link.field]))?.row;
+      if (!parent) throw new Broken('No row outlives its parent', `${key} has no ${link.field}`);
+      if (link.table === 'sessions' && parent.status === 'planned') throw new Broken('A marked session is held', key);
+    }
+  }
+
+  /** A value stands until someone writes another. Of those who did not know of each other, any may have been last. */
+  private checkValues(key: string, { table, row }: Shown): void {
+    const deeds = this.deedsOn(key);
+    if (TABLES[table].addOnly || deeds.length === 0) return;
+    const deletions = [key, ...this.parentsOf(deeds[0] as Deed)].flatMap((each) => this.deedsOn(each, 'delete'));
+    // A deletion drops the edits that it meets, and an Undo brings back the row as that device had it.
+    const binds = (write: Deed): boolean =>
+      this.isHeard(write) && !write.followsSeries && deletions.every((deletion) => write.knew.has(deletion));
+    for (const [name, value] of valuesOf(table, row)) {
+      const writes = deeds.filter(({ values }) => values.has(name));
+      const binding = writes.filter((write) => binds(write) && (write.kind === 'edit' || deletions.length === 0));
+      if (binding.length === 0 || this.overruled.has(key)) continue;
+      const latest = writes.filter((write) => !binding.some((later) => later.knew.has(write)));
+      const allowed = latest.map(({ values }) => values.get(name));
+      if (table === 'sessions' && name === 'status') this.checkStatus(key, value, allowed, binding);
+      else if (!allowed.includes(value)) {
+        throw new Broken('No field is lost', `${key} ends with ${name}=${value}, not ${allowed.join(' or ')}`);
+      }
+    }
+  }
+
+  private checkStatus(key: string, status: string, allowed: (string | undefined)[], writes: Deed[]): void {
+    const wasCancelled = writes.some(({ values }) => values.get('status') === '"cancelled"');
+    const wasRestored = this.deedsOn(key).some(
+      ({ before, values }) => before?.status === 'cancelled' && values.has('status'),
+    );
+    const isHeldByMarks = status === '"held"' && allowed.includes('"planned"') && this.marksAt(key).length > 0;
+    if (!allowed.includes(status) && !isHeldByMarks) throw new Broken('No field is lost', `${key} ends ${status}`);
+    if (wasCancelled && !wasRestored && this.model.restores === 0 && status !== '"cancelled"') {
+      throw new Broken('A roll undoes no cancellation', `${key} ends ${status}`);
+    }
+  }
+}
