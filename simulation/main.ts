@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 
-const MOST_FAILURES = 8;
+const MOST_FAILURES = 10;
 const PROGRESS_EVERY = 100;
 
 const [count = 200, first = 1, processes = availableParallelism()] = process.argv.slice(2).map(Number);

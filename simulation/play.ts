@@ -58,7 +58,7 @@ async function settle(world: World): Promise<void> {
   for (let round = 0; round < MOST_ROUNDS; round++) {
     const before = await newestWrite();
     for (const device of world.devices) if (!device.isWiped) await world.sync(device);
-    if (round > 0 && before === (await newestWrite())) return;
+    if (before === (await newestWrite())) return;
   }
   throw new Broken('Sync ends', `the devices still write after ${MOST_ROUNDS} rounds`);
 }

@@ -2,8 +2,20 @@ import { randomUUID } from 'node:crypto';
 import { PULL_PAGE_ROWS } from '@rollbook/core/sync/wire';
 import { ClubWrite } from '@rollbook/server/sync/club-write';
 import { startTestServer, type TestServer } from '@rollbook/server/testing/test-server';
+import type { Database, Statement } from 'better-sqlite3';
 
 const DAY_MS = 86_400_000;
+
+/** No story cuts the server's power, and all of them ask the same few things, which knex would compile each time. */
+function quicken(connection: Database): void {
+  connection.pragma('synchronous = OFF');
+  const prepare = connection.prepare.bind(connection);
+  const statements = new Map<string, Statement>();
+  connection.prepare = ((sql: string) => {
+    if (!statements.has(sql)) statements.set(sql, prepare(sql));
+    return statements.get(sql);
+  }) as Database['prepare'];
+}
 
 /** The real server, shared by all the stories of one process. Its clock moves only when told to. */
 export class SimulatedServer {
@@ -15,8 +27,9 @@ export class SimulatedServer {
   static async start(): Promise<SimulatedServer> {
     const clock = { now: Date.UTC(2027, 2, 15) };
     const real = await startTestServer({ now: () => clock.now });
-    // No story cuts the server's power.
-    await real.db.raw('PRAGMA synchronous = OFF');
+    const connection = await real.db.client.acquireConnection();
+    quicken(connection);
+    await real.db.client.releaseConnection(connection);
     return new SimulatedServer(real, clock);
   }
 

@@ -1,6 +1,7 @@
 import { Random } from '@rollbook/core/sample/random';
 import { type Actions, User } from './actions/action';
 import { SUBJECTS } from './actions/subjects';
+import { undo } from './actions/undo';
 import { type Happen, type Happenings, MISHAPS, syncing } from './mishaps';
 
 export interface Step {
@@ -28,6 +29,8 @@ const OPENING = [
   'planSeries',
   'markStudent',
   'recordPayment',
+  'promote',
+  'joinGroup',
 ];
 
 const watched = (actions: Actions): Happenings =>
@@ -43,7 +46,7 @@ const watched = (actions: Actions): Happenings =>
   );
 
 const ACTIONS = SUBJECTS.map(watched);
-export const HAPPENINGS: Happenings = Object.assign({}, syncing, ...MISHAPS, ...ACTIONS);
+export const HAPPENINGS: Happenings = Object.assign({}, syncing, ...MISHAPS, ...ACTIONS, watched(undo));
 
 function draw(random: Random, sets: readonly Happenings[]): string {
   const weights = sets.flatMap((set) => Object.entries(set)).map(([name, [weight]]) => ({ name, weight }));
@@ -62,14 +65,17 @@ function draw(random: Random, sets: readonly Happenings[]): string {
 export function storyOf(seed: number): Story {
   const random = new Random(seed);
   const deviceCount = random.integer(3, 5);
-  const actions = random.some(ACTIONS, random.integer(3, 7));
-  const mishaps = [syncing, ...MISHAPS.filter(() => random.chance(0.6))];
+  const actions = [watched(undo), ...random.some(ACTIONS, random.integer(2, 4))];
+  const mishaps = [syncing, ...MISHAPS.filter(() => random.chance(0.7))];
   const step = (name: string, device: number): Step => ({ name, device, seed: random.integer(1, 2 ** 30) });
   return {
     deviceCount,
     opening: OPENING.map((name) => step(name, 0)),
     steps: Array.from({ length: STEPS }, () =>
-      step(draw(random, random.chance(0.6) ? actions : mishaps), random.integer(0, deviceCount - 1)),
+      step(
+        draw(random, random.chance(0.55) ? actions : mishaps),
+        random.integer(0, random.chance(0.5) ? 1 : deviceCount - 1),
+      ),
     ),
   };
 }

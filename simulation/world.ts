@@ -44,7 +44,7 @@ export class World {
       if (device === this.founder) await this.act(device, () => foundClub(device.store, TEST_CLUB));
       else if (!accounts.has(person)) await real.addInstructor(this.founder.account, this.clubId, account);
       accounts.set(person, account);
-      await this.sync(device);
+      if (device === this.founder) await this.sync(device);
     }
   }
 

@@ -8,18 +8,6 @@ import { ranks } from './ranks';
 import { series } from './series';
 import { sessions } from './sessions';
 import { students } from './students';
-import { undo } from './undo';
 
-/** Everything that a user can do to a club's rows. A new feature adds its file here. */
-export const SUBJECTS: Actions[] = [
-  attendance,
-  club,
-  groups,
-  payments,
-  promotions,
-  ranks,
-  series,
-  sessions,
-  students,
-  undo,
-];
+/** Everything that a user can do to a club's rows, Undo aside. A new feature adds its file here. */
+export const SUBJECTS: Actions[] = [attendance, club, groups, payments, promotions, ranks, series, sessions, students];

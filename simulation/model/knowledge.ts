@@ -52,12 +52,14 @@ export class Model {
   }
 
   /** What is taken back before any sync never happened. A mark made again is a new mark, though. */
-  private cancelsUnsent({ name, syncs }: Witness, { kind, key, table }: Change): boolean {
+  private cancelsUnsent({ name, syncs }: Witness, { kind, key, table, row }: Change): boolean {
     if (kind === 'edit' || (kind === 'add' && TABLES[table].addOnly)) return false;
     const unsent = this.deeds.filter((deed) => deed.key === key && deed.by === name && deed.syncs === syncs);
     const opposite = unsent.map((deed) => deed.kind).lastIndexOf(kind === 'add' ? 'delete' : 'add');
     if (opposite < 0) return false;
     const cancelled = unsent.slice(opposite);
+    const isMadeAnew = kind === 'add' && JSON.stringify(cancelled[0]?.row) !== JSON.stringify(row);
+    if (isMadeAnew) return false;
     this.deeds = this.deeds.filter((deed) => !cancelled.includes(deed));
     return true;
   }

@@ -88,11 +88,21 @@ export class Verdict {
   }
 
   private checkStaysDeleted(deletion: Deed): void {
-    if (!this.view.has(deletion.key)) return;
+    if (!this.view.has(deletion.key) || this.wasMovedAway(deletion)) return;
     const returns = [deletion.key, ...this.parentsOf(deletion)].flatMap((key) => this.deedsOn(key, 'add'));
     if ([...returns, ...this.marksAt(deletion.key)].every((add) => deletion.knew.has(add))) {
       throw new Broken('Nothing deleted returns', describe(deletion));
     }
+  }
+
+  /** A row that only went along with its parent stays, if someone gave it another parent meanwhile. */
+  private wasMovedAway(deletion: Deed): boolean {
+    const { key, table, row, by } = deletion;
+    return linksFrom(table).some(
+      (link) =>
+        this.deedsOn(keyOf(link.table, row[link.field]), 'delete').some((parent) => parent.by === by) &&
+        this.deedsOn(key, 'edit').some((edit) => edit.row[link.field] !== row[link.field] && !deletion.knew.has(edit)),
+    );
   }
 
   private checkParents(key: string, { table, row }: Shown): void {

@@ -38,6 +38,9 @@ export function serverRow(entry: Entry): StampedRow | null {
   return isGenerated(entry) ? null : (entry.row as StampedRow | null);
 }
 
+/** A payment can be moved to another payer, so the server and a device may differ on whose a row is. */
+export const belongsTo = (row: AnyRow, parentId: string): boolean => Object.values(row).includes(parentId);
+
 /** While a row is on its way back, only the stamp of its deletion is worth keeping. */
 export const stampOnly = (grave: Grave | null): Grave | null =>
   grave?.stamp ? { ...grave, row: null, takenWith: null } : null;

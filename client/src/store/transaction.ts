@@ -1,14 +1,14 @@
 import { columnsOf } from '@rollbook/core/tables/columns';
 import type { AnyRow, Link, TableName } from '@rollbook/core/tables/tables';
-import type { Entry, Grave, Pending } from './entry';
+import { belongsTo, type Entry, type Grave, type Pending } from './entry';
 import { IN_LIST, list, Reader } from './reader';
 
 type PendingKind = 'save' | 'delete' | 'takenAlong';
 
 /** A deletion that the parent's own will bring about is tracked, but neither sent nor counted. */
-function pendingKind({ row, grave }: Entry): PendingKind {
+function pendingKind({ row, pending, grave }: Entry): PendingKind {
   if (row) return 'save';
-  return grave?.takenWith ? 'takenAlong' : 'delete';
+  return grave?.takenWith && (!pending?.base || belongsTo(pending.base, grave.takenWith)) ? 'takenAlong' : 'delete';
 }
 
 const parse = <Value>(text: string | null): Value | null => (text === null ? null : (JSON.parse(text) as Value));

@@ -2,7 +2,7 @@ import { type AnyRow, linksTo, TABLES, type TableName } from '@rollbook/core/tab
 import type { Entry } from '../store/entry';
 import { IN_LIST, list } from '../store/reader';
 import type { Transaction } from '../store/transaction';
-import { buried, outlivingDeletion } from './merge';
+import { buried, movedBack, outlivingDeletion } from './merge';
 import { addNotices } from './notices';
 
 type Stamps = ReadonlyMap<string, number>;
@@ -42,8 +42,12 @@ async function applyDeletions(
   for (const link of linksTo(table, 'takesAlong')) {
     await tx.change(link.child, await tx.children(link, [...stamps.keys()]), (child) => {
       const parentId = (child.row?.[link.field] ?? child.grave?.takenWith) as string;
+      const base = child.pending?.base;
+      const wasMovedHere = base && base[link.field] !== parentId;
+      if (wasMovedHere && (!child.row || survivors.has(parentId))) return child;
       if (child.row && survivors.has(parentId)) return outlivingDeletion(child, stampOf(parentId), now);
       if (child.row && child.pending) withDroppedEdits.add(parentId);
+      if (wasMovedHere) return movedBack(link.child, child, base, link.field);
       return buried(child, stampOf(parentId), now, parentId);
     });
   }

@@ -1,7 +1,7 @@
 import type { StampedRow } from '@rollbook/core/sync/stamps';
-import { changedFields, pickFields } from '@rollbook/core/tables/rows';
+import { changedFields, mergesWith, pickFields } from '@rollbook/core/tables/rows';
 import { type AnyRow, TABLES, type TableName } from '@rollbook/core/tables/tables';
-import type { Entry } from '../store/entry';
+import { belongsTo, type Entry } from '../store/entry';
 
 // What news from the server does to one entry.
 
@@ -21,6 +21,14 @@ export function withPulledRow(table: TableName, entry: Entry, pulled: StampedRow
   const isUnseenMark =
     TABLES[table].addOnly && !row && !grave?.takenWith && pending?.base?.updatedAt !== pulled.updatedAt;
   if (!pending || isUnseenMark) return { id, row: pulled, pending: null, grave: null };
+  // A row that a colleague has moved to another parent no longer goes with the one deleted here.
+  if (
+    grave?.row &&
+    grave.takenWith &&
+    !belongsTo({ ...pulled, ...pickFields(grave.row, pending.changed) }, grave.takenWith)
+  ) {
+    return rebased(table, { ...entry, row: grave.row }, pulled, pending.changed);
+  }
   const wasJustCancelled =
     table === 'sessions' && pulled.status === 'cancelled' && pending.base?.status !== 'cancelled';
   return rebased(
@@ -29,6 +37,12 @@ export function withPulledRow(table: TableName, entry: Entry, pulled: StampedRow
     pulled,
     wasJustCancelled ? pending.changed.filter((field) => field !== 'status') : pending.changed,
   );
+}
+
+/** The parent that this device moved the row to is deleted, so the row stays with the one that the server has. */
+export function movedBack(table: TableName, entry: Entry, base: StampedRow, parentField: string): Entry {
+  const moved = mergesWith(table, parentField);
+  return rebased(table, entry, base, entry.pending?.changed.filter((field) => !moved.includes(field)) ?? []);
 }
 
 /** The server has the row deleted, and this device is about to bring it back. */

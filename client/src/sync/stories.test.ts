@@ -153,4 +153,32 @@ describe.each(DATABASES)('two-device stories on %s', (database) => {
     await b.restore('students', student.id);
     await expectEverywhere({ students: [{ id: student.id }], payments: [{ amountMinor: 4950 }], attendance: [] });
   });
+
+  describe.each(['a', 'b'])('A moves a payment to another student, and %s syncs first', (first) => {
+    let other;
+    beforeEach(async () => {
+      other = await a.create('students', { firstName: 'Ivo', joinedOn: '2026-01-05' });
+      const { id } = await pay(a);
+      await club.everywhere();
+      await a.update('payments', { id, studentId: other.id });
+    });
+
+    test('B deletes the earlier payer: kept if the move arrived first', async () => {
+      await b.remove('students', student.id);
+      await club[first].sync();
+      await expectEverywhere({ payments: first === 'a' ? [{ studentId: other.id }] : [] });
+    });
+
+    test('B deletes the new payer: back with the earlier one, unless the move arrived first', async () => {
+      await b.remove('students', other.id);
+      await club[first].sync();
+      await expectEverywhere({ payments: first === 'b' ? [{ studentId: student.id }] : [] });
+    });
+
+    test('A then deletes the new payer: deleted', async () => {
+      await a.remove('students', other.id);
+      await club[first].sync();
+      await expectEverywhere({ payments: [] });
+    });
+  });
 });

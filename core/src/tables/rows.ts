@@ -43,7 +43,7 @@ export function changedFields(table: TableName, before: AnyRow, after: AnyRow): 
   return [...new Set(differing.flatMap((field) => mergesWith(table, field)))];
 }
 
-const mergesWith = (table: TableName, field: string): readonly string[] =>
+export const mergesWith = (table: TableName, field: string): readonly string[] =>
   tableOf(table).together.find((group) => group.includes(field)) ?? [field];
 
 export const pickFields = (row: AnyRow, fields: readonly string[]): Record<string, unknown> =>
