@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Knex } from 'knex';
+import { accountRoutes } from './auth/account-routes';
 import { authenticateByDefault, PUBLIC } from './auth/authenticate';
 import type { SendCode } from './auth/mail';
 import { passkeyRoutes } from './auth/passkey-routes';
@@ -11,7 +12,10 @@ import { acceptOnlyJson } from './http/bodies';
 import { answerErrors, EARLY_ERROR_HANDLERS } from './http/errors';
 import { securityHeaders } from './http/security-headers';
 import { webApp } from './http/web-app';
+import type { GuardSettings } from './limits/guard-settings';
+import { limitRoutes } from './limits/route-limits';
 import { syncRoutes } from './sync/routes';
+import { waitRoute } from './sync/wait';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 
@@ -26,6 +30,7 @@ interface ServerParts extends Surroundings {
   db: Knex;
   publicUrl: string;
   webDir: string;
+  guards: GuardSettings;
 }
 
 export async function buildServer({
@@ -35,16 +40,23 @@ export async function buildServer({
   log,
   publicUrl,
   webDir,
+  guards,
 }: ServerParts): Promise<FastifyInstance> {
-  const context = { db, now, key: await loadSigningKey(db) };
+  const context = { db, now, guards, key: await loadSigningKey(db) };
   // Fastify's request log stays off: invite codes travel in paths.
-  const app = Fastify({ ...EARLY_ERROR_HANDLERS, requestTimeout: REQUEST_TIMEOUT_MS, return503OnClosing: false });
+  const app = Fastify({
+    ...EARLY_ERROR_HANDLERS,
+    trustProxy: guards.trustProxy,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
+  });
 
   answerErrors(app, log);
   acceptOnlyJson(app);
   await securityHeaders(app, publicUrl);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   authenticateByDefault(app, context);
+  await limitRoutes(app, context);
 
   app.get('/health', PUBLIC, async () => {
     await db.raw('select 1');
@@ -52,8 +64,10 @@ export async function buildServer({
   });
   authRoutes(app, context, sendCode);
   passkeyRoutes(app, context, { id: new URL(publicUrl).hostname, origins: [publicUrl] });
+  accountRoutes(app, context);
   clubRoutes(app, context);
   syncRoutes(app, { db, now });
   await webApp(app, webDir);
+  await waitRoute(app, db);
   return app;
 }

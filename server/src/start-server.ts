@@ -20,6 +20,7 @@ async function listen(app: FastifyInstance, { host, port }: Config): Promise<str
   try {
     await app.listen({ host, port });
   } catch (error) {
+    await app.close();
     throw new Error(
       codeOf(error) === 'EADDRINUSE'
         ? `Port ${port} is already in use. Stop the program that uses it, or set PORT to another.`
@@ -39,7 +40,13 @@ async function stop(app: FastifyInstance, db: Knex): Promise<void> {
 export async function startServer(config: Config, surroundings: Surroundings): Promise<RunningServer> {
   const db = await openDatabase(config);
   try {
-    const app = await buildServer({ ...surroundings, db, publicUrl: config.publicUrl, webDir: config.webDir });
+    const app = await buildServer({
+      ...surroundings,
+      db,
+      publicUrl: config.publicUrl,
+      webDir: config.webDir,
+      guards: config.guards,
+    });
     const url = await listen(app, config);
     let stopping: Promise<void> | undefined;
     return { url, db, close: () => (stopping ??= stop(app, db)) };

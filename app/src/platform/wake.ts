@@ -10,3 +10,20 @@ export function onWake(callback: () => void): () => void {
     network.remove();
   };
 }
+
+/** Keeps work going only in the foreground. It starts afresh on waking, when its connection may be dead. */
+export function whileInForeground(start: () => () => void): () => void {
+  let stop: (() => void) | undefined;
+  const restart = (): void => {
+    stop?.();
+    stop = AppState.currentState === 'background' ? undefined : start();
+  };
+  const foreground = AppState.addEventListener('change', restart);
+  const network = addNetworkStateListener(restart);
+  restart();
+  return () => {
+    foreground.remove();
+    network.remove();
+    stop?.();
+  };
+}

@@ -1,6 +1,6 @@
 import type { SignInAnswer } from '@rollbook/core/sync/wire';
 import type { KeyValueStore } from '../ports';
-import { type Call, isRefusal, type Requester } from '../server/requests';
+import { type Call, isRefusal, type Patience, type Requester } from '../server/requests';
 
 const KEY = 'sign-in';
 
@@ -21,8 +21,13 @@ export class Credentials {
   ) {}
 
   /** Makes a request as the account, renewing the token once if the server refuses it. */
-  readonly call: Call = async <T>(method: Parameters<Call>[0], path: string, body?: unknown): Promise<T> => {
-    const send = (): Promise<T> => this.request<T>(method, path, { body, token: this.signIn.token });
+  readonly call: Call = async <T>(
+    method: Parameters<Call>[0],
+    path: string,
+    body?: unknown,
+    patience?: Patience,
+  ): Promise<T> => {
+    const send = (): Promise<T> => this.request<T>(method, path, { ...patience, body, token: this.signIn.token });
     const { token } = this.signIn;
     try {
       return await send();

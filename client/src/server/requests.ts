@@ -12,7 +12,8 @@ export interface RequestOptions {
 }
 export type Requester = <Answer>(method: Method, path: string, options?: RequestOptions) => Promise<Answer>;
 /** A request as the signed-in user. */
-export type Call = <Answer>(method: Method, path: string, body?: unknown) => Promise<Answer>;
+export type Call = <Answer>(method: Method, path: string, body?: unknown, patience?: Patience) => Promise<Answer>;
+export type Patience = Pick<RequestOptions, 'timeoutMs' | 'signal'>;
 
 /** Rollbook's server did not answer: no network, a timeout, or something else answering in its place. */
 export class Unreachable extends Error {}
@@ -32,6 +33,7 @@ export function createRequester({
     const abort = (): void => controller.abort();
     const cancelTimeout = clock.after(timeoutMs, abort);
     signal?.addEventListener('abort', abort);
+    if (signal?.aborted) abort();
     let response: Response;
     let answer: unknown;
     try {

@@ -6,6 +6,8 @@ const FAILURES_BEFORE_ERROR = 3;
 
 export interface SyncStatus {
   pending: number;
+  /** Changes that wait for the user to fix or discard them. */
+  setAside: number;
   isRunning: boolean;
   isOffline: boolean;
   /** Runs in a row that reached the server, or the device's own storage, and failed. */
@@ -22,7 +24,7 @@ export interface SyncStatus {
 }
 
 export type SyncEvent =
-  | { type: 'counted'; pending: number; isComplete: boolean }
+  | { type: 'counted'; pending: number; setAside: number; isComplete: boolean }
   | { type: 'started' }
   | { type: 'progressed'; fraction: number }
   | { type: 'succeeded'; at: number }
@@ -30,6 +32,7 @@ export type SyncEvent =
 
 export const INITIAL_STATUS: SyncStatus = {
   pending: 0,
+  setAside: 0,
   isRunning: false,
   isOffline: false,
   failures: 0,
@@ -44,7 +47,7 @@ export function nextStatus(status: SyncStatus, event: SyncEvent): SyncStatus {
   const ended = { ...status, isRunning: false, isDeviceFull: false, progress: null };
   switch (event.type) {
     case 'counted':
-      return { ...status, pending: event.pending, isComplete: event.isComplete };
+      return { ...status, pending: event.pending, setAside: event.setAside, isComplete: event.isComplete };
     case 'started':
       return { ...status, isRunning: true };
     case 'progressed':
@@ -67,3 +70,7 @@ export function nextStatus(status: SyncStatus, event: SyncEvent): SyncStatus {
 /** The badge shows an error, and offers Retry. */
 export const hasFailed = (status: SyncStatus): boolean =>
   status.isDeviceFull || (!status.isOffline && status.failures >= FAILURES_BEFORE_ERROR);
+
+/** No run is under way, and the last one succeeded. */
+export const isSettled = ({ isRunning, isOffline, failures, refusal, lastSyncedAt }: SyncStatus): boolean =>
+  !isRunning && !isOffline && failures === 0 && refusal === null && lastSyncedAt !== null;

@@ -44,7 +44,7 @@ export class TestDevice {
       return meddler ? meddler.meddle(send) : send();
     };
     const request = createRequester({ serverUrl: server.url, fetch: meddledFetch, clock: this.clock });
-    this.call = (method, path, body) => request(method, path, { body, token: account.token });
+    this.call = (method, path, body, patience) => request(method, path, { ...patience, body, token: account.token });
   }
 
   static async open(server: TestServer, account: SignInAnswer, clubId: string, file?: string): Promise<TestDevice> {

@@ -5,6 +5,8 @@ import type { StampedRow } from './stamps';
 export const PULL_PAGE_ROWS = 5000;
 export const PUSH_BATCH_ROWS = 2000;
 export const PUSH_BODY_BYTES = 16 * 1024 * 1024;
+/** How long the server holds a long poll. Proxies commonly give up after 30 or 60 seconds. */
+export const LONGEST_WAIT_MS = 25_000;
 
 export const ERROR_STATUSES = {
   invalid: 400,
@@ -16,6 +18,7 @@ export const ERROR_STATUSES = {
   not_found: 404,
   pull_first: 409,
   history_lost: 409,
+  owns_clubs: 409,
   too_large: 413,
   rate_limited: 429,
   internal: 500,
@@ -66,6 +69,12 @@ export interface PullAnswer {
   history: string;
   /** The stamp for the next push to ask for, so that repeating it after a restore changes no order. */
   stamp: number;
+}
+
+export interface WaitAnswer {
+  /** The club's counter. There is something to pull if it is past the cursor. */
+  latest: number;
+  history: string;
 }
 
 export interface PushBody {

@@ -5,6 +5,7 @@ import type { AnyRow, Row, TableName } from '@rollbook/core/tables/tables';
 import type { Knex } from 'knex';
 import { type ClubLog, nextStamp } from './access';
 import { among, type Deletion, type StoredRow, selectDeletions, selectRows, upsert } from './club-rows';
+import { wakeOnCommit } from './wake-ups';
 
 export interface Author {
   clubId: string;
@@ -173,6 +174,7 @@ export class ClubWrite {
         stamp: this.greatestStamp,
         lastOfferCounter: isOffer ? this.counter : this.log.lastOfferCounter,
       });
+    if (this.hasWritten) await wakeOnCommit(this.trx, clubId);
     return history;
   }
 

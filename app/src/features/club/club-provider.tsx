@@ -1,7 +1,9 @@
 import type { OpenClub } from '@rollbook/client/account/open-club';
 import { clubStanding } from '@rollbook/client/club/standing';
 import { rollSeriesForward } from '@rollbook/client/series/derive';
+import { listenForNews } from '@rollbook/client/sync/listener';
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
+import { whileInForeground } from '../../platform/wake';
 import { useAttempt } from '../../ui/feedback/use-attempt';
 import { useDeviceState } from '../account';
 import { ClubContext } from './club-context';
@@ -31,6 +33,7 @@ function OpenClubProvider({ open, children }: PropsWithChildren<{ open: OpenClub
   useEffect(() => {
     if (shownDay) void attempt(() => rollSeriesForward(store));
   }, [attempt, store, shownDay]);
+  useEffect(() => whileInForeground(() => listenForNews(open)), [open]);
   const current = useMemo(
     () => standing && { ...standing, store, userId: store.context.userId, today },
     [standing, store, today],
