@@ -18,7 +18,9 @@ test('a failing server and a rejected token are shown, and lose nothing', async 
     await addStudents(page, ['Ana Silva']);
     await openTab(page, 'Calendar');
     await button(page, 'Sync failed · Retry').click();
+    await button(page, 'Sync now').click();
     await expect(shown(page, /^Sync failed again/)).toBeVisible();
+    await button(page, 'Back').click();
     await device.goOffline();
     await expectBadge(page, 'Offline · pending 1');
     server.runSql('ALTER TABLE broken RENAME TO clubLogs');

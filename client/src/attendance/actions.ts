@@ -54,7 +54,7 @@ async function addMark(db: Editor, sessionId: string, mark: NewRow<'attendance'>
   return db.create('attendance', { ...mark, sessionId });
 }
 
-async function holdSession(db: Editor, id: string): Promise<void> {
+export async function holdSession(db: Editor, id: string): Promise<void> {
   const session = await db.get('sessions', id);
   const status = statusAfterMark(session.status);
   if (status !== session.status) await db.update('sessions', { id, status });

@@ -2,7 +2,9 @@ import { Refusal } from '@rollbook/core/sync/wire';
 import type { Clock } from '../ports';
 import type { Call } from '../server/requests';
 import type { ClubStore } from '../store/club-store';
+import { noteLastSync } from './last-sync';
 import { runSync } from './run';
+import { countSetAside } from './set-aside';
 import { readSyncState } from './state';
 import { INITIAL_STATUS, nextStatus, type SyncEvent, type SyncStatus } from './status';
 import { countPending } from './unsent';
@@ -67,6 +69,7 @@ export class Syncer {
       await runSync({ store: this.store, call: this.call }, (fraction) =>
         this.dispatch({ type: 'progressed', fraction }),
       );
+      await noteLastSync(this.store);
       outcome = { type: 'succeeded', at: this.clock.now() };
       this.retries = 0;
     } catch (error) {
@@ -83,6 +86,7 @@ export class Syncer {
     try {
       const counts = await this.store.read(async (db) => ({
         pending: await countPending(db),
+        setAside: await countSetAside(db),
         isComplete: (await readSyncState(db)).isComplete,
       }));
       this.dispatch({ type: 'counted', ...counts });

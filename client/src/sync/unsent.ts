@@ -14,15 +14,16 @@ export interface UnsentEntry {
   row: AnyRow;
 }
 
-export async function listUnsent(db: Reader): Promise<UnsentEntry[]> {
+export async function listUnsent(db: Reader, most = Number.MAX_SAFE_INTEGER): Promise<UnsentEntry[]> {
   const unsent: UnsentEntry[][] = [];
   for (const table of TABLE_NAMES) {
+    if (unsent.reduce((sum, { length }) => sum + length, 0) >= most) break;
     const joined = 'JOIN pending USING (id) WHERE tableName = ? AND base';
-    const created = await db.rows(table, `${joined} IS NULL`, [table]);
-    const updated = await db.rows(table, `${joined} IS NOT NULL`, [table]);
+    const created = await db.rows(table, `${joined} IS NULL LIMIT ?`, [table, most]);
+    const updated = await db.rows(table, `${joined} IS NOT NULL LIMIT ?`, [table, most]);
     const deleted = await db.query<{ row: string }>(
-      "SELECT row FROM pending JOIN graves USING (tableName, id) WHERE tableName = ? AND kind = 'delete' AND row IS NOT NULL",
-      [table],
+      "SELECT row FROM pending JOIN graves USING (tableName, id) WHERE tableName = ? AND kind = 'delete' AND row IS NOT NULL LIMIT ?",
+      [table, most],
     );
     unsent.push(
       created.map((row) => ({ table, change: 'create', row })),
@@ -30,5 +31,5 @@ export async function listUnsent(db: Reader): Promise<UnsentEntry[]> {
       deleted.map(({ row }) => ({ table, change: 'delete', row: JSON.parse(row) })),
     );
   }
-  return unsent.flat();
+  return unsent.flat().slice(0, most);
 }

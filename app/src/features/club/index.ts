@@ -4,5 +4,5 @@ export { ClubProvider } from './club-provider';
 export { WithDeletionNotice } from './deletion-notice';
 export { JoinClubScreen } from './join-club-screen';
 export { OwnerOnly, OwnersRow } from './owner-only';
-export { useClubQuery, useClubSnapshot } from './use-club-query';
+export { useClubQuery, useClubSnapshot, useDeviceQuery } from './use-club-query';
 export { useLikelyName, YourNameField } from './your-name-field';

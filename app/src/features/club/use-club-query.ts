@@ -20,3 +20,11 @@ export function useClubSnapshot<Args extends unknown[], Result>(
 ): Result | undefined {
   return useStoreQuery(useClub().store, 'nothing', query, args);
 }
+
+/** As `useClubQuery`, for what only this device holds, such as notices, which change while no row does. */
+export function useDeviceQuery<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useStoreQuery(useClub().store, useIsFocused() ? 'everything' : 'nothing', query, args);
+}

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../ui/feedback/use-attempt';
 import { Section } from '../../ui/layout/section';
 import { ListRow } from '../../ui/lists/list-row';
-import { PasskeysRow, SignOutRow, useDevice } from '../account';
+import { AccountRow, SignOutRow, useDevice } from '../account';
+import { SyncRow } from '../sync';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +19,8 @@ export function AccountSection(): ReactElement {
         chevron
         onPress={() => attempt(() => device.clubs.close())}
       />
-      <PasskeysRow />
+      <SyncRow />
+      <AccountRow />
       <SignOutRow />
     </Section>
   );

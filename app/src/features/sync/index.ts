@@ -1,3 +1,5 @@
+export { LOOKS, lookOf } from './looks';
 export { SyncBadge } from './sync-badge';
+export { SyncRow } from './sync-row';
 export { useRowWords } from './use-row-words';
 export { useSync } from './use-sync';
