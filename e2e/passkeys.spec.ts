@@ -24,7 +24,7 @@ async function signOut(page: Page) {
 
 async function openPasskeys(page: Page) {
   await openTab(page, 'Club');
-  await page.getByRole('button', { name: /^Passkeys/ }).click();
+  await page.getByRole('button', { name: /^Your account/ }).click();
 }
 
 test('a passkey signs in, once for each challenge, until it is removed', async ({ newDevice, mailbox, server }) => {

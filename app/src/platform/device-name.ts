@@ -1,4 +1,5 @@
+import { LENGTHS } from '@rollbook/core/tables/fields';
 import { modelName, osName } from 'expo-device';
 
 /** What helps a person to tell their devices apart, such as "iPhone 15" or "Windows". */
-export const DEVICE_NAME: string | null = modelName || osName || null;
+export const DEVICE_NAME: string | null = (modelName || osName)?.slice(0, LENGTHS.name) || null;

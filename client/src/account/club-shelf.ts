@@ -4,6 +4,7 @@ import type { ClubListing } from '@rollbook/core/sync/wire';
 import pLimit from 'p-limit';
 import { deleteFromServer } from '../club/delete-club';
 import { type ClubDetails, foundClub } from '../club/found-club';
+import { leaveOnServer } from '../club/leave-club';
 import type { Call } from '../server/requests';
 import { type KeptEntry, listKeptEntries } from '../sync/kept-entries';
 import {
@@ -95,6 +96,11 @@ export class ClubShelf {
     });
   }
 
+  /** The same for one club. */
+  sendOne(clubId: string): Promise<number> {
+    return this.inTurn(() => this.send(this.find(clubId)));
+  }
+
   /** Frees a club's place on the device, if the server has all of it. */
   takeOff(clubId: string): Promise<void> {
     return this.inTurn(async () => {
@@ -120,10 +126,12 @@ export class ClubShelf {
 
   /** Deletes a club for everyone. It stays on the device unless the server has let go of it. */
   delete(clubId: string): Promise<void> {
-    return this.inTurn(async () => {
-      await this.visit(this.find(clubId), deleteFromServer);
-      await this.remove(clubId, (catalogue) => withoutClub(catalogue, clubId));
-    });
+    return this.giveUp(clubId, deleteFromServer);
+  }
+
+  /** Unsent entries go with the club. `sendOne` says beforehand how many there are. */
+  leave(clubId: string): Promise<void> {
+    return this.giveUp(clubId, leaveOnServer);
   }
 
   dismissLost(clubId: string): Promise<void> {
@@ -134,6 +142,13 @@ export class ClubShelf {
 
   private get catalogue(): Catalogue {
     return this.owner.state().catalogues[this.owner.userId] ?? EMPTY_CATALOGUE;
+  }
+
+  private giveUp(clubId: string, tellServer: (open: OpenClub) => Promise<void>): Promise<void> {
+    return this.inTurn(async () => {
+      await this.visit(this.find(clubId), tellServer);
+      await this.remove(clubId, (catalogue) => withoutClub(catalogue, clubId));
+    });
   }
 
   private held(): KnownClub[] {

@@ -3,6 +3,8 @@ import type { Clock, DatabaseFiles, Fetch, KeyValueStore, NewId } from '../ports
 export interface DevicePorts {
   serverUrl: string;
   fetch: Fetch;
+  /** What the account's list of devices calls this one. */
+  deviceName?: string | null;
   databases: DatabaseFiles;
   /** How many clubs the device can hold, over all of its accounts. */
   mostDatabases: number;

@@ -5,7 +5,14 @@ import { join } from 'node:path';
 import { startTestServer, type TestServer } from '@rollbook/server/testing/test-server';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { markStudent } from '../attendance/actions';
-import { createInvite, listInstructors, listInvites, removeInstructor, withdrawInvite } from '../club/instructors';
+import {
+  createInvite,
+  handOver,
+  listInstructors,
+  listInvites,
+  removeInstructor,
+  withdrawInvite,
+} from '../club/instructors';
 import { clubStanding } from '../club/standing';
 import { databaseFilesIn, memoryKeyValueStore, systemClock } from '../node/ports';
 import type { Fetch } from '../ports';
@@ -13,6 +20,7 @@ import { planSession } from '../sessions/actions';
 import { addStudent, editStudent } from '../students/actions';
 import { Device } from './device';
 import { catalogueOf, needsSignIn } from './device-state';
+import { listDevices, signOutDevice } from './devices';
 
 const OWNER = 'owner@example.com';
 const COACH = 'coach@example.com';
@@ -32,6 +40,7 @@ class Phone {
     serverUrl: server.url,
     fetch: (url: string, init: RequestInit) => this.network(url, init),
     databases: databaseFilesIn(this.folder),
+    deviceName: 'Pixel 8',
     mostDatabases: 2,
     settings: memoryKeyValueStore(),
     secrets: memoryKeyValueStore(),
@@ -373,5 +382,70 @@ describe('deleting a club', () => {
     await owner.device.clubs.create(DOJO);
     await owner.device.clubs.delete(owner.open.id);
     expect([owner.files, owner.catalogue.clubs, owner.device.state.open]).toEqual([[], [], null]);
+  });
+});
+
+describe('an account', () => {
+  const roleOn = async (phone: Phone) => (await phone.open.store.read(clubStanding))?.role;
+  const idOf = (phone: Phone) => phone.open.store.context.userId;
+
+  test('a device that another signs out asks for Sign-in, and sends its entries afterwards', async () => {
+    const phone = await ownerWithClub();
+    const laptop = await phoneOf(OWNER);
+    const [, other] = await listDevices(laptop.device.call);
+    expect(other).toMatchObject({ name: 'Pixel 8', isCurrent: false, syncedAt: expect.any(Number) });
+    await signOutDevice(laptop.device.call, other.id);
+    await phone.plan('Randori');
+    await phone.open.syncer.sync();
+    expect([needsSignIn(phone.device.state), await serverTitles()]).toEqual([true, []]);
+    await phone.signIn(OWNER);
+    await phone.open.syncer.sync();
+    expect(await serverTitles()).toEqual(['Randori']);
+  });
+
+  test("a hand-over waits for the owner's edits, and survives a lost answer", async () => {
+    const owner = await ownerWithClub();
+    const coach = await coachInvitedBy(owner);
+    owner.network = (url, init) => (url.includes('/sync/push') ? offline : fetch)(url, init);
+    await owner.open.store.write((db) => db.update('clubs', { id: owner.open.id, name: 'South Dojo' }));
+    await expect(handOver(owner.open, idOf(coach))).rejects.toMatchObject({ problem: 'sendBeforeHandOver' });
+    owner.network = (url, init) =>
+      fetch(url, init).then((answer) => (url.endsWith('/owner') ? offline(url, init) : answer));
+    await handOver(owner.open, idOf(coach));
+    await coach.open.syncer.sync();
+    expect([await roleOn(owner), await roleOn(coach)]).toEqual(['instructor', 'owner']);
+    expect(await coach.open.store.read((db) => db.club())).toMatchObject({ name: 'South Dojo' });
+  });
+
+  test('leaving counts what is unsent, needs a connection, and takes the club off the device', async () => {
+    const owner = await ownerWithClub();
+    const coach = await coachInvitedBy(owner);
+    const { id } = coach.open;
+    await expect(owner.device.clubs.leave(id)).rejects.toMatchObject({ problem: 'ownerCannotLeave' });
+    coach.network = offline;
+    await coach.plan('Randori');
+    expect(await coach.device.clubs.sendOne(id)).toBe(1);
+    await expect(coach.device.clubs.leave(id)).rejects.toMatchObject({ problem: 'unreachable' });
+    coach.network = fetch;
+    expect(await coach.device.clubs.sendOne(id)).toBe(0);
+    await coach.device.clubs.leave(id);
+    expect([coach.files, coach.catalogue.clubs, coach.catalogue.lost]).toEqual([[], [], []]);
+    expect(await serverTitles()).toEqual(['Randori']);
+  });
+
+  test('deleting it is refused to an owner, also of a club made offline, and wipes an instructor', async () => {
+    const owner = await ownerWithClub();
+    const coach = await coachInvitedBy(owner);
+    owner.network = offline;
+    await owner.device.clubs.create({ ...DOJO, name: 'West Dojo' });
+    owner.network = fetch;
+    expect(await owner.device.prepareDeletion()).toEqual({ ownedClubs: ['North Dojo', 'West Dojo'], unsent: 0 });
+    await expect(owner.device.deleteAccount()).rejects.toMatchObject({ problem: 'owns_clubs' });
+    expect(owner.files).toHaveLength(2);
+
+    await coach.plan('Randori');
+    expect(await coach.device.prepareDeletion()).toEqual({ ownedClubs: [], unsent: 0 });
+    await coach.device.deleteAccount();
+    expect([coach.files, coach.device.state.user, await serverTitles()]).toEqual([[], null, ['Randori']]);
   });
 });

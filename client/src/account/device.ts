@@ -12,6 +12,12 @@ import { type Authenticator, provePasskey } from './passkeys';
 /** People copy codes with the spaces and dashes that make them readable. */
 const compact = (code: string): string => code.replace(/[^a-z\d]/gi, '');
 
+/** What stands in the way of deleting an account, and what would go with it. */
+export interface DeletionOutlook {
+  ownedClubs: string[];
+  unsent: number;
+}
+
 /** Who is signed in on this device, and which of their clubs is open. */
 export class Device {
   private current = FIRST_STATE;
@@ -57,7 +63,7 @@ export class Device {
   }
 
   async verifyCode(email: string, code: string): Promise<void> {
-    const body = { email, code: compact(code) || code };
+    const body = { email, code: compact(code) || code, deviceName: this.ports.deviceName };
     const signIn = await this.request<SignInAnswer>('POST', '/auth/verify', { body }).catch(
       explain({ unauthorized: new RuleError('wrongSignInCode', 'code') }),
     );
@@ -65,7 +71,7 @@ export class Device {
   }
 
   async signInWithPasskey(authenticator: Authenticator): Promise<void> {
-    await this.accept(await provePasskey(this.request, authenticator));
+    await this.accept(await provePasskey(this.request, authenticator, this.ports.deviceName));
   }
 
   continueOffline(): void {
@@ -83,6 +89,19 @@ export class Device {
     await credentials.forget();
     this.signedIn = null;
     this.dispatch({ type: 'signedOut' });
+  }
+
+  /** Sends everything first, so that a club made offline counts as owned and no entry is lost needlessly. */
+  async prepareDeletion(): Promise<DeletionOutlook> {
+    const unsent = await this.clubs.sendAll();
+    await this.refreshClubs();
+    const owned = catalogueOf(this.state).clubs.filter(({ role }) => role === 'owner');
+    return { ownedClubs: owned.map(({ name }) => name), unsent };
+  }
+
+  async deleteAccount(): Promise<void> {
+    await this.call('DELETE', '/auth/account').catch(explain());
+    await this.signOut('discard');
   }
 
   /** For when the app comes to the foreground or the network returns. */

@@ -18,10 +18,14 @@ async function answerOf(sheet: Promise<PasskeyResponse | null>, problem: string)
   return response;
 }
 
-export async function provePasskey(request: Requester, authenticator: Authenticator): Promise<SignInAnswer> {
+export async function provePasskey(
+  request: Requester,
+  authenticator: Authenticator,
+  deviceName?: string | null,
+): Promise<SignInAnswer> {
   const options = await request<PasskeyOptions>('POST', '/auth/passkey/options').catch(explain());
   const response = await answerOf(authenticator.get(options), 'noPasskeyUsed');
-  return request<SignInAnswer>('POST', '/auth/passkey/verify', { body: { response } }).catch(
+  return request<SignInAnswer>('POST', '/auth/passkey/verify', { body: { response, deviceName } }).catch(
     explain({ unauthorized: new RuleError('unknownPasskey') }),
   );
 }

@@ -6,8 +6,9 @@ import type { OpenClub } from '../account/open-club';
 import type { Reader } from '../store/reader';
 import { rememberRemoval } from '../sync/removals';
 import { readSyncState } from '../sync/state';
+import { countPending } from '../sync/unsent';
 
-export type Instructor = Pick<Membership, 'userId' | 'role'> & { displayName: string | null };
+export type Instructor = Pick<Membership, 'userId' | 'role' | 'displayName'>;
 
 /** The owner first. A club that the server has not heard of yet has only its founder. */
 export async function listInstructors(db: Reader): Promise<Instructor[]> {
@@ -38,5 +39,19 @@ export const withdrawInvite = ({ id, call }: OpenClub, inviteId: string): Promis
 export async function removeInstructor({ id, call, store, syncer }: OpenClub, userId: string): Promise<void> {
   await call('DELETE', `/clubs/${id}/members/${userId}`).catch(explain());
   await rememberRemoval(store, userId);
+  await syncer.sync();
+}
+
+/** What is pending goes first, since the server would refuse an instructor's changes to the club's settings. */
+export async function handOver({ id, call, store, syncer }: OpenClub, userId: string): Promise<void> {
+  await syncer.sync();
+  if ((await store.read(countPending)) > 0) throw new RuleError('sendBeforeHandOver');
+  try {
+    await call('POST', `/clubs/${id}/owner`, { userId }).catch(explain({ not_found: new RuleError('instructorGone') }));
+  } catch (error) {
+    // Only the answer may have been lost.
+    await syncer.sync();
+    if ((await store.read((db) => db.club())).ownerId !== userId) throw error;
+  }
   await syncer.sync();
 }

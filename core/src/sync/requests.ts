@@ -1,6 +1,6 @@
 import { type InferType, object } from 'yup';
 import { clubs, memberships } from '../tables/club';
-import { email, id, optional, text } from '../tables/fields';
+import { email, id, text } from '../tables/fields';
 
 // The bodies of the account and club routes. The forms that send them use the same schemas.
 
@@ -9,7 +9,7 @@ export const INVITE_CODE_LENGTH = 8;
 const LONGEST_TYPED_CODE = 40;
 
 export const typedCode = text(LONGEST_TYPED_CODE);
-const displayName = optional(memberships.fields.displayName);
+const { displayName } = memberships.fields;
 const { name, sport, currency, timeZone } = clubs.fields;
 
 export const codeRequest = object({ email: email() });

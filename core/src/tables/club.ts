@@ -41,7 +41,8 @@ export const memberships = table(
   {
     userId: id(),
     role: choice(ROLES),
-    displayName: text(LENGTHS.name),
+    /** Empty once the person has deleted their account. */
+    displayName: optional(text(LENGTHS.name)),
     status: choice(['active', 'removed']),
   },
   { writer: 'server' },

@@ -1,25 +1,35 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
+import { requireSignIn } from './sign-ins';
 import { readToken } from './tokens';
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** The caller. Empty on a public route. */
     userId: string;
+    signInId: string;
   }
   interface FastifyContextConfig {
     isPublic?: boolean;
+    checksOwnSignIn?: boolean;
   }
 }
 
 /** The options of a route that needs no valid token. */
 export const PUBLIC = { config: { isPublic: true } };
 
-/** Runs before the body is read, and asks nothing of the database. */
+/** The options of a route that saves a query by calling `requireSyncingMember`. */
+export const CHECKS_OWN_SIGN_IN = { config: { checksOwnSignIn: true } };
+
+/** Runs before the body is read. It asks the database, so that signing a device out holds at once on every process. */
 export function authenticateByDefault(app: FastifyInstance, context: Context): void {
   app.decorateRequest('userId', '');
+  app.decorateRequest('signInId', '');
   app.addHook('onRequest', async (request) => {
     if (request.is404 || request.routeOptions.config.isPublic) return;
-    request.userId = readToken(context, request.headers.authorization).userId;
+    const signIn = readToken(context, request.headers.authorization);
+    if (!request.routeOptions.config.checksOwnSignIn) await requireSignIn(context, signIn);
+    request.userId = signIn.userId;
+    request.signInId = signIn.id;
   });
 }

@@ -1,3 +1,4 @@
+import { namedDeviceRequest } from '@rollbook/core/sync/devices';
 import { isCredentialId, newPasskeyRequest, passkeySignInRequest } from '@rollbook/core/sync/passkeys';
 import { Refusal } from '@rollbook/core/sync/wire';
 import type { FastifyInstance } from 'fastify';
@@ -20,7 +21,8 @@ export function passkeyRoutes(app: FastifyInstance, context: Context, party: Rel
 
   app.post('/auth/passkey/verify', PUBLIC, async (request) => {
     const { response } = readFields(passkeySignInRequest, request.body);
-    return startSignIn(context, await userOfPasskey(context, party, response));
+    const { deviceName } = readFields(namedDeviceRequest, request.body);
+    return startSignIn(context, await userOfPasskey(context, party, response), deviceName);
   });
 
   app.get('/auth/passkeys', async ({ userId }) => ({ passkeys: await listPasskeys(context, userId) }));

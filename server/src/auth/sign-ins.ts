@@ -1,16 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import type { DeviceListing } from '@rollbook/core/sync/devices';
 import { Refusal, type SignInAnswer, type User } from '@rollbook/core/sync/wire';
+import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { type SignIn, signToken } from './tokens';
 import { rememberUser, requireUser } from './users';
 
 const LONGEST_IDLE_MS = 180 * 24 * 3_600_000;
+const SYNC_PRECISION_MS = 60_000;
 
-export async function startSignIn(context: Context, user: User): Promise<SignInAnswer> {
+export const signedOut = (): Refusal => new Refusal('unauthorized', 'This device is signed out. Sign in again.');
+
+export async function startSignIn(context: Context, user: User, name: string | null = null): Promise<SignInAnswer> {
   const { db, now } = context;
   const signIn = { id: randomUUID(), userId: user.id };
   await rememberUser(db, user, now());
-  await db('signIns').insert({ ...signIn, createdAt: now(), usedAt: now() });
+  await db('signIns').insert({ ...signIn, name, createdAt: now(), usedAt: now() });
   return { token: signToken(context, signIn), user };
 }
 
@@ -20,8 +25,32 @@ export async function renewSignIn(context: Context, signIn: SignIn): Promise<Sig
     .where(signIn)
     .where('usedAt', '>=', now() - LONGEST_IDLE_MS)
     .update({ usedAt: now() });
-  if (renewed === 0) throw new Refusal('unauthorized', 'This device is signed out. Sign in again.');
+  if (renewed === 0) throw signedOut();
   return { token: signToken(context, signIn), user: await requireUser(db, signIn.userId) };
+}
+
+export async function requireSignIn({ db }: Context, signIn: SignIn): Promise<void> {
+  if (!(await db('signIns').where(signIn).first('id'))) throw signedOut();
+}
+
+/** Writes at most once a minute, so that a run of pulls stays a run of reads. */
+export async function noteSync(db: Knex, id: string, syncedAt: number | null, now: number): Promise<void> {
+  if (syncedAt !== null && now - syncedAt <= SYNC_PRECISION_MS) return;
+  // A database that is full can still be read, and a pull is worth more than its note.
+  await db('signIns')
+    .where({ id })
+    .update({ syncedAt: now })
+    .catch(() => undefined);
+}
+
+/** The caller's own first, then the most recently active. */
+export async function listSignIns({ db, now }: Context, caller: SignIn): Promise<DeviceListing[]> {
+  const signIns: Omit<DeviceListing, 'isCurrent'>[] = await db('signIns')
+    .where({ userId: caller.userId })
+    .where('usedAt', '>=', now() - LONGEST_IDLE_MS)
+    .orderByRaw('id = ? desc, coalesce(??, ??) desc, id', [caller.id, 'syncedAt', 'createdAt'])
+    .select('id', 'name', 'createdAt', 'syncedAt');
+  return signIns.map((signIn) => ({ ...signIn, isCurrent: signIn.id === caller.id }));
 }
 
 export async function endSignIn({ db }: Context, signIn: SignIn): Promise<void> {

@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { INVITE_CODE_LENGTH } from '@rollbook/core/sync/requests';
 import { type Invite, type OpenInvite, Refusal, type User } from '@rollbook/core/sync/wire';
 import { hashCode } from '../auth/signing-key';
+import { holdUser } from '../auth/users';
 import type { Context } from '../context';
 import { writeToClub } from '../sync/club-write';
 import { newMembership, requireOwner } from './members';
@@ -54,14 +55,15 @@ export async function acceptInvite(
   if (!invite) throw noSuchInvite();
   const clubId: string = invite.clubId;
   const joining = newMembership(clubId, user, 'instructor', displayName);
-  await db.transaction((trx) =>
-    writeToClub(trx, { clubId, userId: user.id, now: now() }, async (write) => {
+  await db.transaction(async (trx) => {
+    await holdUser(trx, user.id);
+    await writeToClub(trx, { clubId, userId: user.id, now: now() }, async (write) => {
       const member = (await write.find('memberships', [joining.id])).get(joining.id);
       if (member?.status === 'active') return;
       const claimed = await trx('invites').where(unused).update({ usedBy: user.id });
       if (claimed === 0) throw noSuchInvite();
       await write.save('memberships', [joining]);
-    }),
-  );
+    });
+  });
   return clubId;
 }

@@ -6,7 +6,7 @@ import type { Membership } from '@rollbook/core/tables/tables';
 import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { requireMember } from '../sync/access';
-import { writeToClub } from '../sync/club-write';
+import { type Author, type ClubWrite, writeToClub } from '../sync/club-write';
 
 const localPartOf = (email: string): string => email.slice(0, email.indexOf('@')).slice(0, LENGTHS.name);
 
@@ -24,22 +24,78 @@ export async function requireOwner(db: Knex, clubId: string, userId: string, dee
   if (role !== 'owner') throw new Refusal('owner_only', `Only the club's owner can ${deed}.`);
 }
 
-/** The row stays, so that past entries keep their author's name and the removed device is told why. */
-export async function removeMember(
-  { db, now }: Context,
-  callerId: string,
-  clubId: string,
-  userId: string,
+const notAnInstructor = (): Refusal => new Refusal('not_found', 'That person is not an instructor of this club.');
+
+async function findMember(write: ClubWrite, userId: string): Promise<Membership | undefined> {
+  const id = membershipId(userId, write.author.clubId);
+  return (await write.find('memberships', [id])).get(id);
+}
+
+/** `check` runs before the club's lock, so that a stranger cannot hold it, and under it, since roles can change. */
+async function changeMembers(
+  db: Knex,
+  author: Author,
+  check: (db: Knex) => Promise<unknown>,
+  change: (write: ClubWrite) => Promise<void>,
 ): Promise<void> {
-  if (userId === callerId) await requireMember(db, clubId, callerId);
-  else await requireOwner(db, clubId, callerId, 'remove another instructor');
-  const id = membershipId(userId, clubId);
+  await check(db);
   await db.transaction((trx) =>
-    writeToClub(trx, { clubId, userId: callerId, now: now() }, async (write) => {
-      const member = (await write.find('memberships', [id])).get(id);
-      if (!member) throw new Refusal('not_found', 'That person is not an instructor of this club.');
-      if (member.role === 'owner') throw new Refusal('invalid', "The club's owner cannot be removed.");
-      if (member.status === 'active') await write.save('memberships', [{ ...member, status: 'removed' }]);
+    writeToClub(trx, author, async (write) => {
+      await check(trx);
+      await change(write);
     }),
   );
+}
+
+/** The row stays, so that past entries keep their author's name and the removed device is told why. */
+export function removeMember({ db, now }: Context, callerId: string, clubId: string, userId: string): Promise<void> {
+  const check = (on: Knex): Promise<unknown> =>
+    userId === callerId
+      ? requireMember(on, clubId, callerId)
+      : requireOwner(on, clubId, callerId, 'remove another instructor');
+  return changeMembers(db, { clubId, userId: callerId, now: now() }, check, async (write) => {
+    const member = await findMember(write, userId);
+    if (!member) throw notAnInstructor();
+    if (member.role === 'owner') throw new Refusal('invalid', "The club's owner cannot be removed.");
+    if (member.status === 'active') await write.save('memberships', [{ ...member, status: 'removed' }]);
+  });
+}
+
+/** The old owner stays as an instructor. */
+export function handOver({ db, now }: Context, ownerId: string, clubId: string, heirId: string): Promise<void> {
+  const check = (on: Knex): Promise<void> => requireOwner(on, clubId, ownerId, 'hand it over');
+  return changeMembers(db, { clubId, userId: ownerId, now: now() }, check, async (write) => {
+    const owner = await findMember(write, ownerId);
+    const heir = await findMember(write, heirId);
+    if (!owner || heir?.status !== 'active') throw notAnInstructor();
+    if (heirId === ownerId) throw new Refusal('invalid', 'You own this club already.');
+    const clubs = await write.findBy('clubs', 'id', [clubId]);
+    await write.save(
+      'clubs',
+      clubs.map((club) => ({ ...club, ownerId: heirId })),
+    );
+    await write.save('memberships', [
+      { ...owner, role: 'instructor' },
+      { ...heir, role: 'owner' },
+    ]);
+    // The old owner knows these codes, and could come back with one after being removed.
+    await write.trx('invites').where({ clubId, usedBy: null }).delete();
+  });
+}
+
+/** Takes a person and their name out of every club, those that they have left too. Refuses an owner. */
+export async function eraseMemberships(trx: Knex.Transaction, userId: string, now: number): Promise<void> {
+  // One order of locks for everybody, so that two deletions cannot wait for each other.
+  const clubIds: string[] = await trx('memberships').where({ userId }).orderBy('clubId').pluck('clubId');
+  for (const clubId of clubIds) {
+    await writeToClub(trx, { clubId, userId, now }, async (write) => {
+      const member = await findMember(write, userId);
+      // Nameless means erased already, by an earlier deletion of the account or by the club's.
+      if (!member?.displayName) return;
+      if (member.role === 'owner') {
+        throw new Refusal('owns_clubs', 'Hand over or delete each club that you own, then delete your account.');
+      }
+      await write.save('memberships', [{ ...member, status: 'removed', displayName: null }]);
+    });
+  }
 }

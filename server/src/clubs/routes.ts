@@ -5,18 +5,22 @@ import { object } from 'yup';
 import { requireUser } from '../auth/users';
 import type { Context } from '../context';
 import { readFields } from '../http/bodies';
+import { admitNewClub } from '../limits/new-clubs';
 import { createClub, deleteClub, listClubs } from './clubs';
 import { acceptInvite, createInvite, listInvites, withdrawInvite } from './invites';
-import { removeMember } from './members';
+import { handOver, removeMember } from './members';
 
 const clubPath = object({ clubId: id() });
 const invitePath = object({ clubId: id(), inviteId: id() });
+const handOverRequest = object({ userId: id() });
 const memberPath = object({ clubId: id(), userId: id() });
 
 export function clubRoutes(app: FastifyInstance, context: Context): void {
   app.post('/clubs', async (request) => {
     const club = readFields(newClubRequest, request.body);
-    await createClub(context, await requireUser(context.db, request.userId), club);
+    const owner = await requireUser(context.db, request.userId);
+    await admitNewClub(context, request, owner, club.id);
+    await createClub(context, owner, club);
     return { id: club.id };
   });
 
@@ -30,6 +34,12 @@ export function clubRoutes(app: FastifyInstance, context: Context): void {
   app.delete('/clubs/:clubId/members/:userId', async (request, reply) => {
     const { clubId, userId } = readFields(memberPath, request.params);
     await removeMember(context, request.userId, clubId, userId);
+    return reply.code(204).send();
+  });
+
+  app.post('/clubs/:clubId/owner', async (request, reply) => {
+    const { clubId } = readFields(clubPath, request.params);
+    await handOver(context, request.userId, clubId, readFields(handOverRequest, request.body).userId);
     return reply.code(204).send();
   });
 

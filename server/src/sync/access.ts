@@ -1,6 +1,7 @@
 import { Refusal } from '@rollbook/core/sync/wire';
 import type { Role } from '@rollbook/core/tables/club';
 import type { Knex } from 'knex';
+import { noteSync, signedOut } from '../auth/sign-ins';
 
 /** Where a club's history stands. */
 export interface ClubLog {
@@ -16,13 +17,40 @@ export interface Access extends ClubLog {
   role: Role;
 }
 
-/** One query, which is all that an idle poll costs. A stranger learns nothing, not even that the club exists. */
+type Found = Access & { status: string | null; deletedAt: number | null };
+const FOUND = ['role', 'status', 'clubLogs.counter', 'stamp', 'history', 'deletedAt'];
+
 export async function requireMember(db: Knex, clubId: string, userId: string): Promise<Access> {
-  const found: (Access & { status: string; deletedAt: number | null }) | undefined = await db('memberships')
-    .join('clubLogs', 'clubLogs.clubId', 'memberships.clubId')
-    .where({ 'memberships.clubId': clubId, userId })
-    .first('role', 'status', 'clubLogs.counter', 'stamp', 'history', 'deletedAt');
-  if (!found) throw new Refusal('not_a_member', 'You are not a member of this club.');
+  return admit(
+    await db('memberships')
+      .join('clubLogs', 'clubLogs.clubId', 'memberships.clubId')
+      .where({ 'memberships.clubId': clubId, userId })
+      .first(FOUND),
+  );
+}
+
+/** Checks the sign-in and the membership in one query, which is all that an idle pull has to read. */
+export async function requireSyncingMember(
+  db: Knex,
+  { clubId, userId, now }: { clubId: string; userId: string; now: number },
+  signInId: string,
+): Promise<Access> {
+  const found: (Found & { syncedAt: number | null }) | undefined = await db('signIns')
+    .leftJoin('memberships', (join) =>
+      join.on('memberships.userId', 'signIns.userId').andOnVal('memberships.clubId', clubId),
+    )
+    .leftJoin('clubLogs', 'clubLogs.clubId', 'memberships.clubId')
+    .where({ 'signIns.id': signInId, 'signIns.userId': userId })
+    .first([...FOUND, 'syncedAt']);
+  if (!found) throw signedOut();
+  const access = admit(found);
+  await noteSync(db, signInId, found.syncedAt, now);
+  return access;
+}
+
+/** A stranger learns nothing, not even that the club exists. */
+function admit(found: Found | undefined): Access {
+  if (!found?.status) throw new Refusal('not_a_member', 'You are not a member of this club.');
   if (found.deletedAt) throw new Refusal('club_deleted', 'This club has been deleted.');
   if (found.status !== 'active') throw new Refusal('membership_removed', 'You no longer have access to this club.');
   return found;

@@ -3,15 +3,16 @@ import { PACKED_TABLES, PULL_PAGE_ROWS, type PullAnswer, type TableChanges } fro
 import { fromColumns } from '@rollbook/core/tables/columns';
 import { TABLE_NAMES, type TableName } from '@rollbook/core/tables/tables';
 import type { Knex } from 'knex';
-import { nextStamp, requireKnownHistory, requireMember } from './access';
+import { nextStamp, requireKnownHistory, requireSyncingMember } from './access';
 import { asJsonLists, columnNames } from './club-rows';
 import type { Author } from './club-write';
 import type { SyncQuery } from './requests';
 
-export async function pull(db: Knex, { clubId, userId, now }: Author, query: SyncQuery): Promise<PullAnswer> {
+export async function pull(db: Knex, author: Author, query: SyncQuery, signInId: string): Promise<PullAnswer> {
+  const { clubId, now } = author;
   const cursor = query.lastPulledAt ?? 0;
   // The counter is read first. A row written after this has a greater value, and is left for the next pull.
-  const log = await requireMember(db, clubId, userId);
+  const log = await requireSyncingMember(db, author, signInId);
   await requireKnownHistory(db, clubId, log, cursor, query.history);
   const packUpTo = query.packUpTo && query.packUpTo > cursor ? query.packUpTo : undefined;
   const timestamp = Math.min(log.counter, cursor + PULL_PAGE_ROWS, packUpTo ?? Infinity);

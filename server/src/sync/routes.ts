@@ -1,6 +1,7 @@
 import { PUSH_BODY_BYTES } from '@rollbook/core/sync/wire';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Knex } from 'knex';
+import { CHECKS_OWN_SIGN_IN } from '../auth/authenticate';
 import type { Author } from './club-write';
 import { takeOffer } from './offer';
 import { readOffer } from './offered';
@@ -14,7 +15,7 @@ export function syncRoutes(app: FastifyInstance, { db, now }: { db: Knex; now: (
     return [{ clubId: query.clubId, userId: request.userId, now: now() }, query];
   };
 
-  app.get('/sync/pull', (request) => pull(db, ...read(request)));
+  app.get('/sync/pull', CHECKS_OWN_SIGN_IN, (request) => pull(db, ...read(request), request.signInId));
   app.post('/sync/offer', { bodyLimit: PUSH_BODY_BYTES }, (request) =>
     takeOffer(db, ...read(request), readOffer(request.body)),
   );

@@ -3,10 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/buttons';
 import { Dialog } from '../../ui/feedback/dialog';
-import { ProgressBar } from '../../ui/feedback/progress-bar';
 import { useAttempt } from '../../ui/feedback/use-attempt';
 import { Column } from '../../ui/layout/stack';
-import { ListRow } from '../../ui/lists/list-row';
+import { StepRow } from '../../ui/lists/step-row';
 import { Text } from '../../ui/text';
 import { useDevice, useDeviceState } from './device-context';
 
@@ -15,13 +14,11 @@ export function SignOutRow(): ReactElement {
   const device = useDevice();
   const { user } = useDeviceState();
   const attempt = useAttempt();
-  const [isSending, setSending] = useState(false);
   const [unsent, setUnsent] = useState(0);
   const stay = (): void => setUnsent(0);
 
   async function sendThenSignOut(): Promise<void> {
-    setSending(true);
-    const count = await device.clubs.sendAll().finally(() => setSending(false));
+    const count = await device.clubs.sendAll();
     if (count > 0) setUnsent(count);
     else await device.signOut('keep');
   }
@@ -33,13 +30,13 @@ export function SignOutRow(): ReactElement {
 
   return (
     <>
-      <ListRow
+      <StepRow
         icon={LogOut}
         title={t('account.signOut.label')}
-        subtitle={isSending ? t('account.signOut.sending') : user?.email}
-        onPress={() => !isSending && attempt(sendThenSignOut)}
+        subtitle={user?.email}
+        busyText={t('account.signOut.sending')}
+        step={sendThenSignOut}
       />
-      {isSending && <ProgressBar label={t('account.signOut.sending')} />}
       {unsent > 0 && (
         <Dialog title={t('account.signOut.unsentTitle', { count: unsent })} onClose={stay}>
           <Text>{t('account.signOut.unsentMessage')}</Text>

@@ -17,7 +17,7 @@ import { Section } from '../../ui/layout/section';
 import { Row } from '../../ui/layout/stack';
 import { ListRow } from '../../ui/lists/list-row';
 import { Monogram } from '../../ui/lists/monogram';
-import { SignOutRow, useDevice, useDeviceState } from '../account';
+import { AccountRow, SignOutRow, useDevice, useDeviceState } from '../account';
 import { LostClubNotice } from './lost-club-notice';
 import { MakeRoomDialog } from './make-room-dialog';
 import { useClubListing } from './use-club-listing';
@@ -97,6 +97,7 @@ export function ClubPickerScreen(): ReactElement {
         )
       )}
       <Section title={t('account.title')}>
+        <AccountRow />
         <SignOutRow />
       </Section>
       {waitingForRoom && (

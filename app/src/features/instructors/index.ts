@@ -1,3 +1,4 @@
 export { DeleteClubSection } from './delete-club-section';
 export { InstructorsScreen } from './instructors-screen';
 export { InstructorsSection } from './instructors-section';
+export { LeaveClubSection } from './leave-club-section';

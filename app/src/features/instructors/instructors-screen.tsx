@@ -4,6 +4,7 @@ import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { useClub } from '../club';
 import { SyncBadge } from '../sync';
+import { HandOverSection } from './hand-over-section';
 import { InstructorRow } from './instructor-row';
 import { OpenInvites } from './open-invites';
 import { useInstructors } from './use-instructors';
@@ -20,6 +21,7 @@ export function InstructorsScreen(): ReactElement {
         ))}
       </Section>
       {role === 'owner' && <OpenInvites />}
+      {role === 'owner' && instructors && <HandOverSection instructors={instructors} />}
     </Screen>
   );
 }

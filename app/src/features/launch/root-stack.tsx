@@ -32,6 +32,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="my-clubs/index" />
         <Stack.Screen name="my-clubs/new" />
         <Stack.Screen name="my-clubs/join" />
+        <Stack.Screen name="my-clubs/account" />
       </Stack.Protected>
     </Stack>
   );

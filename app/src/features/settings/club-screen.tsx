@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../ui/layout/screen';
 import { MissedRanksBanner } from '../belts';
 import { useClub } from '../club';
-import { DeleteClubSection, InstructorsSection } from '../instructors';
+import { DeleteClubSection, InstructorsSection, LeaveClubSection } from '../instructors';
 import { SyncBadge } from '../sync';
 import { AccountSection } from './account-section';
 import { DetailsSection } from './details-section';
@@ -17,6 +17,7 @@ export function ClubScreen(): ReactElement {
       <InstructorsSection />
       <DetailsSection />
       <AccountSection />
+      <LeaveClubSection />
       <DeleteClubSection />
     </Screen>
   );

@@ -14,7 +14,6 @@ export async function createAccountTables(db: Knex): Promise<void> {
     table.text('userId').primary();
     table.text('codeHash').notNullable();
     table.integer('triesLeft').notNullable();
-    table.integer('unusedCodes').notNullable();
     table.bigInteger('expiresAt').notNullable().index();
   });
   await db.schema.createTable('signIns', (table) => {
@@ -22,6 +21,8 @@ export async function createAccountTables(db: Knex): Promise<void> {
     table.text('userId').notNullable().index();
     table.bigInteger('createdAt').notNullable();
     table.bigInteger('usedAt').notNullable();
+    table.text('name');
+    table.bigInteger('syncedAt');
   });
   await db.schema.createTable('passkeys', (table) => {
     table.text('id').primary();
@@ -34,6 +35,11 @@ export async function createAccountTables(db: Knex): Promise<void> {
   });
   await db.schema.createTable('passkeyChallenges', (table) => {
     table.text('hash').primary();
+    table.bigInteger('expiresAt').notNullable().index();
+  });
+  await db.schema.createTable('tallies', (table) => {
+    table.text('hash').primary();
+    table.integer('count').notNullable();
     table.bigInteger('expiresAt').notNullable().index();
   });
   await db.schema.createTable('invites', (table) => {

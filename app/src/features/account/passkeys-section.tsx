@@ -1,6 +1,5 @@
 import { addPasskey, listPasskeys, removePasskey } from '@rollbook/client/account/passkeys';
 import type { PasskeyListing } from '@rollbook/core/sync/passkeys';
-import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,41 +8,30 @@ import { authenticator } from '../../platform/authenticator';
 import { DEVICE_NAME } from '../../platform/device-name';
 import { useToast } from '../../ui/feedback/toast';
 import { useFetched } from '../../ui/feedback/use-fetched';
-import { Screen } from '../../ui/layout/screen';
+import { Column } from '../../ui/layout/stack';
 import { ChangeButton, FetchedSection } from '../../ui/lists/fetched-section';
 import { ListRow } from '../../ui/lists/list-row';
 import { useDevice } from './device-context';
 
-export function PasskeysRow(): ReactElement | null {
-  const { t } = useTranslation();
-  if (!authenticator.isAvailable()) return null;
-  return (
-    <ListRow
-      icon={KeyRound}
-      title={t('passkeys.title')}
-      subtitle={t('passkeys.subtitle')}
-      chevron
-      onPress={() => router.push('/club/passkeys')}
-    />
-  );
-}
-
-export function PasskeysScreen(): ReactElement {
+export function PasskeysSection(): ReactElement {
   const { t } = useTranslation();
   const { call } = useDevice();
   const toast = useToast();
   const passkeys = useFetched(useCallback(() => listPasskeys(call), [call]));
   const add = (): Promise<void> => addPasskey(call, authenticator, DEVICE_NAME).then(() => toast(t('passkeys.added')));
   return (
-    <Screen title={t('passkeys.title')} back="/club">
+    <Column gap="md">
       <FetchedSection
+        title={t('passkeys.title')}
         note={t('passkeys.note')}
         emptyText={t('passkeys.none')}
         fetched={passkeys}
         row={(passkey) => <PasskeyRow key={passkey.id} passkey={passkey} onChanged={passkeys.refresh} />}
       />
-      <ChangeButton kind="primary" label={t('passkeys.add')} change={add} onChanged={passkeys.refresh} />
-    </Screen>
+      {authenticator.isAvailable() && (
+        <ChangeButton kind="primary" label={t('passkeys.add')} change={add} onChanged={passkeys.refresh} />
+      )}
+    </Column>
   );
 }
 

@@ -1,1 +1,0 @@
-export { PasskeysScreen as default } from '../../../features/account';
