@@ -4,10 +4,10 @@ import { ROOT, SERVER_BUNDLE } from '../paths';
 
 const UNUSED_DRIVERS = ['mariadb', 'mysql', 'mysql2', 'oracledb', 'pg-native', 'pg-query-stream', 'sqlite3', 'tedious'];
 
-export async function buildServer(): Promise<void> {
+export async function buildServer(outfile = SERVER_BUNDLE): Promise<void> {
   await build({
     entryPoints: [join(ROOT, 'server/src/main.ts')],
-    outfile: SERVER_BUNDLE,
+    outfile,
     bundle: true,
     platform: 'node',
     format: 'esm',

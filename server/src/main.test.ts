@@ -1,4 +1,3 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { request } from 'node:http';
@@ -6,6 +5,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase, DATABASES } from './testing/databases';
+import { runProgram } from './testing/program';
 import { startTestServer } from './testing/test-server';
 
 const MAIN = fileURLToPath(new URL('main.ts', import.meta.url));
@@ -16,28 +16,7 @@ async function settingsFor(kind = 'sqlite') {
   return { PORT: '0', DATA_DIR: database.dataDir, DATABASE_URL: database.databaseUrl };
 }
 
-function run(env, args = ['serve']) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], { env });
-  const output = { stdout: '', stderr: '' };
-  for (const name of ['stdout', 'stderr']) {
-    child[name].on('data', (chunk) => {
-      output[name] += chunk;
-    });
-  }
-  const ended = once(child, 'close').then(([status]) => ({ status, ...output }));
-  onTestFinished(async () => {
-    child.kill('SIGKILL');
-    await ended;
-  });
-  async function printed(pattern) {
-    while (!pattern.test(output.stdout)) {
-      const next = await Promise.race([once(child.stdout, 'data'), ended]);
-      if ('status' in next) throw new Error(`The server ended: ${next.stderr}`);
-    }
-    return output.stdout.match(pattern)[1];
-  }
-  return { child, ended, printed, address: () => printed(/running at (\S+)\n/) };
-}
+const run = (env, args = ['serve']) => runProgram(['--import', 'tsx', MAIN, ...args], env);
 
 const post = (url, body) =>
   fetch(url, { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) });

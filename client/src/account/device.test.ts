@@ -279,7 +279,7 @@ describe('signing out', () => {
   });
 });
 
-describe('Only an explicit answer wipes a device', () => {
+describe('11. Only an explicit answer wipes a device', () => {
   test('a removed instructor loses the club and keeps their own unsent entries', async () => {
     const owner = await ownerWithClub();
     await owner.plan('Sent');

@@ -3,7 +3,7 @@ import { RuleError } from '@rollbook/core/problems';
 /** The device had no room for a transaction, so none of it was stored. */
 export class DeviceFull extends RuleError {
   constructor() {
-    super('deviceFull');
+    super('outOfSpace');
   }
 }
 

@@ -3,23 +3,26 @@ import type { NewClubRequest } from '@rollbook/core/sync/requests';
 import type { Invite, SignInAnswer } from '@rollbook/core/sync/wire';
 import type { Knex } from 'knex';
 import type { SendCode } from '../auth/mail';
-import type { Config } from '../config';
+import { type Config, readConfig } from '../config';
 import { type RunningServer, startServer } from '../start-server';
 import { backUpClub } from './club-backup';
 import { createTestDatabase, type DatabaseKind } from './databases';
 
 export { DATABASES } from './databases';
 
-interface TestServerOptions extends Partial<Pick<Config, 'webDir' | 'publicUrl'>> {
+interface TestServerOptions extends Partial<Pick<Config, 'webDir' | 'publicUrl' | 'databaseUrl'>> {
   database?: DatabaseKind;
   now?: () => number;
   /** Takes the place of capturing codes for `codeFor`. */
   sendCode?: SendCode;
+  /** TRUST_PROXY, ALLOWED_OWNERS and RATE_LIMIT_SCALE. Rate limits are out of reach unless the last is given. */
+  env?: NodeJS.ProcessEnv;
 }
 
 interface Call {
   token?: string;
   body?: unknown;
+  headers?: Record<string, string>;
 }
 
 export interface TestServer {
@@ -52,12 +55,21 @@ const A_CLUB = { name: 'North Dojo', sport: 'Judo', currency: 'EUR', timeZone: '
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const database = await createTestDatabase(options.database ?? 'sqlite');
   const { webDir = `${database.dataDir}/web`, publicUrl = 'http://localhost', now = Date.now } = options;
+  const { guards } = readConfig({ RATE_LIMIT_SCALE: '1000000', ...options.env });
   const codes = new Map<string, string>();
   const logged: string[] = [];
   const sendCode: SendCode = options.sendCode ?? (async (email, code) => void codes.set(email, code));
   const start = (port: number): Promise<RunningServer> =>
     startServer(
-      { ...database, host: '127.0.0.1', port, publicUrl, webDir },
+      {
+        ...database,
+        databaseUrl: options.databaseUrl ?? database.databaseUrl,
+        host: '127.0.0.1',
+        port,
+        publicUrl,
+        webDir,
+        guards,
+      },
       { now, sendCode, log: (line) => logged.push(line) },
     );
   let running = await start(0);
@@ -71,6 +83,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
         connection: 'close',
         'content-type': 'application/json',
         ...(call.token && { authorization: `Bearer ${call.token}` }),
+        ...call.headers,
       },
       body: JSON.stringify(call.body),
     });

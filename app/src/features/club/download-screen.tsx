@@ -23,7 +23,7 @@ export function DownloadScreen({ open }: { open: OpenClub }): ReactElement {
       {trouble ? (
         <Banner
           tone="caution"
-          message={t('club.download.stalled')}
+          message={t(status.isDeviceFull ? 'club.download.deviceFull' : 'club.download.stalled')}
           action={{ label: t('common.retry'), onPress: retry }}
         />
       ) : (

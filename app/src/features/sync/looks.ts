@@ -16,12 +16,14 @@ export const LOOKS = {
   offlinePending: { tone: 'caution', icon: CloudOff },
   setAside: { tone: 'accent', icon: TriangleAlert },
   failed: { tone: 'accent', icon: CircleAlert },
+  outOfSpace: { tone: 'accent', icon: CircleAlert },
   signIn: { tone: 'accent', icon: KeyRound },
 } as const;
 
 export function lookOf(status: SyncStatus, trouble: Trouble | null): keyof typeof LOOKS {
   const { pending, setAside, lastSyncedAt, failures } = status;
   if (trouble === 'offline' && pending > 0) return 'offlinePending';
+  if (trouble === 'failed' && status.isDeviceFull) return 'outOfSpace';
   if (trouble) return trouble;
   if (setAside > 0) return 'setAside';
   if (pending > 0) return 'pending';
