@@ -5,7 +5,7 @@ export type BrowserOptions = Parameters<typeof chromium.launchPersistentContext>
 
 /** A browser with a profile on disk, which can lose its connection, be closed and be opened again. */
 export class Device {
-  /** Uncaught errors and breaches of the Content Security Policy. Any of them fails the test. */
+  /** Uncaught errors, breaches of the Content Security Policy and calls to another host. Any of them fails the test. */
   readonly faults: string[] = [];
   /** A new page after each `open`. */
   page!: Page;
@@ -41,6 +41,10 @@ export class Device {
     context.on('weberror', (fault) => this.faults.push(fault.error().stack ?? fault.error().message));
     context.on('console', (message) => {
       if (/Content.Security.Policy/i.test(message.text())) this.faults.push(message.text());
+    });
+    context.on('request', (request) => {
+      const { protocol, origin } = new URL(request.url());
+      if (protocol.startsWith('http') && origin !== this.serverUrl) this.faults.push(`The app called ${origin}`);
     });
     this.page = context.pages()[0] ?? (await context.newPage());
     await this.page.goto(path);

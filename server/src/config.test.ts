@@ -29,6 +29,11 @@ test.each([
   ['PUBLIC_URL', 'dojo.example.org'],
   ['PUBLIC_URL', 'https://dojo.example.org/rollbook'],
   ['MAIL_FROM', 'North Dojo'],
+  ['TRUST_PROXY', 'yes'],
+  ['TRUST_PROXY', '3'],
+  ['ALLOWED_OWNERS', '*.example.org'],
+  ['ALLOWED_OWNERS', ',,'],
+  ['RATE_LIMIT_SCALE', '0.5'],
 ])('%s=%s is refused by name, without repeating the value', (name, value) => {
   expect(() => readConfig({ [name]: value })).toThrow(new RegExp(`^${name} must`));
   expect(() => readConfig({ [name]: value })).not.toThrow(value);

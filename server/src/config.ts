@@ -4,6 +4,7 @@ import envPaths from 'env-paths';
 import { object, type StringSchema, string } from 'yup';
 import type { MailSettings } from './auth/mail';
 import type { DatabaseSettings } from './database/open';
+import { GUARD_FIELDS, type GuardSettings, guardsFrom } from './limits/guard-settings';
 
 export interface Config extends DatabaseSettings {
   host: string;
@@ -11,6 +12,7 @@ export interface Config extends DatabaseSettings {
   publicUrl: string;
   webDir: string;
   mail?: MailSettings;
+  guards: GuardSettings;
 }
 
 const HIGHEST_PORT = 65_535;
@@ -43,6 +45,7 @@ const settings = object({
     (url) => /^smtps?:$/.test(url.protocol) && url.hostname !== '',
   ),
   MAIL_FROM: string().matches(SENDER, 'MAIL_FROM must look like club@example.org or Club <club@example.org>.'),
+  ...GUARD_FIELDS,
 });
 
 /** Throws an error that names the first bad setting. An empty setting counts as not set. */
@@ -59,5 +62,6 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
     webDir: resolve(valid.WEB_DIR),
     databaseUrl: valid.DATABASE_URL,
     mail: valid.SMTP_URL ? { smtpUrl: valid.SMTP_URL, from } : undefined,
+    guards: guardsFrom(valid),
   };
 }

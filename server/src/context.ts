@@ -1,5 +1,6 @@
 import type { KeyObject } from 'node:crypto';
 import type { Knex } from 'knex';
+import type { GuardSettings } from './limits/guard-settings';
 
 /** What the account and club routes work with. */
 export interface Context {
@@ -7,4 +8,5 @@ export interface Context {
   /** Signs tokens, and keys the hashes of codes. */
   key: KeyObject;
   now(): number;
+  guards: GuardSettings;
 }

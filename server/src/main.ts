@@ -7,7 +7,8 @@ import { startServer } from './start-server';
 const USAGE = `Usage: rollbook serve
 
 Starts the server and its web app. Settings come from the environment:
-HOST, PORT, DATA_DIR, DATABASE_URL, PUBLIC_URL, SMTP_URL, MAIL_FROM, WEB_DIR`;
+HOST, PORT, DATA_DIR, DATABASE_URL, PUBLIC_URL, SMTP_URL, MAIL_FROM, WEB_DIR,
+TRUST_PROXY, ALLOWED_OWNERS, RATE_LIMIT_SCALE`;
 
 function fail(error: unknown): void {
   console.error(`rollbook: ${messageOf(error)}`);

@@ -2,14 +2,17 @@ import { check } from '@rollbook/core/problems';
 import { Refusal } from '@rollbook/core/sync/wire';
 import type { FastifyInstance } from 'fastify';
 import type { Schema } from 'yup';
+import { refusalOfShape } from './json-shape';
 
 export function acceptOnlyJson(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   // Many clients name the type on every request, also on those that have no body.
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body, done),
-  );
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') return done(null, undefined);
+    const refusal = refusalOfShape(body);
+    return refusal ? done(refusal) : parseJson(request, body, done);
+  });
 }
 
 /** Trims text as the forms do, converts nothing else, and throws for the first fault. */

@@ -3,14 +3,17 @@ import type { FastifyInstance } from 'fastify';
 
 // Helmet's own policy would forbid SQLite's WebAssembly and move a plain-http host's requests to https.
 const POLICY = {
-  defaultSrc: ["'self'"],
+  defaultSrc: ["'none'"],
+  connectSrc: ["'self'"],
+  workerSrc: ["'self'"],
+  manifestSrc: ["'self'"],
+  fontSrc: ["'self'"],
   scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
   // React Native for Web writes its style sheet into the page.
   styleSrc: ["'self'", "'unsafe-inline'"],
   imgSrc: ["'self'", 'data:', 'blob:'],
-  objectSrc: ["'none'"],
   baseUri: ["'none'"],
-  formAction: ["'self'"],
+  formAction: ["'none'"],
   frameAncestors: ["'none'"],
 };
 
