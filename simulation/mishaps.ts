@@ -12,6 +12,9 @@ export type Happenings = Record<string, [weight: number, happen: Happen]>;
 
 const DAY_MS = 86_400_000;
 
+/** Most often a sync's second, which is usually its push. */
+const aRequest = (random: Random): number => random.pick([1, 2, 2, 2, 3]);
+
 /** A device runs one sync at a time, so one that is held up ends first. */
 const afterHeldSync =
   (happen: Happen): Happen =>
@@ -23,7 +26,7 @@ const afterHeldSync =
 /** Leaves a request or its answer on its way while the story goes on, until the device next syncs. */
 const holdUpSync: Happen = (world, device, random) =>
   new Promise((onHeld, onFailure) => {
-    const [at, isAnswerHeld] = [random.integer(1, 3), random.chance(0.6)];
+    const [at, isAnswerHeld] = [aRequest(random), random.chance(0.6)];
     const wait = (): Promise<void> =>
       new Promise((goOn) => {
         world.note(`${isAnswerHeld ? 'the answer to ' : ''}request ${at} is held up`);
@@ -56,12 +59,12 @@ const badNetwork: Happenings = {
     6,
     afterHeldSync((world, device, random) => {
       const [name, trouble] = random.pick(Object.entries(TROUBLES));
-      const at = random.integer(1, 3);
+      const at = aRequest(random);
       world.note(`request ${at}: ${name}`);
       return world.sync(device, at, trouble);
     }),
   ],
-  heldUpSync: [3, afterHeldSync(holdUpSync)],
+  heldUpSync: [4, afterHeldSync(holdUpSync)],
   lateDuplicate: [
     1,
     async (_, { writes }, random) => writes.length > 0 && (await random.pick(writes.slice(-3))()).text(),

@@ -1,12 +1,11 @@
 import { rollSeriesForward } from '@rollbook/client/series/derive';
-import { listNotices } from '@rollbook/client/sync/notices';
 import { countPending } from '@rollbook/client/sync/unsent';
 import { testClock } from '@rollbook/client/testing/test-store';
 import { Random } from '@rollbook/core/sample/random';
 import type { Device } from './device';
 import { backUp } from './mishaps';
 import { Broken, checkSame, Verdict } from './model/promises';
-import { keyOf, readView } from './model/view';
+import { readView } from './model/view';
 import type { SimulatedServer } from './server';
 import { HAPPENINGS, type Step, type Story } from './story';
 import { World } from './world';
@@ -76,7 +75,5 @@ async function judge(world: World): Promise<void> {
     await rollSeriesForward(store);
     checkSame(name, await store.read(readView), view);
   }
-  const notices = (await Promise.all(world.devices.map(({ store }) => store.read(listNotices)))).flat();
-  const overruled = notices.flatMap(({ kind, table, row }) => (kind === 'overruled' ? keyOf(table, row.id) : []));
-  new Verdict(world.model, view, new Set(overruled)).check();
+  new Verdict(world.model, view, world.overruled).check();
 }

@@ -1,5 +1,6 @@
 import { Random } from '@rollbook/core/sample/random';
 import { type Actions, User } from './actions/action';
+import { notices } from './actions/notices';
 import { SUBJECTS } from './actions/subjects';
 import { undo } from './actions/undo';
 import { type Happen, type Happenings, MISHAPS, syncing } from './mishaps';
@@ -18,7 +19,7 @@ export interface Story {
   steps: Step[];
 }
 
-const STEPS = 60;
+const STEPS = 80;
 const CRASH_CHANCE = 0.03;
 const OPENING = [
   'addStudent',
@@ -46,7 +47,9 @@ const watched = (actions: Actions): Happenings =>
   );
 
 const ACTIONS = SUBJECTS.map(watched);
-export const HAPPENINGS: Happenings = Object.assign({}, syncing, ...MISHAPS, ...ACTIONS, watched(undo));
+/** These go with any subject. */
+const REMEDIES = watched({ ...undo, ...notices });
+export const HAPPENINGS: Happenings = Object.assign({}, syncing, ...MISHAPS, ...ACTIONS, REMEDIES);
 
 function draw(random: Random, sets: readonly Happenings[]): string {
   const weights = sets.flatMap((set) => Object.entries(set)).map(([name, [weight]]) => ({ name, weight }));
@@ -65,7 +68,7 @@ function draw(random: Random, sets: readonly Happenings[]): string {
 export function storyOf(seed: number): Story {
   const random = new Random(seed);
   const deviceCount = random.integer(3, 5);
-  const actions = [watched(undo), ...random.some(ACTIONS, random.integer(2, 4))];
+  const actions = [REMEDIES, ...random.some(ACTIONS, random.integer(1, 3))];
   const mishaps = [syncing, ...MISHAPS.filter(() => random.chance(0.7))];
   const step = (name: string, device: number): Step => ({ name, device, seed: random.integer(1, 2 ** 30) });
   return {
@@ -73,7 +76,7 @@ export function storyOf(seed: number): Story {
     opening: OPENING.map((name) => step(name, 0)),
     steps: Array.from({ length: STEPS }, () =>
       step(
-        draw(random, random.chance(0.55) ? actions : mishaps),
+        draw(random, random.chance(0.6) ? actions : mishaps),
         random.integer(0, random.chance(0.5) ? 1 : deviceCount - 1),
       ),
     ),

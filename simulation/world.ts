@@ -1,6 +1,7 @@
 import { foundClub } from '@rollbook/client/club/found-club';
 import { rollSeriesForward } from '@rollbook/client/series/derive';
 import { isRefusal, Unreachable } from '@rollbook/client/server/requests';
+import { listNotices } from '@rollbook/client/sync/notices';
 import { runSync } from '@rollbook/client/sync/run';
 import { TEST_CLUB } from '@rollbook/client/testing/test-store';
 import { RuleError } from '@rollbook/core/problems';
@@ -10,7 +11,7 @@ import { Crash } from './disk';
 import { changesBetween, describeChange } from './model/deeds';
 import { Model } from './model/knowledge';
 import { Broken } from './model/promises';
-import { readSight } from './model/view';
+import { keyOf, readSight } from './model/view';
 import type { Trouble } from './network';
 import type { SimulatedServer } from './server';
 
@@ -24,6 +25,8 @@ export class World {
   readonly devices: Device[] = [];
   readonly removedUserIds = new Set<string>();
   readonly backups: (() => Promise<void>)[] = [];
+  /** Rows of which a user was shown what gave way after a restore. */
+  readonly overruled = new Set<string>();
   readonly story: string[] = [];
   readonly clubId: string;
 
@@ -112,6 +115,9 @@ export class World {
     } finally {
       device.mendNetwork();
       await device.disk.recover();
+    }
+    for (const { kind, table, row } of await device.store.read(listNotices)) {
+      if (kind === 'overruled') this.overruled.add(keyOf(table, row.id));
     }
   }
 

@@ -16,11 +16,11 @@ export class User {
     readonly undos: Undo[],
   ) {}
 
-  /** Favours the first few rows, so that devices often meet on one. */
+  /** Favours the first row, so that devices often meet on one. */
   async pick<T extends TableName>(table: T, where = 'true'): Promise<Row<T>> {
     const rows = await this.store.read((db) => db.rows(table, `WHERE ${where} ORDER BY id`));
     if (rows.length === 0) throw new RuleError('gone');
-    return this.random.pick(this.random.chance(0.6) ? rows.slice(0, 2) : rows);
+    return this.random.pick(this.random.chance(0.6) ? rows.slice(0, 1) : rows);
   }
 
   async pickId(table: TableName, where?: string): Promise<string> {

@@ -9,5 +9,5 @@ import { series } from './series';
 import { sessions } from './sessions';
 import { students } from './students';
 
-/** Everything that a user can do to a club's rows, Undo aside. A new feature adds its file here. */
+/** Everything that a user can do to a club's rows, Undo and Fix aside. A new feature adds its file here. */
 export const SUBJECTS: Actions[] = [attendance, club, groups, payments, promotions, ranks, series, sessions, students];

@@ -1,5 +1,5 @@
 import type { Actions } from './action';
 
 export const undo: Actions = {
-  undo: [6, async ({ undos, random }) => undos.splice(random.chance(0.8) ? -1 : 0, 1)[0]?.()],
+  undo: [4, async ({ undos, random }) => undos.splice(random.chance(0.8) ? -1 : 0, 1)[0]?.()],
 };

@@ -35,7 +35,6 @@ export class Verdict {
   constructor(
     private readonly model: Model,
     private readonly view: View,
-    /** Rows of which a user was shown what gave way after a restore. */
     private readonly overruled: ReadonlySet<string>,
   ) {}
 
