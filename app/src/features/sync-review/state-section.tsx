@@ -14,8 +14,7 @@ import { Text } from '../../ui/text';
 import { useDeviceQuery } from '../club';
 import { LOOKS, lookOf, useSync } from '../sync';
 
-function causeOf({ isDeviceFull, refusal }: SyncStatus): 'deviceFull' | 'unavailable' | 'owner_only' | null {
-  if (isDeviceFull) return 'deviceFull';
+function causeOf({ refusal }: SyncStatus): 'unavailable' | 'owner_only' | null {
   return refusal === 'unavailable' || refusal === 'owner_only' ? refusal : null;
 }
 
