@@ -43,7 +43,7 @@ test('an owner signs a device out, hands over the club, leaves it and deletes th
   await button(owner, /^Leave club/).click();
   await expect(dialog).toContainText('Leave North Dojo?');
   await button(dialog, 'Leave club').click();
-  await expect(heading(owner, 'Open your first roll book')).toBeVisible();
+  await expect(shown(owner, 'Open your first roll book')).toBeVisible();
 
   await button(owner, /^Your account/).click();
   await button(owner, /^Delete account/).click();
