@@ -1,0 +1,11 @@
+// npm runs this after every install in a checkout, and also when it packs one: for `npm pack`, or to install from
+// a git URL. Only packing needs a build, and only then does npm set npm_package_resolved.
+import { spawnSync } from 'node:child_process';
+
+if (process.env.npm_package_resolved) {
+  // The package takes `dist`, wherever other builds are told to go.
+  const env = { ...process.env, BUILD_DIR: undefined };
+  // `npm pack` prints the file's name, which must stay alone on the standard output.
+  const { status } = spawnSync('npm run --silent build', { shell: true, stdio: ['ignore', 2, 2], env });
+  process.exit(status ?? 1);
+}
