@@ -4,25 +4,32 @@ import { expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../testing/test-server';
 import { codeSender } from './mail';
 
-async function startWithMailServer({ password = 'right' } = {}) {
+async function startWithMailServer({ password = 'right', from = 'dojo', scheme = 'smtp', isDown = false } = {}) {
   const letters = [];
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     onAuth: (auth, _session, done) =>
-      auth.password === 'right' ? done(null, { user: 'club' }) : done(new Error('No')),
-    onRcptTo: ({ address }, _session, done) => done(address.startsWith('gone') ? new Error(`No ${address}`) : null),
+      auth.password === 'right' ? done(null, { user: 'club' }) : done(new Error(`Bad login ${auth.password}`)),
+    onMailFrom: ({ address }, _session, done) => done(address.startsWith('dojo') ? null : new Error('Unverified')),
+    onRcptTo: ({ address }, _session, done) =>
+      done(address.startsWith('gone') ? new Error(`No user GONE at <${address}>`) : null),
     onData: async (stream, { envelope }, done) => {
-      letters.push({ to: envelope.rcptTo.map(({ address }) => address), content: await text(stream) });
+      const [to, content] = [envelope.rcptTo.map(({ address }) => address), await text(stream)];
+      if (to[0].startsWith('wary')) return done(new Error(`Spam: ${content.match(/Subject: .*/)}`));
+      letters.push({ to, content });
       done();
     },
   });
   await new Promise((resolve) => smtp.listen(0, '127.0.0.1', resolve));
-  const smtpUrl = `smtp://club:${password}@127.0.0.1:${smtp.server.address().port}`;
+  const smtpUrl = `${scheme}://club:${encodeURIComponent(password)}@127.0.0.1:${smtp.server.address().port}`;
+  const stop = () => new Promise((resolve) => smtp.close(resolve));
+  if (isDown) await stop();
+  else onTestFinished(stop);
   const printed = [];
-  const sendCode = codeSender({ smtpUrl, from: 'Dojo <dojo@example.org>' }, (line) => printed.push(line));
+  const sendCode = codeSender({ smtpUrl, from: `Dojo <${from}@example.org>` }, (line) => printed.push(line));
   const server = await startTestServer({ sendCode });
-  onTestFinished(() => Promise.all([server.close(), new Promise((resolve) => smtp.close(resolve))]));
+  onTestFinished(() => server.close());
   return { server, letters, printed };
 }
 
@@ -38,14 +45,20 @@ test('the code in the mail signs in, and is printed nowhere', async () => {
 });
 
 test.each([
-  ['the address', 'gone@example.org', 'right', 'EENVELOPE'],
-  ['the password', 'ana@example.org', 'mistyped', 'EAUTH'],
-])('a mail server that refuses %s is reported, and logged without either', async (_what, email, password, cause) => {
-  const { server } = await startWithMailServer({ password });
-  const answer = await server.request('POST', '/auth/code', { body: { email } });
-  expect(answer).toMatchObject({ status: 502, body: { error: 'mail_failed' } });
-  expect(server.logged).toEqual([expect.stringContaining(cause)]);
-  expect(server.logged[0]).not.toMatch(/example\.org|mistyped/);
+  ['an unknown recipient', 'gone', {}, /refused the recipient.*550 No user … at/],
+  ['a wrong password', 'ana', { password: 'mis typed$' }, /user and password in SMTP_URL.*535 Bad login/],
+  ['a refused sender', 'ana', { from: 'other' }, /MAIL_FROM.*550 Unverified/],
+  ['a refused message', 'wary', {}, /refused the message.*Spam: Subject: … is your/],
+  ['TLS on a plain port', 'ana', { scheme: 'smtps' }, /smtps:\/\/ for port 465.*wrong version number/],
+  ['a mail server that is down', 'ana', { isDown: true }, /host and port in SMTP_URL.*ECONNREFUSED/],
+])('%s is explained in the log alone, with no address, code or password', async (_what, name, settings, cause) => {
+  const { server } = await startWithMailServer(settings);
+  expect(await server.request('POST', '/auth/code', { body: { email: `${name}@example.org` } })).toEqual({
+    status: 502,
+    body: { error: 'mail_failed', message: expect.stringMatching(/tell whoever runs the server\.$/) },
+  });
+  expect(server.logged).toEqual([expect.stringMatching(cause)]);
+  expect(server.logged[0]).not.toMatch(/example\.org|gone|typed|\b\d{6}\b/i);
 });
 
 test.each(['a@example.org, b@example.org', 'a@example.org\r\nBcc: b@example.org'])(

@@ -1,6 +1,6 @@
 import { Refusal } from '@rollbook/core/sync/wire';
 import { createTransport } from 'nodemailer';
-import { codeOf } from '../failures';
+import { explainMailFailure } from './mail-failure';
 import { CODE_MINUTES } from './sign-in-codes';
 
 export type SendCode = (email: string, code: string) => Promise<void>;
@@ -37,10 +37,12 @@ export function codeSender(mail: MailSettings | undefined, print: (line: string)
         text: letterWith(code),
       });
     } catch (error) {
-      throw new Refusal(
+      const refusal = new Refusal(
         'mail_failed',
-        `The code could not be mailed (${codeOf(error)}). Check the address and SMTP_URL.`,
+        'The code could not be mailed. Check the address, or tell whoever runs the server.',
       );
+      refusal.cause = explainMailFailure(error, { smtpUrl: mail.smtpUrl, email, code });
+      throw refusal;
     }
   };
 }

@@ -58,7 +58,7 @@ export function answerErrors(app: FastifyInstance, log: (line: string) => void):
   app.setErrorHandler((error, request, reply) => {
     const refusal = refusalFor(error);
     if (ERROR_STATUSES[refusal.code] >= 500) {
-      const cause = error instanceof Refusal ? error.message : traceOf(error);
+      const cause = error instanceof Refusal ? (error.cause ?? error.message) : traceOf(error);
       log(`${request.method} ${request.routeOptions.url} failed (${refusal.code}): ${cause}`);
     }
     refuse(reply, refusal);
