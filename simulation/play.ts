@@ -75,5 +75,5 @@ async function judge(world: World): Promise<void> {
     await rollSeriesForward(store);
     checkSame(name, await store.read(readView), view);
   }
-  new Verdict(world.model, view, world.overruled).check();
+  new Verdict(world.model, view, world.overruled, world.setAside).check();
 }

@@ -27,6 +27,7 @@ export class World {
   readonly backups: (() => Promise<void>)[] = [];
   /** Rows of which a user was shown what gave way after a restore. */
   readonly overruled = new Set<string>();
+  readonly setAside = new Set<string>();
   readonly story: string[] = [];
   readonly clubId: string;
 
@@ -118,6 +119,7 @@ export class World {
     }
     for (const { kind, table, row } of await device.store.read(listNotices)) {
       if (kind === 'overruled') this.overruled.add(keyOf(table, row.id));
+      if (kind === 'setAside') this.setAside.add(keyOf(table, row.id));
     }
   }
 

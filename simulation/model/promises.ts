@@ -36,6 +36,7 @@ export class Verdict {
     private readonly model: Model,
     private readonly view: View,
     private readonly overruled: ReadonlySet<string>,
+    private readonly setAside: ReadonlySet<string>,
   ) {}
 
   check(): void {
@@ -72,6 +73,8 @@ export class Verdict {
 
   private checkStaysSaved(saved: Deed): void {
     if (this.view.has(saved.key) || saved.followsSeries) return;
+    // Its group may be waiting for the owner's device.
+    if (saved.table === 'studentGroups' && this.model.restores > 0 && this.setAside.has(saved.key)) return;
     const deletions = [
       ...this.deedsOn(saved.key, 'delete'),
       ...this.parentsOf(saved).flatMap((parent) =>

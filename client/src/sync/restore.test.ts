@@ -2,6 +2,7 @@ import { DATABASES, startTestServer } from '@rollbook/server/testing/test-server
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { markStudent, unmarkStudent } from '../attendance/actions';
 import { removeInstructor } from '../club/instructors';
+import { planSeries } from '../series/actions';
 import { cancelSession, deleteSession } from '../sessions/actions';
 import { loseAnswer, startTestClub } from '../testing/test-club';
 
@@ -122,6 +123,22 @@ describe.each(DATABASES)('10. A restored server loses nothing that a device stil
     await restore();
     await sync(club[first]);
     await expectEverywhere({ students: [{ contact: 'from B' }] });
+  });
+
+  test('two devices make one occurrence real, each in a history that is then lost: what gave way is shown', async () => {
+    const once = { rule: 'everyNDays', weekdays: [], interval: 1, endDate: null, count: 1 } as const;
+    await planSeries(a.store, { title: 'Judo', startsAt: '2027-03-16T18:00', endsAt: '2027-03-16T19:00' }, once);
+    await sync(a, b);
+    restore = await server.backUp(a.clubId);
+    const { id } = (await a.all('sessions')).find(({ lineageId }) => lineageId);
+    await b.update('sessions', { id, location: 'Hall 2' });
+    await sync(b);
+    await restore();
+    await a.update('sessions', { id, notes: 'Bring a gi' });
+    await sync(a);
+    await restore();
+    await sync(a, b);
+    expect(await b.notices()).toMatchObject([{ kind: 'overruled', row: { location: 'Hall 2' } }]);
   });
 
   test('rows that only the owner may write wait for the owner', async () => {

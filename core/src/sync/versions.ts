@@ -37,6 +37,8 @@ export interface LostField {
   field: string;
   stamp: number;
   winner: number;
+  /** Both values came with a creation of the row, so neither was written in the knowledge of the other. */
+  isRivalCreation?: boolean;
 }
 
 export function fieldsLost(table: TableName, version: StampedRow, joined: StampedRow): LostField[] {
@@ -45,6 +47,8 @@ export function fieldsLost(table: TableName, version: StampedRow, joined: Stampe
     const [stamp, winner] = [fieldStamp(version, field), fieldStamp(joined, field)];
     if (stamp === 0 && winner > 0) return [];
     // With no edit on either side, two devices each made the same occurrence real in their own way.
-    return { field, stamp: stamp || version.updatedAt, winner: winner || joined.updatedAt };
+    // A planned session that marks have made held has no edit either, and has lost nothing.
+    const isRivalCreation = winner === 0 && !(field === 'status' && version.status === 'planned');
+    return { field, stamp: stamp || version.updatedAt, winner: winner || joined.updatedAt, isRivalCreation };
   });
 }

@@ -29,8 +29,8 @@ export class Overruled {
     if (this.losses.length === 0) return [];
     const written = new Set<number>(await trx('clubWrites').where({ clubId: author.clubId }).pluck('stamp'));
     // Either the loser was missing here when the winner was written, or it came after the winner.
-    const isUnknowing = ({ stamp, winner }: Loss['lost'][number]): boolean =>
-      stamp > winner || (written.has(winner) && !written.has(stamp));
+    const isUnknowing = ({ stamp, winner, isRivalCreation }: Loss['lost'][number]): boolean =>
+      isRivalCreation || stamp > winner || (written.has(winner) && !written.has(stamp));
     return this.losses.flatMap(({ table, row, lost }) => {
       const shown = lost.filter(isUnknowing);
       if (shown.length === 0) return [];
