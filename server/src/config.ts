@@ -48,9 +48,11 @@ const settings = object({
   ...GUARD_FIELDS,
 });
 
+export const SETTING_NAMES = Object.keys(settings.fields);
+
 /** Throws an error that names the first bad setting. An empty setting counts as not set. */
 export function readConfig(env: NodeJS.ProcessEnv): Config {
-  const given = Object.keys(settings.fields).map((name) => [name, env[name]?.trim() || undefined]);
+  const given = SETTING_NAMES.map((name) => [name, env[name]?.trim() || undefined]);
   const valid = settings.validateSync(Object.fromEntries(given));
   const publicUrl = new URL(valid.PUBLIC_URL ?? `http://localhost:${valid.PORT}`);
   const from = valid.MAIL_FROM ?? `Rollbook <rollbook@${publicUrl.hostname}>`;

@@ -4,6 +4,7 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import manifest from '../../package.json';
 import { createTestDatabase, DATABASES } from './testing/databases';
 import { runProgram } from './testing/program';
 import { startTestServer } from './testing/test-server';
@@ -80,8 +81,15 @@ test('on SIGTERM a request under way is answered, and one that stalls does not h
 
 test.each([
   [{ PORT: 'eighty' }, ['serve'], 'PORT must be'],
+  [{}, ['restore'], 'Name one file'],
   [{}, ['dance'], 'Unknown command "dance"'],
   [{}, ['serve', '--fast'], "Unknown option '--fast'"],
 ])('%j with %j gives one line', async (env, args, line) => {
   expect(await run({ ...(await settingsFor()), ...env }, args).ended).toEqual(failure(line));
+});
+
+test('--help lists the commands, and --version gives the package’s', async () => {
+  const [help, version] = await Promise.all([run({}, ['--help']).ended, run({}, ['--version']).ended]);
+  expect(help).toMatchObject({ status: 0, stdout: expect.stringMatching(/serve.*backup FILE.*restore FILE.*PORT/s) });
+  expect(version).toMatchObject({ status: 0, stdout: `${manifest.version}\n` });
 });

@@ -69,6 +69,9 @@ function connectToEmbedded(dataDir: string): Knex {
   });
 }
 
+export const placeOf = ({ dataDir, databaseUrl }: DatabaseSettings): string =>
+  databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR, ${dataDir}`;
+
 /** Connects and brings the tables up to date. */
 export async function openDatabase({ dataDir, databaseUrl }: DatabaseSettings): Promise<Knex> {
   let db: Knex | undefined;
@@ -78,7 +81,6 @@ export async function openDatabase({ dataDir, databaseUrl }: DatabaseSettings): 
     return db;
   } catch (error) {
     await db?.destroy();
-    const place = databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR, ${dataDir}`;
-    throw new Error(`Cannot open the database ${place} (${messageOf(error)}).`);
+    throw new Error(`Cannot open the database ${placeOf({ dataDir, databaseUrl })} (${messageOf(error)}).`);
   }
 }

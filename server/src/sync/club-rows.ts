@@ -2,6 +2,7 @@ import type { StampedRow } from '@rollbook/core/sync/stamps';
 import { type ColumnValue, columnsOf, fromColumns } from '@rollbook/core/tables/columns';
 import type { TableName } from '@rollbook/core/tables/tables';
 import type { Knex } from 'knex';
+import { isPostgres } from '../database/stored-tables';
 
 export type StoredRow = StampedRow & { counter: number };
 
@@ -10,8 +11,6 @@ export interface Deletion {
   counter: number;
   deletedAt: number;
 }
-
-const isPostgres = (db: Knex): boolean => db.client.dialect === 'postgresql';
 
 /** `column IN (...)` with one parameter, however many values there are. */
 export const among = (db: Knex, column: string, values: readonly string[]): Knex.Raw =>
@@ -58,23 +57,30 @@ export async function selectDeletions(
     .select('id', 'counter', 'deletedAt');
 }
 
-/** Inserts or replaces any number of rows in one statement, by sending them as one JSON parameter. */
-export async function upsert(
+const quoted = (names: readonly string[]): string => names.map((name) => `"${name}"`).join(', ');
+
+/** Inserts any number of rows in one statement, by sending them as one JSON parameter. */
+export async function insertRows(
+  db: Knex,
+  table: string,
+  rows: readonly Record<string, ColumnValue>[],
+  onConflict = '',
+): Promise<void> {
+  if (rows.length === 0) return;
+  const columns = Object.keys(rows[0] ?? {});
+  const source = isPostgres(db)
+    ? `${quoted(columns)} FROM json_populate_recordset(NULL::"${table}", ?)`
+    : `${columns.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?) WHERE true`;
+  await db.raw(`INSERT INTO "${table}" (${quoted(columns)}) SELECT ${source} ${onConflict}`, [JSON.stringify(rows)]);
+}
+
+export function upsert(
   db: Knex,
   table: string,
   key: readonly string[],
   rows: readonly Record<string, ColumnValue>[],
 ): Promise<void> {
-  const [first] = rows;
-  if (!first) return;
-  const columns = Object.keys(first);
-  const quoted = (names: readonly string[]): string => names.map((name) => `"${name}"`).join(', ');
-  const source = isPostgres(db)
-    ? `${quoted(columns)} FROM json_populate_recordset(NULL::"${table}", ?)`
-    : `${columns.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?) WHERE true`;
-  const replaced = columns.filter((name) => !key.includes(name)).map((name) => `"${name}" = excluded."${name}"`);
-  await db.raw(
-    `INSERT INTO "${table}" (${quoted(columns)}) SELECT ${source} ON CONFLICT (${quoted(key)}) DO UPDATE SET ${replaced.join(', ')}`,
-    [JSON.stringify(rows)],
-  );
+  const others = Object.keys(rows[0] ?? {}).filter((name) => !key.includes(name));
+  const replaced = others.map((name) => `"${name}" = excluded."${name}"`);
+  return insertRows(db, table, rows, `ON CONFLICT (${quoted(key)}) DO UPDATE SET ${replaced.join(', ')}`);
 }

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import type { Knex } from 'knex';
 import pg from 'pg';
+import { isPostgres } from '../database/stored-tables';
 
 const CHANNEL = 'club_changed';
 const RECONNECT_MS = 1000;
@@ -16,8 +17,6 @@ type Stop = () => Promise<void>;
 
 /** The embedded database has one process, so its wake-ups need not leave it. */
 const inProcess = new EventEmitter().setMaxListeners(0);
-
-const isPostgres = (db: Knex): boolean => db.client.dialect === 'postgresql';
 
 /** Wakes whoever waits on the club, in every process, if and when the transaction commits. */
 export async function wakeOnCommit(trx: Knex.Transaction, clubId: string): Promise<void> {

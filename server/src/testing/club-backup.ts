@@ -1,7 +1,5 @@
-import { TABLE_NAMES } from '@rollbook/core/tables/tables';
 import type { Knex } from 'knex';
-
-const CLUB_TABLES = ['clubLogs', 'clubWrites', 'deletions', 'invites', ...TABLE_NAMES];
+import { CLUB_TABLES } from '../database/stored-tables';
 
 /** Copies all that the database holds of one club, and gives the function that puts that copy back. */
 export async function backUpClub(database: () => Knex, clubId: string): Promise<() => Promise<void>> {

@@ -4,6 +4,7 @@ import type { Invite, SignInAnswer } from '@rollbook/core/sync/wire';
 import type { Knex } from 'knex';
 import type { SendCode } from '../auth/mail';
 import { type Config, readConfig } from '../config';
+import type { DatabaseSettings } from '../database/open';
 import { type RunningServer, startServer } from '../start-server';
 import { backUpClub } from './club-backup';
 import { createTestDatabase, type DatabaseKind } from './databases';
@@ -27,6 +28,8 @@ interface Call {
 
 export interface TestServer {
   url: string;
+  /** Where its data is. */
+  settings: DatabaseSettings;
   /** A new connection after each start. */
   readonly db: Knex;
   /** What the server has logged. */
@@ -104,6 +107,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
 
   return {
     url,
+    settings: database,
     get db(): Knex {
       return running.db;
     },
