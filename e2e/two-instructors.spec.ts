@@ -4,6 +4,10 @@ import { expectBadge, openTab, shown } from './steps/controls';
 import { addVisitor, expectCount, leaveRoll, openRoll, openSession, planSession, tick } from './steps/sessions';
 import { addStudents } from './steps/students';
 import { test } from './world/fixtures';
+import { installPackage } from './world/package';
+
+// The story doubles as the test of the npm package, so it runs with no checkout in reach.
+test.use({ program: async ({ folder }, use) => use(await installPackage(folder)) });
 
 const CLASS = 'Evening randori';
 const VISITOR = 'Sam Trial';

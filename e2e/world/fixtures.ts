@@ -6,6 +6,7 @@ import { SAMPLE_CLUB } from '@rollbook/core/sample/setting';
 import type { ClubSize } from '@rollbook/core/sample/sizes';
 import { type LoadedClub, loadClub } from '@rollbook/server/testing/load-club';
 import getPort from 'get-port';
+import { SERVER_BUNDLE } from '../../scripts/paths';
 import { openClub, signIn } from '../steps/account';
 import { type BrowserOptions, Device } from './device';
 import { Mailbox } from './mailbox';
@@ -14,6 +15,8 @@ import { Server } from './server';
 interface World {
   folder: string;
   mailbox: Mailbox;
+  /** The script that `server` runs. */
+  program: string;
   server: Server;
   /** Opens the app in a browser profile that has never seen it. */
   newDevice(options?: BrowserOptions): Promise<Device>;
@@ -38,8 +41,10 @@ export const test = base.extend<World>({
     await mailbox.stop();
   },
 
-  server: async ({ folder, mailbox }, use, testInfo) => {
-    const server = new Server({ port: await getPort(), dataDir: join(folder, 'data'), smtpUrl: mailbox.url });
+  program: SERVER_BUNDLE,
+
+  server: async ({ folder, mailbox, program }, use, testInfo) => {
+    const server = new Server({ program, port: await getPort(), dataDir: join(folder, 'data'), smtpUrl: mailbox.url });
     await server.start();
     await use(server);
     await server.kill();

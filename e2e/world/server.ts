@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import Database from 'better-sqlite3';
-import { SERVER_BUNDLE } from '../../scripts/paths';
 
 interface Settings {
+  program: string;
   port: number;
   dataDir: string;
   smtpUrl: string;
@@ -22,10 +22,10 @@ export class Server {
   }
 
   async start() {
-    const { port, dataDir, smtpUrl } = this.settings;
+    const { program, port, dataDir, smtpUrl } = this.settings;
     // Nothing is inherited, so that a developer's own DATABASE_URL is never written to.
     const env = { PORT: String(port), DATA_DIR: dataDir, SMTP_URL: smtpUrl, MAIL_FROM: 'rollbook@example.com' };
-    const child = spawn(process.execPath, [SERVER_BUNDLE, 'serve'], { env });
+    const child = spawn(process.execPath, [program, 'serve'], { env });
     this.process = child;
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (output) => {
@@ -37,7 +37,7 @@ export class Server {
         ({ ok }) => ok,
         () => false,
       );
-    await expect.poll(async () => child.exitCode !== null || (await isHealthy())).toBe(true);
+    await expect.poll(async () => child.exitCode !== null || (await isHealthy()), { intervals: [50] }).toBe(true);
     expect(child.exitCode, `The server stopped:\n${this.log}`).toBeNull();
   }
 
