@@ -8,6 +8,8 @@
     <meta name="theme-color" content="#171412" media="(prefers-color-scheme: dark)" />
     <title>Rollbook</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link rel="manifest" href="/manifest.json" />
     <style>
       html,
       body,

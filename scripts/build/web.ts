@@ -10,12 +10,12 @@ import { filesUnder } from './fingerprint';
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|wasm)$/;
 const LARGEST_FILE = 16 * 1024 * 1024;
 
-async function writeServiceWorker(): Promise<void> {
+export async function writeServiceWorker(webDir: string): Promise<void> {
   // Loading Workbox takes a second, which a start with nothing to build should not pay.
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
-    swDest: join(WEB_DIR, 'sw.js'),
-    globDirectory: WEB_DIR,
+    swDest: join(webDir, 'sw.js'),
+    globDirectory: webDir,
     globPatterns: ['**/*'],
     // Replaces the default, which would leave out the fonts and SQLite: Expo files them under node_modules.
     globIgnores: ['metadata.json'],
@@ -44,7 +44,7 @@ async function precompress(file: string): Promise<void> {
 export async function buildWeb(): Promise<void> {
   const exporter = launch(expo('export', '--platform', 'web', '--output-dir', WEB_DIR), ['ignore', 2, 2]);
   if ((await exitCode(exporter)) !== 0) throw new Error('The web app did not build. The cause is above.');
-  await writeServiceWorker();
+  await writeServiceWorker(WEB_DIR);
   await Promise.all(
     filesUnder(WEB_DIR)
       .filter((file) => COMPRESSIBLE.test(file))

@@ -65,7 +65,7 @@ export async function buildServer({
   authRoutes(app, context, sendCode);
   passkeyRoutes(app, context, { id: new URL(publicUrl).hostname, origins: [publicUrl] });
   accountRoutes(app, context);
-  clubRoutes(app, context);
+  clubRoutes(app, context, publicUrl);
   syncRoutes(app, { db, now });
   await webApp(app, webDir);
   await waitRoute(app, db);

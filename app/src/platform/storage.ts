@@ -1,6 +1,7 @@
 import type { KeyValueStore } from '@rollbook/client/ports';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import Storage from 'expo-sqlite/kv-store';
+import { createFact } from './fact';
 import type { StorageClaim } from './storage-claim';
 
 export const MOST_DATABASES = Number.POSITIVE_INFINITY;
@@ -13,6 +14,9 @@ export const settings: KeyValueStore = {
 };
 
 export const secrets: KeyValueStore = { get: getItemAsync, set: setItemAsync, remove: deleteItemAsync };
+
+/** A phone never clears an app's files by itself. */
+export const isStorageKept = createFact(true);
 
 /** A phone runs one copy of the app, so the storage is always its own. */
 export const claimStorage = (report: (claim: StorageClaim) => void): void => report({ status: 'held' });

@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '@rollbook/client/ports';
 import { del, get, set } from 'idb-keyval';
+import { createFact } from './fact';
 import type { StorageClaim } from './storage-claim';
 
 /** expo-sqlite has six files in a browser, and a write needs one for its journal. */
@@ -14,6 +15,15 @@ export const settings: KeyValueStore = {
 
 /** A browser has nothing safer than the site's own storage. */
 export const secrets = settings;
+
+/** Whether the browser has promised not to clear the site's storage. Nothing is said until it has answered. */
+export const isStorageKept = createFact(true);
+
+async function askToKeepStorage(): Promise<void> {
+  // Firefox asks the user, who may never answer.
+  isStorageKept.set(await navigator.storage.persisted());
+  isStorageKept.set(await navigator.storage.persist());
+}
 
 const LOCK = 'rollbook-storage';
 const GAVE_WAY = 'rollbook-gave-way';
@@ -35,7 +45,9 @@ async function claimOrWait(report: (claim: StorageClaim) => void): Promise<void>
       sessionStorage.setItem(GAVE_WAY, 'yes');
       location.reload();
     };
-    void navigator.storage.persist();
+    void askToKeepStorage();
+    // Installing the app can change the answer.
+    window.addEventListener('appinstalled', askToKeepStorage);
     report({ status: 'held' });
     return new Promise(() => undefined);
   };

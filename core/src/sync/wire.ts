@@ -131,6 +131,7 @@ export interface ClubListing {
 
 export interface Invite {
   code: string;
+  link: string;
   expiresAt: number;
 }
 

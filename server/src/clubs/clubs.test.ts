@@ -123,6 +123,13 @@ describe.each(DATABASES)('clubs on %s', (database) => {
     expect((await accept(stranger, code)).status).toBe(200);
   });
 
+  test('a link carries its code after a #, and still leads its user to the club once it is used', async () => {
+    const { code, link } = (await invite(owner)).body;
+    expect(link).toBe(`http://localhost/join#${code}`);
+    await accept(stranger, code);
+    expect(await accept(stranger, code)).toEqual({ status: 200, body: { clubId } });
+  });
+
   test('a removed instructor loses the club, and gets back in only with a new code', async () => {
     const usedCode = await newCode();
     await accept(stranger, usedCode);

@@ -14,7 +14,11 @@ const LIFETIME_MS = 7 * 24 * 3_600_000;
 const noSuchInvite = (): Refusal =>
   new Refusal('not_found', "That invite code is unknown, used or expired. Ask the club's owner for a new one.");
 
-export async function createInvite({ db, key, now }: Context, userId: string, clubId: string): Promise<Invite> {
+export async function createInvite(
+  { db, key, now }: Context,
+  userId: string,
+  clubId: string,
+): Promise<Omit<Invite, 'link'>> {
   await requireOwner(db, clubId, userId, 'invite an instructor');
   const code = Array.from({ length: INVITE_CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
   const expiresAt = now() + LIFETIME_MS;
@@ -43,15 +47,15 @@ export async function withdrawInvite({ db }: Context, userId: string, clubId: st
   if (withdrawn === 0) throw new Refusal('not_found', 'That invite is unknown, used or already withdrawn.');
 }
 
-/** Answers the id of the club joined. Someone who is in it already leaves the code for another. */
+/** Answers the id of the club joined. Someone who is in it already uses up no code, and may open their link again. */
 export async function acceptInvite(
   { db, key, now }: Context,
   user: User,
   code: string,
   displayName?: string | null,
 ): Promise<string> {
-  const unused = { codeHash: hashCode(key, 'invite', code), usedBy: null };
-  const invite = await db('invites').where(unused).where('expiresAt', '>', now()).first('clubId');
+  const codeHash = hashCode(key, 'invite', code);
+  const invite = await db('invites').where({ codeHash }).first('clubId');
   if (!invite) throw noSuchInvite();
   const clubId: string = invite.clubId;
   const joining = newMembership(clubId, user, 'instructor', displayName);
@@ -60,7 +64,10 @@ export async function acceptInvite(
     await writeToClub(trx, { clubId, userId: user.id, now: now() }, async (write) => {
       const member = (await write.find('memberships', [joining.id])).get(joining.id);
       if (member?.status === 'active') return;
-      const claimed = await trx('invites').where(unused).update({ usedBy: user.id });
+      const claimed = await trx('invites')
+        .where({ codeHash, usedBy: null })
+        .where('expiresAt', '>', now())
+        .update({ usedBy: user.id });
       if (claimed === 0) throw noSuchInvite();
       await write.save('memberships', [joining]);
     });

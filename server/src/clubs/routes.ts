@@ -1,4 +1,6 @@
+import { inviteLink } from '@rollbook/core/sync/invite-link';
 import { acceptInviteRequest, inviteRequest, newClubRequest } from '@rollbook/core/sync/requests';
+import type { Invite } from '@rollbook/core/sync/wire';
 import { id } from '@rollbook/core/tables/fields';
 import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
@@ -15,7 +17,7 @@ const invitePath = object({ clubId: id(), inviteId: id() });
 const handOverRequest = object({ userId: id() });
 const memberPath = object({ clubId: id(), userId: id() });
 
-export function clubRoutes(app: FastifyInstance, context: Context): void {
+export function clubRoutes(app: FastifyInstance, context: Context, publicUrl: string): void {
   app.post('/clubs', async (request) => {
     const club = readFields(newClubRequest, request.body);
     const owner = await requireUser(context.db, request.userId);
@@ -53,9 +55,10 @@ export function clubRoutes(app: FastifyInstance, context: Context): void {
     return reply.code(204).send();
   });
 
-  app.post('/invites', async (request) =>
-    createInvite(context, request.userId, readFields(inviteRequest, request.body).clubId),
-  );
+  app.post('/invites', async (request): Promise<Invite> => {
+    const invite = await createInvite(context, request.userId, readFields(inviteRequest, request.body).clubId);
+    return { ...invite, link: inviteLink(publicUrl, invite.code) };
+  });
 
   app.post<{ Params: { code: string } }>('/invites/:code/accept', async (request) => {
     const { displayName } = readFields(acceptInviteRequest, request.body);

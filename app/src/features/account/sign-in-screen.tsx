@@ -5,20 +5,27 @@ import { AddressStep } from './address-step';
 import { CodeStep } from './code-step';
 import { Cover } from './cover';
 import { useDevice, useDeviceState } from './device-context';
+import { InvitedBanner } from './invited-banner';
+import { WaysToStart } from './ways-to-start';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
-  const { user } = useDeviceState();
+  const { user, course } = useDeviceState();
   const [{ email, isSent }, setStep] = useState({ email: user?.email ?? '', isSent: false });
   return (
     <Cover>
+      <InvitedBanner />
       {isSent ? (
         <CodeStep email={email} onChangeAddress={() => setStep({ email, isSent: false })} />
       ) : (
         <AddressStep email={email} isReturning={!!user} onSent={(sentTo) => setStep({ email: sentTo, isSent: true })} />
       )}
-      {user && (
+      {course === 'connecting' && (
+        <Button kind="secondary" label={t('start.connect.notNow')} onPress={() => device.choose('alone')} />
+      )}
+      {!user && !isSent && course === 'signIn' && <WaysToStart />}
+      {user && course !== 'connecting' && (
         <Button kind="secondary" label={t('account.signIn.continueOffline')} onPress={() => device.continueOffline()} />
       )}
     </Cover>

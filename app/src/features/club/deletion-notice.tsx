@@ -1,24 +1,21 @@
 import { dismissNotices, listDeletionNotices } from '@rollbook/client/sync/notices';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../ui/feedback/banner';
+import { NoticeStrip } from '../../ui/feedback/notice-strip';
 import { useAttempt } from '../../ui/feedback/use-attempt';
-import { COLUMN_WIDTH, space } from '../../ui/theme/tokens';
-import { useColors } from '../../ui/theme/use-colors';
 import { useRowWords } from '../sync';
 import { useClub } from './club-context';
 import { useStoreQuery } from './use-store-query';
 
 const NAMED_AT_ONCE = 3;
 
-/** Says what a colleague's deletion took with it. It stands under the screen, so that no row moves under a finger. */
+/** Says what a colleague's deletion took with it. */
 export function WithDeletionNotice({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const { store } = useClub();
   const { describeRow } = useRowWords();
-  const { ground } = useColors();
   const insets = useSafeAreaInsets();
   const attempt = useAttempt();
   const notices = useStoreQuery(store, 'everything', listDeletionNotices, []) ?? [];
@@ -41,24 +38,10 @@ export function WithDeletionNotice({ children }: PropsWithChildren): ReactElemen
         {children}
       </SafeAreaInsetsContext>
       {shown.length > 0 && (
-        <ScrollView
-          style={[styles.strip, { backgroundColor: ground }]}
-          contentContainerStyle={[styles.column, { paddingBottom: insets.bottom + space.sm }]}
-        >
+        <NoticeStrip inset={insets.bottom}>
           <Banner tone="accent" message={t('sync.deleted.message', { count: shown.length, rows })} action={dismiss} />
-        </ScrollView>
+        </NoticeStrip>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, maxHeight: '40%' },
-  column: {
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: space.lg,
-    paddingTop: space.sm,
-  },
-});

@@ -18,7 +18,8 @@ function useWaitingLink(hasClub: boolean): void {
 }
 
 export function RootStack(): ReactElement {
-  const hasClub = useDeviceState().open !== null;
+  const { open, user } = useDeviceState();
+  const hasClub = open !== null;
   useWaitingLink(hasClub);
   return (
     <Stack
@@ -31,9 +32,12 @@ export function RootStack(): ReactElement {
       <Stack.Protected guard={!hasClub}>
         <Stack.Screen name="my-clubs/index" />
         <Stack.Screen name="my-clubs/new" />
+      </Stack.Protected>
+      <Stack.Protected guard={!hasClub && !!user}>
         <Stack.Screen name="my-clubs/join" />
         <Stack.Screen name="my-clubs/account" />
       </Stack.Protected>
+      <Stack.Screen name="join" />
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 import {
   CommonActions,
   type NavigationHelpers,
@@ -9,9 +9,12 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../ui/layout/use-is-wide';
-import { WithDeletionNotice } from '../club';
+import { ReachStrip, useClub, WithDeletionNotice } from '../club';
+import { NewVersionNotice, StorageNotice } from '../install';
 import { TabBar } from './tab-bar';
 import { HOME, isTabRoute, type Tab, tabOf } from './tabs';
+
+const SERVER_ROUTES = ['club/sync', 'club/instructors', 'club/account'];
 
 interface FrameProps {
   state: NavigationState;
@@ -44,6 +47,13 @@ function Frame({ state, navigation, children }: FrameProps): ReactElement {
       <SafeAreaInsetsContext value={{ ...insets, left: isWide ? 0 : insets.left, bottom: hasBar ? 0 : insets.bottom }}>
         <View role="main" style={styles.fill}>
           <WithDeletionNotice>{children}</WithDeletionNotice>
+          <ReachStrip isShown={isTabRoute(route)} />
+          {route === HOME.route && (
+            <>
+              <StorageNotice />
+              <NewVersionNotice />
+            </>
+          )}
         </View>
       </SafeAreaInsetsContext>
       {hasBar && <TabBar shape="bar" current={tabOf(route)} onOpen={open} />}
@@ -56,8 +66,12 @@ function Frame({ state, navigation, children }: FrameProps): ReactElement {
  * height, and changing tab asks about unsaved text just as Back does.
  */
 export function TabsLayout(): ReactElement {
+  const hasServer = useClub().reach === 'server';
   return (
     <Stack
+      screenLayout={({ route, children }) =>
+        hasServer || !SERVER_ROUTES.includes(route.name) ? children : <Redirect href="/club" />
+      }
       layout={(props) => <Frame {...props} />}
       screenOptions={({ route }) => ({
         headerShown: false,

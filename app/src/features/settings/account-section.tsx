@@ -1,18 +1,22 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../ui/feedback/use-attempt';
 import { Section } from '../../ui/layout/section';
 import { ListRow } from '../../ui/lists/list-row';
 import { AccountRow, SignOutRow, useDevice } from '../account';
+import { useClub } from '../club';
+import { InstallRow } from '../install';
 import { SyncRow } from '../sync';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
   const attempt = useAttempt();
+  const { reach } = useClub();
   return (
-    <Section title={t('account.title')}>
+    <Section title={t(reach === 'server' ? 'account.title' : 'start.thisDevice')}>
       <ListRow
         icon={ArrowLeftRight}
         title={t('club.switch')}
@@ -20,6 +24,7 @@ export function AccountSection(): ReactElement {
         onPress={() => attempt(() => device.clubs.close())}
       />
       <SyncRow />
+      <InstallRow />
       <AccountRow />
       <SignOutRow />
     </Section>

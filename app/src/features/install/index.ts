@@ -1,0 +1,3 @@
+export { InstallRow } from './install-row';
+export { NewVersionNotice } from './new-version-notice';
+export { StorageNotice } from './storage-notice';

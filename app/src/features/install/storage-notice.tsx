@@ -1,0 +1,83 @@
+import type { Syncer } from '@rollbook/client/sync/syncer';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isStorageKept } from '../../platform/storage';
+import { type Action, Button } from '../../ui/buttons';
+import { Banner } from '../../ui/feedback/banner';
+import { Dialog } from '../../ui/feedback/dialog';
+import { NoticeStrip } from '../../ui/feedback/notice-strip';
+import { Text } from '../../ui/text';
+import { useDeviceState } from '../account';
+import { useSync } from '../sync';
+import { InstallRemedy, Remedy } from './remedy';
+import { useFact } from './use-fact';
+import { useReminder } from './use-reminder';
+
+/** Speaks up while entries exist only in a browser that has not promised to keep them. */
+export function StorageNotice(): ReactNode {
+  const { open } = useDeviceState();
+  const isKept = useFact(isStorageKept);
+  if (isKept || !open) return null;
+  return <PendingWarning syncer={open.syncer} />;
+}
+
+function PendingWarning({ syncer }: { syncer: Syncer }): ReactNode {
+  const { t } = useTranslation();
+  const { status, trouble, retry } = useSync(syncer);
+  // Without trouble, an entry is on its way.
+  if (!trouble || status.pending === 0) return null;
+  return (
+    <Warning
+      subject="pending"
+      message={t('install.risk.pending', { count: status.pending })}
+      advice={t('install.risk.sync')}
+      action={{ label: t('install.risk.syncNow'), onPress: retry }}
+    />
+  );
+}
+
+interface WarningProps {
+  /** Each subject is put off by itself. */
+  subject: string;
+  message: string;
+  /** How the entries get to a server. */
+  advice: string;
+  action: Action;
+}
+
+function Warning({ subject, message, advice, action }: WarningProps): ReactElement | null {
+  const { t } = useTranslation();
+  const reminder = useReminder(`storageWarning.${subject}`);
+  const [isOpen, setOpen] = useState(false);
+  if (!reminder.isDue) return null;
+  const close = (): void => setOpen(false);
+  function act(): void {
+    close();
+    action.onPress();
+  }
+  const actions = (
+    <>
+      <Button kind="quiet" label={t('install.risk.later')} onPress={reminder.putOff} />
+      <Button label={t('common.done')} onPress={close} />
+    </>
+  );
+  return (
+    <NoticeStrip>
+      <Banner
+        tone="caution"
+        icon={HardDrive}
+        message={message}
+        action={{ label: t('install.risk.open'), onPress: () => setOpen(true) }}
+      />
+      {isOpen && (
+        <Dialog title={t('install.risk.title')} onClose={close} actions={actions}>
+          <Text tone="muted">{t('install.risk.why')}</Text>
+          <Remedy icon={CloudUpload} text={advice} action={{ ...action, onPress: act }} />
+          <InstallRemedy />
+        </Dialog>
+      )}
+    </NoticeStrip>
+  );
+}
