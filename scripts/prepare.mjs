@@ -5,7 +5,7 @@ import { spawnSync } from 'node:child_process';
 if (process.env.npm_package_resolved) {
   // The package always takes `dist`. In a fresh clone the build installs first, which runs this script again.
   const env = { ...process.env, BUILD_DIR: undefined, npm_package_resolved: undefined };
-  // `npm pack` prints the file's name, which must stay alone on the standard output.
+  // The standard output is left to `npm pack`, which prints the name of the file there.
   const { status } = spawnSync('npm run --silent build', { shell: true, stdio: ['ignore', 2, 2], env });
   process.exit(status ?? 1);
 }
