@@ -4,6 +4,7 @@ import { PNG } from 'pngjs';
 import { createClub, expectCalendar, signIn } from './steps/account';
 import { button, expectProblem, fill, openTab, shown } from './steps/controls';
 import { test } from './world/fixtures';
+import type { Mailbox } from './world/mailbox';
 
 /** Reads the QR code from the screen, as a camera would. */
 async function scanInvite(page: Page) {
@@ -11,6 +12,14 @@ async function scanInvite(page: Page) {
   await button(page, 'Invite an instructor').click();
   const { data, width, height } = PNG.sync.read(await page.getByRole('img', { name: /^QR code/ }).screenshot());
   return jsQR(new Uint8ClampedArray(data), width, height, { inversionAttempts: 'dontInvert' })?.data ?? '';
+}
+
+async function signInToJoin(page: Page, mailbox: Mailbox, email: string) {
+  await fill(page, { 'E-mail address': email });
+  await button(page, 'Send code').click();
+  await fill(page, { 'Sign-in code': await mailbox.takeCode(email) });
+  await button(page, 'Sign in').click();
+  await expect(button(page, 'Join club')).toBeVisible();
 }
 
 test('an invite’s QR code is a link that signs in and joins, once', async ({ newDevice, mailbox, server }) => {
@@ -28,11 +37,7 @@ test('an invite’s QR code is a link that signs in and joins, once', async ({ n
   await page.goto(link);
   await expect(shown(page, 'You are invited to a club. Sign in to join it.')).toBeVisible();
   await page.reload();
-  await fill(page, { 'E-mail address': 'ben@example.com' });
-  await button(page, 'Send code').click();
-  await fill(page, { 'Sign-in code': await mailbox.takeCode('ben@example.com') });
-  await button(page, 'Sign in').click();
-  await expect(page.getByRole('heading', { name: 'You are invited' })).toBeVisible();
+  await signInToJoin(page, mailbox, 'ben@example.com');
   await page.reload();
   await button(page, 'Join club').click();
   await expectCalendar(page);
@@ -45,9 +50,12 @@ test('an invite’s QR code is a link that signs in and joins, once', async ({ n
   await expectCalendar(page);
 
   const { page: latecomer } = await newDevice();
-  await signIn(latecomer, mailbox, 'cleo@example.com');
+  await button(latecomer, 'Start on this device').click();
   await createClub(latecomer, 'South Dojo');
+  await expect(shown(latecomer, 'This club exists only in this browser, which may clear it.')).toBeVisible();
   await latecomer.goto(link);
+  await button(latecomer, 'Sign in to join').click();
+  await signInToJoin(latecomer, mailbox, 'cleo@example.com');
   await button(latecomer, 'Join club').click();
   await expectProblem(latecomer, 'Invite code', /unknown, used or expired/);
 

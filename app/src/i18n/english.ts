@@ -7,6 +7,7 @@ import club from './en/club.json';
 import common from './en/common.json';
 import documents from './en/documents.json';
 import groups from './en/groups.json';
+import install from './en/install.json';
 import instructors from './en/instructors.json';
 import passkeys from './en/passkeys.json';
 import payments from './en/payments.json';
@@ -14,12 +15,17 @@ import periods from './en/periods.json';
 import promotions from './en/promotions.json';
 import reports from './en/reports.json';
 import series from './en/series.json';
+import server from './en/server.json';
 import sessions from './en/sessions.json';
 import settings from './en/settings.json';
+import start from './en/start.json';
 import students from './en/students.json';
 import sync from './en/sync.json';
 
 const subjects = {
+  server,
+  start,
+  install,
   settings,
   charts,
   periods,

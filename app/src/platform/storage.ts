@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '@rollbook/client/ports';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import Storage from 'expo-sqlite/kv-store';
 import { createFact } from './fact';
 import type { StorageClaim } from './storage-claim';
@@ -13,7 +13,12 @@ export const settings: KeyValueStore = {
   remove: (key) => Storage.removeItem(key),
 };
 
-export const secrets: KeyValueStore = { get: getItemAsync, set: setItemAsync, remove: deleteItemAsync };
+export const secrets: KeyValueStore = {
+  get: getItemAsync,
+  // By default a backup would carry the token to another iPhone, and a locked one could not save a renewed token.
+  set: (key, value) => setItemAsync(key, value, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
+  remove: deleteItemAsync,
+};
 
 /** A phone never clears an app's files by itself. */
 export const isStorageKept = createFact(true);

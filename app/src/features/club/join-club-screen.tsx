@@ -1,6 +1,6 @@
 import { joinByInvite } from '@rollbook/client/club/join-club';
 import { acceptInviteRequest, INVITE_CODE_LENGTH, typedCode } from '@rollbook/core/sync/requests';
-import { router, useLocalSearchParams } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../ui/feedback/toast';
@@ -14,18 +14,18 @@ import { useLikelyName, YourNameField } from './your-name-field';
 
 const joining = acceptInviteRequest.shape({ code: typedCode });
 
-export const JoinClubScreen = (): ReactElement => <JoinForm />;
+export const JoinClubScreen = (): ReactElement => <JoinForm back="/my-clubs" />;
 
-/** Where an invite's link leads. The code stays in the address until it is used, so a reload does not lose it. */
-export function InviteScreen(): ReactElement {
-  const { '#': code } = useLocalSearchParams<{ '#'?: string }>();
-  return <JoinForm key={code} linkedCode={code} onJoined={() => router.replace('/')} />;
+interface Props {
+  linkedCode?: string;
+  back: Href;
+  onJoined?(): void;
 }
 
-function JoinForm({ linkedCode, onJoined }: { linkedCode?: string; onJoined?(): void }): ReactElement {
+export function JoinForm({ linkedCode, back, onJoined }: Props): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
-  const { user, open } = useDeviceState();
+  const { user } = useDeviceState();
   const toast = useToast();
   const form = useSchemaForm(joining, { code: linkedCode ?? '', displayName: useLikelyName() });
   const save = useSave(form, async ({ code, displayName }) => {
@@ -36,7 +36,7 @@ function JoinForm({ linkedCode, onJoined }: { linkedCode?: string; onJoined?(): 
   return (
     <FormScreen
       title={t(linkedCode ? 'club.join.invitedTitle' : 'club.join.title')}
-      back={open ? '/' : '/my-clubs'}
+      back={back}
       form={form}
       save={save}
       saveLabel={t('club.join.submit')}

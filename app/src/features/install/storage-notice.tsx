@@ -9,7 +9,7 @@ import { Banner } from '../../ui/feedback/banner';
 import { Dialog } from '../../ui/feedback/dialog';
 import { NoticeStrip } from '../../ui/feedback/notice-strip';
 import { Text } from '../../ui/text';
-import { useDeviceState } from '../account';
+import { useDevice, useDeviceState } from '../account';
 import { useSync } from '../sync';
 import { InstallRemedy, Remedy } from './remedy';
 import { useFact } from './use-fact';
@@ -20,7 +20,21 @@ export function StorageNotice(): ReactNode {
   const { open } = useDeviceState();
   const isKept = useFact(isStorageKept);
   if (isKept || !open) return null;
-  return <PendingWarning syncer={open.syncer} />;
+  if (open.reach === 'device') return <ClubWarning key={open.id} clubId={open.id} />;
+  return open.reach === 'server' && <PendingWarning syncer={open.syncer} />;
+}
+
+function ClubWarning({ clubId }: { clubId: string }): ReactElement {
+  const { t } = useTranslation();
+  const device = useDevice();
+  return (
+    <Warning
+      subject={clubId}
+      message={t('install.risk.club')}
+      advice={t('install.risk.connect')}
+      action={{ label: t('install.risk.connectNow'), onPress: () => device.choose('connecting') }}
+    />
+  );
 }
 
 function PendingWarning({ syncer }: { syncer: Syncer }): ReactNode {
