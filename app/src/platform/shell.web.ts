@@ -6,8 +6,12 @@ import { onWake } from './wake';
 export const restartApp = (): void => location.assign('/');
 
 // A second invite's link differs from the first only after its #. The router would answer by mounting the root again,
-// which then finds the storage taken.
-window.addEventListener('hashchange', () => location.reload());
+// which then finds the storage taken. The router's own history entries all have a state.
+window.addEventListener('popstate', (event) => {
+  if (event.state !== null || !location.hash) return;
+  event.stopImmediatePropagation();
+  location.reload();
+});
 
 /** A version that has been downloaded. It waits until it is started, or until every tab of the app is closed. */
 export const newVersion = createFact<{ start(): void } | null>(null);
