@@ -1,3 +1,5 @@
+import export from './en/export.json';
+
 import account from './en/account.json';
 import attendance from './en/attendance.json';
 import belts from './en/belts.json';
@@ -22,7 +24,7 @@ import start from './en/start.json';
 import students from './en/students.json';
 import sync from './en/sync.json';
 
-const subjects = {
+const subjects = { export,
   server,
   start,
   install,

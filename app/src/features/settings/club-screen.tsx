@@ -5,20 +5,22 @@ import { useClub } from '../club';
 import { DeleteClubSection, InstructorsSection, LeaveClubSection } from '../instructors';
 import { SyncBadge } from '../sync';
 import { AccountSection } from './account-section';
+import { DataSection } from './data-section';
 import { DetailsSection } from './details-section';
 import { TrainingSection } from './training-section';
 
 export function ClubScreen(): ReactElement {
-  const { club } = useClub();
+  const { club, reach } = useClub();
   return (
     <Screen title={club.name} subtitle={club.sport} actions={<SyncBadge />}>
       <MissedRanksBanner />
       <TrainingSection />
-      <InstructorsSection />
+      {reach === 'server' && <InstructorsSection />}
       <DetailsSection />
+      <DataSection />
       <AccountSection />
       <LeaveClubSection />
-      <DeleteClubSection />
+      {reach !== 'demo' && <DeleteClubSection />}
     </Screen>
   );
 }
