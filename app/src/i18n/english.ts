@@ -1,5 +1,3 @@
-import export from './en/export.json';
-
 import account from './en/account.json';
 import attendance from './en/attendance.json';
 import belts from './en/belts.json';
@@ -8,6 +6,7 @@ import charts from './en/charts.json';
 import club from './en/club.json';
 import common from './en/common.json';
 import documents from './en/documents.json';
+import exporting from './en/exporting.json';
 import groups from './en/groups.json';
 import install from './en/install.json';
 import instructors from './en/instructors.json';
@@ -24,7 +23,8 @@ import start from './en/start.json';
 import students from './en/students.json';
 import sync from './en/sync.json';
 
-const subjects = { export,
+const subjects = {
+  exporting,
   server,
   start,
   install,

@@ -9,11 +9,11 @@ export function DataSection(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   return (
-    <Section title={t('export.yourData')}>
+    <Section title={t('exporting.yourData')}>
       <ListRow
         icon={FileOutput}
-        title={t('export.title')}
-        subtitle={t('export.summary')}
+        title={t('exporting.title')}
+        subtitle={t('exporting.summary')}
         chevron
         onPress={() => router.push('/club/export')}
       />
