@@ -3,7 +3,8 @@ import { createServer } from 'node:http';
 import { INTERFACE_PATH } from '@rollbook/server/http/served-paths';
 import getPort from 'get-port';
 import { createProxyServer, proxyUpgrade } from 'httpxy';
-import { exitCode, expo, launch, stopWithParent, tool } from './programs';
+import { runTogether, watchedServer } from './live-programs';
+import { expo, stopWithParent } from './programs';
 
 stopWithParent();
 
@@ -28,15 +29,10 @@ front.on('error', (error) => {
   process.exit(1);
 });
 
-front.listen(port, '127.0.0.1', async () => {
-  const serve = tool('tsx', 'tsx', ['watch', '--clear-screen=false', 'server/src/main.ts', 'serve']);
-  const children = [
-    { ...serve, env: { HOST: '127.0.0.1', PORT: String(serverPort), PUBLIC_URL: address } },
-    expo('start', '--port', String(metroPort)),
-  ].map((program) => launch(program, ['ignore', 'inherit', 'inherit']));
+front.listen(port, '127.0.0.1', () => {
   console.log(`Open ${address}. Edits to the app and the server apply as you save.`);
-
-  const code = await Promise.race(children.map(exitCode));
-  for (const child of children) child.kill();
-  process.exit(code);
+  void runTogether([
+    watchedServer({ HOST: '127.0.0.1', PORT: String(serverPort), PUBLIC_URL: address }),
+    expo('start', '--port', String(metroPort)),
+  ]);
 });

@@ -5,6 +5,7 @@ import { accountRoutes } from './auth/account-routes';
 import { authenticateByDefault, PUBLIC } from './auth/authenticate';
 import type { SendCode } from './auth/mail';
 import { passkeyRoutes } from './auth/passkey-routes';
+import { androidOrigins, type PhoneApps } from './auth/phone-apps';
 import { authRoutes } from './auth/routes';
 import { loadSigningKey } from './auth/signing-key';
 import { clubRoutes } from './clubs/routes';
@@ -12,6 +13,7 @@ import { acceptOnlyJson } from './http/bodies';
 import { answerErrors, EARLY_ERROR_HANDLERS } from './http/errors';
 import { securityHeaders } from './http/security-headers';
 import { webApp } from './http/web-app';
+import { wellKnownRoutes } from './http/well-known';
 import type { GuardSettings } from './limits/guard-settings';
 import { limitRoutes } from './limits/route-limits';
 import { syncRoutes } from './sync/routes';
@@ -31,6 +33,7 @@ interface ServerParts extends Surroundings {
   publicUrl: string;
   webDir: string;
   guards: GuardSettings;
+  phoneApps: PhoneApps;
 }
 
 export async function buildServer({
@@ -41,6 +44,7 @@ export async function buildServer({
   publicUrl,
   webDir,
   guards,
+  phoneApps,
 }: ServerParts): Promise<FastifyInstance> {
   const context = { db, now, guards, key: await loadSigningKey(db) };
   // Fastify's request log stays off: invite codes travel in paths.
@@ -63,7 +67,8 @@ export async function buildServer({
     return { status: 'ok' };
   });
   authRoutes(app, context, sendCode);
-  passkeyRoutes(app, context, { id: new URL(publicUrl).hostname, origins: [publicUrl] });
+  passkeyRoutes(app, context, { id: new URL(publicUrl).hostname, origins: [publicUrl, ...androidOrigins(phoneApps)] });
+  wellKnownRoutes(app, phoneApps);
   accountRoutes(app, context);
   clubRoutes(app, context, publicUrl);
   syncRoutes(app, { db, now });

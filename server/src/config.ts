@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
 import { object, type StringSchema, string } from 'yup';
 import type { MailSettings } from './auth/mail';
+import { PHONE_APP_FIELDS, type PhoneApps, phoneAppsFrom } from './auth/phone-apps';
 import type { DatabaseSettings } from './database/open';
 import { GUARD_FIELDS, type GuardSettings, guardsFrom } from './limits/guard-settings';
 
@@ -13,6 +14,7 @@ export interface Config extends DatabaseSettings {
   webDir: string;
   mail?: MailSettings;
   guards: GuardSettings;
+  phoneApps: PhoneApps;
 }
 
 const HIGHEST_PORT = 65_535;
@@ -46,6 +48,7 @@ const settings = object({
   ),
   MAIL_FROM: string().matches(SENDER, 'MAIL_FROM must look like club@example.org or Club <club@example.org>.'),
   ...GUARD_FIELDS,
+  ...PHONE_APP_FIELDS,
 });
 
 export const SETTING_NAMES = Object.keys(settings.fields);
@@ -65,5 +68,6 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
     databaseUrl: valid.DATABASE_URL,
     mail: valid.SMTP_URL ? { smtpUrl: valid.SMTP_URL, from } : undefined,
     guards: guardsFrom(valid),
+    phoneApps: phoneAppsFrom(valid),
   };
 }

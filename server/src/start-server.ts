@@ -44,6 +44,7 @@ export async function startServer(config: Config, surroundings: Surroundings): P
       ...surroundings,
       db,
       publicUrl: config.publicUrl,
+      phoneApps: config.phoneApps,
       webDir: config.webDir,
       guards: config.guards,
     });

@@ -8,6 +8,7 @@ import common from './en/common.json';
 import documents from './en/documents.json';
 import exporting from './en/exporting.json';
 import groups from './en/groups.json';
+import identity from './en/identity.json';
 import install from './en/install.json';
 import instructors from './en/instructors.json';
 import passkeys from './en/passkeys.json';
@@ -24,6 +25,7 @@ import students from './en/students.json';
 import sync from './en/sync.json';
 
 const subjects = {
+  identity,
   exporting,
   server,
   start,

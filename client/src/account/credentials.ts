@@ -4,8 +4,14 @@ import { type Call, isRefusal, type Patience, type Requester } from '../server/r
 
 const KEY = 'sign-in';
 
-export async function readSignIn(secrets: KeyValueStore): Promise<SignInAnswer | null> {
-  return JSON.parse((await secrets.get(KEY)) ?? 'null');
+/** A token goes to the server that issued it, and to no other. */
+export interface SignIn extends SignInAnswer {
+  serverUrl: string;
+}
+
+export async function readSignIn(secrets: KeyValueStore, serverUrl: string): Promise<SignIn | null> {
+  const signIn: SignIn | null = JSON.parse((await secrets.get(KEY)) ?? 'null');
+  return signIn?.serverUrl === serverUrl ? signIn : null;
 }
 
 /** One account's token. Each account has its own, so a late request never goes out as somebody else. */
@@ -14,7 +20,7 @@ export class Credentials {
   private forgotten = false;
 
   constructor(
-    private signIn: SignInAnswer,
+    private signIn: SignIn,
     private readonly request: Requester,
     private readonly secrets: KeyValueStore,
     private readonly onRejected: () => void,

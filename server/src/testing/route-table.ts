@@ -42,6 +42,8 @@ function aBatch({ clubId, owner }: Scene): RouteCall {
 export const ROUTE_TABLE: Record<string, [Answers, ((scene: Scene) => RouteCall)?]> = {
   'GET /*': [anyone('not_found'), () => ({ address: { '*': 'missing.js' } })],
   'GET /health': [anyone(200)],
+  'GET /.well-known/apple-app-site-association': [anyone('not_found')],
+  'GET /.well-known/assetlinks.json': [anyone('not_found')],
   'POST /auth/code': [anyone(204), ({ owner }) => ({ body: { email: owner.user.email } })],
   'POST /auth/verify': [anyone('unauthorized'), ({ owner }) => ({ body: { email: owner.user.email, code: '1' } })],
   'POST /auth/renew': [signedIn(200)],

@@ -16,7 +16,7 @@ interface TestServerOptions extends Partial<Pick<Config, 'webDir' | 'publicUrl' 
   now?: () => number;
   /** Takes the place of capturing codes for `codeFor`. */
   sendCode?: SendCode;
-  /** TRUST_PROXY, ALLOWED_OWNERS and RATE_LIMIT_SCALE. Rate limits are out of reach unless the last is given. */
+  /** The guards' and the phone apps' settings. Rate limits are out of reach unless RATE_LIMIT_SCALE is given. */
   env?: NodeJS.ProcessEnv;
 }
 
@@ -58,7 +58,7 @@ const A_CLUB = { name: 'North Dojo', sport: 'Judo', currency: 'EUR', timeZone: '
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const database = await createTestDatabase(options.database ?? 'sqlite');
   const { webDir = `${database.dataDir}/web`, publicUrl = 'http://localhost', now = Date.now } = options;
-  const { guards } = readConfig({ RATE_LIMIT_SCALE: '1000000', ...options.env });
+  const { guards, phoneApps } = readConfig({ RATE_LIMIT_SCALE: '1000000', ...options.env });
   const codes = new Map<string, string>();
   const logged: string[] = [];
   const sendCode: SendCode = options.sendCode ?? (async (email, code) => void codes.set(email, code));
@@ -72,6 +72,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
         publicUrl,
         webDir,
         guards,
+        phoneApps,
+        phoneApps,
       },
       { now, sendCode, log: (line) => logged.push(line) },
     );

@@ -41,7 +41,14 @@ export function Cover({ children }: PropsWithChildren): ReactElement {
             </View>
           )}
         </View>
-        <View role="main" style={[styles.leaf, isWide && styles.fill, { paddingBottom: space.xl + insets.bottom }]}>
+        <View
+          role="main"
+          style={[
+            styles.leaf,
+            isWide && styles.fill,
+            { paddingBottom: space.xl + insets.bottom, paddingRight: space.xl + insets.right },
+          ]}
+        >
           <View style={styles.form}>{children}</View>
         </View>
       </ScrollView>

@@ -1,0 +1,5 @@
+/** A browser's Back belongs to its history. */
+export const onBackButton =
+  (_goBack: () => void): (() => void) =>
+  () =>
+    undefined;
