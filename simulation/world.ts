@@ -1,6 +1,8 @@
 import { foundClub } from '@rollbook/client/club/found-club';
 import { rollSeriesForward } from '@rollbook/client/series/derive';
 import { isRefusal, Unreachable } from '@rollbook/client/server/requests';
+import type { ClubStore } from '@rollbook/client/store/club-store';
+import type { Link } from '@rollbook/client/sync/link';
 import { listNotices } from '@rollbook/client/sync/notices';
 import { runSync } from '@rollbook/client/sync/run';
 import { TEST_CLUB } from '@rollbook/client/testing/test-store';
@@ -103,7 +105,7 @@ export class World {
       return trouble && requests === at ? trouble(watched) : watched();
     };
     try {
-      await runSync(device);
+      await runSync(this.watchedLink(device));
       if (atLastRequest.restores === model.restores) model.tellServer(witness);
       witness.hear(atLastRequest.known);
     } catch (error) {
@@ -121,6 +123,25 @@ export class World {
       if (kind === 'overruled') this.overruled.add(keyOf(table, row.id));
       if (kind === 'setAside') this.setAside.add(keyOf(table, row.id));
     }
+  }
+
+  /** What a device does by itself during a sync, such as following a merge, is a deed like any other. */
+  private watchedLink({ store, call, witness }: Device): Link {
+    const write: ClubStore['write'] = async (action) => {
+      const before = await store.read(readSight);
+      const result = await store.write(action);
+      witness.syncs++;
+      for (const change of changesBetween(before, await store.read(readSight))) {
+        this.note(`by itself: ${describeChange(change)}`);
+        this.model.record(witness, change);
+      }
+      witness.syncs++;
+      return result;
+    };
+    return {
+      call,
+      store: new Proxy(store, { get: (_, name) => (name === 'write' ? write : Reflect.get(store, name)) }),
+    };
   }
 
   async close(): Promise<void> {

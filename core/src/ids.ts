@@ -11,4 +11,5 @@ export const markId = (personId: string, sessionId: string): string => v5(person
 export const studentGroupId = (studentId: string, groupId: string): string => v5(studentId, groupId);
 export const occurrenceId = (plannedFor: Day, lineageId: string): string => v5(plannedFor, lineageId);
 export const membershipId = (userId: string, clubId: string): string => v5(userId, clubId);
+export const mergeId = (duplicateId: string): string => v5('merged', duplicateId);
 export const derivedId = (name: string, namespace: string): string => v5(name, namespace);

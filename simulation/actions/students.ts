@@ -1,4 +1,7 @@
 import { addStudent, deleteStudent, editStudent, setStudentStatus } from '@rollbook/client/students/actions';
+import { eraseStudent } from '@rollbook/client/students/erase';
+import { mergeStudents } from '@rollbook/client/students/merge';
+import { NOT_MERGED } from '@rollbook/client/students/merged';
 import type { Actions } from './action';
 
 export const students: Actions = {
@@ -21,5 +24,14 @@ export const students: Actions = {
       await user.keepUndo(setStudentStatus(user.store, id, status === 'active' ? 'archived' : 'active'));
     },
   ],
+  mergeStudents: [
+    2,
+    async (user) => {
+      const duplicateId = await user.pickId('students', NOT_MERGED);
+      const keptId = await user.pickId('students', `${NOT_MERGED} AND id <> '${duplicateId}'`);
+      await user.keepUndo(mergeStudents(user.store, duplicateId, keptId));
+    },
+  ],
+  eraseStudent: [1, async (user) => eraseStudent(user.store, await user.pickId('students', NOT_MERGED))],
   deleteStudent: [3, async (user) => user.keepUndo(deleteStudent(user.store, await user.pickId('students')))],
 };

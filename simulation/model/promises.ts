@@ -1,3 +1,4 @@
+import { mergeId } from '@rollbook/core/ids';
 import { linksFrom, TABLES } from '@rollbook/core/tables/tables';
 import { type Deed, describeChange, valuesOf } from './deeds';
 import type { Model } from './knowledge';
@@ -48,6 +49,7 @@ export class Verdict {
     for (const [key, shown] of this.view) {
       this.checkParents(key, shown);
       this.checkValues(key, shown);
+      this.checkFollowsMerge(key, shown);
     }
   }
 
@@ -115,6 +117,12 @@ export class Verdict {
     }
   }
 
+  private checkFollowsMerge(key: string, { table, row }: Shown): void {
+    if (table === 'merges' || !row.studentId) return;
+    if (this.view.has(keyOf('merges', mergeId(row.studentId as string))))
+      throw new Broken('Entries follow a merge', key);
+  }
+
   /** A value stands until someone writes another. Of those who did not know of each other, any may have been last. */
   private checkValues(key: string, { table, row }: Shown): void {
     const deeds = this.deedsOn(key);
@@ -123,7 +131,15 @@ export class Verdict {
     // A deletion drops the edits that it meets, and an Undo brings back the row as that device had it.
     const binds = (write: Deed): boolean =>
       this.isHeard(write) && !write.followsSeries && deletions.every((deletion) => write.knew.has(deletion));
+    const studentId = table === 'students' ? row.id : row.studentId;
     for (const [name, value] of valuesOf(table, row)) {
+      if (name in TABLES[table].erasedTo && this.view.has(keyOf('erasures', studentId))) {
+        if (value !== 'null' && value !== '"***"') throw new Broken('An erasure stands', `${key} has ${name}=${value}`);
+        continue;
+      }
+      // A row can have been with an erased student on its way.
+      const wasErased = deeds.some((deed) => this.deedsOn(keyOf('erasures', deed.row.studentId)).length > 0);
+      if (name in TABLES[table].erasedTo && wasErased && value === 'null') continue;
       const writes = deeds.filter(({ values }) => values.has(name));
       const binding = writes.filter((write) => binds(write) && (write.kind === 'edit' || deletions.length === 0));
       if (binding.length === 0 || this.overruled.has(key)) continue;

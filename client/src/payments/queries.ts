@@ -3,6 +3,7 @@ import { fullName, type Named, sortByName } from '@rollbook/core/students/names'
 import type { Payment } from '@rollbook/core/tables/tables';
 import { type Day, monthOf, type Period } from '@rollbook/core/time/days';
 import type { Reader } from '../store/reader';
+import { NOT_MERGED } from '../students/merged';
 
 const PAYER_KINDS = ['active', 'visitor', 'archived'] as const;
 
@@ -50,7 +51,7 @@ export const balanceOfStudent = async (db: Reader, studentId: string, today: Day
 /** Active students, then visitors, then archived students, who may still settle up. */
 export async function listPayers(db: Reader, locale?: string): Promise<Payer[]> {
   const people = await db.query<Named & Omit<Payer, 'name'>>(
-    `SELECT id, firstName, lastName, status AS kind FROM students
+    `SELECT id, firstName, lastName, status AS kind FROM students WHERE ${NOT_MERGED}
      UNION ALL SELECT id, name, NULL, 'visitor' FROM visitors ORDER BY id`,
   );
   const payers = sortByName(people, locale).map(({ id, kind, ...name }) => ({ id, kind, name: fullName(name) }));

@@ -1,4 +1,5 @@
 import { RuleError } from '@rollbook/core/problems';
+import { detailsIn, PERSONAL_TABLES, studentFieldOf } from '@rollbook/core/students/erasure';
 import type { Role } from '@rollbook/core/tables/club';
 import { parseRow } from '@rollbook/core/tables/rows';
 import type { WriteContext } from '@rollbook/core/tables/table';
@@ -74,6 +75,7 @@ export class Editor extends Transaction {
   private async write(table: TableName, ids: readonly string[], change: (entry: Entry) => Entry): Promise<AnyRow[]> {
     const entries = await this.entries(table, ids);
     const rows = (await this.change(table, entries, change)).map(({ row }) => row as AnyRow);
+    await this.requireNoErasedDetails(table, rows);
     const edits = entries.flatMap(({ row }, index) => (row ? { before: row, after: rows[index] as AnyRow } : []));
     this.steps.push(
       { table, did: 'add', ids: entries.flatMap(({ id, row }) => (row ? [] : id)) },
@@ -90,6 +92,14 @@ export class Editor extends Transaction {
     }
     if (!mayWrite(this.writeContext.role, table)) throw new RuleError('ownerOnly');
     return this.writeContext;
+  }
+
+  /** The server would drop them without a word. */
+  private async requireNoErasedDetails(table: TableName, rows: readonly AnyRow[]): Promise<void> {
+    if (!PERSONAL_TABLES.includes(table)) return;
+    const erased = new Set<unknown>((await this.rows('erasures')).map(({ id }) => id));
+    const [field] = rows.flatMap((row) => (erased.has(row[studentFieldOf(table)]) ? detailsIn(table, row) : []));
+    if (field) throw new RuleError('detailsErased', field);
   }
 
   private async requireParents(table: TableName, rows: readonly AnyRow[]): Promise<void> {

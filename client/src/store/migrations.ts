@@ -34,6 +34,12 @@ CREATE TABLE students (
   id TEXT PRIMARY KEY, firstName TEXT, lastName TEXT, birthDate TEXT, contact TEXT, joinedOn TEXT, status TEXT,
   notes TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE TABLE erasures (
+  id TEXT PRIMARY KEY, erasedAt INTEGER,
+  updatedAt INTEGER, updatedBy TEXT);
+CREATE TABLE merges (
+  id TEXT PRIMARY KEY, studentId TEXT, intoId TEXT, mergedAt INTEGER,
+  updatedAt INTEGER, updatedBy TEXT);
 CREATE TABLE visitors (
   id TEXT PRIMARY KEY, name TEXT, contact TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);

@@ -7,6 +7,7 @@ import type { Editor } from '../store/editor';
 import { patchSince } from '../store/patch';
 import type { Undo } from '../store/undo';
 import { moveJoinDate } from './join-date';
+import { withMergedIds } from './merged';
 
 type NewStudent = Pick<StudentDetails, 'firstName'> & Partial<StudentDetails>;
 
@@ -42,7 +43,7 @@ export const setStudentStatus = (store: ClubStore, id: string, status: Student['
 
 /** Their marks, payments, promotions and places in groups go too. */
 export const deleteStudent = (store: ClubStore, id: string): Promise<Undo> =>
-  store.writeWithUndo((db) => db.remove('students', [id]));
+  store.writeWithUndo(async (db) => db.remove('students', await withMergedIds(db, id)));
 
 async function changeGroups(db: Editor, studentId: string, before: string[], after: string[]): Promise<void> {
   const left = before.filter((groupId) => !after.includes(groupId));

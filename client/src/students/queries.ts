@@ -9,6 +9,7 @@ import { paymentsOf } from '../payments/queries';
 import { byStudent, currentRanks } from '../promotions/current-ranks';
 import { startingEntries } from '../promotions/starting-belts';
 import type { Reader } from '../store/reader';
+import { NOT_MERGED } from './merged';
 
 export type ListedStudent = Pick<Student, 'id' | 'firstName' | 'lastName' | 'birthDate' | 'joinedOn' | 'status'>;
 export type DirectoryEntry = ListedStudent & { groupIds: string[]; ranks: HeldRank[] };
@@ -19,7 +20,7 @@ const VISITS = "FROM attendance JOIN sessions ON sessions.id = sessionId WHERE s
 /** Archived students too. */
 export async function listStudents(db: Reader, locale?: string): Promise<ListedStudent[]> {
   const students = await db.query<ListedStudent>(
-    'SELECT id, firstName, lastName, birthDate, joinedOn, status FROM students ORDER BY id',
+    `SELECT id, firstName, lastName, birthDate, joinedOn, status FROM students WHERE ${NOT_MERGED} ORDER BY id`,
   );
   return sortByName(students, locale);
 }

@@ -1,6 +1,5 @@
-import { markId, studentGroupId } from '@rollbook/core/ids';
 import { RuleError } from '@rollbook/core/problems';
-import { type AnyRow, TABLES, type TableName } from '@rollbook/core/tables/tables';
+import { type AnyRow, TABLES, type TableName, tableOf } from '@rollbook/core/tables/tables';
 import { holdSession } from '../attendance/actions';
 import { deriveOccurrences } from '../series/derive';
 import type { ClubStore } from '../store/club-store';
@@ -25,7 +24,8 @@ export const reassignNotice = (store: ClubStore, id: number, studentId: string):
   settle(store, id, async (db, { table, row }) => {
     await db.get('students', studentId);
     const noVisitor = { visitorId: null, visitorName: null, visitorContact: null, isVisitor: false };
-    await save(db, table, { ...row, ...noVisitor, studentId, id: idFor(table, row, studentId) });
+    const moved = { ...row, ...noVisitor, studentId };
+    await save(db, table, { ...moved, id: tableOf(table).idOf?.(moved) ?? row.id });
   });
 
 export async function discardNotice(store: ClubStore, notice: Notice): Promise<Undo> {
@@ -45,12 +45,6 @@ function settle(store: ClubStore, id: number, fix: (db: Editor, notice: Notice) 
     await fix(db, notice);
     await db.query('DELETE FROM notices WHERE id = ?', [id]);
   });
-}
-
-function idFor(table: TableName, row: AnyRow, studentId: string): string {
-  if (table === 'attendance') return markId(studentId, row.sessionId as string);
-  if (table === 'studentGroups') return studentGroupId(studentId, row.groupId as string);
-  return row.id;
 }
 
 async function save(db: Editor, table: TableName, row: AnyRow): Promise<void> {

@@ -56,6 +56,8 @@ export function generateClub({ size, seed, today, clubId, ownerId }: SampleOptio
     ],
     ...academyRows(clubId),
     students: members.map(({ student }) => student),
+    erasures: [],
+    merges: [],
     visitors: visitors.map(({ person }) => person),
     studentGroups: members.flatMap((member) => placesInGroups(member, clubId)),
     promotions: visits.flatMap((member) => promotionsOf(setting, member)),

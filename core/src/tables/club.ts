@@ -32,6 +32,7 @@ export const clubs = table(
   },
   {
     writer: 'owner',
+    permanent: true,
     setByServer: ['ownerId', 'createdAt'],
     defaults: ({ userId, now }) => ({ ownerId: userId, createdAt: now }),
   },

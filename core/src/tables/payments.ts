@@ -20,6 +20,7 @@ export const payments = table(
   },
   {
     parents: [belongsTo('studentId', 'students'), belongsTo('visitorId', 'visitors')],
+    erasedTo: { note: null },
     together: [
       ['studentId', 'visitorId'],
       ['amountMinor', 'currency'],

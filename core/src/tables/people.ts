@@ -1,17 +1,40 @@
-import { studentGroupId } from '../ids';
+import { mergeId, studentGroupId } from '../ids';
 import { MOST_STRIPES } from './club';
-import { choice, day, flag, id, integer, LENGTHS, listOf, optional, text } from './fields';
+import { choice, day, flag, id, integer, LENGTHS, listOf, moment, optional, text } from './fields';
 import { belongsTo, table } from './table';
 
-export const students = table({
-  firstName: text(LENGTHS.name),
-  lastName: optional(text(LENGTHS.name)),
-  birthDate: optional(day()),
-  contact: optional(text(LENGTHS.line)),
-  joinedOn: day(),
-  status: choice(['active', 'archived']).default('active'),
-  notes: optional(text(LENGTHS.notes)),
-});
+export const students = table(
+  {
+    firstName: text(LENGTHS.name),
+    lastName: optional(text(LENGTHS.name)),
+    birthDate: optional(day()),
+    contact: optional(text(LENGTHS.line)),
+    joinedOn: day(),
+    status: choice(['active', 'archived']).default('active'),
+    notes: optional(text(LENGTHS.notes)),
+  },
+  {
+    // The same in every language, since the server writes it too.
+    erasedTo: { firstName: '***', lastName: null, birthDate: null, contact: null, notes: null },
+  },
+);
+
+/** Its id is the student's. It outlives their deletion, so that no Restore or old device brings the details back. */
+export const erasures = table(
+  { erasedAt: moment() },
+  { addOnly: true, permanent: true, defaults: ({ now }) => ({ erasedAt: now }) },
+);
+
+/** Says that a student is a duplicate of another, to whom their entries now go. */
+export const merges = table(
+  { studentId: id(), intoId: id(), mergedAt: moment() },
+  {
+    addOnly: true,
+    parents: [belongsTo('studentId', 'students')],
+    idOf: ({ studentId }) => mergeId(studentId),
+    defaults: ({ now }) => ({ mergedAt: now }),
+  },
+);
 
 export const visitors = table({
   name: text(LENGTHS.visitorName),
@@ -23,9 +46,7 @@ export const studentGroups = table(
   {
     addOnly: true,
     parents: [belongsTo('studentId', 'students'), belongsTo('groupId', 'groups')],
-    rules: [
-      { field: 'id', problem: 'notDerivedId', holds: (row) => row.id === studentGroupId(row.studentId, row.groupId) },
-    ],
+    idOf: ({ studentId, groupId }) => studentGroupId(studentId, groupId),
   },
 );
 
@@ -48,6 +69,7 @@ export const promotions = table(
   },
   {
     parents: [belongsTo('studentId', 'students')],
+    erasedTo: { note: null },
     together: [
       ['toRankId', 'stripes'],
       ['date', 'priorSessionIds'],

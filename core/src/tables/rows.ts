@@ -21,7 +21,7 @@ export const fieldsOf = (table: TableName): readonly string[] => FIELD_NAMES.get
  * drops unknown fields. Throws a `RuleError` for the first fault.
  */
 export function parseRow<T extends TableName>(table: T, input: Record<string, unknown>, context: WriteContext): Row<T> {
-  const { rules, defaults } = tableOf(table);
+  const { rules, defaults, idOf } = tableOf(table);
   const fallbacks: Record<string, unknown> = defaults(context);
   const row: Record<string, unknown> = {};
   for (const field of FIELD_CHECKS.get(table) ?? []) {
@@ -31,6 +31,7 @@ export function parseRow<T extends TableName>(table: T, input: Record<string, un
   }
   const broken = rules.find((rule) => !rule.holds(row as AnyRow));
   if (broken) throw new RuleError(broken.problem, broken.field);
+  if ((idOf?.(row as AnyRow) ?? row.id) !== row.id) throw new RuleError('notDerivedId', 'id');
   return row as Row<T>;
 }
 

@@ -119,12 +119,8 @@ export const attendance = table(
         problem: 'studentOrVisitor',
         holds: (row) => !row.studentId || !(row.isVisitor || row.visitorId),
       },
-      {
-        field: 'id',
-        problem: 'notDerivedId',
-        holds: (row) => !row.studentId || row.id === markId(row.studentId, row.sessionId),
-      },
     ],
+    idOf: ({ studentId, sessionId }) => studentId && markId(studentId, sessionId),
     defaults: ({ userId, now }) => ({ markedBy: userId, markedAt: now }),
   },
 );

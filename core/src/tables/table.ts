@@ -24,6 +24,12 @@ interface Traits<Row> {
   parents: readonly Parent[];
   /** Added and removed, never edited: the first row under an id stands. */
   addOnly: boolean;
+  /** No row of it is ever deleted. */
+  permanent: boolean;
+  /** The id that a row must have, where two devices can both create it. Null for a row whose id is free. */
+  idOf?(row: Row): string | null;
+  /** The personal fields, and what each becomes when its student is erased. */
+  erasedTo: Partial<Row>;
   /** Fields that only make sense together, and so merge as one. */
   together: readonly (readonly (keyof Row & string)[])[];
   /** Fields that a push cannot change. */
@@ -56,6 +62,8 @@ export function table<Shape extends ObjectShape>(
     writer: 'member',
     parents: [],
     addOnly: false,
+    permanent: false,
+    erasedTo: {},
     together: [],
     setByServer: [],
     rules: [],

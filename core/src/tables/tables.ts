@@ -1,7 +1,7 @@
 import type { InferType, ObjectShape } from 'yup';
 import { clubs, groups, memberships, programmes, type Role, ranks } from './club';
 import { payments } from './payments';
-import { promotions, studentGroups, students, visitors } from './people';
+import { erasures, merges, promotions, studentGroups, students, visitors } from './people';
 import { attendance, series, sessions } from './sessions';
 import type { Parent, Table } from './table';
 
@@ -12,7 +12,9 @@ export const TABLES = {
   programmes,
   ranks,
   groups,
+  erasures,
   students,
+  merges,
   visitors,
   studentGroups,
   promotions,

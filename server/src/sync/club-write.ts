@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PERSONAL_TABLES, studentFieldOf, withoutDetails } from '@rollbook/core/students/erasure';
 import { type StampedRow, stampCreation, stampEdit } from '@rollbook/core/sync/stamps';
 import { toColumns } from '@rollbook/core/tables/columns';
 import type { AnyRow, Row, TableName } from '@rollbook/core/tables/tables';
@@ -109,7 +110,11 @@ export class ClubWrite {
       trx,
       table,
       ['clubId', 'id'],
-      rows.map((row) => ({ clubId, counter: this.take(row.updatedAt), ...toColumns(table, row) })),
+      (await this.withoutErasedDetails(table, rows)).map((row) => ({
+        clubId,
+        counter: this.take(row.updatedAt),
+        ...toColumns(table, row),
+      })),
     );
     await trx('deletions')
       .where({ clubId, tableName: table })
@@ -121,6 +126,7 @@ export class ClubWrite {
         ),
       )
       .delete();
+    if (table === 'erasures') await this.erase(rows.map(({ id }) => id));
   }
 
   /** Leaves nothing of rows but their ids and when they were deleted. */
@@ -176,6 +182,19 @@ export class ClubWrite {
       });
     if (this.hasWritten) await wakeOnCommit(this.trx, clubId);
     return history;
+  }
+
+  /** Every write passes through here, so an erasure beats any edit, Restore or offer that follows it. */
+  private async withoutErasedDetails(table: TableName, rows: readonly StampedRow[]): Promise<readonly StampedRow[]> {
+    if (!PERSONAL_TABLES.includes(table)) return rows;
+    const studentOf = (row: AnyRow): string => (row[studentFieldOf(table)] as string | null) ?? '';
+    const erased = await this.find('erasures', [...new Set(rows.map(studentOf))]);
+    return rows.map((row) => (erased.has(studentOf(row)) ? withoutDetails(table, row) : row));
+  }
+
+  private async erase(studentIds: readonly string[]): Promise<void> {
+    for (const table of PERSONAL_TABLES)
+      await this.put(table, await this.findBy(table, studentFieldOf(table), studentIds));
   }
 
   private take(stamp: number): number {

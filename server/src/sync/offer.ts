@@ -4,7 +4,7 @@ import type { StampedRow } from '@rollbook/core/sync/stamps';
 import { fieldsLost, joinVersions, newerOf, outlives } from '@rollbook/core/sync/versions';
 import type { OfferAnswer } from '@rollbook/core/sync/wire';
 import { toColumns } from '@rollbook/core/tables/columns';
-import { DELETION_ORDER, linksTo, mayWrite, TABLE_NAMES, type TableName } from '@rollbook/core/tables/tables';
+import { DELETION_ORDER, linksTo, mayWrite, TABLE_NAMES, TABLES, type TableName } from '@rollbook/core/tables/tables';
 import type { Knex } from 'knex';
 import { requireKnownHistory } from './access';
 import type { Author } from './club-write';
@@ -23,7 +23,7 @@ export function takeOffer(db: Knex, author: Author, query: SyncQuery, offer: Off
 
     if (role === 'owner') await repeatRemovals(incoming);
     for (const table of TABLE_NAMES.filter(allowed)) await joinRows(incoming, table, overruled);
-    for (const table of DELETION_ORDER.filter((name) => allowed(name) && name !== 'clubs')) {
+    for (const table of DELETION_ORDER.filter((name) => allowed(name) && !TABLES[name].permanent)) {
       await joinDeletions(incoming, table, offeredDeletions(incoming, offer, table), overruled);
     }
     await holdMarkedSessions(incoming);

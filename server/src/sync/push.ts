@@ -109,7 +109,7 @@ async function saveRows(incoming: Incoming, table: TableName, pushed?: TableBatc
 async function deleteRows({ write, batch, role }: Incoming, table: TableName, pushed?: TableBatch): Promise<void> {
   if (!pushed?.deleted.size) return;
   const ids = [...pushed.deleted.keys()];
-  const forbidden = table === 'clubs' ? 'notDeletable' : !mayWrite(role, table) && 'ownerOnly';
+  const forbidden = TABLES[table].permanent ? 'notDeletable' : !mayWrite(role, table) && 'ownerOnly';
   const kept = forbidden
     ? ids
     : [

@@ -4,6 +4,8 @@ import { fullName } from '@rollbook/core/students/names';
 import type { Student } from '@rollbook/core/tables/tables';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +17,9 @@ import { useAttempt } from '../../ui/feedback/use-attempt';
 import { Menu } from '../../ui/menu';
 import { Text } from '../../ui/text';
 import { useClub, useClubQuery } from '../club';
+import { MergeDialog } from './merge-dialog';
 import { useArchive } from './use-archive';
+import { useErase } from './use-erase';
 
 interface Props {
   student: Student;
@@ -72,6 +76,8 @@ export function StudentMenu({ student, onDeleted }: Props): ReactElement {
   const { t } = useTranslation();
   // Kept by id, so that a sync which puts another student on show cannot turn the question on them.
   const [askedId, setAskedId] = useState<string>();
+  const [mergingId, setMergingId] = useState<string>();
+  const erase = useErase(student);
   const archive = useArchive(student);
   return (
     <>
@@ -79,9 +85,12 @@ export function StudentMenu({ student, onDeleted }: Props): ReactElement {
         label={t('common.more')}
         items={[
           { ...archive, icon: student.status === 'active' ? Archive : ArchiveRestore },
+          { label: t('identity.merge.action'), icon: Merge, onPress: () => setMergingId(student.id) },
+          { ...erase, icon: Eraser, danger: true },
           { label: t('students.delete.action'), icon: Trash, danger: true, onPress: () => setAskedId(student.id) },
         ]}
       />
+      {mergingId === student.id && <MergeDialog student={student} onClose={() => setMergingId(undefined)} />}
       {askedId === student.id && (
         <DeleteDialog student={student} onDeleted={onDeleted} onClose={() => setAskedId(undefined)} />
       )}

@@ -1,5 +1,6 @@
 import { listGroups } from '@rollbook/client/groups/queries';
 import type { RankRecord } from '@rollbook/client/promotions/queries';
+import { isErased } from '@rollbook/client/students/erase';
 import { groupIdsOf, visitsOf } from '@rollbook/client/students/queries';
 import { ageOn } from '@rollbook/core/students/details';
 import { dayOf } from '@rollbook/core/time/days';
@@ -7,6 +8,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Cake from 'lucide-react-native/icons/cake';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import Eraser from 'lucide-react-native/icons/eraser';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Phone from 'lucide-react-native/icons/phone';
@@ -31,13 +33,17 @@ export function StudentOverview({ record }: { record: RankRecord }): ReactElemen
   const { today } = useClub();
   const { id, status, birthDate, contact, joinedOn, notes } = record.student;
   const toggleArchive = useArchive(record.student);
+  const erased = useClubQuery(isErased, id);
   const visits = useClubQuery(visitsOf, id, 1);
   const last = visits?.latest[0];
   const groupIds = useClubQuery(groupIdsOf, id);
   const groups = useClubQuery(listGroups)?.filter((group) => groupIds?.includes(group.id)) ?? [];
   return (
     <Column gap="lg">
-      {status === 'archived' && <Banner icon={Archive} message={t('students.archive.notice')} action={toggleArchive} />}
+      {erased && <Banner icon={Eraser} message={t('identity.erase.notice')} />}
+      {status === 'archived' && erased === false && (
+        <Banner icon={Archive} message={t('students.archive.notice')} action={toggleArchive} />
+      )}
       <RankCards record={record} />
       {visits && (
         <Section>

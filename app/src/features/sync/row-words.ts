@@ -32,6 +32,8 @@ export function createRowWords(t: TFunction, format: Format): RowWords {
     ranks: ({ name }) => t('sync.rows.ranks', { name }),
     groups: ({ name }) => t('sync.rows.groups', { name }),
     students: (student) => t('sync.rows.students', { name: fullName(student) }),
+    erasures: () => t('sync.rows.erasures'),
+    merges: (_, { person = unknown }) => t('sync.rows.merges', { person }),
     visitors: ({ name }) => t('sync.rows.visitors', { name }),
     studentGroups: (_, { person = unknown, group = unknown }) => t('sync.rows.studentGroups', { person, group }),
     promotions: ({ isStart }, { person = unknown, rank = unknown }) =>

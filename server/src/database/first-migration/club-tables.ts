@@ -52,6 +52,8 @@ const SYNCED_TABLES: Record<string, { columns: Columns; indexed?: string[] }> = 
       ...EDIT_STAMPS,
     },
   },
+  erasures: { columns: { erasedAt: 'bigInteger' } },
+  merges: { columns: { studentId: 'text', intoId: 'text', mergedAt: 'bigInteger' }, indexed: ['studentId'] },
   visitors: { columns: { name: 'text', contact: 'text', ...EDIT_STAMPS } },
   studentGroups: { columns: { studentId: 'text', groupId: 'text' }, indexed: ['studentId', 'groupId'] },
   promotions: {

@@ -1,0 +1,75 @@
+import { mergeStudents } from '@rollbook/client/students/merge';
+import { listStudents, lostWithStudent } from '@rollbook/client/students/queries';
+import { foldText, fullName } from '@rollbook/core/students/names';
+import type { Student } from '@rollbook/core/tables/tables';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { Button } from '../../ui/buttons';
+import { Dialog } from '../../ui/feedback/dialog';
+import { useToast } from '../../ui/feedback/toast';
+import { useAttempt } from '../../ui/feedback/use-attempt';
+import { Select } from '../../ui/forms/select-field';
+import { Column } from '../../ui/layout/stack';
+import { Text } from '../../ui/text';
+import { useClub, useClubQuery } from '../club';
+
+function WhatMoves({ studentId }: { studentId: string }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const history = useClubQuery(lostWithStudent, studentId);
+  if (!history) return null;
+  const sum = format.list(history.paid.map(({ amountMinor, currency }) => format.money(amountMinor, currency)));
+  const paid = sum ? t('students.delete.paid', { sum }) : t('students.delete.nothingPaid');
+  return <Text role="status">{t('identity.merge.moves', { count: history.visits, paid })}</Text>;
+}
+
+export function MergeDialog({ student, onClose }: { student: Student; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { store } = useClub();
+  const toast = useToast();
+  const attempt = useAttempt();
+  const name = fullName(student);
+  const others = useClubQuery(listStudents, format.locale)?.filter(({ id }) => id !== student.id) ?? [];
+  const [chosenId, choose] = useState<string>();
+  const duplicateId = chosenId ?? others.find((other) => foldText(fullName(other)) === foldText(name))?.id;
+
+  async function merge(id: string): Promise<void> {
+    onClose();
+    const undo = await mergeStudents(store, id, student.id);
+    toast(t('identity.merge.done', { name }), { label: t('common.undo'), onPress: () => attempt(undo) });
+  }
+
+  return (
+    <Dialog
+      title={t('identity.merge.title', { name })}
+      onClose={onClose}
+      actions={
+        <>
+          <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
+          <Button
+            label={t('identity.merge.confirm')}
+            disabled={!duplicateId}
+            onPress={() => duplicateId && attempt(() => merge(duplicateId))}
+          />
+        </>
+      }
+    >
+      <Text tone="muted">{t('identity.merge.intro', { name })}</Text>
+      <Column gap="xs">
+        <Text variant="strong">{t('identity.merge.duplicate')}</Text>
+        <Select
+          aria={{ 'aria-label': t('identity.merge.duplicate'), 'aria-invalid': false }}
+          value={duplicateId ?? null}
+          options={others.map((other) => ({
+            value: other.id,
+            label: t('identity.merge.joined', { name: fullName(other), day: format.day(other.joinedOn) }),
+          }))}
+          onChange={choose}
+        />
+      </Column>
+      {duplicateId && <WhatMoves studentId={duplicateId} />}
+    </Dialog>
+  );
+}

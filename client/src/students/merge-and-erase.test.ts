@@ -1,0 +1,145 @@
+import { ALL_TIME } from '@rollbook/core/time/days';
+import { DATABASES, startTestServer } from '@rollbook/server/testing/test-server';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { markStudent } from '../attendance/actions';
+import { attendanceByDay, incomeByDay } from '../reports/queries';
+import { startTestClub } from '../testing/test-club';
+import { deleteStudent, editStudent } from './actions';
+import { eraseStudent } from './erase';
+import { mergeStudents } from './merge';
+import { listStudents } from './queries';
+
+describe.each(DATABASES)('on %s', (database) => {
+  let server, club, a, b, mara, twin, sessions;
+  beforeAll(async () => {
+    server = await startTestServer({ database });
+  });
+  afterAll(() => server.close());
+
+  const pay = (device, { id }, amountMinor, note = null) =>
+    device.create('payments', { studentId: id, amountMinor, note, method: 'cash', paidOn: '2027-03-01' });
+  const sync = async (...devices) => {
+    for (const device of devices) await device.sync();
+  };
+
+  // Mara attended sessions 0 and 1, and her duplicate 1 and 2.
+  beforeEach(async () => {
+    club = await startTestClub(server);
+    ({ a, b, student: mara } = club);
+    twin = await a.create('students', { firstName: 'Marah', contact: '0151 secret', joinedOn: '2025-09-01' });
+    const times = (day) => ({ title: 'Class', startsAt: `2027-03-0${day}T18:00`, endsAt: `2027-03-0${day}T19:00` });
+    sessions = await a.store.write((db) => db.createAll('sessions', [1, 2, 3, 4].map(times)));
+    for (const [index, { id }] of [
+      [0, mara],
+      [1, mara],
+      [1, twin],
+      [2, twin],
+    ]) {
+      await markStudent(a.store, sessions[index].id, id);
+    }
+    await pay(a, mara, 100);
+    await pay(a, twin, 200, 'secret note');
+    await sync(a, b);
+  });
+
+  async function histories(device) {
+    const [marks, payments] = [await device.all('attendance'), await device.all('payments')];
+    const result = {};
+    for (const { id, firstName } of await device.store.read(listStudents)) {
+      result[firstName] = {
+        attended: marks
+          .flatMap((mark) => (mark.studentId === id ? sessions.findIndex((s) => s.id === mark.sessionId) : []))
+          .sort(),
+        paid: payments.flatMap((payment) => (payment.studentId === id ? payment.amountMinor : [])).sort(),
+      };
+    }
+    return result;
+  }
+  async function expectEverywhere(expected) {
+    for (const device of await club.everywhere()) expect(await histories(device)).toEqual(expected);
+  }
+  const bothOrders = test.each(['a', 'b']);
+
+  describe('merging', () => {
+    test('keeps both histories without double marks, and Undo parts them again', async () => {
+      const before = await histories(a);
+      const undo = await mergeStudents(a.store, twin.id, mara.id);
+      await expectEverywhere({ Mara: { attended: [0, 1, 2], paid: [100, 200] } });
+      expect(await b.find('students', mara.id)).toMatchObject({ contact: '0151 secret', joinedOn: '2025-09-01' });
+      await undo();
+      await expectEverywhere(before);
+    });
+
+    bothOrders('is followed by entries that arrive late, with %s first', async (first) => {
+      await markStudent(b.store, sessions[0].id, twin.id);
+      await markStudent(b.store, sessions[3].id, twin.id);
+      await pay(b, twin, 300);
+      await mergeStudents(a.store, twin.id, mara.id);
+      await sync(club[first]);
+      await expectEverywhere({ Mara: { attended: [0, 1, 2, 3], paid: [100, 200, 300] } });
+    });
+
+    test('in opposite directions on two devices leaves one active student with everything', async () => {
+      await mergeStudents(a.store, twin.id, mara.id);
+      await mergeStudents(b.store, mara.id, twin.id);
+      await expectEverywhere({ Mara: { attended: [0, 1, 2], paid: [100, 200] } });
+      expect(await a.find('students', mara.id)).toMatchObject({ status: 'active' });
+    });
+
+    test('into a student whom a colleague has deleted is called off', async () => {
+      await mergeStudents(a.store, twin.id, mara.id);
+      await deleteStudent(b.store, mara.id);
+      await sync(b);
+      await expectEverywhere({ Marah: { attended: [1, 2], paid: [200] } });
+    });
+  });
+
+  describe('erasing', () => {
+    const totals = (device) =>
+      device.store.read((db) => Promise.all([attendanceByDay(db, ALL_TIME), incomeByDay(db, ALL_TIME)]));
+
+    async function expectNoTrace() {
+      const stored = [];
+      for (const device of await club.everywhere()) {
+        const tables = await device.store.read((db) => db.query("SELECT name FROM sqlite_master WHERE type = 'table'"));
+        for (const { name } of tables) stored.push(await device.store.read((db) => db.query(`SELECT * FROM ${name}`)));
+      }
+      for (const table of ['students', 'payments']) stored.push(await server.db(table).where({ clubId: a.clubId }));
+      expect(JSON.stringify(stored)).toContain('***');
+      expect(JSON.stringify(stored)).not.toMatch(/Marah|secret/);
+    }
+
+    bothOrders('beats pending edits and keeps the totals, with %s first', async (first) => {
+      await editStudent(b.store, twin, { notes: 'secret allergy' });
+      await pay(b, twin, 300, 'secret cheque');
+      const before = await totals(b);
+      await eraseStudent(a.store, twin.id);
+      await sync(club[first]);
+      await expectNoTrace();
+      expect(await totals(a)).toEqual(before);
+    });
+
+    bothOrders('reaches a deleted copy, with %s first', async (first) => {
+      await deleteStudent(b.store, twin.id);
+      await eraseStudent(a.store, twin.id);
+      await sync(club[first]);
+      await expectNoTrace();
+    });
+
+    test('survives a server restore, and reaches a merged duplicate', async () => {
+      await mergeStudents(a.store, twin.id, mara.id);
+      await sync(a, b);
+      const restore = await server.backUp(a.clubId);
+      await eraseStudent(a.store, mara.id);
+      await sync(a);
+      await restore();
+      await sync(b);
+      await expectNoTrace();
+    });
+
+    test('refuses new details, where the server would drop them unseen', async () => {
+      await eraseStudent(a.store, twin.id);
+      await expect(pay(a, twin, 300, 'A note')).rejects.toMatchObject({ problem: 'detailsErased', field: 'note' });
+    });
+  });
+});

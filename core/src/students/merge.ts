@@ -1,0 +1,30 @@
+import { LENGTHS } from '../tables/fields';
+import type { Student } from '../tables/tables';
+
+function both(kept: string | null, other: string | null, separator: string, longest: number): string | null {
+  if (!kept || !other || kept.includes(other)) return kept ?? other;
+  const joined = kept + separator + other;
+  return joined.length <= longest ? joined : kept;
+}
+
+/** What two records of one person become: the kept one's details, with its gaps filled from the other. */
+export const mergedDetails = (kept: Student, other: Student): Partial<Student> => ({
+  lastName: kept.lastName ?? other.lastName,
+  birthDate: kept.birthDate ?? other.birthDate,
+  contact: both(kept.contact, other.contact, ', ', LENGTHS.line),
+  notes: both(kept.notes, other.notes, '\n\n', LENGTHS.notes),
+  joinedOn: [kept.joinedOn, other.joinedOn].sort()[0],
+  status: other.status === 'active' ? 'active' : kept.status,
+});
+
+/** Follows merges to the student who stands for this one now. Null if they lead in a circle. */
+export function survivorOf(studentId: string, mergedInto: ReadonlyMap<string, string>): string | null {
+  const passed = new Set<string>();
+  let id = studentId;
+  for (let next = mergedInto.get(id); next; next = mergedInto.get(id)) {
+    if (passed.has(id)) return null;
+    passed.add(id);
+    id = next;
+  }
+  return id;
+}
