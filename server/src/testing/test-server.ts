@@ -73,7 +73,6 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
         webDir,
         guards,
         phoneApps,
-        phoneApps,
       },
       { now, sendCode, log: (line) => logged.push(line) },
     );
