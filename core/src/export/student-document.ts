@@ -1,0 +1,120 @@
+import { html } from 'hono/html';
+import { type BeltWord, belt } from '../documents/belt';
+import { fileNameOf } from '../documents/file-name';
+import { aside, type Content, lines, tag, typed } from '../documents/markup';
+import { type Letterhead, type PageWord, type Printable, page } from '../documents/page';
+import { amounts, type Column, facts, figures, note, section, table } from '../documents/parts';
+import type { Wording } from '../documents/wording';
+import type { Money } from '../money/totals';
+import type { HeldRank } from '../promotions/history';
+import { fullName } from '../students/names';
+import type { PaymentMethod } from '../tables/payments';
+import type { Payment, Promotion, Rank, Session, Student } from '../tables/tables';
+import { type Day, dayOf } from '../time/days';
+
+export interface StudentReport {
+  letterhead: Letterhead;
+  student: Student;
+  groups: string[];
+  belts: HeldRank[];
+  promotions: (Promotion & { rank: Rank | undefined })[];
+  payments: Payment[];
+  paid: Money[];
+  visits: Pick<Session, 'title' | 'startsAt' | 'endsAt' | 'status'>[];
+}
+
+type StudentWording = Wording<
+  | PageWord
+  | BeltWord
+  | `exporting.columns.${'birthDate' | 'contact' | 'groups' | 'joined' | 'status' | 'notes' | 'belt' | 'startingBelt'}`
+  | `exporting.columns.${'date' | 'time' | 'class' | 'paidOn' | 'amount' | 'method' | 'forMonth' | 'note'}`
+  | `exporting.cells.${'active' | 'archived'}`
+  | `exporting.sheets.${'attendance' | 'payments' | 'promotions'}`
+  | `exporting.student.${'kind' | 'none' | 'classesBefore'}`
+  | `documents.monthly.${'visits' | 'paid'}`
+  | `payments.methods.${PaymentMethod}`
+  | 'sessions.standings.cancelled'
+>;
+
+const paragraphs = (text: string | null): Content => text && lines(text.split('\n').map(typed));
+
+function histories({ promotions, payments, visits }: StudentReport, wording: StudentWording): Content {
+  const { t, format } = wording;
+  const dated = <Row>(heading: string, dayIn: (row: Row) => Day): Column<Row> => ({
+    heading,
+    percent: 22,
+    cell: (row) => format.day(dayIn(row), 'long'),
+  });
+  const listed = <Row>(title: string, rows: readonly Row[], columns: Column<Row>[]): Content =>
+    section(title, rows.length > 0 ? table(columns, rows) : note(t('exporting.student.none')));
+  return [
+    listed(t('exporting.sheets.promotions'), promotions, [
+      dated(t('exporting.columns.date'), ({ date }) => date),
+      {
+        heading: t('exporting.columns.belt'),
+        percent: 46,
+        cell: ({ rank, stripes, isStart }) =>
+          html`${rank && belt({ rank, stripes }, wording)}${isStart && tag(t('exporting.columns.startingBelt'))}`,
+      },
+      {
+        heading: t('exporting.columns.note'),
+        cell: ({ note, classesBefore: count }) => [
+          paragraphs(note),
+          count > 0 && aside(t('exporting.student.classesBefore', { count })),
+        ],
+      },
+    ]),
+    listed(t('exporting.sheets.payments'), payments, [
+      dated(t('exporting.columns.paidOn'), ({ paidOn }) => paidOn),
+      { heading: t('exporting.columns.method'), percent: 13, cell: ({ method }) => t(`payments.methods.${method}`) },
+      {
+        heading: t('exporting.columns.forMonth'),
+        percent: 20,
+        cell: ({ periodMonth }) => periodMonth && format.month(periodMonth),
+      },
+      { heading: t('exporting.columns.note'), cell: ({ note }) => paragraphs(note) },
+      {
+        heading: t('exporting.columns.amount'),
+        isFigure: true,
+        cell: ({ amountMinor, currency }) => format.money(amountMinor, currency),
+      },
+    ]),
+    listed(t('exporting.sheets.attendance'), visits, [
+      dated(t('exporting.columns.date'), ({ startsAt }) => dayOf(startsAt)),
+      { heading: t('exporting.columns.time'), percent: 24, cell: (visit) => format.span(visit) },
+      {
+        heading: t('exporting.columns.class'),
+        cell: ({ title, status }) =>
+          html`${typed(title)}${status === 'cancelled' && tag(t('sessions.standings.cancelled'))}`,
+      },
+    ]),
+  ];
+}
+
+/** All that the club holds on one student, to hand to that student. */
+export function studentDocument(report: StudentReport, wording: StudentWording): Printable {
+  const { t, format } = wording;
+  const { letterhead, student, groups, belts, visits, paid } = report;
+  const body = [
+    facts([
+      [t('exporting.columns.birthDate'), student.birthDate && format.day(student.birthDate, 'long')],
+      [t('exporting.columns.contact'), student.contact && typed(student.contact)],
+      [t('exporting.columns.joined'), format.day(student.joinedOn, 'long')],
+      [
+        t('exporting.columns.status'),
+        t(student.status === 'active' ? 'exporting.cells.active' : 'exporting.cells.archived'),
+      ],
+      [t('exporting.columns.groups'), groups.length > 0 && lines(groups.map(typed))],
+      [t('exporting.columns.belt'), belts.length > 0 && lines(belts.map((held) => belt(held, wording)))],
+    ]),
+    figures([
+      [t('documents.monthly.visits'), format.number(visits.filter(({ status }) => status === 'held').length)],
+      [t('documents.monthly.paid'), amounts(paid, format)],
+    ]),
+    student.notes && section(t('exporting.columns.notes'), paragraphs(student.notes)),
+    histories(report, wording),
+  ];
+  const title = fullName(student);
+  const name = fileNameOf(title, letterhead.madeOn);
+  return page({ letterhead, kind: t('exporting.student.kind'), title, name, body }, wording);
+}
