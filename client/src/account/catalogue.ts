@@ -7,6 +7,8 @@ const KEY = 'catalogue';
 export interface KnownClub extends ClubListing {
   /** The name of its database, if the club is on this device. */
   file: string | null;
+  /** Set while its database is first being filled. */
+  isUnfinished?: boolean;
 }
 
 export type LossReason = 'membership_removed' | 'club_deleted';

@@ -1,14 +1,18 @@
 import { derivedId } from '@rollbook/core/ids';
 import { RuleError, withLimit } from '@rollbook/core/problems';
 import type { ClubListing } from '@rollbook/core/sync/wire';
+import type { Club } from '@rollbook/core/tables/tables';
 import pLimit from 'p-limit';
 import { deleteFromServer } from '../club/delete-club';
+import { type ClubRows, fillClub } from '../club/fill-club';
 import { type ClubDetails, foundClub } from '../club/found-club';
 import { leaveOnServer } from '../club/leave-club';
 import type { Call } from '../server/requests';
+import type { ClubStore } from '../store/club-store';
 import { type KeptEntry, listKeptEntries } from '../sync/kept-entries';
 import {
   type Catalogue,
+  type Catalogues,
   countDatabases,
   EMPTY_CATALOGUE,
   type KnownClub,
@@ -35,7 +39,7 @@ function lossOf({ syncer }: OpenClub): LossReason | null {
   return refusal === 'membership_removed' || refusal === 'club_deleted' ? refusal : null;
 }
 
-/** One account's clubs on this device. Changes take turns, so no database is removed while it is in use. */
+/** One account's clubs on this device, or those that have no account. Changes take turns, so no database is removed while it is in use. */
 export class ClubShelf {
   private readonly inTurn = pLimit(1);
 
@@ -58,15 +62,33 @@ export class ClubShelf {
   }
 
   create(details: ClubDetails): Promise<void> {
+    return this.add(this.ports.newId(), details.name.trim(), (store) => foundClub(store, details));
+  }
+
+  /** Makes a club of the given rows, and opens it. */
+  createFrom(rows: ClubRows, onProgress: (fraction: number) => void): Promise<void> {
+    const { id, name } = rows.clubs[0] as Club;
+    return this.add(id, name, (store) => fillClub(store, rows, onProgress));
+  }
+
+  /** Clears away what a crash left of a club that was being made. */
+  sweep(): Promise<void> {
     return this.inTurn(async () => {
-      const club = await this.reserve({ id: this.ports.newId(), name: details.name.trim(), role: 'owner', file: null });
-      try {
-        await this.visit(club, ({ store }) => foundClub(store, details));
-      } catch (error) {
-        await this.remove(club.id, (catalogue) => withoutClub(catalogue, club.id));
-        throw error;
+      for (const { id } of this.held().filter(({ isUnfinished }) => isUnfinished)) {
+        // Opening makes the file if the crash came before that, since a missing one cannot be removed.
+        await this.visit(this.find(id), async () => {});
+        await this.remove(id, (catalogue) => withoutClub(catalogue, id));
       }
-      await this.show(club);
+    });
+  }
+
+  /** Moves a club to an account's shelf in one write, so that a crash leaves it on exactly one. */
+  passTo(userId: string, clubId: string): Promise<void> {
+    return this.inTurn(async () => {
+      await this.noteName();
+      await this.shut();
+      const theirs = withClub(this.owner.state().catalogues[userId] ?? EMPTY_CATALOGUE, this.find(clubId));
+      await this.record((catalogue) => withoutClub(catalogue, clubId), { [userId]: { ...theirs, lastOpenId: clubId } });
     });
   }
 
@@ -144,6 +166,22 @@ export class ClubShelf {
     return this.owner.state().catalogues[this.owner.userId] ?? EMPTY_CATALOGUE;
   }
 
+  private add(id: string, name: string, fill: (store: ClubStore) => Promise<unknown>): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.catalogue.clubs.some((club) => club.id === id)) throw new RuleError('clubAlreadyHere');
+      const { file } = await this.reserve({ id, name, role: 'owner', file: null, isUnfinished: true });
+      const club: KnownClub = { id, name, role: 'owner', file };
+      try {
+        await this.visit(club, ({ store }) => fill(store));
+      } catch (error) {
+        await this.remove(id, (catalogue) => withoutClub(catalogue, id));
+        throw error;
+      }
+      await this.record((catalogue) => withClub(catalogue, club));
+      await this.show(club);
+    });
+  }
+
   private giveUp(clubId: string, tellServer: (open: OpenClub) => Promise<void>): Promise<void> {
     return this.inTurn(async () => {
       await this.visit(this.find(clubId), tellServer);
@@ -161,8 +199,8 @@ export class ClubShelf {
     return club;
   }
 
-  private async record(change: (catalogue: Catalogue) => Catalogue): Promise<void> {
-    const catalogues = { ...this.owner.state().catalogues, [this.owner.userId]: change(this.catalogue) };
+  private async record(change: (catalogue: Catalogue) => Catalogue, others: Catalogues = {}): Promise<void> {
+    const catalogues = { ...this.owner.state().catalogues, ...others, [this.owner.userId]: change(this.catalogue) };
     await writeCatalogues(this.ports.settings, catalogues);
     this.owner.dispatch({ type: 'cataloguesChanged', catalogues });
   }
@@ -200,7 +238,7 @@ export class ClubShelf {
       );
     });
     this.owner.dispatch({ type: 'clubOpened', club: open });
-    open.syncer.start();
+    if (open.reach === 'server') open.syncer.start();
   }
 
   private async shut(): Promise<void> {

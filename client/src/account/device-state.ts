@@ -1,11 +1,14 @@
 import type { User } from '@rollbook/core/sync/wire';
 import { type Catalogue, type Catalogues, EMPTY_CATALOGUE } from './catalogue';
 import type { OpenClub } from './open-club';
+import { LOCAL_USER_ID } from './reach';
 
 export interface DeviceState {
   user: User | null;
   /** After "Continue offline" a rejected token is `setAside`, and Sign-in stays away until it is asked for. */
   token: 'accepted' | 'rejected' | 'setAside';
+  /** `alone`: the user chose to go without an account. `connecting`: they want the open club on a server. */
+  course: 'signIn' | 'alone' | 'connecting';
   catalogues: Catalogues;
   open: OpenClub | null;
   /** A club's database would not open or could not be removed. */
@@ -18,6 +21,7 @@ export type DeviceEvent =
   | { type: 'tokenRejected' }
   | { type: 'continuedOffline' }
   | { type: 'askedToSignIn' }
+  | { type: 'courseChosen'; course: DeviceState['course'] }
   | { type: 'cataloguesChanged'; catalogues: Catalogues }
   | { type: 'clubOpened'; club: OpenClub }
   | { type: 'clubClosed' }
@@ -26,6 +30,7 @@ export type DeviceEvent =
 export const FIRST_STATE: DeviceState = {
   user: null,
   token: 'accepted',
+  course: 'signIn',
   catalogues: {},
   open: null,
   storageFailed: false,
@@ -43,6 +48,8 @@ export function reduce(state: DeviceState, event: DeviceEvent): DeviceState {
       return state.token === 'rejected' ? { ...state, token: 'setAside' } : state;
     case 'askedToSignIn':
       return state.token === 'setAside' ? { ...state, token: 'rejected' } : state;
+    case 'courseChosen':
+      return { ...state, course: event.course };
     case 'cataloguesChanged':
       return { ...state, catalogues: event.catalogues };
     case 'clubOpened':
@@ -54,7 +61,14 @@ export function reduce(state: DeviceState, event: DeviceEvent): DeviceState {
   }
 }
 
-export const needsSignIn = ({ user, token }: DeviceState): boolean => !user || token === 'rejected';
+export function needsSignIn({ user, token, course }: DeviceState): boolean {
+  if (!user) return course !== 'alone';
+  return course === 'connecting' ? token !== 'accepted' : token === 'rejected';
+}
+
+/** The clubs that belong to no account, the demo among them. */
+export const localCatalogueOf = ({ catalogues }: DeviceState): Catalogue =>
+  catalogues[LOCAL_USER_ID] ?? EMPTY_CATALOGUE;
 
 /** The signed-in account's clubs. No other account's are ever shown. */
 export const catalogueOf = ({ user, catalogues }: DeviceState): Catalogue =>

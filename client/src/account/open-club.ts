@@ -1,11 +1,14 @@
+import { replaceLocalAuthor } from '../club/local-author';
 import { clubStanding, type Standing } from '../club/standing';
 import type { Call } from '../server/requests';
 import { ClubStore } from '../store/club-store';
 import { Syncer } from '../sync/syncer';
 import type { DevicePorts } from './device-ports';
+import { type Reach, reachOf } from './reach';
 
 export interface OpenClub {
   id: string;
+  reach: Reach;
   store: ClubStore;
   syncer: Syncer;
   /** For what only the server can do, such as inviting. */
@@ -22,8 +25,11 @@ export async function openClubFile(
   const sql = await databases.open(file);
   try {
     const store = await ClubStore.open(sql, { clubId, userId, clock, newId });
+    const reach = reachOf(userId, clubId);
+    if (reach === 'server') await replaceLocalAuthor(store);
     return {
       id: clubId,
+      reach,
       store,
       call,
       syncer: new Syncer(store, call, clock),

@@ -2,6 +2,7 @@ import type { OfferAnswer, OfferBody } from '@rollbook/core/sync/wire';
 import { fieldsOf } from '@rollbook/core/tables/rows';
 import { DELETION_ORDER, TABLE_NAMES, type TableName } from '@rollbook/core/tables/tables';
 import { serverRow } from '../store/entry';
+import type { Reader } from '../store/reader';
 import type { Transaction } from '../store/transaction';
 import { finishDownload } from './download';
 import { callSync, type Link } from './link';
@@ -26,11 +27,12 @@ export async function startOffer(tx: Transaction): Promise<void> {
 }
 
 /** Sends what is left of the offer, if one is under way. A broken one resumes. */
-export async function sendOffer(link: Link): Promise<void> {
+export async function sendOffer(link: Link, onProgress: (fraction: number) => void): Promise<void> {
   const { store } = link;
   for (;;) {
     const { offer, history } = await store.read(readSyncState);
     if (!offer) return;
+    onProgress(await store.read((db) => shareOffered(db, offer)));
     const { body, next } = await store.maintain((tx) => nextBatch(tx, offer));
     const answer = await callSync<OfferAnswer>(link, 'offer', { history }, body);
     await store.maintain(async (tx) => {
@@ -40,6 +42,14 @@ export async function sendOffer(link: Link): Promise<void> {
       if (!next) await tx.query("DELETE FROM memberships WHERE status = 'active'");
     });
   }
+}
+
+async function shareOffered(db: Reader, { step, afterId }: OfferProgress): Promise<number> {
+  const counts = TABLE_NAMES.map((table) => `(SELECT count(*) FROM ${table})`);
+  const table = TABLE_NAMES[step];
+  if (!table) return 1;
+  const offered = [...counts.slice(0, step), `(SELECT count(*) FROM ${table} WHERE id <= ?)`];
+  return (await db.value<number>(`SELECT 1.0 * (${offered.join('+')}) / (${counts.join('+')})`, [afterId])) ?? 0;
 }
 
 async function nextBatch(

@@ -19,7 +19,7 @@ export interface SyncStatus {
   lastSyncedAt: number | null;
   /** The device has had the whole club at least once. */
   isComplete: boolean;
-  /** From 0 to 1 while a pull of many pages is under way. */
+  /** From 0 to 1 while a long download or upload is under way. */
   progress: number | null;
 }
 

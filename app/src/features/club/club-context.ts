@@ -1,3 +1,4 @@
+import type { Reach } from '@rollbook/client/account/reach';
 import type { ClubStore } from '@rollbook/client/store/club-store';
 import type { Role } from '@rollbook/core/tables/club';
 import type { Club } from '@rollbook/core/tables/tables';
@@ -9,6 +10,7 @@ interface CurrentClub {
   club: Club;
   userId: string;
   role: Role;
+  reach: Reach;
   /** By the club's clock, not the device's. */
   today: Day;
 }

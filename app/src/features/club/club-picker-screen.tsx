@@ -18,6 +18,7 @@ import { Row } from '../../ui/layout/stack';
 import { ListRow } from '../../ui/lists/list-row';
 import { Monogram } from '../../ui/lists/monogram';
 import { AccountRow, SignOutRow, useDevice, useDeviceState } from '../account';
+import { LocalClubsScreen, LocalClubsSection } from './local-clubs';
 import { LostClubNotice } from './lost-club-notice';
 import { MakeRoomDialog } from './make-room-dialog';
 import { useClubListing } from './use-club-listing';
@@ -25,6 +26,10 @@ import { useClubListing } from './use-club-listing';
 const HALF = { flexGrow: 1, flexBasis: 220 };
 
 export function ClubPickerScreen(): ReactElement {
+  return useDeviceState().user ? <AccountsClubsScreen /> : <LocalClubsScreen />;
+}
+
+function AccountsClubsScreen(): ReactElement {
   const { t } = useTranslation();
   const { locale } = useFormat();
   const device = useDevice();
@@ -96,6 +101,7 @@ export function ClubPickerScreen(): ReactElement {
           <EmptyState icon={BookOpen} title={t('club.picker.emptyTitle')} message={t('club.picker.emptyMessage')} />
         )
       )}
+      <LocalClubsSection />
       <Section title={t('account.title')}>
         <AccountRow />
         <SignOutRow />

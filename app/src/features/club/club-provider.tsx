@@ -24,7 +24,7 @@ export function ClubProvider({ children }: PropsWithChildren): ReactNode {
 }
 
 function OpenClubProvider({ open, children }: PropsWithChildren<{ open: OpenClub }>): ReactNode {
-  const { store } = open;
+  const { store, reach } = open;
   // The router resets a deep link's address if the tabs mount later than the stack above them.
   const standing = useStoreQuery(store, 'everything', clubStanding, []) ?? open.firstStanding;
   const today = useToday(standing?.club.timeZone ?? 'UTC');
@@ -35,8 +35,8 @@ function OpenClubProvider({ open, children }: PropsWithChildren<{ open: OpenClub
   }, [attempt, store, shownDay]);
   useEffect(() => whileInForeground(() => listenForNews(open)), [open]);
   const current = useMemo(
-    () => standing && { ...standing, store, userId: store.context.userId, today },
-    [standing, store, today],
+    () => standing && { ...standing, store, reach, userId: store.context.userId, today },
+    [standing, store, reach, today],
   );
   return current ? <ClubContext value={current}>{children}</ClubContext> : <DownloadScreen open={open} />;
 }

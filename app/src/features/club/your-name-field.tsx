@@ -16,11 +16,12 @@ export function YourNameField<Values extends FieldValues>(field: {
   name: Path<Values>;
 }): ReactElement {
   const { t } = useTranslation();
+  const { user } = useDeviceState();
   return (
     <TextField
       {...field}
       label={t('club.yourName')}
-      hint={t('club.yourNameHint')}
+      hint={user ? t('club.yourNameHint') : undefined}
       autoComplete="name"
       autoCapitalize="words"
     />

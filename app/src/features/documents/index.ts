@@ -1,2 +1,3 @@
 export { ClassPdfButton } from './class-pdf-button';
 export { MonthlyPdfButton } from './monthly-pdf-button';
+export { usePrint } from './use-print';

@@ -22,7 +22,7 @@ const confirmation = object({ name: clubs.fields.name });
 
 export function DeleteClubSection(): ReactNode {
   const { t } = useTranslation();
-  const { role } = useClub();
+  const { role, reach } = useClub();
   const [isAsking, setAsking] = useState(false);
   if (role !== 'owner') return null;
   return (
@@ -31,7 +31,7 @@ export function DeleteClubSection(): ReactNode {
         icon={Trash}
         tone="accent"
         title={t('instructors.deleteClub.label')}
-        subtitle={t('instructors.deleteClub.hint')}
+        subtitle={t(reach === 'server' ? 'instructors.deleteClub.hint' : 'start.delete.hint')}
         onPress={() => setAsking(true)}
       />
       {isAsking && <DeleteClubDialog onClose={() => setAsking(false)} />}
@@ -42,7 +42,8 @@ export function DeleteClubSection(): ReactNode {
 function DeleteClubDialog({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
-  const { id, name } = useClub().club;
+  const { club, reach } = useClub();
+  const { id, name } = club;
   const toast = useToast();
   const form = useSchemaForm(confirmation, { name: '' });
   const save = useSave(form, async (typed) => {
@@ -58,7 +59,7 @@ function DeleteClubDialog({ onClose }: { onClose(): void }): ReactElement {
   );
   return (
     <Dialog title={t('instructors.deleteClub.title', { name })} onClose={onClose} actions={actions}>
-      <Text tone="muted">{t('instructors.deleteClub.message')}</Text>
+      <Text tone="muted">{t(reach === 'server' ? 'instructors.deleteClub.message' : 'start.delete.message')}</Text>
       <Form save={save}>
         <TextField control={form.control} name="name" label={t('instructors.deleteClub.field')} autoCorrect={false} />
       </Form>

@@ -57,8 +57,8 @@ function SignInGate(): ReactElement {
   }
   return (
     <>
-      {state.user && (
-        <View key={state.user.id} style={{ flex: 1, display: needsSignIn(state) ? 'none' : 'flex' }}>
+      {(state.user || state.course !== 'signIn') && (
+        <View key={state.user?.id} style={{ flex: 1, display: needsSignIn(state) ? 'none' : 'flex' }}>
           <RootStack />
         </View>
       )}

@@ -14,7 +14,7 @@ import { useSync } from './use-sync';
 /** Only the focused screen's badge is there, so that a change is announced once. */
 export function SyncBadge(): ReactNode {
   const { open } = useDeviceState();
-  return useIsFocused() && open && <Badge syncer={open.syncer} />;
+  return useIsFocused() && open?.reach === 'server' && <Badge syncer={open.syncer} />;
 }
 
 function Badge({ syncer }: { syncer: Syncer }): ReactElement {

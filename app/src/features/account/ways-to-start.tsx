@@ -1,0 +1,44 @@
+import type { ClubRows } from '@rollbook/client/club/fill-club';
+import Eye from 'lucide-react-native/icons/eye';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { clock } from '../../platform/clock';
+import { deviceRegion } from '../../platform/region';
+import { ProgressBar } from '../../ui/feedback/progress-bar';
+import { useAttempt } from '../../ui/feedback/use-attempt';
+import { Section } from '../../ui/layout/section';
+import { ListRow } from '../../ui/lists/list-row';
+import { useDevice } from './device-context';
+
+async function loadDemoRows(): Promise<ClubRows> {
+  const { demoRows } = await import('@rollbook/client/club/demo-club');
+  return demoRows(clock.now(), deviceRegion().timeZone);
+}
+
+export function WaysToStart(): ReactElement {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const attempt = useAttempt();
+  const [progress, setProgress] = useState<number | null>(null);
+  const isBusy = progress !== null;
+
+  async function openDemo(): Promise<void> {
+    setProgress(0);
+    await attempt(() => device.openDemo(loadDemoRows, setProgress));
+    setProgress(null);
+  }
+
+  return (
+    <Section title={t('start.withoutAccount')}>
+      <ListRow icon={Smartphone} title={t('start.here')} chevron onPress={() => isBusy || device.choose('alone')} />
+      <ListRow
+        icon={Eye}
+        title={t(isBusy ? 'start.demo.making' : 'start.demo.label')}
+        chevron
+        onPress={() => isBusy || openDemo()}
+      />
+      {isBusy && <ProgressBar label={t('start.demo.making')} progress={progress || undefined} />}
+    </Section>
+  );
+}

@@ -1,0 +1,39 @@
+import { stampCreation } from '@rollbook/core/sync/stamps';
+import { type AnyRow, type Row, TABLE_NAMES, type TableName } from '@rollbook/core/tables/tables';
+import { deriveOccurrences } from '../series/derive';
+import type { ClubStore } from '../store/club-store';
+import { created } from '../store/local-changes';
+import { startOffer } from '../sync/offer';
+import { changeSyncState } from '../sync/state';
+
+export type ClubRows = { [T in TableName]: Row<T>[] };
+
+const ROWS_AT_ONCE = 4000;
+const PLAIN_TABLES = TABLE_NAMES.filter((table) => table !== 'clubs' && table !== 'memberships');
+
+/** Fills an empty store with valid rows, all or none. Its user owns the club, and a first sync would offer all of it. */
+export function fillClub(store: ClubStore, rows: ClubRows, onProgress: (fraction: number) => void): Promise<void> {
+  const { clubId, userId, clock } = store.context;
+  const write = { stamp: clock.now(), userId };
+  const total = PLAIN_TABLES.reduce((sum, table) => sum + rows[table].length, 0);
+  const displayName = rows.memberships.find(({ role }) => role === 'owner')?.displayName ?? null;
+  return store.maintain(async (tx) => {
+    const club = { ...rows.clubs[0], id: clubId, ownerId: userId };
+    await tx.change('clubs', await tx.entries('clubs', [clubId]), (entry) => created('clubs', entry, club));
+    let done = 0;
+    for (const table of PLAIN_TABLES) {
+      for (let start = 0; start < rows[table].length; start += ROWS_AT_ONCE) {
+        const part: AnyRow[] = rows[table].slice(start, start + ROWS_AT_ONCE);
+        await tx.putRows(
+          table,
+          part.map((row) => stampCreation(table, row, write, false)),
+        );
+        done += part.length;
+        onProgress(done / total);
+      }
+    }
+    await deriveOccurrences(tx);
+    await changeSyncState(tx, { registration: { displayName }, isComplete: true });
+    await startOffer(tx);
+  });
+}
