@@ -1,9 +1,12 @@
 // The server and Metro on the local network, for a phone's development build.
+import { createRequire } from 'node:module';
 import getPort from 'get-port';
-import { lanNetwork } from 'lan-network';
 import { renderUnicodeCompact } from 'uqr';
 import { runTogether, watchedServer } from './live-programs';
 import { expo, stopWithParent } from './programs';
+
+// The package can be required but not imported.
+const { lanNetwork }: typeof import('lan-network') = createRequire(import.meta.url)('lan-network');
 
 stopWithParent();
 
