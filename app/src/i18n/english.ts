@@ -15,6 +15,7 @@ import passkeys from './en/passkeys.json';
 import payments from './en/payments.json';
 import periods from './en/periods.json';
 import promotions from './en/promotions.json';
+import reading from './en/reading.json';
 import reports from './en/reports.json';
 import series from './en/series.json';
 import server from './en/server.json';
@@ -25,6 +26,7 @@ import students from './en/students.json';
 import sync from './en/sync.json';
 
 const subjects = {
+  reading,
   identity,
   exporting,
   server,

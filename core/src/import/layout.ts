@@ -1,0 +1,78 @@
+const NAME = ['fullName', 'firstName', 'middleName', 'lastName'] as const;
+const PERSON = [...NAME, 'visitor', 'contact', 'studentId'] as const;
+const STUDENT = [
+  ...NAME,
+  'birthDate',
+  'contact',
+  'groups',
+  'programme',
+  'belt',
+  'stripes',
+  'beltSince',
+  'classesSoFar',
+  'joinedOn',
+  'status',
+  'notes',
+  'studentId',
+] as const;
+
+/** What a sheet can hold, and what a column can then be. A grid has one `gridDay` or `gridMonth` for each of them. */
+export const FIELDS_OF = {
+  students: STUDENT,
+  attendance: [
+    ...PERSON,
+    'date',
+    'time',
+    'endDate',
+    'endTime',
+    'title',
+    'kind',
+    'location',
+    'programme',
+    'attended',
+    'cancelled',
+  ],
+  attendanceGrid: [...NAME, 'title', 'gridDay'],
+  payments: [...PERSON, 'paidOn', 'amount', 'currency', 'method', 'periodMonth', 'paymentStatus', 'notes'],
+  paymentsGrid: [...NAME, 'fee', 'method', 'gridMonth'],
+  promotions: [...NAME, 'date', 'programme', 'belt', 'stripes', 'notes', 'isStart', 'classesSoFar', 'studentId'],
+} as const;
+
+export type SheetKind = keyof typeof FIELDS_OF;
+export type Field = (typeof FIELDS_OF)[SheetKind][number];
+export const SHEET_KINDS = Object.keys(FIELDS_OF) as SheetKind[];
+
+/** Fields that several columns can feed. Any other is read from one column. */
+export const REPEATABLE: ReadonlySet<Field> = new Set([
+  'contact',
+  'groups',
+  'notes',
+  'attended',
+  'cancelled',
+  'gridDay',
+  'gridMonth',
+]);
+
+export interface LayoutColumn {
+  /** As the file has it. Empty where it has none. */
+  title: string;
+  /** Null leaves the column out. */
+  field: Field | null;
+}
+
+/** How a sheet is read. It starts as a guess, and the user may change any of it. */
+export interface Layout {
+  kind: SheetKind;
+  /** Counts from 1. It is 0 for a sheet without titles, such as a bare list of names. */
+  headerRow: number;
+  columns: LayoutColumn[];
+}
+
+/** Gives a column a field, and takes that field from the column that had it. */
+export function withField(layout: Layout, index: number, field: Field | null): Layout {
+  const columns = layout.columns.map((column, at) => {
+    if (at === index) return { ...column, field };
+    return field && column.field === field && !REPEATABLE.has(field) ? { ...column, field: null } : column;
+  });
+  return { ...layout, columns };
+}
