@@ -2,11 +2,13 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 // Packages that publish only ES modules, which Metro takes as they are and Jest does not.
 const ES_MODULES = [
+  '@exodus',
   '@formatjs',
   '@shopify',
   'color',
   'country-to-currency',
   'd3-',
+  'ensure-string',
   'internmap',
   'lucide-react-native',
   'p-limit',

@@ -5,12 +5,15 @@ import calendar from './en/calendar.json';
 import charts from './en/charts.json';
 import club from './en/club.json';
 import common from './en/common.json';
+import deleted from './en/deleted.json';
 import documents from './en/documents.json';
 import exporting from './en/exporting.json';
+import files from './en/files.json';
 import groups from './en/groups.json';
 import identity from './en/identity.json';
 import install from './en/install.json';
 import instructors from './en/instructors.json';
+import matching from './en/matching.json';
 import passkeys from './en/passkeys.json';
 import payments from './en/payments.json';
 import periods from './en/periods.json';
@@ -26,6 +29,9 @@ import students from './en/students.json';
 import sync from './en/sync.json';
 
 const subjects = {
+  files,
+  deleted,
+  matching,
   reading,
   identity,
   exporting,

@@ -1,0 +1,51 @@
+import { filetypemime } from 'magic-bytes.js';
+import { RuleError } from '../../problems';
+import type { Sheet } from '../sheet';
+import { readCsv } from './csv';
+import { checkFileSize } from './limits';
+import { type Encoding, textOf } from './text';
+import { isVCard, readVCards } from './vcard';
+import { readWorkbook } from './xlsx';
+
+const ZIP = [0x50, 0x4b, 0x03, 0x04];
+/** Holds Excel's old workbooks, and also new ones that have a password. */
+const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
+const HEAD_LENGTH = 4_096;
+
+const startsWith = (bytes: Uint8Array, start: number[]): boolean => start.every((byte, index) => bytes[index] === byte);
+
+/** The tabs that hold something. */
+function filled(sheets: Sheet[]): Sheet[] {
+  const kept = sheets.filter(({ rows }) => rows.length > 0);
+  if (kept.length === 0) throw new RuleError('emptyFile');
+  return kept;
+}
+
+/** Pasted text, or that of a file. Throws a `RuleError` that names the cause and the way out. */
+export async function sheetsOfText(text: string): Promise<Sheet[]> {
+  checkFileSize(text.length);
+  // Some programs write the byte order mark twice, and old ones end a file with Ctrl+Z.
+  const body = text.replace(/^\ufeff+/, '').replaceAll('\u001a', '');
+  return filled([await (isVCard(body) ? readVCards(body) : readCsv(body))]);
+}
+
+export const isWorkbook = (bytes: Uint8Array): boolean => startsWith(bytes, ZIP);
+
+/** A file is known by its contents, never by its name. Throws a `RuleError` that names the cause and the way out. */
+export async function readSheets(bytes: Uint8Array, { encoding }: { encoding?: Encoding } = {}): Promise<Sheet[]> {
+  checkFileSize(bytes.length);
+  if (isWorkbook(bytes)) return filled(await readWorkbook(bytes));
+  if (startsWith(bytes, COMPOUND_FILE)) {
+    throw new RuleError(textOf(bytes, 'utf-16le').includes('EncryptedPackage') ? 'lockedWorkbook' : 'oldWorkbook');
+  }
+  const text = textOf(bytes, encoding);
+  const head = text.slice(0, HEAD_LENGTH);
+  if (head.startsWith('%PDF-')) throw new RuleError('pdfFile');
+  if (head.startsWith('{\\rtf')) throw new RuleError('documentFile');
+  if (/^\s*<(\?xml|!doctype|html|head|meta|style|table|div)/i.test(head)) throw new RuleError('webPageFile');
+  if (head.includes('\0')) {
+    const isPicture = filetypemime(bytes.subarray(0, HEAD_LENGTH)).some((type) => type.startsWith('image/'));
+    throw new RuleError(isPicture ? 'pictureFile' : 'notATable');
+  }
+  return sheetsOfText(text);
+}
