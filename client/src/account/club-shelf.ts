@@ -62,7 +62,12 @@ export class ClubShelf {
   }
 
   create(details: ClubDetails): Promise<void> {
-    return this.add(this.ports.newId(), details.name.trim(), (store) => foundClub(store, details));
+    return this.createBy(details.name.trim(), (store) => foundClub(store, details));
+  }
+
+  /** Makes a club under a new id, and opens it. If `fill` fails, nothing of it stays. */
+  createBy(name: string, fill: (store: ClubStore) => Promise<unknown>): Promise<void> {
+    return this.add(this.ports.newId(), name, fill);
   }
 
   /** Makes a club of the given rows, and opens it. */

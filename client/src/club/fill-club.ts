@@ -3,6 +3,7 @@ import { type AnyRow, type Row, TABLE_NAMES, type TableName } from '@rollbook/co
 import { deriveOccurrences } from '../series/derive';
 import type { ClubStore } from '../store/club-store';
 import { created } from '../store/local-changes';
+import type { Transaction } from '../store/transaction';
 import { startOffer } from '../sync/offer';
 import { changeSyncState } from '../sync/state';
 
@@ -13,13 +14,12 @@ const PLAIN_TABLES = TABLE_NAMES.filter((table) => table !== 'clubs' && table !=
 
 /** Fills an empty store with valid rows, all or none. Its user owns the club, and a first sync would offer all of it. */
 export function fillClub(store: ClubStore, rows: ClubRows, onProgress: (fraction: number) => void): Promise<void> {
-  const { clubId, userId, clock } = store.context;
+  const { userId, clock } = store.context;
   const write = { stamp: clock.now(), userId };
   const total = PLAIN_TABLES.reduce((sum, table) => sum + rows[table].length, 0);
   const displayName = rows.memberships.find(({ role }) => role === 'owner')?.displayName ?? null;
   return store.maintain(async (tx) => {
-    const club = { ...rows.clubs[0], id: clubId, ownerId: userId };
-    await tx.change('clubs', await tx.entries('clubs', [clubId]), (entry) => created('clubs', entry, club));
+    await adoptClub(tx, rows.clubs[0] as AnyRow);
     let done = 0;
     for (const table of PLAIN_TABLES) {
       for (let start = 0; start < rows[table].length; start += ROWS_AT_ONCE) {
@@ -32,8 +32,19 @@ export function fillClub(store: ClubStore, rows: ClubRows, onProgress: (fraction
         onProgress(done / total);
       }
     }
-    await deriveOccurrences(tx);
-    await changeSyncState(tx, { registration: { displayName }, isComplete: true });
-    await startOffer(tx);
+    await finishFilling(tx, displayName);
   });
+}
+
+/** Stores a club's own row under the store's id, with the store's user as its owner. */
+export async function adoptClub(tx: Transaction, details: AnyRow): Promise<void> {
+  const { clubId, userId } = tx.context;
+  const club = { ...details, id: clubId, ownerId: userId };
+  await tx.change('clubs', await tx.entries('clubs', [clubId]), (entry) => created('clubs', entry, club));
+}
+
+export async function finishFilling(tx: Transaction, displayName: string | null): Promise<void> {
+  await deriveOccurrences(tx);
+  await changeSyncState(tx, { registration: { displayName }, isComplete: true });
+  await startOffer(tx);
 }
