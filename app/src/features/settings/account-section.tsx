@@ -1,5 +1,4 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../ui/feedback/use-attempt';
