@@ -6,8 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Banner } from '../../ui/feedback/banner';
-import { useToast } from '../../ui/feedback/toast';
-import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useUndoable } from '../../ui/feedback/use-undoable';
 import { useClub } from '../club';
 import type { Ticks } from './use-ticks';
 
@@ -22,27 +21,21 @@ export function JoiningOffer({
   const { t } = useTranslation();
   const format = useFormat();
   const { store } = useClub();
-  const toast = useToast();
-  const attempt = useAttempt();
+  const undoable = useUndoable();
   const day = dayOf(session.startsAt);
   const early = students.filter(({ id, joinedOn }) => ticked.has(id) && joinedOn > day);
   const [first] = early;
   if (!first) return null;
   const words = { count: early.length, name: fullName(first), day: format.day(day, 'short') };
 
-  async function moveBack(): Promise<void> {
-    const undo = await joinBySession(
-      store,
-      session.id,
-      early.map(({ id }) => id),
-    );
-    toast(t('attendance.movedBack', words), { label: t('common.undo'), onPress: () => attempt(undo) });
-  }
+  const earlyIds = early.map(({ id }) => id);
+  const moveBack = (): Promise<void> =>
+    undoable(() => joinBySession(store, session.id, earlyIds), t('attendance.movedBack', words));
 
   return (
     <Banner
       message={t('attendance.joinedLater', words)}
-      action={{ label: t('attendance.moveBack'), onPress: () => attempt(moveBack) }}
+      action={{ label: t('attendance.moveBack'), onPress: moveBack }}
     />
   );
 }

@@ -9,8 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Belt } from '../../ui/belt';
 import { IconButton } from '../../ui/buttons';
 import { Tag } from '../../ui/chips';
-import { useToast } from '../../ui/feedback/toast';
-import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useUndoable } from '../../ui/feedback/use-undoable';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout/stack';
 import { CheckRow } from '../../ui/lists/check-row';
@@ -59,26 +58,21 @@ export const StudentRow = memo(function StudentRow({
 export const VisitorRow = memo(function VisitorRow({ markId, name, contact }: RollVisitor): ReactElement {
   const { t } = useTranslation();
   const { store } = useClub();
-  const toast = useToast();
-  const attempt = useAttempt();
+  const undoable = useUndoable();
 
-  async function remove(): Promise<void> {
-    await removeMark(store, markId);
-    toast(t('attendance.visitorRemoved', { name }), {
-      label: t('common.undo'),
-      onPress: () => attempt(() => undoRemoveMark(store, markId)),
-    });
-  }
+  const remove = (): Promise<void> =>
+    undoable(
+      async () => {
+        await removeMark(store, markId);
+        return () => undoRemoveMark(store, markId);
+      },
+      t('attendance.visitorRemoved', { name }),
+    );
 
   const trailing = (
     <Row gap="xs">
       <Tag label={t('attendance.visitor')} />
-      <IconButton
-        label={t('attendance.removeVisitor', { name })}
-        icon={X}
-        tone="muted"
-        onPress={() => attempt(remove)}
-      />
+      <IconButton label={t('attendance.removeVisitor', { name })} icon={X} tone="muted" onPress={remove} />
     </Row>
   );
   return <ListRow title={name} subtitle={contact ?? undefined} trailing={trailing} />;

@@ -8,8 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { templatePlan } from '../../i18n/belt-templates';
 import { Button } from '../../ui/buttons';
 import { EmptyState } from '../../ui/feedback/empty-state';
-import { useToast } from '../../ui/feedback/toast';
-import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useUndoable } from '../../ui/feedback/use-undoable';
 import { Screen } from '../../ui/layout/screen';
 import { useClub } from '../club';
 import { TemplateDialog } from './template-choice';
@@ -17,8 +16,7 @@ import { TemplateDialog } from './template-choice';
 export function NoRanksScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const toast = useToast();
-  const attempt = useAttempt();
+  const undoable = useUndoable();
   const { store, role } = useClub();
   const isOwner = role === 'owner';
   const [isChoosing, setChoosing] = useState(false);
@@ -26,8 +24,7 @@ export function NoRanksScreen(): ReactElement {
   async function apply(template: TemplateKey): Promise<void> {
     setChoosing(false);
     const plan = templatePlan(t, template);
-    const undo = await applyTemplate(store, plan);
-    toast(t('belts.template.applied', { name: plan.name }), { label: t('common.undo'), onPress: () => attempt(undo) });
+    await undoable(() => applyTemplate(store, plan), t('belts.template.applied', { name: plan.name }));
   }
 
   const addRank = (
@@ -41,7 +38,7 @@ export function NoRanksScreen(): ReactElement {
         message={t(`belts.empty.${role}`)}
         action={isOwner ? { label: t('belts.template.use'), onPress: () => setChoosing(true) } : undefined}
       />
-      {isChoosing && <TemplateDialog onPick={(key) => attempt(() => apply(key))} onClose={() => setChoosing(false)} />}
+      {isChoosing && <TemplateDialog onPick={apply} onClose={() => setChoosing(false)} />}
     </Screen>
   );
 }

@@ -11,8 +11,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../ui/buttons';
 import { GoneScreen } from '../../ui/feedback/gone-screen';
-import { useToast } from '../../ui/feedback/toast';
-import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useUndoOffer } from '../../ui/feedback/use-undoable';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { useClosingStep } from '../../ui/forms/use-closing-step';
 import { useSchemaForm } from '../../ui/forms/use-form';
@@ -26,12 +25,10 @@ import { useRankName } from './use-rank-name';
 
 /** Leaves the editor, saying what was done and offering to take it back. */
 function useFinish(studentId: string): (message: string, undo: Undo) => void {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const attempt = useAttempt();
+  const offerUndo = useUndoOffer();
   const goBack = useGoBack(`/students/${studentId}`);
   return (message, undo) => {
-    toast(message, { label: t('common.undo'), onPress: () => attempt(undo) });
+    offerUndo(message, undo);
     goBack();
   };
 }

@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/buttons';
-import { useToast } from '../../ui/feedback/toast';
 import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useUndoable } from '../../ui/feedback/use-undoable';
 import { Row } from '../../ui/layout/stack';
 import { space } from '../../ui/theme/tokens';
 import { useClub } from '../club';
@@ -16,13 +16,8 @@ import { ClassPdfButton } from '../documents';
 export function SessionButtons({ session: { id, title, status } }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const { store } = useClub();
-  const toast = useToast();
+  const undoable = useUndoable();
   const attempt = useAttempt();
-
-  async function cancel(): Promise<void> {
-    const undo = await cancelSession(store, id);
-    toast(t('sessions.cancelled', { title }), { label: t('common.undo'), onPress: () => attempt(undo) });
-  }
 
   return (
     <Row wrap>
@@ -41,7 +36,7 @@ export function SessionButtons({ session: { id, title, status } }: { session: Se
           kind="secondary"
           label={t('sessions.cancel')}
           icon={Ban}
-          onPress={() => attempt(cancel)}
+          onPress={() => undoable(() => cancelSession(store, id), t('sessions.cancelled', { title }))}
           style={styles.button}
         />
       )}

@@ -4,8 +4,8 @@ import { deleteSession, undoDeleteSession } from '@rollbook/client/sessions/acti
 import type { Session } from '@rollbook/core/tables/tables';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../ui/feedback/toast';
 import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useUndoOffer } from '../../ui/feedback/use-undoable';
 import { useGoBack } from '../../ui/layout/use-go-back';
 import { useClub } from '../club';
 import { ScopeDialog } from './scope-dialog';
@@ -15,13 +15,13 @@ export function useDeleteSession({ id, title }: Pick<Session, 'id' | 'title'>): 
   const { t } = useTranslation();
   const { store } = useClub();
   const goBack = useGoBack('/');
-  const toast = useToast();
+  const offerUndo = useUndoOffer();
   const attempt = useAttempt();
   const [isAsking, setAsking] = useState(false);
 
   function leave(message: string, undo: () => Promise<void>): void {
     goBack();
-    toast(message, { label: t('common.undo'), onPress: () => attempt(undo) });
+    offerUndo(message, undo);
   }
 
   async function removeOne(): Promise<void> {

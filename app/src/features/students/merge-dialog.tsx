@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/buttons';
 import { Dialog } from '../../ui/feedback/dialog';
-import { useToast } from '../../ui/feedback/toast';
-import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useUndoable } from '../../ui/feedback/use-undoable';
 import { Select } from '../../ui/forms/select-field';
 import { Column } from '../../ui/layout/stack';
 import { Text } from '../../ui/text';
@@ -28,8 +27,7 @@ export function MergeDialog({ student, onClose }: { student: Student; onClose():
   const { t } = useTranslation();
   const format = useFormat();
   const { store } = useClub();
-  const toast = useToast();
-  const attempt = useAttempt();
+  const undoable = useUndoable();
   const name = fullName(student);
   const others = useClubQuery(listStudents, format.locale)?.filter(({ id }) => id !== student.id) ?? [];
   const [chosenId, choose] = useState<string>();
@@ -37,8 +35,7 @@ export function MergeDialog({ student, onClose }: { student: Student; onClose():
 
   async function merge(id: string): Promise<void> {
     onClose();
-    const undo = await mergeStudents(store, id, student.id);
-    toast(t('identity.merge.done', { name }), { label: t('common.undo'), onPress: () => attempt(undo) });
+    await undoable(() => mergeStudents(store, id, student.id), t('identity.merge.done', { name }));
   }
 
   return (
@@ -51,7 +48,7 @@ export function MergeDialog({ student, onClose }: { student: Student; onClose():
           <Button
             label={t('identity.merge.confirm')}
             disabled={!duplicateId}
-            onPress={() => duplicateId && attempt(() => merge(duplicateId))}
+            onPress={() => duplicateId && merge(duplicateId)}
           />
         </>
       }

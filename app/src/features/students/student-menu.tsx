@@ -12,11 +12,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/buttons';
 import { Dialog } from '../../ui/feedback/dialog';
-import { useToast } from '../../ui/feedback/toast';
-import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useUndoable } from '../../ui/feedback/use-undoable';
 import { Menu } from '../../ui/menu';
 import { Text } from '../../ui/text';
 import { useClub, useClubQuery } from '../club';
+import { useRecordItems } from '../export';
 import { MergeDialog } from './merge-dialog';
 import { useArchive } from './use-archive';
 import { useErase } from './use-erase';
@@ -30,8 +30,7 @@ function DeleteDialog({ student, onDeleted, onClose }: Props & { onClose(): void
   const { t } = useTranslation();
   const format = useFormat();
   const { store } = useClub();
-  const toast = useToast();
-  const attempt = useAttempt();
+  const undoable = useUndoable();
   const archive = useArchive(student);
   const lost = useClubQuery(lostWithStudent, student.id);
   if (!lost) return null;
@@ -41,9 +40,14 @@ function DeleteDialog({ student, onDeleted, onClose }: Props & { onClose(): void
   const sum = format.list(lost.paid.map(({ amountMinor, currency }) => format.money(amountMinor, currency)));
   async function remove(): Promise<void> {
     onClose();
-    const undo = await deleteStudent(store, student.id);
-    onDeleted?.();
-    toast(t('students.delete.done', { name }), { label: t('common.undo'), onPress: () => attempt(undo) });
+    await undoable(
+      async () => {
+        const undo = await deleteStudent(store, student.id);
+        onDeleted?.();
+        return undo;
+      },
+      t('students.delete.done', { name }),
+    );
   }
   function archiveInstead(): void {
     onClose();
@@ -56,7 +60,7 @@ function DeleteDialog({ student, onDeleted, onClose }: Props & { onClose(): void
       actions={
         <>
           <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
-          <Button kind="danger" label={t('common.delete')} onPress={() => attempt(remove)} />
+          <Button kind="danger" label={t('common.delete')} onPress={remove} />
           {isActive && <Button label={t('students.delete.instead')} onPress={archiveInstead} />}
         </>
       }
@@ -78,12 +82,14 @@ export function StudentMenu({ student, onDeleted }: Props): ReactElement {
   const [askedId, setAskedId] = useState<string>();
   const [mergingId, setMergingId] = useState<string>();
   const erase = useErase(student);
+  const recordItems = useRecordItems(student.id);
   const archive = useArchive(student);
   return (
     <>
       <Menu
         label={t('common.more')}
         items={[
+          ...recordItems,
           { ...archive, icon: student.status === 'active' ? Archive : ArchiveRestore },
           { label: t('identity.merge.action'), icon: Merge, onPress: () => setMergingId(student.id) },
           { ...erase, icon: Eraser, danger: true },

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/buttons';
 import { useToast } from '../../ui/feedback/toast';
 import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useUndoable } from '../../ui/feedback/use-undoable';
 import { Column, Row } from '../../ui/layout/stack';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme/use-colors';
@@ -18,6 +19,7 @@ export function ReviewRow({ review }: { review: Review }): ReactElement {
   const { store } = useClub();
   const { rule } = useColors();
   const toast = useToast();
+  const undoable = useUndoable();
   const attempt = useAttempt();
   const { title, details, reason, standing } = useReviewWords(review);
   const [isFixing, setFixing] = useState(false);
@@ -30,10 +32,7 @@ export function ReviewRow({ review }: { review: Review }): ReactElement {
     toast(t('sync.fix.done'));
   }
 
-  async function discard(): Promise<void> {
-    const undo = await discardNotice(store, notice);
-    toast(t('sync.review.discarded'), { label: t('common.undo'), onPress: () => attempt(undo) });
-  }
+  const discard = (): Promise<void> => undoable(() => discardNotice(store, notice), t('sync.review.discarded'));
 
   return (
     <Column padded gap="sm" role="group" aria-label={title} style={[styles.row, { borderColor: rule }]}>
@@ -56,7 +55,7 @@ export function ReviewRow({ review }: { review: Review }): ReactElement {
         {reason}
       </Text>
       <Row wrap style={styles.actions}>
-        <Button kind="quiet" label={t('sync.review.discard')} onPress={() => attempt(discard)} />
+        <Button kind="quiet" label={t('sync.review.discard')} onPress={discard} />
         {isOneStep ? (
           <Button label={t(current ? 'sync.review.use' : 'sync.review.restore')} onPress={() => attempt(apply)} />
         ) : (

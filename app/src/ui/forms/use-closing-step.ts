@@ -1,17 +1,15 @@
 import type { Href } from 'expo-router';
 import { useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { useToast } from '../feedback/toast';
 import { useAttempt } from '../feedback/use-attempt';
+import { useUndoOffer } from '../feedback/use-undoable';
 import { useGoBack } from '../layout/use-go-back';
 
 type ClosingStep = (step: () => Promise<() => unknown>, message: string) => Promise<void>;
 
 /** Runs a step that ends an editor without saving, such as deleting its subject, and offers to undo it. */
 export function useClosingStep<Values extends FieldValues>(form: UseFormReturn<Values>, back: Href): ClosingStep {
-  const { t } = useTranslation();
-  const toast = useToast();
+  const offerUndo = useUndoOffer();
   const attempt = useAttempt();
   const goBack = useGoBack(back);
   const isClosing = useRef(false);
@@ -25,7 +23,7 @@ export function useClosingStep<Values extends FieldValues>(form: UseFormReturn<V
         isClosing.current = false;
         throw error;
       });
-      toast(message, { label: t('common.undo'), onPress: () => attempt(undo) });
+      offerUndo(message, undo);
       goBack();
     });
 }
