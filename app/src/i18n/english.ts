@@ -1,5 +1,6 @@
 import account from './en/account.json';
 import attendance from './en/attendance.json';
+import backup from './en/backup.json';
 import belts from './en/belts.json';
 import calendar from './en/calendar.json';
 import charts from './en/charts.json';
@@ -29,6 +30,7 @@ import students from './en/students.json';
 import sync from './en/sync.json';
 
 const subjects = {
+  backup,
   files,
   deleted,
   matching,

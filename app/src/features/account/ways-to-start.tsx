@@ -10,6 +10,7 @@ import { useAttempt } from '../../ui/feedback/use-attempt';
 import { Section } from '../../ui/layout/section';
 import { ListRow } from '../../ui/lists/list-row';
 import { useDevice } from './device-context';
+import { RestoreRow } from './restore-row';
 
 async function loadDemoRows(): Promise<ClubRows> {
   const { demoRows } = await import('@rollbook/client/club/demo-club');
@@ -39,6 +40,7 @@ export function WaysToStart(): ReactElement {
         onPress={() => isBusy || openDemo()}
       />
       {isBusy && <ProgressBar label={t('start.demo.making')} progress={progress || undefined} />}
+      <RestoreRow />
     </Section>
   );
 }

@@ -17,7 +17,7 @@ import { Section } from '../../ui/layout/section';
 import { Row } from '../../ui/layout/stack';
 import { ListRow } from '../../ui/lists/list-row';
 import { Monogram } from '../../ui/lists/monogram';
-import { AccountRow, SignOutRow, useDevice, useDeviceState } from '../account';
+import { AccountRow, RestoreRow, SignOutRow, useDevice, useDeviceState } from '../account';
 import { LocalClubsScreen, LocalClubsSection } from './local-clubs';
 import { LostClubNotice } from './lost-club-notice';
 import { MakeRoomDialog } from './make-room-dialog';
@@ -102,6 +102,9 @@ function AccountsClubsScreen(): ReactElement {
         )
       )}
       <LocalClubsSection />
+      <Section>
+        <RestoreRow />
+      </Section>
       <Section title={t('account.title')}>
         <AccountRow />
         <SignOutRow />

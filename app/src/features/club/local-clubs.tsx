@@ -12,7 +12,7 @@ import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { ListRow } from '../../ui/lists/list-row';
 import { Monogram } from '../../ui/lists/monogram';
-import { useDevice, useDeviceState } from '../account';
+import { RestoreRow, useDevice, useDeviceState } from '../account';
 
 /** "Your clubs" for someone with no account. */
 export function LocalClubsScreen(): ReactElement {
@@ -34,6 +34,9 @@ export function LocalClubsScreen(): ReactElement {
     <Screen title={t('club.picker.title')} footer={footer}>
       {isEmpty && <EmptyState icon={BookOpen} title={t('club.picker.emptyTitle')} message={t('start.emptyMessage')} />}
       <LocalClubsSection />
+      <Section>
+        <RestoreRow />
+      </Section>
     </Screen>
   );
 }
@@ -42,7 +45,7 @@ export function LocalClubsSection(): ReactNode {
   const { t } = useTranslation();
   const device = useDevice();
   const attempt = useAttempt();
-  const { clubs } = localCatalogueOf(useDeviceState());
+  const clubs = localCatalogueOf(useDeviceState()).clubs.filter(({ isUnfinished }) => !isUnfinished);
   if (clubs.length === 0) return null;
   return (
     <Section title={t('start.onlyHere')}>

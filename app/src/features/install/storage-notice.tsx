@@ -1,6 +1,7 @@
 import type { Syncer } from '@rollbook/client/sync/syncer';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Save from 'lucide-react-native/icons/save';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isStorageKept } from '../../platform/storage';
@@ -8,18 +9,20 @@ import { type Action, Button } from '../../ui/buttons';
 import { Banner } from '../../ui/feedback/banner';
 import { Dialog } from '../../ui/feedback/dialog';
 import { NoticeStrip } from '../../ui/feedback/notice-strip';
+import { useReminder } from '../../ui/feedback/use-reminder';
 import { Text } from '../../ui/text';
 import { useDevice, useDeviceState } from '../account';
+import { BackupReminder, useBackup } from '../backup';
 import { useSync } from '../sync';
 import { InstallRemedy, Remedy } from './remedy';
 import { useFact } from './use-fact';
-import { useReminder } from './use-reminder';
 
-/** Speaks up while entries exist only in a browser that has not promised to keep them. */
+/** Speaks up while entries exist only on this device: loudly if a browser has not promised to keep them. */
 export function StorageNotice(): ReactNode {
   const { open } = useDeviceState();
   const isKept = useFact(isStorageKept);
-  if (isKept || !open) return null;
+  if (!open) return null;
+  if (isKept) return open.reach === 'device' && <BackupReminder key={open.id} />;
   if (open.reach === 'device') return <ClubWarning key={open.id} clubId={open.id} />;
   return open.reach === 'server' && <PendingWarning syncer={open.syncer} />;
 }
@@ -34,6 +37,17 @@ function ClubWarning({ clubId }: { clubId: string }): ReactElement {
       advice={t('install.risk.connect')}
       action={{ label: t('install.risk.connectNow'), onPress: () => device.choose('connecting') }}
     />
+  );
+}
+
+function BackupRemedy(): ReactElement {
+  const { t } = useTranslation();
+  const { make, progressBar } = useBackup();
+  return (
+    <>
+      <Remedy icon={Save} text={t('backup.remedy')} action={{ label: t('backup.make'), onPress: make }} />
+      {progressBar}
+    </>
   );
 }
 
@@ -89,6 +103,7 @@ function Warning({ subject, message, advice, action }: WarningProps): ReactEleme
         <Dialog title={t('install.risk.title')} onClose={close} actions={actions}>
           <Text tone="muted">{t('install.risk.why')}</Text>
           <Remedy icon={CloudUpload} text={advice} action={{ ...action, onPress: act }} />
+          <BackupRemedy />
           <InstallRemedy />
         </Dialog>
       )}

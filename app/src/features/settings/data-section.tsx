@@ -1,9 +1,12 @@
+import { DAYS_KEPT } from '@rollbook/client/deleted/expiry';
 import { useRouter } from 'expo-router';
 import FileOutput from 'lucide-react-native/icons/file-output';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../ui/layout/section';
 import { ListRow } from '../../ui/lists/list-row';
+import { BackupRow } from '../backup';
 
 export function DataSection(): ReactElement {
   const { t } = useTranslation();
@@ -16,6 +19,14 @@ export function DataSection(): ReactElement {
         subtitle={t('exporting.summary')}
         chevron
         onPress={() => router.push('/club/export')}
+      />
+      <BackupRow />
+      <ListRow
+        icon={Trash}
+        title={t('deleted.title')}
+        subtitle={t('deleted.summary', { days: DAYS_KEPT })}
+        chevron
+        onPress={() => router.push('/club/deleted')}
       />
     </Section>
   );

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { clock } from '../../platform/clock';
 import { settings } from '../../platform/storage';
-import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useAttempt } from './use-attempt';
 
 const WEEK_MS = 7 * 24 * 3_600_000;
 

@@ -1,0 +1,3 @@
+export { BackupReminder } from './backup-reminder';
+export { BackupRow } from './backup-row';
+export { useBackup } from './use-backup';
