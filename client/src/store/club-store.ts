@@ -24,7 +24,8 @@ export class ClubStore {
   ) {}
 
   static async open(sql: SqlDatabase, context: StoreContext): Promise<ClubStore> {
-    await sql.exec('PRAGMA synchronous = FULL; PRAGMA cache_size = -65536;');
+    // Without secure_delete, what is erased or forgotten would stay readable in the file's free space.
+    await sql.exec('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA cache_size = -65536;');
     await migrate(sql);
     return new ClubStore(sql, context);
   }

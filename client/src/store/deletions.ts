@@ -7,7 +7,7 @@ import type { Transaction } from './transaction';
 
 /** Deletes rows and all that they take along, keeping each in its grave. Returns the ids that were there. */
 export async function removeRows(tx: Transaction, table: TableName, ids: readonly string[]): Promise<string[]> {
-  const now = tx.context.clock.now();
+  const now = tx.removalTime();
   for (const link of linksTo(table, 'holds')) {
     const holder = await tx.value(`SELECT id FROM ${link.child} WHERE ${link.field} ${IN_LIST} LIMIT 1`, [list(ids)]);
     if (holder) throw new RuleError('hasAttendance');

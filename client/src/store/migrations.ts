@@ -11,6 +11,7 @@ CREATE TABLE graves (
   tableName TEXT NOT NULL, id TEXT NOT NULL, stamp INTEGER, removedAt INTEGER NOT NULL, takenWith TEXT, row TEXT,
   PRIMARY KEY (tableName, id)) WITHOUT ROWID;
 CREATE INDEX gravesByParent ON graves (takenWith) WHERE takenWith IS NOT NULL;
+CREATE INDEX gravesByTime ON graves (tableName, removedAt) WHERE row IS NOT NULL AND takenWith IS NULL;
 CREATE TABLE notices (id INTEGER PRIMARY KEY AUTOINCREMENT, notice TEXT NOT NULL);
 
 CREATE TABLE clubs (

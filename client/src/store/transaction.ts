@@ -16,6 +16,13 @@ const parse = <Value>(text: string | null): Value | null => (text === null ? nul
 /** Loads and saves entries in bulk, since every statement is a trip to another thread on phones and in browsers. */
 export class Transaction extends Reader {
   readonly touched = new Set<TableName>();
+  private firstRemovalAt?: number;
+
+  /** One moment for all of a transaction's graves, by which Restore knows what went together. */
+  removalTime(): number {
+    this.firstRemovalAt ??= this.context.clock.now();
+    return this.firstRemovalAt;
+  }
 
   async entries(table: TableName, ids: readonly string[]): Promise<Entry[]> {
     if (ids.length === 0) return [];

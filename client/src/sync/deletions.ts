@@ -29,7 +29,7 @@ async function applyDeletions(
   survives: (entry: Entry) => boolean,
 ): Promise<void> {
   if (stamps.size === 0) return;
-  const now = tx.context.clock.now();
+  const now = tx.removalTime();
   const stampOf = (id: string): number => stamps.get(id) as number;
   const entries = await tx.entries(table, [...stamps.keys()]);
   const survivors = new Set(entries.filter((entry) => entry.row && survives(entry)).map(({ id }) => id));

@@ -1,5 +1,6 @@
 import type { OpenClub } from '@rollbook/client/account/open-club';
 import { clubStanding } from '@rollbook/client/club/standing';
+import { forgetOldDeletions } from '@rollbook/client/deleted/expiry';
 import { rollSeriesForward } from '@rollbook/client/series/derive';
 import { listenForNews } from '@rollbook/client/sync/listener';
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
@@ -31,7 +32,9 @@ function OpenClubProvider({ open, children }: PropsWithChildren<{ open: OpenClub
   const attempt = useAttempt();
   const shownDay = standing ? today : null;
   useEffect(() => {
-    if (shownDay) void attempt(() => rollSeriesForward(store));
+    if (!shownDay) return;
+    void attempt(() => rollSeriesForward(store));
+    void attempt(() => forgetOldDeletions(store));
   }, [attempt, store, shownDay]);
   useEffect(() => whileInForeground(() => listenForNews(open)), [open]);
   const current = useMemo(

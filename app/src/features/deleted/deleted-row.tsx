@@ -1,0 +1,70 @@
+import type { Deleted } from '@rollbook/client/deleted/queries';
+import { restoreDeleted } from '@rollbook/client/deleted/restore';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../i18n/use-format';
+import { Button } from '../../ui/buttons';
+import { useToast } from '../../ui/feedback/toast';
+import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useRowStyle } from '../../ui/lists/row-style';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme/tokens';
+import { useClub } from '../club';
+import { useRowWords } from '../sync';
+
+export function DeletedRow({ deleted, mayRestore }: { deleted: Deleted; mayRestore: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { store } = useClub();
+  const { describeRow } = useRowWords();
+  const toast = useToast();
+  const attempt = useAttempt();
+  const [busy, setBusy] = useState(false);
+  const { along, waitsFor } = deleted;
+  const row = describeRow(deleted);
+  const history = format.list(
+    (['visits', 'payments'] as const).flatMap((key) => (along[key] ? t(`deleted.${key}`, { count: along[key] }) : [])),
+  );
+
+  async function restore(): Promise<void> {
+    setBusy(true);
+    await attempt(async () => {
+      await restoreDeleted(store, deleted.table, deleted.row.id);
+      toast(t('deleted.restored', { row }));
+    });
+    setBusy(false);
+  }
+
+  return (
+    <View role="group" aria-label={row} style={[useRowStyle(), styles.row]}>
+      <View style={styles.words}>
+        <Text variant="strong">{row}</Text>
+        <Text variant="small" tone="muted">
+          {t('deleted.when', { moment: format.moment(deleted.removedAt) })}
+        </Text>
+        {history !== '' && (
+          <Text variant="small" tone="muted">
+            {t('deleted.along', { history })}
+          </Text>
+        )}
+        {waitsFor && (
+          <Text variant="small" tone="caution">
+            {t('deleted.waitsFor', { row: describeRow(waitsFor) })}
+          </Text>
+        )}
+      </View>
+      {mayRestore && !waitsFor && (
+        <Button
+          kind="quiet"
+          label={t('deleted.restore')}
+          aria-label={t('deleted.restoreRow', { row })}
+          busy={busy}
+          onPress={restore}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: space.md }, words: { flex: 1 } });

@@ -1,0 +1,94 @@
+import { type AnyRow, TABLE_NAMES, type TableName, tableOf } from '@rollbook/core/tables/tables';
+import { IN_LIST, list, type Reader } from '../store/reader';
+import { type NamedRow, withNames } from '../sync/named-rows';
+import { keptSince } from './expiry';
+import { findMissingParents } from './references';
+
+const UNLISTED = ['clubs', 'memberships', 'erasures', 'merges'] as const;
+export type DeletedKind = Exclude<TableName, (typeof UNLISTED)[number]>;
+
+const FIRST: readonly TableName[] = ['students', 'payments', 'series', 'sessions', 'promotions'];
+/** Ticks come and go all day, so they stand last. */
+const placeOf = (table: TableName): number =>
+  FIRST.includes(table) ? FIRST.indexOf(table) : FIRST.length + Number(tableOf(table).addOnly);
+
+export const DELETED_KINDS = TABLE_NAMES.filter((table) => !UNLISTED.some((other) => other === table)).sort(
+  (a, b) => placeOf(a) - placeOf(b),
+) as DeletedKind[];
+
+const MERGED_IDS = `SELECT studentId FROM merges
+  UNION ALL SELECT takenWith FROM graves WHERE tableName = 'merges' AND takenWith IS NOT NULL`;
+const NOT_MOVED_BY_MERGE = `coalesce(row ->> 'studentId', '') NOT IN (${MERGED_IDS})`;
+
+/** Leaves out what only made way for another row, and what comes back as part of another. */
+const LISTED_IF: Partial<Record<DeletedKind, string>> = {
+  students: `id NOT IN (${MERGED_IDS})`,
+  attendance: NOT_MOVED_BY_MERGE,
+  studentGroups: NOT_MOVED_BY_MERGE,
+  series: `NOT EXISTS (
+      SELECT 1 FROM series WHERE lineageId = graves.row ->> 'lineageId'
+        AND (endDate IS NULL OR endDate >= graves.row ->> 'startDate'))
+    AND NOT EXISTS (
+      SELECT 1 FROM graves AS earlier WHERE earlier.tableName = 'series' AND earlier.removedAt = graves.removedAt
+        AND earlier.row ->> 'lineageId' = graves.row ->> 'lineageId'
+        AND earlier.row ->> 'startDate' < graves.row ->> 'startDate')`,
+};
+
+export interface Deleted extends NamedRow {
+  /** When this device saw it go. */
+  removedAt: number;
+  /** The marks and payments that its deletion took along. */
+  along: { visits: number; payments: number };
+  /** A deleted row that must come back first. */
+  waitsFor: NamedRow | null;
+}
+
+export interface DeletedPage {
+  kind: DeletedKind;
+  latest: Deleted[];
+  hasMore: boolean;
+}
+
+export const FIRST_PAGE = 5;
+
+/** The latest deletions of each kind that has any. `most` asks for more of a kind than its first page. */
+export async function listDeleted(db: Reader, most: Partial<Record<DeletedKind, number>> = {}): Promise<DeletedPage[]> {
+  const pages: DeletedPage[] = [];
+  for (const kind of DELETED_KINDS) {
+    const count = most[kind] ?? FIRST_PAGE;
+    const graves = await db.query<{ row: string; removedAt: number }>(
+      `SELECT row, removedAt FROM graves INDEXED BY gravesByTime
+       WHERE tableName = ? AND removedAt >= ? AND row IS NOT NULL AND takenWith IS NULL AND ${LISTED_IF[kind] ?? 'true'}
+       ORDER BY removedAt DESC, id DESC LIMIT ?`,
+      [kind, keptSince(db), count + 1],
+    );
+    if (graves.length === 0) continue;
+    const shown = graves.slice(0, count).map(({ row, removedAt }) => ({ row: JSON.parse(row) as AnyRow, removedAt }));
+    pages.push({ kind, latest: await describe(db, kind, shown), hasMore: graves.length > count });
+  }
+  return pages;
+}
+
+async function describe(
+  db: Reader,
+  table: TableName,
+  graves: readonly { row: AnyRow; removedAt: number }[],
+): Promise<Deleted[]> {
+  const rows = graves.map(({ row }) => row);
+  const missing = await findMissingParents(db, table, rows);
+  const taken = await db.query<{ takenWith: string; visits: number; payments: number }>(
+    `SELECT takenWith, sum(tableName = 'attendance') AS visits, sum(tableName = 'payments') AS payments
+     FROM graves INDEXED BY gravesByParent WHERE takenWith ${IN_LIST} GROUP BY takenWith`,
+    [list(rows.map(({ id }) => id))],
+  );
+  const along = new Map(taken.map(({ takenWith, ...counts }) => [takenWith, counts]));
+  return withNames(
+    db,
+    graves.map((grave) => ({
+      ...grave,
+      table,
+      along: along.get(grave.row.id) ?? { visits: 0, payments: 0 },
+      waitsFor: missing.get(grave.row.id) ?? null,
+    })),
+  );
+}
