@@ -177,7 +177,7 @@ export class Device {
     const unknown = new RuleError('wrongInviteCode', 'code');
     if (!compact(code)) throw unknown;
     const { clubId } = await this.account.credentials
-      .call<{ clubId: string }>('POST', `/invites/${compact(code)}/accept`, { displayName })
+      .call<{ clubId: string }>('POST', `/invites/${compact(code)}/accept`, { displayName, mayRepeat: true })
       .catch(explain({ not_found: unknown }));
     await this.refreshClubs();
     if (this.clubs === this.localClubs) await this.localClubs.close();

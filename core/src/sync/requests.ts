@@ -1,6 +1,6 @@
 import { type InferType, object } from 'yup';
 import { clubs, memberships } from '../tables/club';
-import { email, id, text } from '../tables/fields';
+import { email, flag, id, optional, text } from '../tables/fields';
 
 // The bodies of the account and club routes. The forms that send them use the same schemas.
 
@@ -16,6 +16,8 @@ export const codeRequest = object({ email: email() });
 export const verifyRequest = object({ email: email(), code: typedCode });
 export const newClubRequest = object({ id: id(), name, sport, currency, timeZone, displayName });
 export const inviteRequest = object({ clubId: id() });
-export const acceptInviteRequest = object({ displayName });
+/** With `mayRepeat`, a code that is used or expired still leads a present member to their club. */
+export const acceptInviteRequest = object({ displayName, mayRepeat: optional(flag()) });
+export type AcceptInviteRequest = InferType<typeof acceptInviteRequest>;
 
 export type NewClubRequest = InferType<typeof newClubRequest>;

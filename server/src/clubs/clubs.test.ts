@@ -127,7 +127,8 @@ describe.each(DATABASES)('clubs on %s', (database) => {
     const { code, link } = (await invite(owner)).body;
     expect(link).toBe(`http://localhost/join#${code}`);
     await accept(stranger, code);
-    expect(await accept(stranger, code)).toEqual({ status: 200, body: { clubId } });
+    expect((await accept(stranger, code)).status).toBe(404);
+    expect(await accept(stranger, code, { mayRepeat: true })).toEqual({ status: 200, body: { clubId } });
   });
 
   test('a removed instructor loses the club, and gets back in only with a new code', async () => {

@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { INVITE_CODE_LENGTH } from '@rollbook/core/sync/requests';
+import { type AcceptInviteRequest, INVITE_CODE_LENGTH } from '@rollbook/core/sync/requests';
 import { type Invite, type OpenInvite, Refusal, type User } from '@rollbook/core/sync/wire';
 import { hashCode } from '../auth/signing-key';
 import { holdUser } from '../auth/users';
@@ -47,16 +47,16 @@ export async function withdrawInvite({ db }: Context, userId: string, clubId: st
   if (withdrawn === 0) throw new Refusal('not_found', 'That invite is unknown, used or already withdrawn.');
 }
 
-/** Answers the id of the club joined. Someone who is in it already uses up no code, and may open their link again. */
+/** Answers the id of the club joined. Someone who is in it already leaves the code for another. */
 export async function acceptInvite(
   { db, key, now }: Context,
   user: User,
   code: string,
-  displayName?: string | null,
+  { displayName, mayRepeat }: AcceptInviteRequest,
 ): Promise<string> {
   const codeHash = hashCode(key, 'invite', code);
-  const invite = await db('invites').where({ codeHash }).first('clubId');
-  if (!invite) throw noSuchInvite();
+  const invite = await db('invites').where({ codeHash }).first('clubId', 'usedBy', 'expiresAt');
+  if (!invite || (!mayRepeat && (invite.usedBy || invite.expiresAt <= now()))) throw noSuchInvite();
   const clubId: string = invite.clubId;
   const joining = newMembership(clubId, user, 'instructor', displayName);
   await db.transaction(async (trx) => {

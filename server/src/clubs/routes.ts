@@ -61,8 +61,8 @@ export function clubRoutes(app: FastifyInstance, context: Context, publicUrl: st
   });
 
   app.post<{ Params: { code: string } }>('/invites/:code/accept', async (request) => {
-    const { displayName } = readFields(acceptInviteRequest, request.body);
+    const details = readFields(acceptInviteRequest, request.body);
     const user = await requireUser(context.db, request.userId);
-    return { clubId: await acceptInvite(context, user, request.params.code, displayName) };
+    return { clubId: await acceptInvite(context, user, request.params.code, details) };
   });
 }

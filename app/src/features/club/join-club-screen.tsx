@@ -12,7 +12,7 @@ import { Text } from '../../ui/text';
 import { useDevice, useDeviceState } from '../account';
 import { useLikelyName, YourNameField } from './your-name-field';
 
-const joining = acceptInviteRequest.shape({ code: typedCode });
+const joining = acceptInviteRequest.pick(['displayName']).shape({ code: typedCode });
 
 export const JoinClubScreen = (): ReactElement => <JoinForm back="/my-clubs" />;
 
