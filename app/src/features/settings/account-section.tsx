@@ -1,4 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../ui/feedback/use-attempt';
@@ -22,10 +23,23 @@ export function AccountSection(): ReactElement {
         chevron
         onPress={() => attempt(() => device.clubs.close())}
       />
-      <SyncRow />
+      {reach === 'device' && (
+        <ListRow
+          icon={CloudUpload}
+          title={t('start.connect.label')}
+          subtitle={t('start.connect.hint')}
+          chevron
+          onPress={() => device.choose('connecting')}
+        />
+      )}
       <InstallRow />
-      <AccountRow />
-      <SignOutRow />
+      {reach === 'server' && (
+        <>
+          <SyncRow />
+          <AccountRow />
+          <SignOutRow />
+        </>
+      )}
     </Section>
   );
 }
