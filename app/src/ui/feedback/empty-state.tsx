@@ -11,9 +11,11 @@ interface Props {
   title: string;
   message?: string;
   action?: Action;
+  /** A second way on, shown more quietly. */
+  otherAction?: Action;
 }
 
-export function EmptyState({ icon, title, message, action }: Props): ReactElement {
+export function EmptyState({ icon, title, message, action, otherAction }: Props): ReactElement {
   const { accent } = useColors();
   return (
     <View style={styles.empty}>
@@ -31,6 +33,7 @@ export function EmptyState({ icon, title, message, action }: Props): ReactElemen
         </Text>
       )}
       {action && <Button {...action} style={styles.action} />}
+      {otherAction && <Button kind="quiet" {...otherAction} />}
     </View>
   );
 }

@@ -17,34 +17,41 @@ import { Text } from '../text';
 import { type ControlAria, Field, type FieldProps } from './field';
 import { PickerButton } from './picker-button';
 
-type Choice = string | number;
+export type Choice = string | number;
 const SEARCHABLE_FROM = 9;
 // A ladder of belts stays under this, and so keeps its order.
 const CHOICE_FIRST_FROM = 30;
 
-interface PickerProps {
+export interface PickerProps<Value> {
   id: string;
   title: string;
-  value: Choice | null;
-  options: readonly Option<Choice>[];
-  onPick(value: Choice): void;
+  value: Value | null;
+  options: readonly Option<Value>[];
+  onPick(value: Value): void;
   onClose(): void;
 }
 
-function OptionPicker({ id, title, value, options, onPick, onClose }: PickerProps): ReactElement {
+export function OptionPicker<Value extends Choice>({
+  id,
+  title,
+  value,
+  options,
+  onPick,
+  onClose,
+}: PickerProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const isLong = options.length >= SEARCHABLE_FROM;
   // A very long list starts with the present choice, which would otherwise be far out of view.
-  const isFirst = (option: Option<Choice>): boolean => options.length >= CHOICE_FIRST_FROM && option.value === value;
+  const isFirst = (option: Option<Value>): boolean => options.length >= CHOICE_FIRST_FROM && option.value === value;
   const ordered = [...options].sort((a, b) => Number(isFirst(b)) - Number(isFirst(a)));
   const found = searchByName(ordered, query, ({ label }) => label);
-  function pick(option: Option<Choice> | undefined): void {
+  function pick(option: Option<Value> | undefined): void {
     if (!option) return;
     onPick(option.value);
     onClose();
   }
-  const row = (option: Option<Choice>, key?: Choice): ReactElement => (
+  const row = (option: Option<Value>, key?: Choice): ReactElement => (
     <ListRow
       key={key}
       title={option.label}
