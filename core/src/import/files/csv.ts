@@ -7,6 +7,8 @@ import { type Dialect, guessDialect } from './separator';
 
 /** Characters read between two pauses, and so also the longest row. */
 const PART_LENGTH = 512 * 1024;
+/** A spreadsheet may save every row that it has, and a last line end. */
+const MOST_EMPTY_ROWS = 1_048_577;
 /** Excel's way to name the separator. It shows no such row, so the line is not counted. */
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t ]*(?:\r\n?|\n)/i;
 
@@ -41,7 +43,7 @@ export async function readCsv(text: string): Promise<Sheet> {
     for (const row of part) {
       rowNumber++;
       const width = row.findLastIndex((cell) => cell.trim()) + 1;
-      if (width === 0) continue;
+      if (width === 0 && rowNumber <= MOST_EMPTY_ROWS) continue;
       extent.rows = rowNumber;
       extent.columns = Math.max(extent.columns, width);
       checkExtents([extent]);

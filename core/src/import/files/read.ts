@@ -14,11 +14,9 @@ const HEAD_LENGTH = 4_096;
 
 const startsWith = (bytes: Uint8Array, start: number[]): boolean => start.every((byte, index) => bytes[index] === byte);
 
-/** The tabs that hold something. */
 function filled(sheets: Sheet[]): Sheet[] {
-  const kept = sheets.filter(({ rows }) => rows.length > 0);
-  if (kept.length === 0) throw new RuleError('emptyFile');
-  return kept;
+  if (!sheets[0]?.rows.length) throw new RuleError('emptyFile');
+  return sheets;
 }
 
 /** Pasted text, or that of a file. Throws a `RuleError` that names the cause and the way out. */
@@ -26,6 +24,7 @@ export async function sheetsOfText(text: string): Promise<Sheet[]> {
   checkFileSize(text.length);
   // Some programs write the byte order mark twice, and old ones end a file with Ctrl+Z.
   const body = text.replace(/^\ufeff+/, '').replaceAll('\u001a', '');
+  if (!/[^\s,;"]/.test(body)) throw new RuleError('emptyFile');
   return filled([await (isVCard(body) ? readVCards(body) : readCsv(body))]);
 }
 

@@ -1,18 +1,20 @@
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { RuleError } from '../../problems';
 import type { Cell, Sheet } from '../sheet';
 import { checkExtents, type Extent } from './limits';
-import { pause } from './pause';
+import { isSharedTexts, SharedTexts } from './shared-texts';
 import { type Parts, unpackWorkbook } from './unpack';
-import { extend, filledRows } from './worksheet';
+import { batchesOf, extentOf, worksheetOf } from './worksheet';
 
 const MINUTE = 60_000;
-const SMALLEST_BATCH = 1024 * 1024;
 /** A time of day is stored as a moment of the workbook's day zero, which is in 1899 or on 1 January 1904. */
 const DAY_ZERO = /^(1899-12-3[01]|1904-01-01)T/;
 
-const isWorksheet = (path: string): boolean => /^xl\/(worksheets\/|sheet\d*\.xml$)/.test(path);
+type Part = [path: string, xml: Uint8Array];
+
+const isWorksheet = ([path, xml]: Part): boolean =>
+  path.startsWith('xl/worksheets/') || /<(\w+:)?sheetData/.test(strFromU8(xml));
 
 function cellOf(value: unknown): Cell {
   // Spreadsheets show 15 digits, and so hide the error in a sum such as 0.1 + 0.2.
@@ -27,55 +29,59 @@ function cellOf(value: unknown): Cell {
     .replace('T00:00', '');
 }
 
-/** Gives the rows in batches of about `length` characters, as the XML of each worksheet's share. */
-function* batchesOf(worksheets: [string, Uint8Array][], length: number): Generator<Record<string, string>> {
-  const emptyBatch = (): Record<string, string> => Object.fromEntries(worksheets.map(([path]) => [path, '']));
-  let batch = emptyBatch();
-  let filled = 0;
-  for (const [path, worksheet] of worksheets) {
-    for (const row of filledRows(worksheet)) {
-      batch[path] += row;
-      filled += row.length;
-      if (filled < length) continue;
-      yield batch;
-      [batch, filled] = [emptyBatch(), 0];
+/** The library fills in every cell up to the farthest, so that one at XFD1048576 would take all memory. */
+async function checkWorksheets(worksheets: Part[]): Promise<void> {
+  const extents: Extent[] = [];
+  for (const [, worksheet] of worksheets) {
+    const extent = { rows: 0, columns: 0 };
+    extents.push(extent);
+    for await (const batch of batchesOf(worksheet)) {
+      for (const { rows, columns } of batch.map(extentOf)) {
+        if (rows <= extent.rows) throw new RuleError('damagedWorkbook');
+        extent.rows = rows;
+        extent.columns = Math.max(extent.columns, columns);
+      }
+      checkExtents(extents);
     }
   }
-  yield batch;
 }
 
 /**
- * The library reads a workbook in one go, and fills in every cell up to the farthest. So it is handed copies that
- * each hold a checked batch of the rows. They are not compressed, for which it would want a Worker that phones lack.
+ * The library reads a workbook in one go, which for 100,000 rows stops the screen for seconds and takes ten times
+ * their size in memory. So it is handed small copies, each with one batch of rows and the texts that they use.
+ * These are not compressed, for which it would want a Worker that phones lack.
  */
 async function readParts(parts: Parts): Promise<Sheet[]> {
-  const worksheets = Object.entries(parts).filter(([path]) => isWorksheet(path));
-  const sharedLength = Object.entries(parts).reduce(
-    (sum, [path, xml]) => sum + (isWorksheet(path) ? 0 : xml.length),
-    0,
-  );
-  const extents = new Map<string, Extent>(worksheets.map(([path]) => [path, { rows: 0, columns: 0 }]));
+  const [textsPath = 'xl/sharedStrings.xml', textsXml] =
+    Object.entries(parts).find(([, xml]) => isSharedTexts(xml)) ?? [];
+  const worksheets = Object.entries(parts).filter((part) => part[0] !== textsPath && isWorksheet(part));
+  await checkWorksheets(worksheets);
+  const texts = new SharedTexts(textsXml);
+  const emptied = { ...parts, ...Object.fromEntries(worksheets.map(([path]) => [path, strToU8(worksheetOf([]))])) };
   const sheets: Sheet[] = [];
-  // Each copy repeats the shared texts and styles. Batches at least as long keep the whole work linear.
-  for (const batch of batchesOf(worksheets, Math.max(SMALLEST_BATCH, sharedLength))) {
-    if (sheets.length > 0) await pause();
-    const copy = { ...parts };
-    for (const [path, extent] of extents) {
-      extend(extent, batch[path] ?? '');
-      copy[path] = strToU8(`<worksheet><sheetData>${batch[path]}</sheetData></worksheet>`);
+  for (const [path, xml] of worksheets) {
+    for await (const batch of batchesOf(xml)) {
+      if (batch.length === 0) continue;
+      const { list, worksheet } = texts.narrowTo(worksheetOf(batch));
+      const copy = zipSync({ ...emptied, [path]: strToU8(worksheet), [textsPath]: strToU8(list) }, { level: 0 });
+      const tabs = await readXlsxFile(copy.buffer);
+      // A tab that is only a chart has no data at all.
+      const place = tabs.findIndex(({ data }) => data?.length);
+      const tab = tabs[place];
+      if (!tab) continue;
+      sheets[place] ??= { name: tab.sheet, rows: [] };
+      const { rows } = sheets[place];
+      tab.data.forEach((row, index) => {
+        const rowNumber = extentOf(batch[index] ?? '').rows;
+        while (rows.length < rowNumber - 1) rows.push([]);
+        rows.push(row.map(cellOf));
+      });
     }
-    checkExtents([...extents.values()]);
-    const tabs = await readXlsxFile(zipSync(copy, { level: 0 }).buffer);
-    tabs.forEach(({ sheet: name, data = [] }, index) => {
-      sheets[index] ??= { name, rows: [] };
-      const { rows } = sheets[index];
-      for (const row of data.slice(rows.length)) rows.push(row.map(cellOf));
-    });
   }
-  return sheets;
+  return sheets.filter(Boolean);
 }
 
-/** Every tab, in the workbook's order. */
+/** Every tab that holds something, in the workbook's order. */
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     return await readParts(await unpackWorkbook(bytes));
