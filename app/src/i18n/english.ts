@@ -12,6 +12,7 @@ import exporting from './en/exporting.json';
 import files from './en/files.json';
 import groups from './en/groups.json';
 import identity from './en/identity.json';
+import importing from './en/importing.json';
 import install from './en/install.json';
 import instructors from './en/instructors.json';
 import matching from './en/matching.json';
@@ -30,6 +31,7 @@ import students from './en/students.json';
 import sync from './en/sync.json';
 
 const subjects = {
+  importing,
   backup,
   files,
   deleted,

@@ -2,19 +2,26 @@ import type { ProgrammePlan } from '@rollbook/core/belts/details';
 import { requireOwnName } from '@rollbook/core/club/unique-names';
 import { derivedId } from '@rollbook/core/ids';
 import { RuleError } from '@rollbook/core/problems';
-import type { Programme } from '@rollbook/core/tables/tables';
+import type { Club, Programme } from '@rollbook/core/tables/tables';
 import type { ClubStore } from '../store/club-store';
 import type { Editor } from '../store/editor';
 import type { Undo } from '../store/undo';
 import { isAnyRankUsed, listProgrammes, ranksOf } from './queries';
 
-const nextOrder = (rows: readonly { order: number }[]): number => Math.max(-1, ...rows.map(({ order }) => order)) + 1;
+export const nextOrder = (rows: readonly { order: number }[]): number =>
+  Math.max(-1, ...rows.map(({ order }) => order)) + 1;
 
 /** A club starts with one programme. It has one id on every device, and bears the sport's name until it gets another. */
+export const firstProgrammeOf = (club: Club): Programme => ({
+  id: derivedId('first programme', club.id),
+  name: club.sport,
+  order: 0,
+});
+
 export async function firstProgramme(db: Editor): Promise<Programme> {
   const [first] = await listProgrammes(db);
   const club = await db.club();
-  return first ?? db.create('programmes', { id: derivedId('first programme', club.id), name: club.sport });
+  return first ?? db.create('programmes', firstProgrammeOf(club));
 }
 
 export async function appendRanks(db: Editor, programmeId: string, ranks: ProgrammePlan['ranks']): Promise<void> {

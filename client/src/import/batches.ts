@@ -1,0 +1,20 @@
+const BATCH_ROWS = 1000;
+
+const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
+/** Works through a long list a part at a time, giving the event loop back between parts. */
+export async function inBatches<Item>(
+  items: readonly Item[],
+  work: (batch: readonly Item[]) => unknown,
+  size = BATCH_ROWS,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += size) {
+    if (start > 0) await letScreenDraw();
+    await work(items.slice(start, start + size));
+  }
+}
+
+export const forEachOf = <Item>(items: readonly Item[], work: (item: Item) => void): Promise<void> =>
+  inBatches(items, (batch) => {
+    for (const item of batch) work(item);
+  });

@@ -1,0 +1,205 @@
+import { isDerivedId } from '@rollbook/core/ids';
+import { couldBe, pairNamesakes, shareContact, type Traits } from '@rollbook/core/import/matching/namesakes';
+import { CREATE, LEAVE_OUT, type Question } from '@rollbook/core/import/matching/questions';
+import { hasSameWords, isShortFor } from '@rollbook/core/import/matching/words';
+import type { Records, StudentRecord, Who } from '@rollbook/core/import/records';
+import { RuleError } from '@rollbook/core/problems';
+import { foldText, fullName } from '@rollbook/core/students/names';
+import type { Student } from '@rollbook/core/tables/tables';
+import type { Day } from '@rollbook/core/time/days';
+import { forEachOf } from './batches';
+import { type Draft, nameIn } from './draft';
+import { addTo, remembered } from './maps';
+import { nameKey, type Roster } from './roster';
+
+const MOST_OPTIONS = 20;
+
+/** A student whom a row is about, as they will be after the import. */
+export interface Person {
+  student: Student;
+  isNew: boolean;
+  isErased: boolean;
+  /** Someone new is only added once a row about them goes in. */
+  isUsed: boolean;
+  /** Whether the file says when someone new joined. */
+  hasJoinDate: boolean;
+  firstRecord: Day | null;
+}
+
+/** One person as the file tells them from others. */
+interface Listed extends Traits {
+  key: string;
+  name: string;
+  who: Who;
+  isInStudentList: boolean;
+  match?: Student;
+  newId?: string;
+  /** An earlier import added someone of this name, who has since been erased. */
+  wasErased?: boolean;
+}
+
+/** Tells which student each row is about, asking where the file does not say. */
+export class People {
+  private readonly listed = new Map<string, Listed>();
+  private readonly matched = new Set<Student>();
+  private readonly persons = new Map<string, Person>();
+  private readonly nameKeys = new Map<string, string>();
+
+  private constructor(
+    private readonly draft: Draft,
+    private readonly roster: Roster,
+  ) {}
+
+  static async match(draft: Draft, roster: Roster, records: Records): Promise<People> {
+    const people = new People(draft, roster);
+    const byName = new Map<string, Listed[]>();
+    for (const kind of ['students', 'attendance', 'promotions', 'payments'] as const) {
+      await forEachOf<Who & Traits>(records[kind], (who) => {
+        const key = people.keyOf(who, kind === 'students');
+        if (who.isVisitor || people.listed.has(key)) return;
+        const { birthDate, contact, studentId } = who;
+        const name = people.nameOf(who);
+        const listed: Listed = { key, name, who, birthDate, contact, isInStudentList: kind === 'students' };
+        people.listed.set(key, listed);
+        if (studentId) people.matchById(listed, studentId);
+        if (!listed.match) addTo(byName, name, listed);
+      });
+    }
+    await forEachOf([...byName], ([name, namesakes]) => people.matchByName(name, namesakes));
+    return people;
+  }
+
+  /** Whether a row names nobody that the club has as a student. */
+  isStranger(who: Who): boolean {
+    return !who.studentId && !this.listed.get(this.keyOf(who, false))?.match && !this.roster.named(this.nameOf(who))[0];
+  }
+
+  inStudentList(record: StudentRecord): Person {
+    return this.personOf(record, true);
+  }
+
+  inHistory(who: Who): Person {
+    return this.personOf(who, false);
+  }
+
+  /** Notes that a row about them goes in. */
+  use(person: Person, day: Day | null): void {
+    person.isUsed = true;
+    if (day && (!person.firstRecord || day < person.firstRecord)) person.firstRecord = day;
+  }
+
+  used(): Person[] {
+    return [...this.persons.values()].filter(({ isUsed }) => isUsed);
+  }
+
+  private nameOf(who: Who): string {
+    const name = nameIn(who);
+    return remembered(this.nameKeys, name, () => nameKey(name));
+  }
+
+  private keyOf(who: Who & Traits, isInStudentList: boolean): string {
+    if (who.studentId) return `#${who.studentId}`;
+    const name = this.nameOf(who);
+    return isInStudentList ? `${name}|${who.birthDate ?? foldText(who.contact ?? '')}` : name;
+  }
+
+  private matchById(listed: Listed, studentId: string): void {
+    listed.newId = this.draft.idFor('student id', studentId);
+    listed.wasErased = this.roster.erasedIds.has(studentId) || this.roster.erasedIds.has(listed.newId);
+    this.pair(listed, this.roster.find(studentId) ?? this.roster.find(listed.newId));
+    if (listed.wasErased) listed.newId = this.draft.idFor('student id', studentId, 'again');
+  }
+
+  private matchByName(name: string, namesakes: readonly Listed[]): void {
+    const known = this.roster.named(name).filter((student) => !this.matched.has(student));
+    // A student who came in under another Student ID is someone else.
+    const isOpenTo = ({ who }: Listed, { id }: Student): boolean =>
+      !who.studentId || !isDerivedId(id) || id === this.draft.idFor('student', name, 0);
+    for (const [listed, student] of pairNamesakes(namesakes, known)) {
+      // One name in a history may stand for several namesakes, so each of its rows decides for itself.
+      const isSure = listed.isInStudentList || !!listed.who.studentId || known.length === 1;
+      if (isSure && isOpenTo(listed, student)) this.pair(listed, student);
+    }
+    let place = 0;
+    for (const listed of namesakes) {
+      while (!listed.match && !listed.newId) {
+        const id = this.draft.idFor('student', name, place++);
+        const holder = this.roster.find(id);
+        if (this.roster.erasedIds.has(id)) listed.wasErased = true;
+        else if (!holder) listed.newId = id;
+        // An earlier import added them, and the club has corrected their name since.
+        else if (!known.includes(holder) && !this.matched.has(holder) && couldBe(listed, holder))
+          this.pair(listed, holder);
+      }
+    }
+  }
+
+  private pair(listed: Listed, student: Student | undefined): void {
+    listed.match = student;
+    if (student) this.matched.add(student);
+  }
+
+  private personOf(who: Who, isInStudentList: boolean): Person {
+    const listed = this.listed.get(this.keyOf(who, isInStudentList));
+    if (!listed) throw new RuleError('studentsOnly');
+    const answer = listed.match?.id ?? this.byContact(listed, who)?.id ?? this.ask(listed, who);
+    if (answer === null) throw new RuleError('whichNamesake');
+    if (answer === LEAVE_OUT) throw new RuleError(listed.wasErased ? 'erasedBefore' : 'nameLeftOut');
+    const known = this.roster.find(answer);
+    const id = known?.id ?? (listed.newId as string);
+    return remembered(this.persons, id, () => {
+      const { firstName, lastName } = who;
+      const contact = isInStudentList ? null : who.contact;
+      return {
+        student:
+          known ?? this.draft.checked('students', { id, firstName, lastName, contact, joinedOn: this.draft.today }),
+        isNew: !known,
+        isErased: this.roster.erasedIds.has(id),
+        isUsed: false,
+        hasJoinDate: false,
+        firstRecord: null,
+      };
+    });
+  }
+
+  private byContact({ name, isInStudentList }: Listed, who: Who): Student | undefined {
+    if (isInStudentList || who.studentId || !who.contact) return undefined;
+    const [match, rival] = this.roster.named(name).filter((student) => shareContact(student, who));
+    return rival ? undefined : match;
+  }
+
+  private ask(listed: Listed, who: Who): string | null {
+    // In a list of students, a new name is no surprise.
+    if (listed.isInStudentList && !listed.wasErased && this.candidatesFor(listed).length === 0) return CREATE;
+    return this.draft.questions.ask(
+      { kind: 'name', key: listed.key, text: nameIn(who), detail: listed.birthDate ?? null, row: who.row },
+      () => this.propose(listed),
+      (id) => !!this.roster.find(id),
+    );
+  }
+
+  private candidatesFor(listed: Listed): Student[] {
+    const namesakes = this.roster.named(listed.name).slice(0, MOST_OPTIONS);
+    const alike = namesakes.length > 0 ? namesakes : this.roster.alike(listed.name, listed, isShortFor);
+    return alike.filter((student) => !this.matched.has(student) && couldBe(listed, student)).slice(0, MOST_OPTIONS);
+  }
+
+  private propose(listed: Listed): Pick<Question, 'answer' | 'options'> {
+    const candidates = this.candidatesFor(listed);
+    const options = candidates.map((student) => ({
+      id: student.id,
+      name: fullName(student),
+      detail: student.contact,
+      birthDate: student.birthDate,
+    }));
+    if (listed.wasErased) return { answer: LEAVE_OUT, options };
+    const { name, who, isInStudentList } = listed;
+    const isSameName = (student: Student): boolean =>
+      hasSameWords(name.split(' '), nameKey(fullName(student)).split(' '));
+    const [likely, rival] = candidates
+      .filter(({ id }) => !who.studentId || !isDerivedId(id))
+      .filter((student) => isSameName(student) || !(isInStudentList || who.studentId));
+    if (!likely) return { answer: CREATE, options };
+    return { answer: rival || this.roster.named(name).length > 0 ? null : likely.id, options };
+  }
+}
