@@ -15,7 +15,7 @@ import { eraseStudent } from '../students/erase';
 import { mergeStudents } from '../students/merge';
 import { startTestClub } from '../testing/test-club';
 import { forgetOldDeletions } from './expiry';
-import { listDeleted } from './queries';
+import { batchKey, listDeleted } from './queries';
 import { restoreDeleted } from './restore';
 
 const DAY = 86_400_000;
@@ -162,7 +162,9 @@ test('only the owner restores a group, and a programme brings its ranks', async 
   await expectEverywhere({ groups: [], ranks: [{ name: 'White' }] });
 });
 
-test('an import that was taken back shows a page of each kind, and a student returns with their payments', async () => {
+test('an import that was taken back hides no earlier deletion, and a student returns with their payments', async () => {
+  await deleteStudent(a.store, mara.id);
+  pass(1000);
   const undo = await a.store.writeWithUndo(async (db) => {
     const names = Array.from({ length: 60 }, (_, index) => ({ firstName: `S${index}`, joinedOn: '2026-01-05' }));
     const students = await db.createAll('students', names);
@@ -173,8 +175,9 @@ test('an import that was taken back shows a page of each kind, and a student ret
     );
   });
   await undo();
-  const { students, payments } = await listed(a, { payments: 55 });
-  expect([students.length, payments.length]).toEqual([5, 55]);
+  const { students, payments } = await listed(a, { [batchKey('payments', a.clock.now())]: 55 });
+  expect(students).toMatchObject([{}, {}, {}, {}, { isLastShown: true }, { row: { id: mara.id } }]);
+  expect(payments).toHaveLength(55);
   await restoreDeleted(a.store, 'students', students[0].row.id);
   expect(await a.all('payments')).toMatchObject([{ studentId: students[0].row.id }]);
 });

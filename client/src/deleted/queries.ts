@@ -1,4 +1,4 @@
-import { type AnyRow, TABLE_NAMES, type TableName, tableOf } from '@rollbook/core/tables/tables';
+import { TABLE_NAMES, type TableName, tableOf } from '@rollbook/core/tables/tables';
 import { IN_LIST, list, type Reader } from '../store/reader';
 import { type NamedRow, withNames } from '../sync/named-rows';
 import { keptSince } from './expiry';
@@ -12,7 +12,7 @@ const FIRST: readonly TableName[] = ['students', 'payments', 'series', 'sessions
 const placeOf = (table: TableName): number =>
   FIRST.includes(table) ? FIRST.indexOf(table) : FIRST.length + Number(tableOf(table).addOnly);
 
-export const DELETED_KINDS = TABLE_NAMES.filter((table) => !UNLISTED.some((other) => other === table)).sort(
+const DELETED_KINDS = TABLE_NAMES.filter((table) => !UNLISTED.some((other) => other === table)).sort(
   (a, b) => placeOf(a) - placeOf(b),
 ) as DeletedKind[];
 
@@ -37,6 +37,8 @@ const LISTED_IF: Partial<Record<DeletedKind, string>> = {
 export interface Deleted extends NamedRow {
   /** When this device saw it go. */
   removedAt: number;
+  /** More rows went at the same moment, and are not listed. */
+  isLastShown: boolean;
   /** The marks and payments that its deletion took along. */
   along: { visits: number; payments: number };
   /** A deleted row that must come back first. */
@@ -46,34 +48,47 @@ export interface Deleted extends NamedRow {
 export interface DeletedPage {
   kind: DeletedKind;
   latest: Deleted[];
-  hasMore: boolean;
+  hasEarlier: boolean;
 }
 
-export const FIRST_PAGE = 5;
+/** How much to list, where that is more than at first: deletions by kind, and rows by `batchKey`. */
+export type Extent = Partial<Record<string, number>>;
+export const batchKey = (kind: DeletedKind, removedAt: number): string => `${kind} ${removedAt}`;
+export const SHOWN_AT_FIRST = 5;
 
-/** The latest deletions of each kind that has any. `most` asks for more of a kind than its first page. */
-export async function listDeleted(db: Reader, most: Partial<Record<DeletedKind, number>> = {}): Promise<DeletedPage[]> {
+type Found = Pick<Deleted, 'row' | 'removedAt' | 'isLastShown'>;
+
+/** The latest deletions of each kind that has any. One of many rows shows only a few, so that it hides no earlier one. */
+export async function listDeleted(db: Reader, extent: Extent = {}): Promise<DeletedPage[]> {
   const pages: DeletedPage[] = [];
   for (const kind of DELETED_KINDS) {
-    const count = most[kind] ?? FIRST_PAGE;
-    const graves = await db.query<{ row: string; removedAt: number }>(
-      `SELECT row, removedAt FROM graves INDEXED BY gravesByTime
-       WHERE tableName = ? AND removedAt >= ? AND row IS NOT NULL AND takenWith IS NULL AND ${LISTED_IF[kind] ?? 'true'}
-       ORDER BY removedAt DESC, id DESC LIMIT ?`,
-      [kind, keptSince(db), count + 1],
-    );
-    if (graves.length === 0) continue;
-    const shown = graves.slice(0, count).map(({ row, removedAt }) => ({ row: JSON.parse(row) as AnyRow, removedAt }));
-    pages.push({ kind, latest: await describe(db, kind, shown), hasMore: graves.length > count });
+    const listed = `FROM graves INDEXED BY gravesByTime
+      WHERE tableName = ? AND row IS NOT NULL AND takenWith IS NULL AND ${LISTED_IF[kind] ?? 'true'}`;
+    const latestBefore = (moment: number): Promise<number | null> =>
+      db.value<number>(
+        `SELECT removedAt ${listed} AND removedAt >= ? AND removedAt < ? ORDER BY removedAt DESC LIMIT 1`,
+        [kind, keptSince(db), moment],
+      );
+    const found: Found[] = [];
+    let removedAt = await latestBefore(Number.MAX_SAFE_INTEGER);
+    for (let left = extent[kind] ?? SHOWN_AT_FIRST; removedAt !== null && left > 0; left--) {
+      const most = extent[batchKey(kind, removedAt)] ?? SHOWN_AT_FIRST;
+      const graves = await db.query<{ row: string }>(`SELECT row ${listed} AND removedAt = ? ORDER BY id LIMIT ?`, [
+        kind,
+        removedAt,
+        most + 1,
+      ]);
+      for (const [index, { row }] of graves.slice(0, most).entries()) {
+        found.push({ row: JSON.parse(row), removedAt, isLastShown: graves.length > most && index === most - 1 });
+      }
+      removedAt = await latestBefore(removedAt);
+    }
+    if (found.length > 0) pages.push({ kind, latest: await describe(db, kind, found), hasEarlier: removedAt !== null });
   }
   return pages;
 }
 
-async function describe(
-  db: Reader,
-  table: TableName,
-  graves: readonly { row: AnyRow; removedAt: number }[],
-): Promise<Deleted[]> {
+async function describe(db: Reader, table: TableName, graves: readonly Found[]): Promise<Deleted[]> {
   const rows = graves.map(({ row }) => row);
   const missing = await findMissingParents(db, table, rows);
   const taken = await db.query<{ takenWith: string; visits: number; payments: number }>(

@@ -17,12 +17,13 @@ export function DeletedRow({ deleted, mayRestore }: { deleted: Deleted; mayResto
   const { t } = useTranslation();
   const format = useFormat();
   const { store } = useClub();
-  const { describeRow } = useRowWords();
+  const { describeRow, describeEntry } = useRowWords();
   const toast = useToast();
   const attempt = useAttempt();
   const [busy, setBusy] = useState(false);
   const { along, waitsFor } = deleted;
   const row = describeRow(deleted);
+  const { details } = describeEntry({ ...deleted, change: 'delete' });
   const history = format.list(
     (['visits', 'payments'] as const).flatMap((key) => (along[key] ? t(`deleted.${key}`, { count: along[key] }) : [])),
   );
@@ -40,6 +41,11 @@ export function DeletedRow({ deleted, mayRestore }: { deleted: Deleted; mayResto
     <View role="group" aria-label={row} style={[useRowStyle(), styles.row]}>
       <View style={styles.words}>
         <Text variant="strong">{row}</Text>
+        {details !== '' && (
+          <Text variant="small" numberOfLines={2}>
+            {details}
+          </Text>
+        )}
         <Text variant="small" tone="muted">
           {t('deleted.when', { moment: format.moment(deleted.removedAt) })}
         </Text>

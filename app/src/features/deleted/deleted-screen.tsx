@@ -1,14 +1,15 @@
 import { DAYS_KEPT } from '@rollbook/client/deleted/expiry';
-import { type DeletedKind, listDeleted } from '@rollbook/client/deleted/queries';
+import { batchKey, type Extent, listDeleted, SHOWN_AT_FIRST } from '@rollbook/client/deleted/queries';
 import { mayWrite } from '@rollbook/core/tables/tables';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/buttons';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
-import { Column } from '../../ui/layout/stack';
+import { ListRow } from '../../ui/lists/list-row';
 import { Text } from '../../ui/text';
 import { useClub, useClubQuery } from '../club';
 import { DeletedRow } from './deleted-row';
@@ -18,31 +19,37 @@ const MORE_AT_ONCE = 50;
 export function DeletedScreen(): ReactElement {
   const { t } = useTranslation();
   const { role } = useClub();
-  const [most, setMost] = useState<Partial<Record<DeletedKind, number>>>({});
-  const pages = useClubQuery(listDeleted, most);
+  const [extent, setExtent] = useState<Extent>({});
+  const pages = useClubQuery(listDeleted, extent);
+  const extend = (key: string): void => setExtent({ ...extent, [key]: (extent[key] ?? SHOWN_AT_FIRST) + MORE_AT_ONCE });
   const intro = t('deleted.intro', { days: DAYS_KEPT });
   return (
     <Screen title={t('deleted.title')} back="/club">
       {pages?.length === 0 && <EmptyState icon={Trash} title={t('deleted.empty')} message={intro} />}
-      {!!pages?.length && (
-        <Column padded>
-          <Text tone="muted">{intro}</Text>
-        </Column>
-      )}
-      {pages?.map(({ kind, latest, hasMore }) => {
+      {!!pages?.length && <Text tone="muted">{intro}</Text>}
+      {pages?.map(({ kind, latest, hasEarlier }) => {
         const title = t(`deleted.kinds.${kind}`);
         const mayRestore = mayWrite(role, kind);
         return (
           <Section key={kind} title={title} note={mayRestore ? undefined : t('deleted.ownerRestores')}>
             {latest.map((deleted) => (
-              <DeletedRow key={deleted.row.id} deleted={deleted} mayRestore={mayRestore} />
+              <Fragment key={deleted.row.id}>
+                <DeletedRow deleted={deleted} mayRestore={mayRestore} />
+                {deleted.isLastShown && (
+                  <ListRow
+                    icon={Ellipsis}
+                    title={t('deleted.moreTogether')}
+                    onPress={() => extend(batchKey(kind, deleted.removedAt))}
+                  />
+                )}
+              </Fragment>
             ))}
-            {hasMore && (
+            {hasEarlier && (
               <Button
                 kind="quiet"
-                label={t('deleted.more')}
-                aria-label={t('deleted.moreOf', { kind: title })}
-                onPress={() => setMost({ ...most, [kind]: latest.length + MORE_AT_ONCE })}
+                label={t('deleted.earlier')}
+                aria-label={t('deleted.earlierOf', { kind: title })}
+                onPress={() => extend(kind)}
               />
             )}
           </Section>

@@ -1,4 +1,6 @@
+import { DAYS_KEPT } from '@rollbook/client/deleted/expiry';
 import { deleteStudent } from '@rollbook/client/students/actions';
+import { isErased } from '@rollbook/client/students/erase';
 import { lostWithStudent } from '@rollbook/client/students/queries';
 import { fullName } from '@rollbook/core/students/names';
 import type { Student } from '@rollbook/core/tables/tables';
@@ -67,6 +69,7 @@ function DeleteDialog({ student, onDeleted, onClose }: Props & { onClose(): void
     >
       <Text>
         {t('students.delete.loses', {
+          days: DAYS_KEPT,
           visits: t('students.delete.visits', { count: lost.visits }),
           paid: sum ? t('students.delete.paid', { sum }) : t('students.delete.nothingPaid'),
         })}
@@ -82,6 +85,7 @@ export function StudentMenu({ student, onDeleted }: Props): ReactElement {
   const [askedId, setAskedId] = useState<string>();
   const [mergingId, setMergingId] = useState<string>();
   const erase = useErase(student);
+  const hasDetails = !useClubQuery(isErased, student.id);
   const recordItems = useRecordItems(student.id);
   const archive = useArchive(student);
   return (
@@ -91,8 +95,12 @@ export function StudentMenu({ student, onDeleted }: Props): ReactElement {
         items={[
           ...recordItems,
           { ...archive, icon: student.status === 'active' ? Archive : ArchiveRestore },
-          { label: t('identity.merge.action'), icon: Merge, onPress: () => setMergingId(student.id) },
-          { ...erase, icon: Eraser, danger: true },
+          ...(hasDetails
+            ? [
+                { label: t('identity.merge.action'), icon: Merge, onPress: () => setMergingId(student.id) },
+                { ...erase, icon: Eraser, danger: true },
+              ]
+            : []),
           { label: t('students.delete.action'), icon: Trash, danger: true, onPress: () => setAskedId(student.id) },
         ]}
       />
