@@ -11,6 +11,7 @@ import { ProgressBar } from '../../ui/feedback/progress-bar';
 import { useToast } from '../../ui/feedback/toast';
 import { ListRow } from '../../ui/lists/list-row';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/theme/tokens';
 import { useDevice } from './device-context';
 
 type Course = { progress: number } | { failure: string };
@@ -21,7 +22,6 @@ export function RestoreRow(): ReactElement {
   const toast = useToast();
   const problemText = useProblemText();
   const [course, setCourse] = useState<Course>();
-  const isBusy = !!course && 'progress' in course;
   const close = (): void => setCourse(undefined);
 
   async function restore(): Promise<void> {
@@ -43,23 +43,29 @@ export function RestoreRow(): ReactElement {
 
   return (
     <>
-      <ListRow
-        icon={FolderOpen}
-        title={t(isBusy ? 'backup.restore.busy' : 'backup.restore.label')}
-        chevron
-        onPress={() => isBusy || restore()}
-      />
-      {isBusy && <ProgressBar label={t('backup.restore.busy')} progress={course.progress || undefined} />}
-      {course && 'failure' in course && (
-        <Dialog
-          title={t('backup.restore.failed')}
-          onClose={close}
-          actions={<Button label={t('common.done')} onPress={close} />}
-        >
-          <Text>{course.failure}</Text>
-          <Text tone="muted">{t('backup.restore.unchanged')}</Text>
-        </Dialog>
-      )}
+      <ListRow icon={FolderOpen} title={t('backup.restore.label')} chevron onPress={restore} />
+      {course && <CourseDialog course={course} onClose={close} />}
     </>
+  );
+}
+
+function CourseDialog({ course, onClose }: { course: Course; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  if ('progress' in course) {
+    return (
+      <Dialog title={t('backup.restore.busy')} onClose={() => {}}>
+        <ProgressBar label={t('backup.restore.busy')} progress={course.progress || undefined} />
+        <Text tone="muted" style={{ marginBottom: space.sm }}>
+          {t('backup.restore.stay')}
+        </Text>
+      </Dialog>
+    );
+  }
+  const done = <Button label={t('common.done')} onPress={onClose} />;
+  return (
+    <Dialog title={t('backup.restore.failed')} onClose={onClose} actions={done}>
+      <Text>{course.failure}</Text>
+      <Text tone="muted">{t('backup.restore.unchanged')}</Text>
+    </Dialog>
   );
 }

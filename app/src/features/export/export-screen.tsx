@@ -71,7 +71,7 @@ export function ExportScreen(): ReactElement {
         title={t('exporting.spreadsheets')}
         note={t('exporting.spreadsheetsNote')}
         action={
-          <Segmented
+          <Segmented<SheetFormat>
             label={t('exporting.format')}
             value={format}
             options={FORMATS.map((value) => ({ value, label: t(`exporting.formats.${value}`) }))}

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { clock } from '../../platform/clock';
-import { settings } from '../../platform/storage';
+import { ports } from '../../platform/ports';
 import { useAttempt } from './use-attempt';
 
 const WEEK_MS = 7 * 24 * 3_600_000;
@@ -9,12 +9,12 @@ const WEEK_MS = 7 * 24 * 3_600_000;
 export function useReminder(key: string): { isDue: boolean; putOff(): void } {
   const attempt = useAttempt();
   const [dueAt, setDueAt] = useState(Number.POSITIVE_INFINITY);
-  useEffect(() => void attempt(async () => setDueAt(Number(await settings.get(key)))), [attempt, key]);
+  useEffect(() => void attempt(async () => setDueAt(Number(await ports.settings.get(key)))), [attempt, key]);
 
   function putOff(): void {
     const later = clock.now() + WEEK_MS;
     setDueAt(later);
-    void attempt(() => settings.set(key, String(later)));
+    void attempt(() => ports.settings.set(key, String(later)));
   }
 
   return { isDue: dueAt <= clock.now(), putOff };
