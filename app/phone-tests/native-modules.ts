@@ -6,6 +6,15 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
+// The text decoder takes a global Buffer as the sign of Node, and would then trust the phone's own to know UTF-16.
+jest.mock('@exodus/bytes/encoding-browser.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const decoder = jest.requireActual('@exodus/bytes/encoding-browser.js');
+  globalThis.Buffer = nodeBuffer;
+  return decoder;
+});
+
 // Nothing is laid out here, and a virtual list shows no rows until it has a size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const size = (height: number) => () => ({ x: 0, y: 0, width: 390, height });

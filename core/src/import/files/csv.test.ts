@@ -29,6 +29,8 @@ test.each([
   ['typed titles', 'Name, Belt\nJun Park, Blue', ['Jun Park', ' Blue']],
   ['some names turned round', 'Mara Lindqvist\nvan der Berg, Pieter', ['van der Berg, Pieter']],
   ['all names turned round', 'Lindqvist, Mara\nPark, Jun', ['Park, Jun']],
+  ['a table copied from a chat', '```csv\nName,Belt\nJun,Blue\n```\n', ['Jun', 'Blue']],
+  ['stray control characters', 'Name,Belt\nJun\0,Blue\n\u001a', ['Jun', 'Blue']],
   ['empty rows and columns at the end', 'Name,Belt,,\nJun,Blue,,\n,,,\n\n', ['Jun', 'Blue']],
 ])('reads %s', async (_, text, lastRow) => {
   expect((await rowsOf(text)).at(-1)).toEqual(lastRow);

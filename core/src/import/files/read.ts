@@ -11,6 +11,8 @@ const ZIP = [0x50, 0x4b, 0x03, 0x04];
 /** Holds Excel's old workbooks, and also new ones that have a password. */
 const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
 const HEAD_LENGTH = 4_096;
+/** Text may hold a stray control character. In compressed data, one byte in 64 is among the first four. */
+const STRAY_CONTROL_SHARE = 1 / 200;
 
 const startsWith = (bytes: Uint8Array, start: number[]): boolean => start.every((byte, index) => bytes[index] === byte);
 
@@ -22,8 +24,8 @@ function filled(sheets: Sheet[]): Sheet[] {
 /** Pasted text, or that of a file. Throws a `RuleError` that names the cause and the way out. */
 export async function sheetsOfText(text: string): Promise<Sheet[]> {
   checkFileSize(text.length);
-  // Some programs write the byte order mark twice, and old ones end a file with Ctrl+Z.
-  const body = text.replace(/^\ufeff+/, '').replaceAll('\u001a', '');
+  // Programs leave a second byte order mark, NULs and a closing Ctrl+Z behind, and chats put ``` around a table.
+  const body = text.replace(/^\ufeff+|\0|\cZ|^```\w*$/gm, '');
   if (!/[^\s,;"]/.test(body)) throw new RuleError('emptyFile');
   return filled([await (isVCard(body) ? readVCards(body) : readCsv(body))]);
 }
@@ -42,7 +44,7 @@ export async function readSheets(bytes: Uint8Array, { encoding }: { encoding?: E
   if (head.startsWith('%PDF-')) throw new RuleError('pdfFile');
   if (head.startsWith('{\\rtf')) throw new RuleError('documentFile');
   if (/^\s*<(\?xml|!doctype|html|head|meta|style|table|div)/i.test(head)) throw new RuleError('webPageFile');
-  if (head.includes('\0')) {
+  if (head.split(/\0|\cA|\cB|\cC/).length - 1 > Math.max(1, head.length * STRAY_CONTROL_SHARE)) {
     const isPicture = filetypemime(bytes.subarray(0, HEAD_LENGTH)).some((type) => type.startsWith('image/'));
     throw new RuleError(isPicture ? 'pictureFile' : 'notATable');
   }
