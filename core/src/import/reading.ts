@@ -36,6 +36,9 @@ export type Default =
   | 'joinedAtEarliestRecord'
   | 'birthdayWithoutYear'
   | 'twoDigitYear'
+  | 'yearFromTitle'
+  | 'statusActive'
+  | 'contactShortened'
   | 'feeForTick';
 
 /** Why a sound row is not imported. */

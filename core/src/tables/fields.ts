@@ -43,6 +43,12 @@ export const text = (most: number): Text =>
     (value) => !value || !UNSTORABLE.test(value),
   );
 
+/** What `text` says of a value, for files of more cells than yup checks in good time. */
+export function textProblem(value: string, most: number): Problem | null {
+  if (!fitsIn(value, most)) return withLimit('tooLong', most);
+  return UNSTORABLE.test(value) ? 'badCharacter' : null;
+}
+
 /** Ids are lower case, so that one UUID cannot name two rows. */
 export const isId = (value: unknown): value is string =>
   typeof value === 'string' && isUuid(value) && value === value.toLowerCase();

@@ -1,0 +1,64 @@
+import type { PaymentMethod } from '../../tables/payments';
+import type { SessionKind } from '../../tables/sessions';
+import { keyOf, remembering, vocabulary } from './words';
+
+export type YesOrNo = 'yes' | 'no';
+
+const YES =
+  'yes, y, true, 1, x, ×, ok, ✓, ✔, ✅, ☑, √, •, ●, sim, si, s, ja, j, oui, verdadeiro, verdadero, wahr, vrai';
+const NO = 'no, n, false, 0, ✗, ✘, ❌, ☐, nao, nein, non, falso, falsch, faux';
+const CANCELLED = 'cancelled, canceled, cancelado, cancelada, anulado, storniert, annule, annulee';
+
+export const readFlag = vocabulary<YesOrNo>({ yes: YES, no: NO });
+
+export const readAttended = vocabulary<YesOrNo>({
+  yes: `${YES}, p, l, present, attended, here, late, checked in, signed in, completed, presente, compareceu, asistio,
+    asiste, tarde, atrasado, anwesend, teilgenommen, da, verspatet, en retard`,
+  no: `${NO}, ${CANCELLED}, a, e, f, absent, no show, missed, not attended, did not attend, excused, sick, ill, injured,
+    holiday, away, booked, reserved, registered, enrolled, rsvp, pending, waitlist, waitlisted, late cancel,
+    late cancelled, late canceled, early cancel, ausente, falta, faltou, falto, justificado, no asistio, reservado,
+    inscrito, abwesend, entschuldigt, unentschuldigt, gefehlt, fehlt, krank, urlaub, abgesagt, gebucht, angemeldet,
+    absente, abs, excuse, excusee, malade, reserve, inscrit`,
+});
+
+export const readPaid = vocabulary<YesOrNo>({
+  yes: `${YES}, p, pd, paid, paid in full, succeeded, success, successful, complete, completed, settled, approved,
+    received, cleared, confirmed, processed, captured, paid out, pago, paga, pg, quitado, recebido, aprovado, pagado,
+    pagada, cobrado, completado, bezahlt, bez, beglichen, erfolgreich, eingegangen, paye, payee, regle, encaisse, recu`,
+  no: `${NO}, ${CANCELLED}, failed, failure, declined, rejected, error, refunded, refund, reversed, returned, bounced,
+    charged back, chargeback, disputed, void, voided, pending, scheduled, unpaid, not paid, due, overdue, past due, owes,
+    owing, open, outstanding, waived, free, exempt, falhou, recusado, estornado, reembolsado, pendente, em aberto,
+    atrasado, vencido, isento, fallido, rechazado, devuelto, pendiente, impagado, debe, exento, fehlgeschlagen,
+    abgelehnt, erstattet, rucklastschrift, offen, ausstehend, unbezahlt, befreit, echec, echoue, refuse, rejete,
+    rembourse, en attente, impaye`,
+});
+
+export const readStatus = vocabulary<'active' | 'archived'>({
+  active: `${YES}, active, current, member, student, active member, enrolled, trial, frozen, paused, on hold, hold,
+    ativo, ativa, activo, activa, alta, aktiv, mitglied, actif, membre`,
+  archived: `${NO}, ${CANCELLED}, archived, inactive, not active, former, former member, former student, ex member, past,
+    past member, left, quit, dropped, alumni, expired, lapsed, terminated, ended, deceased, inativo, inativa, arquivado,
+    desistente, ex aluno, inactivo, inactiva, archivado, baja, de baja, ex alumno, inaktiv, passiv, archiviert,
+    ausgetreten, gekundigt, ehemalig, inactif, archive, ancien, ancien membre, resilie, parti, radie`,
+});
+
+export const readSessionKind = vocabulary<SessionKind>({
+  training: 'training, class, treino, aula, entrenamiento, clase, entrainement, cours',
+  seminar: 'seminar, workshop, seminario, lehrgang, stage',
+  competition: 'competition, tournament, competicao, campeonato, competicion, torneo, wettkampf, turnier, tournoi',
+  other: 'other, outro, otro, sonstiges, autre',
+});
+
+const METHODS: [PaymentMethod, RegExp][] = [
+  [
+    'transfer',
+    /transfer|ueberweisung|uberweisung|virement|lastschrift|dauerauftrag|prelevement|domicilia|direct debit|standing order|debito (direto|automatico)|\b(pix|ted|sepa|ach|bacs|eft|wire|iban|bizum|mb ?way|gocardless|deposito)\b|^ban(k|co|que)$/,
+  ],
+  ['card', /card|cartao|tarjeta|karte|carte|visa|amex|maestro|\b(credito?|debito?|cc|cb|ec|stripe|sumup|square|pos)\b/],
+  ['cash', /\b(cash|dinheiro|numerario|efectivo|efetivo|contado|metalico|bar|bargeld|barzahlung|especes?|liquide)\b/],
+];
+
+/** Banks and tills add to the word ("Visa 4242"), so it is looked for within the text. */
+export const readMethod = remembering(
+  (text): PaymentMethod => METHODS.find(([, words]) => words.test(keyOf(text)))?.[0] ?? 'other',
+);

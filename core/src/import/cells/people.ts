@@ -1,0 +1,75 @@
+import type { Named } from '../../students/names';
+import { isPlaceholder, keyOf, remembering } from './words';
+
+const LIST_MARK = /^(?:\d{1,4}\s?[.)-]|[-–*•·])\s*/;
+const SUFFIX = /^(?:jr|sr|ii|iii|iv)\.?$/i;
+const isCapitals = (word: string): boolean =>
+  word.length > 2 && word === word.toUpperCase() && word !== word.toLowerCase();
+
+export const tidyName = (text: string): string => text.normalize().replace(/\s+/g, ' ');
+export const isEmail = (text: string): boolean => /^[^\s@]+@[^\s@]+$/.test(text);
+export const isPhone = (text: string): boolean => /^\+?[\d\s().-]{7,20}$/.test(text);
+export const hasLetter = (text: string): boolean => /\p{L}/u.test(text);
+
+/** The first word is the first name, since last names of several words are the commoner. */
+export const splitName = remembering((written): Named => {
+  const text = tidyName(written).replace(LIST_MARK, '');
+  const parts = text.split(',').map((part) => part.trim());
+  const [last = '', ...first] = parts.filter((part) => part && !SUFFIX.test(part));
+  const suffixes = parts.filter((part) => SUFFIX.test(part));
+  if (first.length > 0) return { firstName: first.join(' '), lastName: [last, ...suffixes].join(' ') };
+
+  const words = [...last.split(' '), ...suffixes];
+  // French lists put the last name first, in capitals.
+  const given = words.findIndex((word) => !isCapitals(word));
+  if (given > 0 && /\p{Ll}/u.test(words[given] ?? '')) {
+    return { firstName: words.slice(given).join(' '), lastName: words.slice(0, given).join(' ') };
+  }
+  return { firstName: words[0] ?? '', lastName: words.slice(1).join(' ') || null };
+});
+
+/** Google parts several values of one cell with this. */
+export const SEVERAL = ':::';
+const OWN_LABEL = /^\*|^(?:my ?contacts|starred|imported (?:on )?\d.*|import\S* (?:am|le|el|em) \d.*)$/i;
+
+/** A contact list's own labels are no groups. */
+export const splitGroups = (text: string): string[] =>
+  text
+    .split(/:::|[;,|\n]/)
+    .map((group) => tidyName(group).trim())
+    .filter((group) => group && !isPlaceholder(group) && !OWN_LABEL.test(group));
+
+const STRIPE = '(?:stripes?|tabs?|tips?|graus?|grados?|listras?|rayas?|franjas?|streifen|barrettes?)';
+const STRIPES = new RegExp(
+  `(\\d{1,2}|\\bno|\\bone|\\btwo|\\bthree|\\bfour)\\s?(?:st|nd|rd|th|[º°.])?[\\s-]*${STRIPE}\\b|\\b${STRIPE}:?\\s*(\\d{1,2})\\b`,
+  'i',
+);
+const COUNTS = ['no', 'one', 'two', 'three', 'four'];
+const COLOUR =
+  /^(?:(?:faixa|cinturon|ceinture) )?(?:white|gr[ae]y|yellow|orange|green|blue|purple|brown|black|red|branca|cinza|amarela|laranja|verde|azul|roxa|marrom|preta|blanco|amarillo|naranja|morado|marron|negro|weiss|gelb|grun|blau|lila|braun|schwarz|blanche|jaune|verte|bleue|violette|noire)(?: belt|gurt)?$/;
+const LONGEST_BELT = 200;
+
+export const isBeltColour = (text: string): boolean => COLOUR.test(keyOf(text));
+
+/** Takes the stripes out of `Blue Belt - 3 stripes` or `Azul (2)`. The 1 of `1st Dan` belongs to the belt. */
+export const splitBelt = remembering((text): { belt: string; stripes: number | null } => {
+  if (text.length > LONGEST_BELT) return { belt: text, stripes: null };
+  const [named, before, after] = STRIPES.exec(text) ?? [];
+  if (named) {
+    const count = (before ?? after ?? '').toLowerCase();
+    const belt = text
+      .replace(named, '')
+      .replace(/\(\s*\)/, '')
+      .replace(/^[\s,:/–-]+|(?:[\s,:/+–-]|\b(?:with|com|con|mit|avec)\b)+$/gi, '');
+    return { belt, stripes: COUNTS.includes(count) ? COUNTS.indexOf(count) : Number(count) };
+  }
+  const [, colour = '', count] = /^(\D+?)[\s,(+-]+(\d)\)?$/.exec(text) ?? [];
+  return isBeltColour(colour) ? { belt: colour, stripes: Number(count) } : { belt: text, stripes: null };
+});
+
+/** Reads `3`, `3.0`, `1,200`, `3 stripes` or `III`. */
+export function readCount(text: string): number | null {
+  if (/^[I|]{1,4}$|^IV$/.test(text)) return text === 'IV' ? 4 : text.length;
+  const [, digits] = /^([1-9]\d{0,2}(?:[.,'\s]\d{3})+|-?\d+)(?:[.,]0{1,2})?\s?[\p{L}°\s]*$/u.exec(text) ?? [];
+  return digits ? Number(digits.replace(/[^\d-]/g, '')) : null;
+}

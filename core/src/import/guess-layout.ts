@@ -1,0 +1,176 @@
+import { isId } from '../tables/fields';
+import { readAttended, readPaid, readSessionKind } from './cells/choices';
+import { isWeekday, readDate, readMonth } from './cells/dates';
+import { readWrittenAmount } from './cells/money';
+import { hasLetter, isBeltColour, isEmail, isPhone, splitBelt } from './cells/people';
+import { readTimes } from './cells/times';
+import { isFilled, isPlaceholder, isTotal, textOf } from './cells/words';
+import { findHeaderRow } from './find-header';
+import { isGridTitle, titlesAt } from './grid-titles';
+import { FIELDS_OF, type Field, type Layout, REPEATABLE, type SheetKind } from './layout';
+import type { Sheet } from './sheet';
+import { type Meaning, meaningOf } from './titles';
+
+const SAMPLED_ROWS = 300;
+
+interface Column {
+  title: string;
+  meaning: Meaning | undefined;
+  /** The first of its cells that hold something. */
+  values: string[];
+}
+
+type Has = (...meanings: Meaning[]) => boolean;
+
+const mostly = (values: string[], fits: (text: string) => unknown): boolean =>
+  values.filter(fits).length * 2 > values.length;
+
+const isName = (text: string): boolean => hasLetter(text) && !/[@\d]/.test(text.replace(/^\d+[.)]/, ''));
+const isContact = (text: string): boolean => isEmail(text) || (isPhone(text) && !readDate(text));
+const isBelt = (text: string): boolean => isBeltColour(splitBelt(text).belt);
+
+function gridKind(columns: Column[], has: Has): SheetKind | null {
+  const dated = columns.filter(({ title }) => isGridTitle(title));
+  if (dated.length === 0 || has('date', 'paidOn') || (dated.length === 1 && has('birthDate', 'joinedOn'))) return null;
+  const values = dated.flatMap((column) => column.values).filter((text) => text !== '0');
+  const holdsMoney = mostly(
+    values,
+    (text) => !readAttended(text) && (readPaid(text) || /^(?!\d$)\D*\d[^:]*$/.test(text)),
+  );
+  // "Sep 14, Sep 16" could be years too, but then no month would come twice.
+  const months = dated.map(({ title }) => readMonth(title));
+  const areMonths = months.every((month, at) => month && month.month !== months[at - 1]?.month);
+  const areFirstDays = dated.length > 1 && dated.every(({ title }) => /^\d{4}-\d\d-01/.test(title));
+  return holdsMoney || areMonths || areFirstDays ? 'paymentsGrid' : 'attendanceGrid';
+}
+
+function guessKind(columns: Column[], has: Has): SheetKind {
+  const grid = gridKind(columns, has);
+  if (grid) return grid;
+  const isRoster = has('birthDate', 'joinedOn', 'beltSince');
+  const hasSum = columns.some(
+    ({ meaning, values }) =>
+      meaning === 'amount' || ((meaning === 'fee' || meaning === 'paid') && mostly(values, readWrittenAmount)),
+  );
+  if (
+    hasSum &&
+    (has('date', 'paidOn', 'periodMonth') ? !has('birthDate', 'joinedOn') : has('amount') && !isRoster && !has('belt'))
+  )
+    return 'payments';
+  if (has('date') && has('time', 'title', 'attended')) return 'attendance';
+  if (isRoster) return 'students';
+  if (has('belt') && has('date', 'promotedOn') && !has('contact', 'groups', 'status')) return 'promotions';
+  return has('date') && !has('belt') ? 'attendance' : 'students';
+}
+
+/** The field that a column is meant as, whether or not this kind of sheet has it. */
+function fieldFor({ title, meaning, values }: Column, kind: SheetKind, has: Has): Field | null {
+  if (kind === 'attendanceGrid' && readDate(title)) return 'gridDay';
+  if (kind === 'paymentsGrid' && isGridTitle(title)) return 'gridMonth';
+  const isPayments = kind === 'payments';
+  switch (meaning) {
+    case 'name':
+      if (has('fullName') || (has('firstName') && has('lastName'))) {
+        // Zen Planner's "Name" is the class's.
+        return kind === 'attendance' && has('fullName') && has('firstName')
+          ? 'title'
+          : has('firstName')
+            ? null
+            : 'fullName';
+      }
+      return has('firstName') ? 'lastName' : has('lastName') ? 'firstName' : 'fullName';
+    case 'fullName':
+      return has('firstName') && has('lastName')
+        ? null
+        : mostly(values, (text) => !hasLetter(text) || readPaid(text))
+          ? null
+          : meaning;
+    case 'studentId':
+      return values.length === 0 || values.some(isId) ? meaning : null;
+    case 'status':
+      if (isPayments) return values.some(readPaid) && !has('paymentStatus') ? 'paymentStatus' : null;
+      return kind === 'attendance' ? (values.some(readAttended) ? 'attended' : null) : meaning;
+    case 'date':
+      if (mostly(values, isWeekday)) return null;
+      if (has('time', 'date') && mostly(values, (text) => text.includes(':') && !readDate(text))) return 'time';
+      return isPayments ? (has('paidOn') ? null : 'paidOn') : meaning;
+    case 'time':
+      return mostly(values, (text) => !readTimes(text) && readDate(text)) ? 'date' : meaning;
+    case 'joinedOn':
+      return kind === 'attendance' && mostly(values, readTimes) ? 'time' : meaning;
+    case 'promotedOn':
+      return kind === 'promotions' ? 'date' : 'beltSince';
+    case 'title':
+      return kind === 'students' ? 'groups' : meaning;
+    case 'groups':
+      return kind.startsWith('attendance') && !has('title') ? 'title' : meaning;
+    case 'kind':
+      return values.every(readSessionKind) ? meaning : has('title') ? null : 'title';
+    case 'amount':
+      return kind === 'paymentsGrid' && !isTotal(title) ? 'fee' : meaning;
+    case 'fee':
+      return isPayments && !has('amount', 'paid') ? 'amount' : meaning;
+    case 'paid':
+      if (mostly(values, readPaid)) return 'paymentStatus';
+      if (mostly(values, readWrittenAmount)) return 'amount';
+      return mostly(values, readDate) ? 'paidOn' : 'method';
+    case undefined:
+      return !title && mostly(values, isContact) ? 'contact' : null;
+    default:
+      return meaning;
+  }
+}
+
+/** Of several columns for one field, the first that holds something is read. A "Total" comes after an "Amount". */
+function withoutRivals(fields: (Field | null)[], columns: Column[]): (Field | null)[] {
+  const rank = (at: number): number => (columns[at]?.values.length ? 0 : 2) + Number(isTotal(columns[at]?.title ?? ''));
+  const best = new Map<Field | null, number>();
+  fields.forEach((field, at) => {
+    const rival = best.get(field);
+    if (rival === undefined || rank(at) < rank(rival)) best.set(field, at);
+  });
+  return fields.map((field, at) => (field && (REPEATABLE.has(field) || best.get(field) === at) ? field : null));
+}
+
+/** Where no title says so, names, belts and contacts are known by what the cells hold. */
+function fillFromCells(fields: (Field | null)[], columns: Column[], isTitled: boolean): void {
+  if (fields.some((field) => field === 'fullName' || field === 'firstName' || field === 'lastName')) return;
+  columns.forEach(({ values }, at) => {
+    if (!fields[at]) fields[at] = mostly(values, isContact) ? 'contact' : mostly(values, isBelt) ? 'belt' : null;
+  });
+  const holdsNames = (at: number): boolean => !fields[at] && mostly(columns[at]?.values ?? [], isName);
+  const first = columns.findIndex((_, at) => holdsNames(at));
+  if (first < 0) return;
+  const areSingleWords = !mostly(columns[first]?.values ?? [], (text) => text.includes(' '));
+  if (!isTitled && areSingleWords && holdsNames(first + 1)) fields.splice(first, 2, 'firstName', 'lastName');
+  else fields[first] = 'fullName';
+}
+
+/** Guesses how to read a sheet. What the user has already chosen is kept, and the rest is guessed to fit it. */
+export function guessLayout(sheet: Sheet, chosen: Partial<Pick<Layout, 'kind' | 'headerRow'>> = {}): Layout {
+  const headerRow = chosen.headerRow ?? findHeaderRow(sheet);
+  const titles = headerRow > 0 ? titlesAt(sheet.rows, headerRow, sheet.name) : [];
+  const sample = sheet.rows
+    .slice(headerRow, headerRow + SAMPLED_ROWS)
+    .filter((row) => !isTotal(textOf(row.find(isFilled))));
+  const width = sheet.rows.reduce(
+    (widest, row) => Math.max(widest, row.findLastIndex(isFilled) + 1),
+    titles.findLastIndex(Boolean) + 1,
+  );
+  const columns = Array.from({ length: width }, (_, at): Column => {
+    const title = titles[at] ?? '';
+    const values = sample
+      .map((row) => textOf(row[at]))
+      .filter((text) => text && text !== title && !isPlaceholder(text));
+    return { title, meaning: meaningOf(title), values };
+  });
+  const meanings = new Set(columns.map(({ meaning }) => meaning));
+  const has: Has = (...wanted) => wanted.some((meaning) => meanings.has(meaning));
+
+  const kind = chosen.kind ?? guessKind(columns, has);
+  const offered = (field: Field | null): Field | null => FIELDS_OF[kind].find((known) => known === field) ?? null;
+  const fields = columns.map((column) => offered(fieldFor(column, kind, has)));
+  fillFromCells(fields, columns, headerRow > 0);
+  const kept = withoutRivals(fields.map(offered), columns);
+  return { kind, headerRow, columns: columns.map(({ title }, at) => ({ title, field: kept[at] ?? null })) };
+}

@@ -1,0 +1,68 @@
+import { LENGTHS } from '../tables/fields';
+import type { PaymentMethod } from '../tables/payments';
+import { firstDayOf } from '../time/days';
+import { readAttended, readFlag, readMethod, readPaid, readSessionKind } from './cells/choices';
+import { readDate } from './cells/dates';
+import { readTimes } from './cells/times';
+import { notesIn, readWho } from './read-people';
+import type { RowReader } from './row-reader';
+
+function timesIn(reader: RowReader, field: 'time' | 'endTime'): ReturnType<typeof readTimes> {
+  const text = reader.textAt(reader.at(field));
+  if (!text) return null;
+  const withDate = readTimes(text) ? null : readDate(text)?.time;
+  return readTimes(withDate ?? text) ?? reader.refuse('unreadableTime', reader.at(field));
+}
+
+/** A column of cancellations holds a yes, or the day of each. */
+const isCancelled = (reader: RowReader): boolean =>
+  reader.all('cancelled').some((at) => reader.textAt(at) && readFlag(reader.textAt(at)) !== 'no');
+
+export function readAttendance(reader: RowReader): void {
+  if (isCancelled(reader) || reader.says('attended', readAttended) === 'no') {
+    reader.skip('notAttended');
+    return;
+  }
+  const who = readWho(reader);
+  const date = reader.textAt(reader.at('date')) ? reader.day('date') : reader.refuse('rowWithoutDate');
+  const times = timesIn(reader, 'time');
+  const mark = Object.assign(who, {
+    date: date ?? '',
+    time: times?.start ?? reader.timeWith('date'),
+    endDate: reader.day('endDate'),
+    endTime: timesIn(reader, 'endTime')?.start ?? times?.end ?? null,
+    title: reader.text('title', LENGTHS.line),
+    kind: readSessionKind(reader.textAt(reader.at('kind'))) ?? null,
+    location: reader.text('location', LENGTHS.line),
+    programme: reader.text('programme', LENGTHS.name),
+  });
+  reader.keep(reader.reading.records.attendance, mark);
+}
+
+export function methodIn(reader: RowReader): PaymentMethod | null {
+  const text = reader.textAt(reader.at('method'));
+  const method = text ? readMethod(text) : null;
+  if (!method || (method === 'other' && !reader.isExport)) reader.apply('methodOther');
+  return method;
+}
+
+export function readPayment(reader: RowReader): void {
+  if (reader.says('paymentStatus', readPaid) === 'no') {
+    reader.skip('notPaid');
+    return;
+  }
+  const who = readWho(reader);
+  const [amountAt, monthAt] = [reader.at('amount'), reader.at('periodMonth')];
+  const money = reader.textAt(amountAt)
+    ? reader.money(reader.cells[amountAt] ?? '', amountAt)
+    : reader.refuse('rowWithoutAmount');
+  const day = reader.day('paidOn');
+  const periodMonth = reader.monthIn(reader.textAt(monthAt), monthAt, day);
+  if (!reader.textAt(reader.at('paidOn'))) {
+    if (reader.textAt(monthAt)) reader.apply('paidOnFirstOfMonth');
+    else reader.refuse('rowWithoutDate');
+  }
+  const paidOn = day ?? (periodMonth && firstDayOf(periodMonth));
+  const rest = { method: methodIn(reader), periodMonth, note: notesIn(reader) };
+  reader.keep(reader.reading.records.payments, money && paidOn ? Object.assign(who, money, rest, { paidOn }) : null);
+}

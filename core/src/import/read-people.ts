@@ -1,0 +1,117 @@
+import type { Named } from '../students/names';
+import { isId, LENGTHS } from '../tables/fields';
+import { promotions } from '../tables/people';
+import { readFlag, readStatus } from './cells/choices';
+import { hasLetter, isEmail, SEVERAL, splitBelt, splitGroups, splitName, tidyName } from './cells/people';
+import { textOf } from './cells/words';
+import type { PromotionRecord, Who } from './records';
+import type { RowReader } from './row-reader';
+import { isLastNameFirst } from './titles';
+
+function namesIn(reader: RowReader): Named {
+  // "Null" and "None" are names too, so these cells are read as they stand.
+  const [first = '', middle, last = '', whole = ''] = (
+    ['firstName', 'middleName', 'lastName', 'fullName'] as const
+  ).map((field) => {
+    const at = reader.at(field);
+    if (reader.isExport || at < 0) return reader.textAt(at);
+    const text = textOf(reader.cells[at]);
+    return /^[-–—?.]*$|^n\/a$/i.test(text) ? '' : tidyName(text);
+  });
+  if (first) return { firstName: middle ? `${first} ${middle}` : first, lastName: last || null };
+  if (!whole) return { firstName: last, lastName: null };
+  const isTurned = !whole.includes(',') && isLastNameFirst(reader.layout.columns[reader.at('fullName')]?.title ?? '');
+  return splitName(isTurned && !/^\p{Lu}{3}/u.test(whole) ? whole.replace(/ (?=\S+$)/, ', ') : whole);
+}
+
+/** Phones and addresses, as many as the field has room for. */
+function contactIn(reader: RowReader): string | null {
+  let contact = '';
+  for (const at of reader.all('contact')) {
+    const text = reader.textAt(at);
+    for (const part of reader.isExport ? [text] : text.split(SEVERAL).map((value) => value.trim())) {
+      const longer = contact ? `${contact}, ${part}` : part;
+      if (contact.includes(part)) continue;
+      if (!contact || longer.length <= LENGTHS.line) contact = longer;
+      else reader.apply('contactShortened');
+    }
+  }
+  return reader.text('contact', LENGTHS.line, contact);
+}
+
+export function readWho(reader: RowReader): Who {
+  const { firstName, lastName } = namesIn(reader);
+  const field = reader.at('fullName') < 0 ? 'firstName' : 'fullName';
+  if (!firstName) reader.refuse('rowWithoutName');
+  else if (!reader.isExport && (!hasLetter(firstName) || isEmail(firstName)))
+    reader.refuse('notAName', reader.at(field));
+  const isVisitor = reader.says('visitor', readFlag) === 'yes';
+  const studentId = reader.textAt(reader.at('studentId'));
+  return {
+    row: reader.row,
+    firstName: reader.text(field, isVisitor ? LENGTHS.visitorName : LENGTHS.name, firstName) ?? '',
+    lastName: reader.text(field === 'fullName' ? field : 'lastName', LENGTHS.name, lastName ?? ''),
+    studentId: isStudentId(studentId) ? studentId : null,
+    isVisitor,
+    contact: contactIn(reader),
+  };
+}
+
+const isStudentId = (text: string): boolean => text !== '' && isId(text);
+
+/** Several columns of notes keep their titles, so that "Yes" still says something. */
+export function notesIn(reader: RowReader): string | null {
+  const columns = reader.all('notes');
+  const lines = columns.flatMap((at, index) => {
+    const text = reader.textAt(at);
+    const title = index > 0 && reader.layout.columns[at]?.title;
+    return text ? [title ? `${title}: ${text}` : text] : [];
+  });
+  return reader.text('notes', LENGTHS.notes, lines.join('\n'));
+}
+
+function rankIn(
+  reader: RowReader,
+): Pick<PromotionRecord, 'programme' | 'stripes' | 'classesSoFar'> & { belt: string | null } {
+  const text = reader.textAt(reader.at('belt'));
+  const { belt, stripes } = reader.isExport ? { belt: text, stripes: null } : splitBelt(text);
+  return {
+    programme: reader.text('programme', LENGTHS.name),
+    belt: reader.text('belt', LENGTHS.name, belt),
+    stripes: reader.count('stripes', promotions.fields.stripes, stripes),
+    classesSoFar: reader.count('classesSoFar', promotions.fields.classesBefore),
+  };
+}
+
+function groupsIn(reader: RowReader): string[] {
+  const names = reader.all('groups').flatMap((at) => {
+    const text = reader.textAt(at);
+    return reader.isExport ? text.split('; ') : splitGroups(text);
+  });
+  return [...new Set(names)].filter((name) => reader.text('groups', LENGTHS.name, name));
+}
+
+export function readStudent(reader: RowReader): void {
+  const word = reader.textAt(reader.at('status'));
+  const status = readStatus(word) ?? null;
+  if (word && !status) reader.apply('statusActive');
+  const student = Object.assign(readWho(reader), rankIn(reader), {
+    birthDate: reader.day('birthDate'),
+    groups: groupsIn(reader),
+    beltSince: reader.day('beltSince'),
+    joinedOn: reader.day('joinedOn'),
+    status,
+    notes: notesIn(reader),
+  });
+  if (!student.joinedOn) reader.apply('joinedAtEarliestRecord');
+  reader.keep(reader.reading.records.students, student);
+}
+
+export function readPromotion(reader: RowReader): void {
+  const who = readWho(reader);
+  const rank = rankIn(reader);
+  const belt = rank.belt ?? reader.refuse('rowWithoutBelt');
+  const date = reader.textAt(reader.at('date')) ? reader.day('date') : reader.refuse('rowWithoutDate');
+  const rest = { note: notesIn(reader), isStart: reader.says('isStart', readFlag) === 'yes' };
+  reader.keep(reader.reading.records.promotions, belt && date ? Object.assign(who, rank, rest, { belt, date }) : null);
+}

@@ -1,0 +1,115 @@
+import { isWeekday, readDate } from './cells/dates';
+import { hasLetter } from './cells/people';
+import { isFilled, isTotal, keyOf, textOf } from './cells/words';
+import { Conventions } from './conventions';
+import { isDayNumber, isGridTitle } from './grid-titles';
+import type { Field, Layout, SheetKind } from './layout';
+import { attendanceGridReader, paymentsGridReader } from './read-grids';
+import { readAttendance, readPayment } from './read-lists';
+import { readPromotion, readStudent } from './read-people';
+import type { Reading, ReadingOptions } from './reading';
+import { RowReader } from './row-reader';
+import type { Cell, Sheet } from './sheet';
+
+const CELLS_PER_STEP = 10_000;
+const NAMES: Field[] = ['fullName', 'firstName', 'lastName'];
+
+/** Each kind's reader, and the fields that it needs. Any field of an inner list will do. */
+const KINDS: Record<SheetKind, { needs: Field[][]; readerFor(reader: RowReader): (reader: RowReader) => void }> = {
+  students: { needs: [NAMES], readerFor: () => readStudent },
+  attendance: { needs: [NAMES, ['date']], readerFor: () => readAttendance },
+  attendanceGrid: { needs: [NAMES, ['gridDay']], readerFor: attendanceGridReader },
+  payments: { needs: [NAMES, ['amount'], ['paidOn', 'periodMonth']], readerFor: () => readPayment },
+  paymentsGrid: { needs: [NAMES, ['gridMonth']], readerFor: paymentsGridReader },
+  promotions: { needs: [NAMES, ['date'], ['belt']], readerFor: () => readPromotion },
+};
+
+const missingFieldsOf = ({ kind, columns }: Layout): Field[] =>
+  KINDS[kind].needs.flatMap((choices) =>
+    columns.some(({ field }) => field && choices.includes(field)) ? [] : choices.slice(0, 1),
+  );
+
+/** A remark such as "Printed: 6 January" or "Season 2026", where a name would stand. */
+const REMARK = /^#|:|\b(?:19|20)\d\d\b|^\d+ \p{L}+$|^page \d/iu;
+
+/** Tells the rows that hold no record: empty ones, titles, totals and the header again. */
+function furnitureTest(reader: RowReader, { rows }: Sheet): (cells: readonly Cell[], isLast: boolean) => boolean {
+  const { kind, headerRow } = reader.layout;
+  const header = (rows[headerRow - 1] ?? []).map((cell) => keyOf(textOf(cell)));
+  const nameColumns = NAMES.flatMap((field) => reader.all(field)).sort((a, b) => a - b);
+  const isHeader = (cells: readonly Cell[]): boolean => header.every((title, at) => title === keyOf(textOf(cells[at])));
+  const nameTitles = nameColumns.map((at) => textOf(rows[headerRow - 1]?.[at]).toLowerCase());
+
+  return (cells, isLast) => {
+    const first = cells.findIndex(isFilled);
+    if (first < 0) return true;
+    const names = nameColumns.map((at) => textOf(cells[at]));
+    if (headerRow > 0 && names[0]?.toLowerCase() === nameTitles[0] && isHeader(cells)) return true;
+    if (reader.isExport && (reader.textAt(reader.at('studentId')) || reader.textAt(reader.at('visitor')))) return false;
+
+    const name = names.find(hasLetter);
+    const leading = textOf(cells[first]);
+    const isAlone = cells.findLastIndex(isFilled) === first;
+    if (name) return isTotal(name) || (isAlone && REMARK.test(name));
+    const texts = cells.filter(isFilled).map(textOf);
+    if (texts.some(isTotal) || texts.every((text) => /^[-=_*]+$/.test(text))) return true;
+    if (kind === 'students') return isAlone && first === 0 && REMARK.test(leading);
+    if (kind.endsWith('Grid')) {
+      const isHeading =
+        texts.every((text) => isWeekday(text) || isGridTitle(text)) ||
+        (reader.row === headerRow + 1 && texts.every(isDayNumber));
+      return isHeading || (isLast && !texts.some(hasLetter));
+    }
+    // A heading within a list, or a sum under its column.
+    return isAlone && (hasLetter(leading) ? !readDate(leading)?.year : isLast && first === reader.at('amount'));
+  };
+}
+
+/** Reads a few thousand cells at a time, and says after each step how much is done, from 0 to 1. */
+export function* readRecordsInSteps(sheet: Sheet, layout: Layout, options: ReadingOptions): Generator<number, Reading> {
+  const reading: Reading = {
+    records: { students: [], attendance: [], promotions: [], payments: [], problems: [] },
+    questions: [],
+    missingFields: missingFieldsOf(layout),
+    dateOrder: null,
+    defaults: {},
+    skipped: {},
+    leftOut: [],
+  };
+  const { rows } = sheet;
+  const step = Math.ceil(CELLS_PER_STEP / Math.max(1, layout.columns.length));
+  const width = rows[layout.headerRow - 1]?.length ?? Number.POSITIVE_INFINITY;
+  const isTooWide = (cells: readonly Cell[]): boolean => cells.length > width && cells.slice(width).some(isFilled);
+
+  const conventions = new Conventions(sheet, layout, options);
+  for (let at = layout.headerRow; at < rows.length; at++) {
+    conventions.learn(rows[at] ?? []);
+    if (at % step === step - 1) yield at / rows.length / 4;
+  }
+  reading.leftOut = layout.columns.flatMap(({ field }, at) => (!field && conventions.filled.has(at) ? [at] : []));
+  if (reading.missingFields.length > 0) return reading;
+
+  // In text, a cell past the last title comes of a stray separator, which may have moved the cells before it.
+  const refusesWideRows = sheet.name === null && !layout.columns.slice(width).some(({ field }) => field);
+  const reader = new RowReader(layout, conventions, options, reading);
+  const isFurniture = furnitureTest(reader, sheet);
+  const readRow = KINDS[layout.kind].readerFor(reader);
+  const last = rows.findLastIndex((cells) => cells.some(isFilled));
+  for (let at = layout.headerRow; at <= last; at++) {
+    const cells = rows[at] ?? [];
+    reader.start(at + 1, cells);
+    if (!isFurniture(cells, at === last)) {
+      if (refusesWideRows && isTooWide(cells)) reading.records.problems.push({ row: at + 1, problem: 'extraCells' });
+      else readRow(reader);
+    }
+    if (at % step === step - 1) yield (1 + (3 * at) / rows.length) / 4;
+  }
+  return reading;
+}
+
+export function readRecords(sheet: Sheet, layout: Layout, options: ReadingOptions): Reading {
+  const steps = readRecordsInSteps(sheet, layout, options);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}

@@ -1,0 +1,110 @@
+import { keyOf, remembering, vocabulary } from './cells/words';
+import type { Field } from './layout';
+
+/** What a title says. Some become a field only beside the sheet's other titles: "Name" may be a first or a last name. */
+export type Meaning = Exclude<Field, 'gridDay' | 'gridMonth'> | 'name' | 'promotedOn' | 'paid';
+
+const listed = vocabulary<Meaning>({
+  name: 'name, names, nome, nomes, nombre, nombres, namen, nom, noms',
+  fullName: `full name, person, student, students, member, members, athlete, pupil, participant, attendee, customer, client,
+    payer, paid by, who, child, judoka, karateka, display name, contact name, first and last name, first name last name,
+    name and surname, last first, last name first name, surname first name, nome completo, aluno, aluna, alunos, atleta,
+    socio, socios, praticante, cliente, nombre completo, nombre y apellidos, nombre y apellido, apellidos y nombre,
+    apellido y nombre, apellidos nombre, alumno, alumna, alumnos, estudiante, miembro, vollstandiger name,
+    vor und nachname, name vorname, nachname vorname, mitglied, mitglieder, schuler, teilnehmer, nom complet,
+    nom et prenom, nom prenom, prenom nom, prenom et nom, eleve, eleves, adherent, adherents, membre, licencie`,
+  firstName: `first name, first names, first, fname, given name, forename, forenames, primeiro nome, nome proprio,
+    nombre de pila, primer nombre, vorname, prenom, prenoms`,
+  lastName: `last name, last, lname, surname, family name, sobrenome, apelido, ultimo nome, apellido, apellidos,
+    primer apellido, nachname, familienname, zuname, nom de famille`,
+  birthDate: `birth date, date of birth, dob, born, born on, birthday, birth, bday, nascimento, data de nascimento,
+    data nasc, nasc, aniversario, nacimiento, fecha de nacimiento, fecha nac, f nac, f nacimiento, cumpleanos, geburtsdatum,
+    geburtstag, geboren, geboren am, geb, geb datum, date de naissance, naissance, ne le, nee le, ddn`,
+  contact: 'contact, contact details, contact info, contact number, contato, contacto, kontakt, coordonnees',
+  groups: `group, groups, team, squad, labels, tags, category, categories, group membership, age group, grupo, grupos, turma,
+    turmas, categoria, categorias, marcadores, etiquetas, gruppe, gruppen, trainingsgruppe, kategorie, kategorien, groupe,
+    groupes, categorie, libelles`,
+  programme: `programme, program, programs, discipline, style, art, martial art, sport, programa, modalidade, modalidad,
+    disciplina, programm, sportart, disziplin`,
+  belt: `belt, belts, rank, ranks, grade, level, belt colour, belt color, belt rank, belt level, current belt, current rank,
+    current grade, new belt, new rank, to belt, to rank, promoted to, kyu, faixa, faixa atual, nova faixa, graduacao,
+    cinturao, cinto, cinturon, grado, rango, gurtel, guertel, gurt, gurtfarbe, gurtelfarbe, graduierung, grad, ceinture`,
+  stripes: 'stripes, stripe, tabs, tips, degrees, grau, graus, listras, rayas, franjas, grados, streifen, barrettes',
+  beltSince: `belt since, rank since, belt date, rank date, last promotion, last promoted, last promotion date, last grading,
+    last graded, faixa desde, data da faixa, ultima graduacao, cinturon desde, ultimo examen, gurtel seit, gurt seit,
+    letzte prufung, ceinture depuis, dernier passage`,
+  promotedOn: `promoted on, promoted, promotion date, date promoted, date of promotion, grading date, graded, graded on,
+    awarded, awarded on, date awarded, exam date, data da graduacao, data de graduacao, graduado em, fecha de examen,
+    fecha de graduacion, fecha de ascenso, prufungsdatum, prufung am, date de passage, date de promotion, date dobtention`,
+  classesSoFar: `classes so far, classes at belt, classes at rank, classes, classes attended, class count, total classes,
+    classes since promotion, sessions, lessons, attendances, aulas, aulas na faixa, presencas, clases, asistencias,
+    einheiten, trainingseinheiten, trainings, seances, nombre de cours`,
+  joinedOn: `joined, joined on, join date, date joined, joining date, member since, since, start date, start, started,
+    signup date, signed up, enrolled, enrolment date, enrollment date, registered, registration date, inicio,
+    data de inicio, data de entrada, entrada, data de matricula, data da matricula, data de inscricao, inscricao, desde,
+    alta, fecha de alta, ingreso, fecha de ingreso, fecha de inicio, fecha de inscripcion, eintritt, eintrittsdatum,
+    beitritt, beitrittsdatum, mitglied seit, seit, inscription, date dinscription, inscrit le, adhesion, date dadhesion,
+    membre depuis`,
+  status: `status, membership status, active, situacao, estado, ativo, activo, situacion, estatus, aktiv, mitgliedsstatus,
+    statut, etat, actif`,
+  notes: `notes, note, comments, comment, remarks, memo, description, reference, notas, nota, observacoes, observacao, obs,
+    descricao, observaciones, comentarios, concepto, notizen, notiz, bemerkung, bemerkungen, anmerkung, anmerkungen,
+    kommentar, verwendungszweck, remarques, remarque, commentaire, commentaires, observations, libelle`,
+  studentId: 'student id',
+  visitor: 'visitor, guest, drop in, visitante, invitado, gast, visiteur, invite',
+  date: `date, day, when, date time, date and time, timestamp, class date, session date, attendance date, visit date,
+    check in, check in date, checked in at, data, dia, data da aula, data hora, data e hora, fecha, fecha y hora, datum,
+    tag, jour, date et heure`,
+  time: `time, start time, class time, check in time, starts, hora, horario, hora de inicio, uhrzeit, zeit, beginn, heure,
+    horaire, debut`,
+  endDate: 'end date',
+  endTime: 'end time, end, ends, fim, hora de fin, fin, ende, heure de fin',
+  title: `class, class name, session, session name, event, lesson, course, activity, training, aula, treino, clase, sesion,
+    actividad, kurs, einheit, cours, seance`,
+  kind: 'kind, class type, session type',
+  location: 'location, venue, place, room, local, lugar, sala, ubicacion, ort, halle, lieu, salle',
+  attended: `attended, att, attendance, attendance status, present, checked in, presente, presenca, compareceu, asistio,
+    asistencia, anwesend, anwesenheit, teilgenommen, presence`,
+  cancelled: `cancelled, canceled, no show, absent, late cancel, cancelado, ausente, falta, storniert, abgesagt, abwesend,
+    annule`,
+  paidOn: `paid on, paid at, date paid, paid date, payment date, date of payment, transaction date, charge date,
+    date received, received on, pago em, data de pagamento, data do pagamento, data pagamento, fecha de pago, fecha pago,
+    pagado el, bezahlt am, zahlungsdatum, zahldatum, buchungstag, buchungsdatum, paye le, date de paiement,
+    date du paiement, date de reglement`,
+  amount: `amount, amount paid, paid amount, payment amount, amount received, gross, sum, total, total paid, value, valor,
+    valor pago, montante, quantia, importe, monto, cantidad, betrag, summe, montant, somme`,
+  fee: 'fee, fees, monthly fee, dues, price, rate, mensalidade, quota, cuota, mensualidad, beitrag, monatsbeitrag, cotisation, tarif',
+  paid: 'paid, payment, pago, pagamento, pagado, bezahlt, zahlung, paye, paiement, reglement',
+  currency: 'currency, moeda, moneda, divisa, wahrung, devise',
+  method: `method, payment method, method of payment, payment type, paid with, paid via, how paid, mode, payment mode, tender,
+    metodo, forma, forma de pagamento, meio de pagamento, metodo de pagamento, forma de pago, metodo de pago, medio de pago,
+    zahlungsart, zahlart, zahlungsweise, zahlungsmethode, methode, moyen de paiement, mode de paiement, mode de reglement`,
+  periodMonth: `for month, month, period, month covered, covers, mes, mes de referencia, competencia, periodo, monat,
+    fur monat, zeitraum, beitragsmonat, mois, periode`,
+  paymentStatus: 'payment status, transaction status, result, zahlungsstatus, estado del pago, statut du paiement',
+  isStart: 'starting belt',
+});
+
+/** "Student's first name" and "Nome do aluno" say no more than their other words. */
+const WHOSE =
+  /^(?:student|member|athlete|child|customer|client|participant)s? | (?:d[oae]l? )?(?:alun[oa](?: a)?|alumn[oa](?: a)?|atleta|socio|leleve|ladherent)$/;
+const CONTACT =
+  /\b(?:e ?mail\w*|mail|\w*phone|mobile?|cell|tel|tlf|telefon\w*|telemovel|fone|celular|movil|correo|whatsapp|handy\w*|mobil\w+|portable|courriel)\b/;
+const NOT_CONTACT =
+  /\b(?:label|type|typ|tipo|name|nom|nombre|nome|fax|opt|consent|status|verified|assistants?|company|doctors?|gp|medic\w*|emergenc\w*|notfall\w*|urgence|ice)\b/;
+
+export const meaningOf = remembering((title): Meaning | undefined => {
+  // A unit or a format often follows in brackets: "Amount (£)".
+  const key = keyOf(title.slice(0, 100).replace(/[([][^()[\]]*[)\]]|[€£$]|\b(?:EUR|GBP|USD|BRL|CHF)\b/g, ' '));
+  if (!key) return undefined;
+  const meaning = listed(key) ?? listed(key.replace(WHOSE, ''));
+  const isElse = NOT_CONTACT.test(keyOf(title));
+  if (meaning === 'notes' && /medic|health|allerg|saude|salud|gesundheit|sante/.test(keyOf(title))) return undefined;
+  return meaning ?? (CONTACT.test(key) && !isElse && !title.includes('@') ? 'contact' : undefined);
+});
+
+/** Whether a column of whole names says that the last name comes first. */
+export const isLastNameFirst = (title: string): boolean =>
+  /^(?:last(?: name)?|surname|(?:nach)?name|nom(?: et)?|apellidos?(?: y)?) (?:first|vorname|prenom|nombre)/.test(
+    keyOf(title),
+  );
