@@ -1,6 +1,7 @@
 import type { DirectoryEntry } from '@rollbook/client/students/queries';
 import { filterStudents, type StudentFilter } from '@rollbook/core/students/filter';
 import { useRouter } from 'expo-router';
+import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
@@ -12,6 +13,7 @@ import { Screen } from '../../ui/layout/screen';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { List } from '../../ui/lists/list';
 import { SearchBar } from '../../ui/search-bar';
+import { useClub } from '../club';
 import { type FilterProps, StudentFilters } from './student-filters';
 import { StudentRow } from './student-row';
 
@@ -42,8 +44,14 @@ export function StudentList({ students, found, groups, filter, onFilter, selecte
   const { t } = useTranslation();
   const router = useRouter();
   const isWide = useIsWide();
+  const { role } = useClub();
   const title = t('students.title');
   const add = { label: t('students.add'), icon: Plus, onPress: () => router.push('/students/new') };
+  const importList = {
+    label: t('importing.fromStudents'),
+    icon: FileInput,
+    onPress: () => router.push('/club/import'),
+  };
 
   if (!students?.length) {
     return (
@@ -54,6 +62,7 @@ export function StudentList({ students, found, groups, filter, onFilter, selecte
             title={t('students.empty.title')}
             message={t('students.empty.message')}
             action={add}
+            otherAction={role === 'owner' ? importList : undefined}
           />
         )}
       </Screen>

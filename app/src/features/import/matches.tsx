@@ -1,0 +1,106 @@
+import { studentDirectory } from '@rollbook/client/students/queries';
+import {
+  type Answer,
+  type Choices,
+  CREATE,
+  LEAVE_OUT,
+  type Question,
+  type QuestionKind,
+} from '@rollbook/core/import/matching/questions';
+import { fullName } from '@rollbook/core/students/names';
+import Ban from 'lucide-react-native/icons/ban';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { Button } from '../../ui/buttons';
+import type { Option } from '../../ui/chips';
+import { OptionPicker, type PickerProps } from '../../ui/forms/select-field';
+import { Section } from '../../ui/layout/section';
+import { useClubSnapshot } from '../club';
+import { ChoiceRow } from './choice-row';
+import { ShortList } from './short-list';
+
+const KINDS: readonly QuestionKind[] = ['programme', 'belt', 'group', 'name'];
+
+interface Props {
+  questions: readonly Question[];
+  onChoose(choices: Choices): void;
+}
+
+/** The likely students first, and then the rest of the club. */
+function StudentPicker({ options, ...picker }: PickerProps<Answer>): ReactNode {
+  const students = useClubSnapshot(studentDirectory, useFormat().locale);
+  const offered = new Set(options.map(({ value }) => value));
+  const rest = students
+    ?.filter(({ id }) => !offered.has(id))
+    .map((student) => ({ value: student.id, label: fullName(student) }));
+  return rest && <OptionPicker {...picker} options={[...options, ...rest]} />;
+}
+
+function Match({ question, onChoose }: { question: Question } & Pick<Props, 'onChoose'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { key, kind, text, detail, rowCount, answer } = question;
+  const options: Option<Answer>[] = [
+    { value: CREATE, label: t(`importing.matches.create.${kind}`), icon: Plus },
+    { value: LEAVE_OUT, label: t('importing.leaveOut'), icon: Ban },
+    ...question.options.map(({ id, name, detail, birthDate }) => ({
+      value: id,
+      label: [name, detail, birthDate && format.day(birthDate)].filter(Boolean).join(' · '),
+    })),
+  ];
+  const tone = answer === LEAVE_OUT ? 'muted' : 'ink';
+  return (
+    <ChoiceRow
+      title={text}
+      subtitle={[detail, t('importing.matches.rows', { count: rowCount })].filter(Boolean).join(' · ')}
+      value={answer}
+      options={options}
+      fallback={t(answer ? 'importing.matches.chosen' : 'importing.matches.which')}
+      tone={answer ? tone : 'caution'}
+      Picker={kind === 'name' ? StudentPicker : undefined}
+      onPick={(picked) => onChoose({ [key]: picked })}
+    />
+  );
+}
+
+function MatchesOfKind({ kind, questions, onChoose }: Props & { kind: QuestionKind }): ReactNode {
+  const { t } = useTranslation();
+  if (questions.length === 0) return null;
+  // Answering for all never undoes a match with something that the club has.
+  const unmatched = questions.filter(({ answer }) => answer === CREATE || answer === LEAVE_OUT);
+  const forAll = unmatched.some(({ answer }) => answer === CREATE) ? LEAVE_OUT : CREATE;
+  return (
+    <Section
+      title={t(`importing.matches.titles.${kind}`)}
+      note={t(`importing.matches.notes.${kind}`)}
+      action={
+        unmatched.length > 1 && (
+          <Button
+            kind="quiet"
+            label={t(`importing.matches.all.${forAll}`)}
+            onPress={() => onChoose(Object.fromEntries(unmatched.map(({ key }) => [key, forAll])))}
+          />
+        )
+      }
+    >
+      <ShortList
+        items={questions}
+        keyOf={({ key }) => key}
+        search={{ label: t('common.search'), nameOf: ({ text }) => text }}
+      >
+        {(question) => <Match question={question} onChoose={onChoose} />}
+      </ShortList>
+    </Section>
+  );
+}
+
+/** The file's belts, groups and names that the club does not know. Those with a likely match come first. */
+export function Matches({ questions, onChoose }: Props): ReactNode {
+  const isDoubtful = ({ kind, options }: Question): boolean => kind === 'name' && options.length > 0;
+  const ordered = [...questions.filter(isDoubtful), ...questions.filter((question) => !isDoubtful(question))];
+  return KINDS.map((kind) => (
+    <MatchesOfKind key={kind} kind={kind} questions={ordered.filter((one) => one.kind === kind)} onChoose={onChoose} />
+  ));
+}
