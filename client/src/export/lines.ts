@@ -6,6 +6,7 @@ import { listProgrammes, listRanks } from '../belts/queries';
 import { byStudent } from '../promotions/current-ranks';
 import { historiesOf } from '../promotions/queries';
 import { IN_LIST, list, type Reader } from '../store/reader';
+import { NOT_MERGED } from '../students/merged';
 
 /** A sheet is read in batches: first the ids of all that it covers, in order, then the lines of a few ids at a time. */
 interface Source<Line> {
@@ -47,7 +48,7 @@ export const SOURCES: { [Name in SheetName]: Source<Lines[Name]> } = {
   students: {
     batchSize: 500,
     ids: async (db, { to }) =>
-      sortByName(await db.rows('students', "WHERE status != 'merged' AND joinedOn <= ? ORDER BY id", [to])),
+      sortByName(await db.rows('students', `WHERE ${NOT_MERGED} AND joinedOn <= ? ORDER BY id`, [to])),
     lines: studentLines,
   },
   attendance: {

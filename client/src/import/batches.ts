@@ -1,6 +1,6 @@
-const BATCH_ROWS = 1000;
+import { pause } from '@rollbook/core/import/files/pause';
 
-const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+const BATCH_ROWS = 1000;
 
 /** Works through a long list a part at a time, giving the event loop back between parts. */
 export async function inBatches<Item>(
@@ -9,7 +9,7 @@ export async function inBatches<Item>(
   size = BATCH_ROWS,
 ): Promise<void> {
   for (let start = 0; start < items.length; start += size) {
-    if (start > 0) await letScreenDraw();
+    if (start > 0) await pause();
     await work(items.slice(start, start + size));
   }
 }

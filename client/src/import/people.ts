@@ -40,7 +40,9 @@ interface Listed extends Traits {
 
 /** Tells which student each row is about, asking where the file does not say. */
 export class People {
-  private readonly listed = new Map<string, Listed>();
+  /** Null for a name that the file's own list of students gives to several. */
+  private readonly listed = new Map<string, Listed | null>();
+  private readonly matchedById = new Set<Student>();
   private readonly matched = new Set<Student>();
   private readonly persons = new Map<string, Person>();
   private readonly nameKeys = new Map<string, string>();
@@ -53,14 +55,20 @@ export class People {
   static async match(draft: Draft, roster: Roster, records: Records): Promise<People> {
     const people = new People(draft, roster);
     const byName = new Map<string, Listed[]>();
+    const inStudentList = new Map<string, Listed | null>();
     for (const kind of ['students', 'attendance', 'promotions', 'payments'] as const) {
       await forEachOf<Who & Traits>(records[kind], (who) => {
         const key = people.keyOf(who, kind === 'students');
         if (who.isVisitor || people.listed.has(key)) return;
         const { birthDate, contact, studentId } = who;
         const name = people.nameOf(who);
+        if (kind !== 'students' && !studentId && inStudentList.has(name)) {
+          people.listed.set(key, inStudentList.get(name) ?? null);
+          return;
+        }
         const listed: Listed = { key, name, who, birthDate, contact, isInStudentList: kind === 'students' };
         people.listed.set(key, listed);
+        if (kind === 'students') inStudentList.set(name, inStudentList.has(name) ? null : listed);
         if (studentId) people.matchById(listed, studentId);
         if (!listed.match) addTo(byName, name, listed);
       });
@@ -104,14 +112,16 @@ export class People {
   }
 
   private matchById(listed: Listed, studentId: string): void {
-    listed.newId = this.draft.idFor('student id', studentId);
-    listed.wasErased = this.roster.erasedIds.has(studentId) || this.roster.erasedIds.has(listed.newId);
-    this.pair(listed, this.roster.find(studentId) ?? this.roster.find(listed.newId));
-    if (listed.wasErased) listed.newId = this.draft.idFor('student id', studentId, 'again');
+    const importedId = this.draft.idFor('student id', studentId);
+    const { roster } = this;
+    listed.wasErased = roster.erasedIds.has(studentId) || roster.erasedIds.has(importedId);
+    listed.newId = listed.wasErased ? this.draft.idFor('student id', studentId, 'again') : importedId;
+    this.pair(listed, roster.find(studentId) ?? roster.find(importedId) ?? roster.find(listed.newId));
+    if (listed.match) this.matchedById.add(listed.match);
   }
 
   private matchByName(name: string, namesakes: readonly Listed[]): void {
-    const known = this.roster.named(name).filter((student) => !this.matched.has(student));
+    const known = this.roster.named(name).filter((student) => !this.matchedById.has(student));
     // A student who came in under another Student ID is someone else.
     const isOpenTo = ({ who }: Listed, { id }: Student): boolean =>
       !who.studentId || !isDerivedId(id) || id === this.draft.idFor('student', name, 0);
@@ -122,6 +132,7 @@ export class People {
     }
     let place = 0;
     for (const listed of namesakes) {
+      if (!listed.match && listed.isInStudentList) this.pair(listed, this.roster.keptFor(name, listed));
       while (!listed.match && !listed.newId) {
         const id = this.draft.idFor('student', name, place++);
         const holder = this.roster.find(id);
@@ -141,7 +152,7 @@ export class People {
 
   private personOf(who: Who, isInStudentList: boolean): Person {
     const listed = this.listed.get(this.keyOf(who, isInStudentList));
-    if (!listed) throw new RuleError('studentsOnly');
+    if (!listed) throw new RuleError(who.isVisitor ? 'studentsOnly' : 'whichNamesake');
     const answer = listed.match?.id ?? this.byContact(listed, who)?.id ?? this.ask(listed, who);
     if (answer === null) throw new RuleError('whichNamesake');
     if (answer === LEAVE_OUT) throw new RuleError(listed.wasErased ? 'erasedBefore' : 'nameLeftOut');

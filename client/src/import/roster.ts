@@ -1,4 +1,4 @@
-import { couldBe, type Traits } from '@rollbook/core/import/matching/namesakes';
+import { couldBe, shareContact, type Traits } from '@rollbook/core/import/matching/namesakes';
 import { wordsOf } from '@rollbook/core/import/matching/words';
 import { survivorOf } from '@rollbook/core/students/merge';
 import { fullName } from '@rollbook/core/students/names';
@@ -16,6 +16,7 @@ export const nameKey = (name: string): string => wordsOf(name).join(' ') || name
 export class Roster {
   private readonly byId = new Map<string, Student>();
   private readonly byName = new Map<string, Student[]>();
+  private readonly duplicates = new Map<string, Student[]>();
   private readonly byWord = new Map<string, { student: Student; words: string[] }[]>();
 
   private constructor(readonly erasedIds: ReadonlySet<string>) {}
@@ -31,6 +32,7 @@ export class Roster {
       const name = nameKey(fullName(row));
       const words = name.split(' ');
       addTo(roster.byName, name, student);
+      if (row !== student) addTo(roster.duplicates, name, row);
       for (const word of words) addTo(roster.byWord, word, { student, words });
     });
     for (const [name, namesakes] of roster.byName) roster.byName.set(name, [...new Set(namesakes)]);
@@ -43,6 +45,14 @@ export class Roster {
 
   named(name: string): readonly Student[] {
     return this.byName.get(name) ?? [];
+  }
+
+  /** The student who was kept when a duplicate with this name and these traits was merged. */
+  keptFor(name: string, traits: Traits): Student | undefined {
+    const isSame = (row: Student): boolean =>
+      traits.birthDate ? traits.birthDate === row.birthDate : shareContact(traits, row);
+    const duplicate = this.duplicates.get(name)?.find(isSame);
+    return duplicate && this.find(duplicate.id);
   }
 
   /** Those who share a word with the name, and whose own name passes the test. */

@@ -25,8 +25,8 @@ export class Timetable {
   private readonly byId = new Map<string, Session>();
   private readonly byDay = new Map<Day, Session[]>();
   private readonly fitting = new Map<string, Session[]>();
-  /** The club's sessions whose title the file does not use on their day. */
-  private readonly spare = new Set<Session>();
+  /** The club's sessions whose title the file does not use on their day, with the file's title that each stands for. */
+  private readonly spare = new Map<Session, string | null>();
   private readonly programmeOfMade = new Map<Session, Programme>();
 
   constructor(
@@ -39,15 +39,19 @@ export class Timetable {
       const day = dayOf(session.startsAt);
       this.byId.set(session.id, session);
       addTo(this.byDay, day, session);
-      if (!titlesInFile.get(day)?.has(foldText(session.title))) this.spare.add(session);
+      if (!titlesInFile.get(day)?.has(foldText(session.title))) this.spare.set(session, null);
     }
   }
 
   candidatesFor(record: AttendanceRecord): readonly Session[] {
     const { date, time, endTime, title, location } = record;
     const key = `${date}|${time}|${endTime}|${title}|${location}`;
-    const found =
-      this.fitting.get(key) ?? sessionsFitting(this.byDay.get(date) ?? [], record, (each) => this.spare.has(each));
+    const known = this.fitting.get(key);
+    if (known) return known;
+    const wanted = title ? foldText(title) : null;
+    const isSpare = (session: Session): boolean => [null, wanted].some((each) => each === this.spare.get(session));
+    const found = sessionsFitting(this.byDay.get(date) ?? [], record, isSpare);
+    if (found[0] && isSpare(found[0])) this.spare.set(found[0], wanted);
     if (found.length === 0) {
       // An earlier import's session may have been moved or renamed since.
       const made = this.byId.get(this.idFor(record));

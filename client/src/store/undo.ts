@@ -1,3 +1,4 @@
+import { pause } from '@rollbook/core/import/files/pause';
 import { changedFields, pickFields } from '@rollbook/core/tables/rows';
 import { type AnyRow, linksTo, type TableName } from '@rollbook/core/tables/tables';
 import type { Editor } from './editor';
@@ -11,12 +12,16 @@ export type Step = { table: TableName } & (
   | { did: 'edit'; edits: { before: AnyRow; after: AnyRow }[] }
 );
 
+/** After this many rows the screen gets a turn, since a whole import is taken back as one action. */
+const LONG_STEP = 500;
+
 /** Reverses an action's steps, last first. What anyone has done to the rows since then stands. */
 export async function reverse(db: Editor, steps: readonly Step[]): Promise<void> {
   for (const step of [...steps].reverse()) {
     if (step.did === 'edit') await reverseEdits(db, step.table, step.edits);
     else if (step.did === 'remove') await db.restore(step.table, step.ids);
     else await db.remove(step.table, await withoutHeld(db, step.table, step.ids));
+    if ((step.did === 'edit' ? step.edits : step.ids).length >= LONG_STEP) await pause();
   }
 }
 
