@@ -23,7 +23,8 @@ export function DeletedRow({ deleted, mayRestore }: { deleted: Deleted; mayResto
   const [busy, setBusy] = useState(false);
   const { along, waitsFor } = deleted;
   const row = describeRow(deleted);
-  const { details } = describeEntry({ ...deleted, change: 'delete' });
+  // A student's contact and notes have no place in a list.
+  const details = deleted.table === 'students' ? '' : describeEntry({ ...deleted, change: 'delete' }).details;
   const history = format.list(
     (['visits', 'payments'] as const).flatMap((key) => (along[key] ? t(`deleted.${key}`, { count: along[key] }) : [])),
   );

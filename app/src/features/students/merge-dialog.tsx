@@ -56,7 +56,7 @@ export function MergeDialog({ student, onClose }: { student: Student; onClose():
       <Text tone="muted">{t('identity.merge.intro', { name })}</Text>
       <Column gap="xs">
         <Text variant="strong">{t('identity.merge.duplicate')}</Text>
-        <Select
+        <Select<string>
           aria={{ 'aria-label': t('identity.merge.duplicate'), 'aria-invalid': false }}
           value={duplicateId ?? null}
           options={others.map((other) => ({
