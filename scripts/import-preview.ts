@@ -16,7 +16,7 @@ const USAGE =
 const words = english.translation.reading;
 
 const fill = (text: string, values: object): string =>
-  text.replace(/{{(\w+)}}/g, (_, name: string) => String(Reflect.get(values, name)));
+  text.replace(/{{(\w+)[^}]*}}/g, (_, name: string) => String(Reflect.get(values, name)));
 
 function problemText(problem: Problem): string {
   const { key, limit } = readProblem(problem);

@@ -5,7 +5,7 @@ import { readCsv } from './csv';
 import { checkFileSize } from './limits';
 import { type Encoding, textOf } from './text';
 import { isVCard, readVCards } from './vcard';
-import { readWorkbook } from './xlsx';
+import { type OnProgress, readWorkbook } from './xlsx';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 /** Holds Excel's old workbooks, and also new ones that have a password. */
@@ -13,6 +13,12 @@ const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
 const HEAD_LENGTH = 4_096;
 /** Text may hold a stray control character. In compressed data, one byte in 64 is among the first four. */
 const STRAY_CONTROL_SHARE = 1 / 200;
+
+interface FileOptions {
+  encoding?: Encoding;
+  /** Called only for workbooks, since text takes a moment. */
+  onProgress?: OnProgress;
+}
 
 const startsWith = (bytes: Uint8Array, start: number[]): boolean => start.every((byte, index) => bytes[index] === byte);
 
@@ -33,9 +39,9 @@ export async function sheetsOfText(text: string): Promise<Sheet[]> {
 export const isWorkbook = (bytes: Uint8Array): boolean => startsWith(bytes, ZIP);
 
 /** A file is known by its contents, never by its name. Throws a `RuleError` that names the cause and the way out. */
-export async function readSheets(bytes: Uint8Array, { encoding }: { encoding?: Encoding } = {}): Promise<Sheet[]> {
+export async function readSheets(bytes: Uint8Array, { encoding, onProgress }: FileOptions = {}): Promise<Sheet[]> {
   checkFileSize(bytes.length);
-  if (isWorkbook(bytes)) return filled(await readWorkbook(bytes));
+  if (isWorkbook(bytes)) return filled(await readWorkbook(bytes, onProgress));
   if (startsWith(bytes, COMPOUND_FILE)) {
     throw new RuleError(textOf(bytes, 'utf-16le').includes('EncryptedPackage') ? 'lockedWorkbook' : 'oldWorkbook');
   }

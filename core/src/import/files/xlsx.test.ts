@@ -57,7 +57,9 @@ test('finds the shared text that each cell refers to', async () => {
 test('a workbook of several batches loses no row', async () => {
   const names = Array.from({ length: 500 }, (_, index) => `${'é'.repeat(300)}${index}`);
   const tab = names.map((name, index) => row(index + 1, text(`A${index + 1}`, name))).join('');
-  const sheets = await readSheets(workbook(tab, tab));
+  const shares = [];
+  const sheets = await readSheets(workbook(tab, tab), { onProgress: (share) => shares.push(share) });
+  expect(shares).toContain(0.5);
   expect(sheets.map(({ rows }) => rows.join())).toEqual([names.join(), names.join()]);
 });
 

@@ -11,6 +11,9 @@ const MINUTE = 60_000;
 /** A time of day is stored as a moment of the workbook's day zero, which is in 1899 or on 1 January 1904. */
 const DAY_ZERO = /^(1899-12-3[01]|1904-01-01)T/;
 
+/** Hears the share that is done, from 0 to 1. */
+export type OnProgress = (share: number) => void;
+
 type Part = [path: string, xml: Uint8Array];
 
 const isWorksheet = ([path, xml]: Part): boolean =>
@@ -30,8 +33,9 @@ function cellOf(value: unknown): Cell {
 }
 
 /** The library fills in every cell up to the farthest, so that one at XFD1048576 would take all memory. */
-async function checkWorksheets(worksheets: Part[]): Promise<void> {
+async function checkedRowCount(worksheets: Part[]): Promise<number> {
   const extents: Extent[] = [];
+  let count = 0;
   for (const [, worksheet] of worksheets) {
     const extent = { rows: 0, columns: 0 };
     extents.push(extent);
@@ -42,8 +46,10 @@ async function checkWorksheets(worksheets: Part[]): Promise<void> {
         extent.columns = Math.max(extent.columns, columns);
       }
       checkExtents(extents);
+      count += batch.length;
     }
   }
+  return count;
 }
 
 /**
@@ -51,17 +57,20 @@ async function checkWorksheets(worksheets: Part[]): Promise<void> {
  * their size in memory. So it is handed small copies, each with one batch of rows and the texts that they use.
  * These are not compressed, for which it would want a Worker that phones lack.
  */
-async function readParts(parts: Parts): Promise<Sheet[]> {
+async function readParts(parts: Parts, onProgress?: OnProgress): Promise<Sheet[]> {
   const [textsPath = 'xl/sharedStrings.xml', textsXml] =
     Object.entries(parts).find(([, xml]) => isSharedTexts(xml)) ?? [];
   const worksheets = Object.entries(parts).filter((part) => part[0] !== textsPath && isWorksheet(part));
-  await checkWorksheets(worksheets);
+  const rowCount = await checkedRowCount(worksheets);
   const texts = new SharedTexts(textsXml);
   const emptied = { ...parts, ...Object.fromEntries(worksheets.map(([path]) => [path, strToU8(worksheetOf([]))])) };
   const sheets: Sheet[] = [];
+  let rowsRead = 0;
   for (const [path, xml] of worksheets) {
     for await (const batch of batchesOf(xml)) {
       if (batch.length === 0) continue;
+      onProgress?.(rowsRead / rowCount);
+      rowsRead += batch.length;
       const { list, worksheet } = texts.narrowTo(worksheetOf(batch));
       const copy = zipSync({ ...emptied, [path]: strToU8(worksheet), [textsPath]: strToU8(list) }, { level: 0 });
       const tabs = await readXlsxFile(copy.buffer);
@@ -82,9 +91,9 @@ async function readParts(parts: Parts): Promise<Sheet[]> {
 }
 
 /** Every tab that holds something, in the workbook's order. */
-export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
+export async function readWorkbook(bytes: Uint8Array, onProgress?: OnProgress): Promise<Sheet[]> {
   try {
-    return await readParts(await unpackWorkbook(bytes));
+    return await readParts(await unpackWorkbook(bytes), onProgress);
   } catch (error) {
     throw error instanceof RuleError ? error : new RuleError('damagedWorkbook');
   }
