@@ -21,11 +21,11 @@ test('reads each version', async () => {
     'NOTE:Left\\, kn',
     ' ee\\nTaped',
   );
-  const modern = card('4.0', 'FN:Adewale', 'TEL;VALUE=uri:tel:+1-555-0100', 'BDAY:1990-04-23T00:00:00Z', 'NOTE:');
+  const modern = card('4.0', 'FN:Adewale Obi', 'TEL;VALUE=uri:tel:+1-555-0100', 'BDAY:1990-04-23T00:00:00Z', 'NOTE:');
   expect(await contactsOf(android + iphone + modern)).toEqual([
     ['Jörg', 'Müßig', '1979-04-03', '', '0171 5550101', '45 €'],
     ['Jun', 'Park', '', 'jun@example.com', '', 'Left, knee\nTaped'],
-    ['Adewale', '', '1990-04-23', '', '+1-555-0100', ''],
+    ['Adewale', 'Obi', '1990-04-23', '', '+1-555-0100', ''],
   ]);
 });
 

@@ -1,6 +1,7 @@
 import quotedPrintable from 'quoted-printable';
 import VCard from 'vcf';
 import { RuleError, withLimit } from '../../problems';
+import { splitName } from '../cells/people';
 import type { Sheet } from '../sheet';
 import { checkExtents } from './limits';
 import { pause } from './pause';
@@ -39,7 +40,8 @@ const plain = (value = ''): string =>
 function namesOf(card: VCard): string[] {
   const [last, first] = (entriesOf(card, 'n')[0]?.value ?? '').split(/(?<!\\);/).map(plain);
   if (first || last) return first ? [first, last ?? ''] : [last ?? '', ''];
-  return [plain(entriesOf(card, 'fn')[0]?.value), ''];
+  const { firstName, lastName } = splitName(plain(entriesOf(card, 'fn')[0]?.value));
+  return [firstName, lastName ?? ''];
 }
 
 function birthDateOf(card: VCard): string {
