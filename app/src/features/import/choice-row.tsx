@@ -27,7 +27,8 @@ export function ChoiceRow<Value extends Choice>({
 }: Props<Value>): ReactElement {
   const id = useId();
   const [isOpen, setOpen] = useState(false);
-  const shown = picker.options.find(({ value }) => value === picker.value)?.label ?? fallback;
+  const chosen = picker.options.find(({ value }) => value === picker.value);
+  const shown = chosen?.label ?? fallback;
   return (
     <>
       <Touchable
@@ -40,6 +41,7 @@ export function ChoiceRow<Value extends Choice>({
         style={useRowStyle()}
       >
         <RowText title={picker.title} subtitle={subtitle} />
+        {chosen?.picture}
         <Text variant="label" tone={tone} align="right" style={styles.shown}>
           {shown}
         </Text>

@@ -57,7 +57,7 @@ export function FirstRows({ plan: { records, problems, questions } }: { plan: Im
     for (const item of items) {
       if (rows.length === SHOWN) break;
       if (badRows.has(item.row)) continue;
-      const name = matched('name', fullName({ lastName: null, ...item }));
+      const name = matched('name', fullName({ firstName: item.firstName, lastName: item.lastName ?? null }));
       if (name) rows.push(<RecordRow key={rows.length} name={name} details={detailsOf(item)} />);
     }
     return rows;

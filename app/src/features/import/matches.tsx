@@ -1,3 +1,4 @@
+import { listRanks } from '@rollbook/client/belts/queries';
 import { studentDirectory } from '@rollbook/client/students/queries';
 import {
   type Answer,
@@ -8,11 +9,13 @@ import {
   type QuestionKind,
 } from '@rollbook/core/import/matching/questions';
 import { fullName } from '@rollbook/core/students/names';
+import type { Rank } from '@rollbook/core/tables/tables';
 import Ban from 'lucide-react-native/icons/ban';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
+import { Belt } from '../../ui/belt';
 import { Button } from '../../ui/buttons';
 import type { Option } from '../../ui/chips';
 import { OptionPicker, type PickerProps } from '../../ui/forms/select-field';
@@ -38,15 +41,27 @@ function StudentPicker({ options, ...picker }: PickerProps<Answer>): ReactNode {
   return rest && <OptionPicker {...picker} options={[...options, ...rest]} />;
 }
 
-function Match({ question, onChoose }: { question: Question } & Pick<Props, 'onChoose'>): ReactElement {
+interface MatchProps extends Pick<Props, 'onChoose'> {
+  question: Question;
+  ranks: readonly Rank[];
+}
+
+function Match({ question, ranks, onChoose }: MatchProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { key, kind, text, detail, rowCount, answer } = question;
+  function beltOf(id: string): ReactElement | undefined {
+    const rank = ranks.find((one) => one.id === id);
+    return rank && <Belt rank={rank} size="small" />;
+  }
+  const [likely] = question.options;
+  const hint = kind === 'name' && answer === CREATE && likely && t('importing.matches.perhaps', { name: likely.name });
   const options: Option<Answer>[] = [
     { value: CREATE, label: t(`importing.matches.create.${kind}`), icon: Plus },
     { value: LEAVE_OUT, label: t('importing.leaveOut'), icon: Ban },
     ...question.options.map(({ id, name, detail, birthDate }) => ({
       value: id,
+      picture: beltOf(id),
       label: [name, detail, birthDate && format.day(birthDate)].filter(Boolean).join(' · '),
     })),
   ];
@@ -54,7 +69,7 @@ function Match({ question, onChoose }: { question: Question } & Pick<Props, 'onC
   return (
     <ChoiceRow
       title={text}
-      subtitle={[detail, t('importing.matches.rows', { count: rowCount })].filter(Boolean).join(' · ')}
+      subtitle={[detail, t('importing.matches.rows', { count: rowCount }), hint].filter(Boolean).join(' · ')}
       value={answer}
       options={options}
       fallback={t(answer ? 'importing.matches.chosen' : 'importing.matches.which')}
@@ -65,7 +80,12 @@ function Match({ question, onChoose }: { question: Question } & Pick<Props, 'onC
   );
 }
 
-function MatchesOfKind({ kind, questions, onChoose }: Props & { kind: QuestionKind }): ReactNode {
+function MatchesOfKind({
+  kind,
+  questions,
+  ranks,
+  onChoose,
+}: Props & { kind: QuestionKind; ranks: readonly Rank[] }): ReactNode {
   const { t } = useTranslation();
   if (questions.length === 0) return null;
   // Answering for all never undoes a match with something that the club has.
@@ -90,7 +110,7 @@ function MatchesOfKind({ kind, questions, onChoose }: Props & { kind: QuestionKi
         keyOf={({ key }) => key}
         search={{ label: t('common.search'), nameOf: ({ text }) => text }}
       >
-        {(question) => <Match question={question} onChoose={onChoose} />}
+        {(question) => <Match question={question} ranks={ranks} onChoose={onChoose} />}
       </ShortList>
     </Section>
   );
@@ -98,9 +118,16 @@ function MatchesOfKind({ kind, questions, onChoose }: Props & { kind: QuestionKi
 
 /** The file's belts, groups and names that the club does not know. Those with a likely match come first. */
 export function Matches({ questions, onChoose }: Props): ReactNode {
+  const ranks = useClubSnapshot(listRanks) ?? [];
   const isDoubtful = ({ kind, options }: Question): boolean => kind === 'name' && options.length > 0;
   const ordered = [...questions.filter(isDoubtful), ...questions.filter((question) => !isDoubtful(question))];
   return KINDS.map((kind) => (
-    <MatchesOfKind key={kind} kind={kind} questions={ordered.filter((one) => one.kind === kind)} onChoose={onChoose} />
+    <MatchesOfKind
+      key={kind}
+      ranks={ranks}
+      kind={kind}
+      questions={ordered.filter((one) => one.kind === kind)}
+      onChoose={onChoose}
+    />
   ));
 }

@@ -92,7 +92,7 @@ export function SheetImport({ sheet, onImported, onStartOver, onNextFile, ...con
 
   return (
     <Screen
-      title={t('importing.preview')}
+      title={t(isRunning ? 'importing.running' : 'importing.preview')}
       subtitle={name}
       back={isRunning ? undefined : '/club'}
       actions={!isRunning && <Button kind="quiet" label={t('importing.startOver')} onPress={onStartOver} />}
