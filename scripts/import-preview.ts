@@ -70,7 +70,7 @@ async function preview(): Promise<object> {
     allowPositionals: true,
     options: {
       locale: { type: 'string', default: 'en-GB' },
-      currency: { type: 'string', default: 'EUR' },
+      currency: { type: 'string', default: 'USD' },
       'date-order': { type: 'string' },
       year: { type: 'string' },
     },

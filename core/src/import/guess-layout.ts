@@ -29,6 +29,17 @@ const isName = (text: string): boolean => hasLetter(text) && !/[@\d]/.test(text.
 const isContact = (text: string): boolean => isEmail(text) || (isPhone(text) && !readDate(text));
 const isBelt = (text: string): boolean => isBeltColour(splitBelt(text).belt);
 
+/** "Check-in", "Day" and "Time" stand over dates, times, weekdays or ticks, so the cells decide. */
+function meaningWith(title: string, values: string[]): Meaning | undefined {
+  const meaning = meaningOf(title);
+  if (meaning !== 'date' && meaning !== 'time' && meaning !== 'attended') return meaning;
+  if (mostly(values, (text) => readDate(text) && !(meaning === 'time' && readTimes(text) && !/^\d{4}-/.test(text))))
+    return 'date';
+  if (mostly(values, readAttended)) return 'attended';
+  if (mostly(values, isWeekday)) return undefined;
+  return mostly(values, (text) => text.includes(':') && readTimes(text)) ? 'time' : meaning;
+}
+
 function gridKind(columns: Column[], has: Has): SheetKind | null {
   const dated = columns.filter(({ title }) => isGridTitle(title));
   if (dated.length === 0 || has('date', 'paidOn') || (dated.length === 1 && has('birthDate', 'joinedOn'))) return null;
@@ -57,7 +68,7 @@ function guessKind(columns: Column[], has: Has): SheetKind {
     (has('date', 'paidOn', 'periodMonth') ? !has('birthDate', 'joinedOn') : has('amount') && !isRoster && !has('belt'))
   )
     return 'payments';
-  if (has('date') && has('time', 'title', 'attended')) return 'attendance';
+  if (has('date') && (has('time', 'attended') || (has('title') && !isRoster))) return 'attendance';
   if (isRoster) return 'students';
   if (has('belt') && has('date', 'promotedOn') && !has('contact', 'groups', 'status')) return 'promotions';
   return has('date') && !has('belt') ? 'attendance' : 'students';
@@ -86,16 +97,12 @@ function fieldFor({ title, meaning, values }: Column, kind: SheetKind, has: Has)
           ? null
           : meaning;
     case 'studentId':
-      return values.length === 0 || values.some(isId) ? meaning : null;
+      return values.some(isId) || (values.length === 0 && has('visitor')) ? meaning : null;
     case 'status':
       if (isPayments) return values.some(readPaid) && !has('paymentStatus') ? 'paymentStatus' : null;
       return kind === 'attendance' ? (values.some(readAttended) ? 'attended' : null) : meaning;
     case 'date':
-      if (mostly(values, isWeekday)) return null;
-      if (has('time', 'date') && mostly(values, (text) => text.includes(':') && !readDate(text))) return 'time';
       return isPayments ? (has('paidOn') ? null : 'paidOn') : meaning;
-    case 'time':
-      return mostly(values, (text) => !readTimes(text) && readDate(text)) ? 'date' : meaning;
     case 'joinedOn':
       return kind === 'attendance' && mostly(values, readTimes) ? 'time' : meaning;
     case 'promotedOn':
@@ -162,7 +169,7 @@ export function guessLayout(sheet: Sheet, chosen: Partial<Pick<Layout, 'kind' | 
     const values = sample
       .map((row) => textOf(row[at]))
       .filter((text) => text && text !== title && !isPlaceholder(text));
-    return { title, meaning: meaningOf(title), values };
+    return { title, meaning: meaningWith(title, values), values };
   });
   const meanings = new Set(columns.map(({ meaning }) => meaning));
   const has: Has = (...wanted) => wanted.some((meaning) => meanings.has(meaning));

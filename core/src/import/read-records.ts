@@ -50,9 +50,14 @@ function furnitureTest(reader: RowReader, { rows }: Sheet): (cells: readonly Cel
     const name = names.find(hasLetter);
     const leading = textOf(cells[first]);
     const isAlone = cells.findLastIndex(isFilled) === first;
+    // The title of the next block, which starts with the header again.
+    if (isAlone && header.length > 1 && isHeader(rows[reader.row] ?? [])) return true;
     if (name) return isTotal(name) || (isAlone && REMARK.test(name));
     const texts = cells.filter(isFilled).map(textOf);
     if (texts.some(isTotal) || texts.every((text) => /^[-=_*]+$/.test(text))) return true;
+    // Units under the titles.
+    if (reader.row === headerRow + 1 && texts.every((text) => /^[([].*[)\]]$|^[€£$]$|^[A-Z]{3}$/.test(text)))
+      return true;
     if (kind === 'students') return isAlone && first === 0 && REMARK.test(leading);
     if (kind.endsWith('Grid')) {
       const isHeading =
@@ -63,6 +68,20 @@ function furnitureTest(reader: RowReader, { rows }: Sheet): (cells: readonly Cel
     // A heading within a list, or a sum under its column.
     return isAlone && (hasLetter(leading) ? !readDate(leading)?.year : isLast && first === reader.at('amount'));
   };
+}
+
+/**
+ * Tells a row of text that runs past the last title because "49,50" or "Park, Jun" was split at its comma.
+ * A remark in a column without a title is only left out.
+ */
+function shiftTest({ name, rows }: Sheet, { headerRow, columns }: Layout): (cells: readonly Cell[]) => boolean {
+  const header = rows[headerRow - 1];
+  if (name !== null || !header || columns.slice(header.length).some(({ field }) => field)) return () => false;
+  const isSpaced = (cell: Cell): boolean => /^ \S/.test(String(cell));
+  const amountAt = columns.findIndex(({ field }) => field === 'amount');
+  return (cells) =>
+    cells.slice(header.length).some(isFilled) &&
+    ((cells.some(isSpaced) && !header.some(isSpaced)) || (amountAt >= 0 && /^\d/.test(String(cells[amountAt + 1]))));
 }
 
 /** Reads a few thousand cells at a time, and says after each step how much is done, from 0 to 1. */
@@ -78,8 +97,6 @@ export function* readRecordsInSteps(sheet: Sheet, layout: Layout, options: Readi
   };
   const { rows } = sheet;
   const step = Math.ceil(CELLS_PER_STEP / Math.max(1, layout.columns.length));
-  const width = rows[layout.headerRow - 1]?.length ?? Number.POSITIVE_INFINITY;
-  const isTooWide = (cells: readonly Cell[]): boolean => cells.length > width && cells.slice(width).some(isFilled);
 
   const conventions = new Conventions(sheet, layout, options);
   for (let at = layout.headerRow; at < rows.length; at++) {
@@ -89,8 +106,7 @@ export function* readRecordsInSteps(sheet: Sheet, layout: Layout, options: Readi
   reading.leftOut = layout.columns.flatMap(({ field }, at) => (!field && conventions.filled.has(at) ? [at] : []));
   if (reading.missingFields.length > 0) return reading;
 
-  // In text, a cell past the last title comes of a stray separator, which may have moved the cells before it.
-  const refusesWideRows = sheet.name === null && !layout.columns.slice(width).some(({ field }) => field);
+  const isShifted = shiftTest(sheet, layout);
   const reader = new RowReader(layout, conventions, options, reading);
   const isFurniture = furnitureTest(reader, sheet);
   const readRow = KINDS[layout.kind].readerFor(reader);
@@ -99,7 +115,7 @@ export function* readRecordsInSteps(sheet: Sheet, layout: Layout, options: Readi
     const cells = rows[at] ?? [];
     reader.start(at + 1, cells);
     if (!isFurniture(cells, at === last)) {
-      if (refusesWideRows && isTooWide(cells)) reading.records.problems.push({ row: at + 1, problem: 'extraCells' });
+      if (isShifted(cells)) reading.records.problems.push({ row: at + 1, problem: 'extraCells' });
       else readRow(reader);
     }
     if (at % step === step - 1) yield (1 + (3 * at) / rows.length) / 4;

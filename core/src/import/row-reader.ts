@@ -1,4 +1,4 @@
-import type { Schema } from 'yup';
+import type { AnySchema } from 'yup';
 import type { Money } from '../money/totals';
 import { type Problem, RuleError } from '../problems';
 import { FieldCheck } from '../tables/field-check';
@@ -32,7 +32,7 @@ export class RowReader {
   private fault: RowProblem | 'waiting' | null = null;
   private applied: Default[] = [];
   private readonly columns = new Map<Field | null, number[]>();
-  private readonly checks = new Map<Schema, FieldCheck>();
+  private readonly checks = new Map<AnySchema, FieldCheck>();
   private readonly dateOrder: Reading['dateOrder'];
   private readonly titleYear: number | null;
 
@@ -116,7 +116,7 @@ export class RowReader {
     return problem ? this.refuse(problem, this.at(field), text) : text || null;
   }
 
-  count(field: Field, rule: Schema, given: number | null = null): number | null {
+  count(field: Field, rule: AnySchema, given: number | null = null): number | null {
     const at = this.at(field);
     const text = this.textAt(at);
     const count = text ? readCount(text) : given;

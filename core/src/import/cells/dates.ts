@@ -96,7 +96,7 @@ function readSerial(text: string): WrittenDate | null {
 export const readDate = remembering((written): WrittenDate | null => {
   if (written.length > LONGEST_DATE) return null;
   if (/^[1-6]\d{4}(?:[.,]\d+)?$/.test(written)) return readSerial(written);
-  const text = written.toLowerCase();
+  const text = written.normalize('NFKC').toLowerCase();
   const clock = TIME_AT_END.exec(text);
   if (!clock) return readDay(text);
   const date = readDay(text.slice(0, clock.index + 1));

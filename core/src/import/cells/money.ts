@@ -1,7 +1,7 @@
 import { type AmountReading, readAmount } from '../../money/amounts';
 import { digitsOf, isCurrency } from '../../money/currencies';
 import type { Cell } from '../sheet';
-import { remembering, textOf } from './words';
+import { plainFigure, remembering, textOf } from './words';
 
 export type DecimalMark = '.' | ',';
 
@@ -68,7 +68,7 @@ function decimalMarkOf(figure: string): DecimalMark | null {
 }
 
 const readText = remembering((text): WrittenAmount | null => {
-  const [, before = '', figure, after = ''] = (text.length <= LONGEST_AMOUNT && AMOUNT.exec(text)) || [];
+  const [, before = '', figure, after = ''] = (text.length <= LONGEST_AMOUNT && AMOUNT.exec(plainFigure(text))) || [];
   if (!figure) return null;
   const around = before + after;
   const sign = around.replace(/[-−–+()\s]/g, '');

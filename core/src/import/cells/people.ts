@@ -1,7 +1,7 @@
 import type { Named } from '../../students/names';
-import { isPlaceholder, keyOf, remembering } from './words';
+import { isPlaceholder, keyOf, plainFigure, remembering } from './words';
 
-const LIST_MARK = /^(?:\d{1,4}\s?[.)-]|[-–*•·])\s*/;
+const LIST_MARK = /^(?:\d{1,4}\s?[.)-]|[-–*•·]+)\s*|\*+$/g;
 const SUFFIX = /^(?:jr|sr|ii|iii|iv)\.?$/i;
 const isCapitals = (word: string): boolean =>
   word.length > 2 && word === word.toUpperCase() && word !== word.toLowerCase();
@@ -68,8 +68,9 @@ export const splitBelt = remembering((text): { belt: string; stripes: number | n
 });
 
 /** Reads `3`, `3.0`, `1,200`, `3 stripes` or `III`. */
-export function readCount(text: string): number | null {
+export function readCount(written: string): number | null {
+  const text = plainFigure(written);
   if (/^[I|]{1,4}$|^IV$/.test(text)) return text === 'IV' ? 4 : text.length;
-  const [, digits] = /^([1-9]\d{0,2}(?:[.,'\s]\d{3})+|-?\d+)(?:[.,]0{1,2})?\s?[\p{L}°\s]*$/u.exec(text) ?? [];
+  const [, digits] = /^([1-9]\d{0,2}(?:[.,'\s]\d{3})+|-?\d+)(?:[.,]0+)?\s?[\p{L}°\s]*$/u.exec(text) ?? [];
   return digits ? Number(digits.replace(/[^\d-]/g, '')) : null;
 }

@@ -25,7 +25,10 @@ export const readTimes = remembering((written): { start: Time; end: Time | null 
   if (/^0[.,]\d{3,}$|^0[.,](5|75)$/.test(written)) {
     return { start: timeOfFraction(Number(written.replace(',', '.'))), end: null };
   }
-  const text = written.toLowerCase().replace(/^\d{4}-\d\d-\d\dt/, '');
+  const text = written
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/^\d{4}-\d\d-\d\dt/, '');
   const [from = '', to] = text.split(/[-–]|\s(?:to|bis|a|à|às)\s/).map((part) => part.trim());
   const start = readClock(from);
   const end = to ? readClock(to) : null;

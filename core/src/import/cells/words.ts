@@ -11,7 +11,7 @@ export const isFilled = (cell: Cell | undefined): boolean => cell !== '' && text
 
 /** Text without capitals, accents or punctuation, as the word lists are written. */
 export const keyOf = (text: string): string =>
-  foldText(text.replace(/[º°ª\ufe0f]/g, ' '))
+  foldText(text.replace(/[º°ª]|\ufe0f/g, ' '))
     .replace(/[\s.,;:_/\\()[\]*?!#"&+]+/g, ' ')
     .trim();
 
@@ -26,6 +26,13 @@ export function vocabulary<Meaning extends string>(
     ),
   );
   return remembering((text) => meanings.get(squeezed(text)));
+}
+
+/** A figure without full-width digits, or the exponent that a narrow column gives it. */
+export function plainFigure(written: string): string {
+  const text = written.normalize('NFKC');
+  // Four decimals, since three could be taken for thousands.
+  return /^-?\d(?:[.,]\d+)?e[+-]?\d\d?$/i.test(text) ? Number(text.replace(',', '.')).toFixed(4) : text;
 }
 
 const REMEMBERED_TEXTS = 20_000;
@@ -49,6 +56,6 @@ export const isPlaceholder = (text: string): boolean =>
   );
 
 const TOTAL =
-  /^(?:(?:grand|sub|sous)[ -]?)?(?:total(?:s|es)?|totais|totaux|gesamt\w*|(?:zwischen)?summe)\b|^(?:sum|suma|somme|count|anzahl|average):?$/i;
+  /^(?:(?:grand|sub|sous)[ -]?)?(?:total(?:s|es)?|totais|totaux|gesamt\w*|(?:zwischen)?summe)\b|^(?:sum|suma|somme|(?:head ?)?count|anzahl|average|attendance|attendees|presentes?|present|anwesend):?$/i;
 
 export const isTotal = (text: string): boolean => TOTAL.test(text);
