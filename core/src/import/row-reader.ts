@@ -1,4 +1,4 @@
-import type { AnySchema } from 'yup';
+import type { AnySchema, Schema } from 'yup';
 import type { Money } from '../money/totals';
 import { type Problem, RuleError } from '../problems';
 import { FieldCheck } from '../tables/field-check';
@@ -121,7 +121,7 @@ export class RowReader {
     const text = this.textAt(at);
     const count = text ? readCount(text) : given;
     if (count === null) return text ? this.refuse('notWhole', at) : null;
-    const check = this.checks.get(rule) ?? new FieldCheck(field, rule);
+    const check = this.checks.get(rule) ?? new FieldCheck(field, rule as Schema);
     this.checks.set(rule, check);
     try {
       return check.check(count) as number;
