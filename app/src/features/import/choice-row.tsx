@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactElement, type ReactNode, useId, useState } from 'react';
+import { type ReactElement, useId, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { type Choice, OptionPicker, type PickerProps } from '../../ui/forms/select-field';
 import { Icon } from '../../ui/icon';
@@ -14,17 +14,10 @@ interface Props<Value> extends Omit<PickerProps<Value>, 'id' | 'onClose'> {
   /** Stands for a value that is none of the options. */
   fallback?: string;
   tone?: Tone;
-  Picker?(props: PickerProps<Value>): ReactNode;
 }
 
 /** A ruled line with something from the file on the left, and how it is taken on the right. */
-export function ChoiceRow<Value extends Choice>({
-  subtitle,
-  fallback,
-  tone,
-  Picker = OptionPicker,
-  ...picker
-}: Props<Value>): ReactElement {
+export function ChoiceRow<Value extends Choice>({ subtitle, fallback, tone, ...picker }: Props<Value>): ReactElement {
   const id = useId();
   const [isOpen, setOpen] = useState(false);
   const chosen = picker.options.find(({ value }) => value === picker.value);
@@ -47,7 +40,7 @@ export function ChoiceRow<Value extends Choice>({
         </Text>
         <Icon icon={ChevronDown} tone="muted" size={18} />
       </Touchable>
-      {isOpen && <Picker {...picker} id={id} onClose={() => setOpen(false)} />}
+      {isOpen && <OptionPicker {...picker} id={id} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { ImportPlan } from '@rollbook/client/import/plan';
+import type { ListedStudent } from '@rollbook/client/students/queries';
 import { LEAVE_OUT, type QuestionKind } from '@rollbook/core/import/matching/questions';
 import type { Who } from '@rollbook/core/import/records';
 import { foldText, fullName } from '@rollbook/core/students/names';
@@ -33,7 +34,8 @@ function RecordRow({ name, details }: { name: string; details: Detail[] }): Reac
 }
 
 /** The first sound rows in the club's own words, so that a misread column or date is seen before it is stored. */
-export function FirstRows({ plan: { records, problems, questions } }: { plan: ImportPlan }): ReactNode {
+export function FirstRows({ plan, students }: { plan: ImportPlan; students: readonly ListedStudent[] }): ReactNode {
+  const { records, problems, questions } = plan;
   const { t } = useTranslation();
   const format = useFormat();
   const badRows = useMemo(() => new Set(problems.map(({ row }) => row)), [problems]);
@@ -43,6 +45,8 @@ export function FirstRows({ plan: { records, problems, questions } }: { plan: Im
     const folded = foldText(word);
     const question = questions.find((asked) => asked.kind === kind && foldText(asked.text) === folded);
     if (question?.answer === LEAVE_OUT) return null;
+    const student = question && students.find(({ id }) => id === question.answer);
+    if (student) return fullName(student);
     return question?.options.find(({ id }) => id === question.answer)?.name ?? word;
   }
   function belt(word?: string | null, stripes?: number | null): Detail {

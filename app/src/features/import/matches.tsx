@@ -1,5 +1,5 @@
 import { listRanks } from '@rollbook/client/belts/queries';
-import { studentDirectory } from '@rollbook/client/students/queries';
+import type { ListedStudent } from '@rollbook/client/students/queries';
 import {
   type Answer,
   type Choices,
@@ -18,7 +18,6 @@ import { useFormat } from '../../i18n/use-format';
 import { Belt } from '../../ui/belt';
 import { Button } from '../../ui/buttons';
 import type { Option } from '../../ui/chips';
-import { OptionPicker, type PickerProps } from '../../ui/forms/select-field';
 import { Section } from '../../ui/layout/section';
 import { useClubSnapshot } from '../club';
 import { ChoiceRow } from './choice-row';
@@ -28,25 +27,16 @@ const KINDS: readonly QuestionKind[] = ['programme', 'belt', 'group', 'name'];
 
 interface Props {
   questions: readonly Question[];
+  students: readonly ListedStudent[];
   onChoose(choices: Choices): void;
 }
 
-/** The likely students first, and then the rest of the club. */
-function StudentPicker({ options, ...picker }: PickerProps<Answer>): ReactNode {
-  const students = useClubSnapshot(studentDirectory, useFormat().locale);
-  const offered = new Set(options.map(({ value }) => value));
-  const rest = students
-    ?.filter(({ id }) => !offered.has(id))
-    .map((student) => ({ value: student.id, label: fullName(student) }));
-  return rest && <OptionPicker {...picker} options={[...options, ...rest]} />;
-}
-
-interface MatchProps extends Pick<Props, 'onChoose'> {
+interface MatchProps extends Omit<Props, 'questions'> {
   question: Question;
   ranks: readonly Rank[];
 }
 
-function Match({ question, ranks, onChoose }: MatchProps): ReactElement {
+function Match({ question, ranks, students, onChoose }: MatchProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { key, kind, text, detail, rowCount, answer } = question;
@@ -56,6 +46,7 @@ function Match({ question, ranks, onChoose }: MatchProps): ReactElement {
   }
   const [likely] = question.options;
   const hint = kind === 'name' && answer === CREATE && likely && t('importing.matches.perhaps', { name: likely.name });
+  const others = kind === 'name' ? students.filter(({ id }) => !question.options.some((one) => one.id === id)) : [];
   const options: Option<Answer>[] = [
     { value: CREATE, label: t(`importing.matches.create.${kind}`), icon: Plus },
     { value: LEAVE_OUT, label: t('importing.leaveOut'), icon: Ban },
@@ -64,6 +55,7 @@ function Match({ question, ranks, onChoose }: MatchProps): ReactElement {
       picture: beltOf(id),
       label: [name, detail, birthDate && format.day(birthDate)].filter(Boolean).join(' · '),
     })),
+    ...others.map((student) => ({ value: student.id, label: fullName(student) })),
   ];
   const tone = answer === LEAVE_OUT ? 'muted' : 'ink';
   return (
@@ -72,9 +64,8 @@ function Match({ question, ranks, onChoose }: MatchProps): ReactElement {
       subtitle={[detail, t('importing.matches.rows', { count: rowCount }), hint].filter(Boolean).join(' · ')}
       value={answer}
       options={options}
-      fallback={t(answer ? 'importing.matches.chosen' : 'importing.matches.which')}
+      fallback={t('importing.matches.which')}
       tone={answer ? tone : 'caution'}
-      Picker={kind === 'name' ? StudentPicker : undefined}
       onPick={(picked) => onChoose({ [key]: picked })}
     />
   );
@@ -84,6 +75,7 @@ function MatchesOfKind({
   kind,
   questions,
   ranks,
+  students,
   onChoose,
 }: Props & { kind: QuestionKind; ranks: readonly Rank[] }): ReactNode {
   const { t } = useTranslation();
@@ -110,14 +102,14 @@ function MatchesOfKind({
         keyOf={({ key }) => key}
         search={{ label: t('common.search'), nameOf: ({ text }) => text }}
       >
-        {(question) => <Match question={question} ranks={ranks} onChoose={onChoose} />}
+        {(question) => <Match question={question} ranks={ranks} students={students} onChoose={onChoose} />}
       </ShortList>
     </Section>
   );
 }
 
 /** The file's belts, groups and names that the club does not know. Those with a likely match come first. */
-export function Matches({ questions, onChoose }: Props): ReactNode {
+export function Matches({ questions, students, onChoose }: Props): ReactNode {
   const ranks = useClubSnapshot(listRanks) ?? [];
   const isDoubtful = ({ kind, options }: Question): boolean => kind === 'name' && options.length > 0;
   const ordered = [...questions.filter(isDoubtful), ...questions.filter((question) => !isDoubtful(question))];
@@ -125,6 +117,7 @@ export function Matches({ questions, onChoose }: Props): ReactNode {
     <MatchesOfKind
       key={kind}
       ranks={ranks}
+      students={students}
       kind={kind}
       questions={ordered.filter((one) => one.kind === kind)}
       onChoose={onChoose}

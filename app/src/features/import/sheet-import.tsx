@@ -1,17 +1,19 @@
 import type { ImportPlan } from '@rollbook/client/import/plan';
 import { type ImportResult, runImport } from '@rollbook/client/import/run';
+import { listStudents } from '@rollbook/client/students/queries';
 import { guessLayout } from '@rollbook/core/import/guess-layout';
 import type { Choices } from '@rollbook/core/import/matching/questions';
 import type { Answers } from '@rollbook/core/import/reading';
 import type { Sheet } from '@rollbook/core/import/sheet';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
 import { useProblemText } from '../../i18n/use-problem-text';
 import { Button } from '../../ui/buttons';
 import { Banner } from '../../ui/feedback/banner';
 import { Screen } from '../../ui/layout/screen';
 import { Column } from '../../ui/layout/stack';
-import { useClub } from '../club';
+import { useClub, useClubSnapshot } from '../club';
 import { BadRows } from './bad-rows';
 import { Columns } from './columns';
 import { FileSettings, type SourceControls } from './file-settings';
@@ -42,6 +44,7 @@ export function SheetImport({ sheet, onImported, onStartOver, onNextFile, ...con
   const { t } = useTranslation();
   const { store } = useClub();
   const problemText = useProblemText();
+  const students = useClubSnapshot(listStudents, useFormat().locale) ?? [];
   const [layout, setLayout] = useState(() => guessLayout(sheet));
   const [answers, setAnswers] = useState<Answers>({});
   const [choices, setChoices] = useState<Choices>({});
@@ -117,8 +120,12 @@ export function SheetImport({ sheet, onImported, onStartOver, onNextFile, ...con
           {isRead && (
             <>
               <Totals title={t('importing.totals.planned')} summary={preview.plan} />
-              <FirstRows plan={preview.plan} />
-              <Matches questions={preview.plan.questions} onChoose={(more) => setChoices({ ...choices, ...more })} />
+              <FirstRows students={students} plan={preview.plan} />
+              <Matches
+                students={students}
+                questions={preview.plan.questions}
+                onChoose={(more) => setChoices({ ...choices, ...more })}
+              />
               <BadRows problems={preview.plan.problems} />
               <Notes {...preview} layout={layout} />
             </>
