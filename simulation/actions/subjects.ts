@@ -2,6 +2,7 @@ import type { Actions } from './action';
 import { attendance } from './attendance';
 import { club } from './club';
 import { groups } from './groups';
+import { imports } from './imports';
 import { payments } from './payments';
 import { promotions } from './promotions';
 import { ranks } from './ranks';
@@ -10,4 +11,15 @@ import { sessions } from './sessions';
 import { students } from './students';
 
 /** Everything that a user can do to a club's rows, Undo and Fix aside. A new feature adds its file here. */
-export const SUBJECTS: Actions[] = [attendance, club, groups, payments, promotions, ranks, series, sessions, students];
+export const SUBJECTS: Actions[] = [
+  attendance,
+  club,
+  groups,
+  imports,
+  payments,
+  promotions,
+  ranks,
+  series,
+  sessions,
+  students,
+];
