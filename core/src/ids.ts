@@ -1,5 +1,5 @@
 import { v5, version } from 'uuid';
-import type { Day } from './time/days';
+import type { Day, Month } from './time/days';
 
 const USER_NAMESPACE = '6f1d3c52-8b0e-4a77-9c41-2e5a7d90b3f6';
 
@@ -12,6 +12,9 @@ export const studentGroupId = (studentId: string, groupId: string): string => v5
 export const occurrenceId = (plannedFor: Day, lineageId: string): string => v5(plannedFor, lineageId);
 export const membershipId = (userId: string, clubId: string): string => v5(userId, clubId);
 export const mergeId = (duplicateId: string): string => v5('merged', duplicateId);
+export const planPriceId = (planId: string, fromMonth: Month): string => v5(fromMonth, planId);
+export const enrolmentId = (studentId: string, fromMonth: Month): string => v5(`plan ${fromMonth}`, studentId);
+export const waiverId = (studentId: string, month: Month): string => v5(`waiver ${month}`, studentId);
 export const derivedId = (name: string, namespace: string): string => v5(name, namespace);
 /** A student, rank or promotion that someone typed in has a random id; one that an import made has a derived one. */
 export const isDerivedId = (id: string): boolean => version(id) === 5;

@@ -31,9 +31,18 @@ CREATE TABLE ranks (
 CREATE TABLE groups (
   id TEXT PRIMARY KEY, name TEXT, color TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE TABLE feePlans (
+  id TEXT PRIMARY KEY, name TEXT, kind TEXT, everyMonths INTEGER, classes INTEGER, validMonths INTEGER, retired INTEGER,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE TABLE planPrices (
+  id TEXT PRIMARY KEY, planId TEXT, fromMonth TEXT, amountMinor INTEGER, currency TEXT,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE TABLE families (
+  id TEXT PRIMARY KEY, payerName TEXT, contact TEXT,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE TABLE students (
   id TEXT PRIMARY KEY, firstName TEXT, lastName TEXT, birthDate TEXT, contact TEXT, joinedOn TEXT, status TEXT,
-  notes TEXT,
+  leftOn TEXT, familyId TEXT, notes TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE TABLE erasures (
   id TEXT PRIMARY KEY, erasedAt INTEGER,
@@ -54,6 +63,18 @@ CREATE TABLE promotions (
   note TEXT, isStart INTEGER, classesBefore INTEGER, priorSessionIds TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE INDEX promotionsByStudent ON promotions (studentId);
+CREATE TABLE enrolments (
+  id TEXT PRIMARY KEY, studentId TEXT, fromMonth TEXT, planId TEXT, amountMinor INTEGER, currency TEXT, reason TEXT,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE INDEX enrolmentsByStudent ON enrolments (studentId);
+CREATE TABLE pauses (
+  id TEXT PRIMARY KEY, studentId TEXT, fromMonth TEXT, toMonth TEXT, reason TEXT,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE INDEX pausesByStudent ON pauses (studentId);
+CREATE TABLE waivers (
+  id TEXT PRIMARY KEY, studentId TEXT, month TEXT, reason TEXT,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE INDEX waiversByStudent ON waivers (studentId);
 CREATE TABLE series (
   id TEXT PRIMARY KEY, lineageId TEXT, rule TEXT, weekdays TEXT, interval INTEGER, weekStart INTEGER, startDate TEXT,
   endDate TEXT, count INTEGER, startTime TEXT, endTime TEXT, endsAfterDays INTEGER, title TEXT, kind TEXT,
@@ -75,7 +96,7 @@ CREATE INDEX attendanceByStudent ON attendance (studentId, sessionId) WHERE stud
 CREATE INDEX attendanceByVisitor ON attendance (visitorId) WHERE visitorId IS NOT NULL;
 CREATE TABLE payments (
   id TEXT, studentId TEXT, visitorId TEXT, amountMinor INTEGER, currency TEXT, method TEXT, paidOn TEXT,
-  periodMonth TEXT, note TEXT, recordedBy TEXT,
+  category TEXT, periodMonth TEXT, months INTEGER, refundOf TEXT, splitId TEXT, isDistinct INTEGER, note TEXT, recordedBy TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE UNIQUE INDEX paymentsById ON payments (id);
 CREATE INDEX paymentsByDay ON payments (paidOn, currency, amountMinor);

@@ -8,7 +8,7 @@ interface TableRow {
 }
 
 /** What the rows that a row refers to are called. One that this device never had is left out. */
-export type Names = Partial<Record<'person' | 'group' | 'rank' | 'session' | 'sessionStartsAt', string>>;
+export type Names = Partial<Record<'person' | 'group' | 'rank' | 'plan' | 'session' | 'sessionStartsAt', string>>;
 
 /** All that it takes to put a row into words, even once its club has left the device. */
 export interface NamedRow extends TableRow {
@@ -32,6 +32,7 @@ const REFERENCES = [
   reference('visitorId', 'visitors', ({ name }) => ({ person: name })),
   reference('groupId', 'groups', ({ name }) => ({ group: name })),
   reference('toRankId', 'ranks', ({ name }) => ({ rank: name })),
+  reference('planId', 'feePlans', ({ name }) => ({ plan: name })),
   reference('sessionId', 'sessions', ({ title, startsAt }) => ({ session: title, sessionStartsAt: startsAt })),
 ];
 

@@ -75,6 +75,8 @@ export function generateMembers(setting: Setting): Member[] {
         contact,
         joinedOn,
         status: hasLeft ? 'archived' : 'active',
+        leftOn: hasLeft ? lastDay : null,
+        familyId: null,
         notes: random.chance(0.1) ? random.pick(NOTES) : null,
       },
       ...course,

@@ -11,7 +11,7 @@ export const studentDetails = object({
   ...students.fields,
   groupIds: listOf(id()),
   belts: listOf(startingBelt),
-}).omit(['status']);
+}).omit(['status', 'leftOn', 'familyId']);
 export type StudentDetails = InferType<typeof studentDetails>;
 
 export function checkBirthDate(birthDate: Day | null | undefined, today: Day): void {

@@ -3,6 +3,9 @@ import { MOST_STRIPES } from './club';
 import { choice, day, flag, id, integer, LENGTHS, listOf, moment, optional, text } from './fields';
 import { belongsTo, table } from './table';
 
+/** Students who share a payer, and the way to reach that person. */
+export const families = table({ payerName: text(LENGTHS.visitorName), contact: optional(text(LENGTHS.line)) });
+
 export const students = table(
   {
     firstName: text(LENGTHS.name),
@@ -11,11 +14,15 @@ export const students = table(
     contact: optional(text(LENGTHS.line)),
     joinedOn: day(),
     status: choice(['active', 'archived']).default('active'),
+    /** The day on which they were archived, where that is known. */
+    leftOn: optional(day()),
+    familyId: optional(id()),
     notes: optional(text(LENGTHS.notes)),
   },
   {
     // The same in every language, since the server writes it too.
-    erasedTo: { firstName: '***', lastName: null, birthDate: null, contact: null, notes: null },
+    erasedTo: { firstName: '***', lastName: null, birthDate: null, contact: null, familyId: null, notes: null },
+    together: [['status', 'leftOn']],
   },
 );
 

@@ -1,7 +1,8 @@
 import type { InferType, ObjectShape } from 'yup';
 import { clubs, groups, memberships, programmes, type Role, ranks } from './club';
+import { enrolments, feePlans, pauses, planPrices, waivers } from './fees';
 import { payments } from './payments';
-import { erasures, merges, promotions, studentGroups, students, visitors } from './people';
+import { erasures, families, merges, promotions, studentGroups, students, visitors } from './people';
 import { attendance, series, sessions } from './sessions';
 import type { Parent, Table } from './table';
 
@@ -12,12 +13,18 @@ export const TABLES = {
   programmes,
   ranks,
   groups,
+  feePlans,
+  planPrices,
+  families,
   erasures,
   students,
   merges,
   visitors,
   studentGroups,
   promotions,
+  enrolments,
+  pauses,
+  waivers,
   series,
   sessions,
   attendance,
@@ -40,6 +47,11 @@ export type Promotion = Row<'promotions'>;
 export type Series = Row<'series'>;
 export type Session = Row<'sessions'>;
 export type Mark = Row<'attendance'>;
+export type FeePlan = Row<'feePlans'>;
+export type PlanPrice = Row<'planPrices'>;
+export type Enrolment = Row<'enrolments'>;
+export type Pause = Row<'pauses'>;
+export type Family = Row<'families'>;
 export type Payment = Row<'payments'>;
 
 /** A row of a table that is only known at run time. */

@@ -31,6 +31,10 @@ export function createRowWords(t: TFunction, format: Format): RowWords {
     programmes: ({ name }) => t('sync.rows.programmes', { name }),
     ranks: ({ name }) => t('sync.rows.ranks', { name }),
     groups: ({ name }) => t('sync.rows.groups', { name }),
+    feePlans: ({ name }) => t('sync.rows.feePlans', { name }),
+    planPrices: ({ amountMinor, currency, fromMonth }, { plan = unknown }) =>
+      t('sync.rows.planPrices', { amount: format.money(amountMinor, currency), plan, month: format.month(fromMonth) }),
+    families: ({ payerName }) => t('sync.rows.families', { name: payerName }),
     students: (student) => t('sync.rows.students', { name: fullName(student) }),
     erasures: () => t('sync.rows.erasures'),
     merges: (_, { person = unknown }) => t('sync.rows.merges', { person }),
@@ -38,6 +42,10 @@ export function createRowWords(t: TFunction, format: Format): RowWords {
     studentGroups: (_, { person = unknown, group = unknown }) => t('sync.rows.studentGroups', { person, group }),
     promotions: ({ isStart }, { person = unknown, rank = unknown }) =>
       t(isStart ? 'sync.rows.startingRank' : 'sync.rows.promotions', { person, rank }),
+    enrolments: ({ planId, fromMonth }, { person = unknown, plan = unknown }) =>
+      t(planId ? 'sync.rows.enrolments' : 'sync.rows.endOfPlan', { person, plan, month: format.month(fromMonth) }),
+    pauses: ({ fromMonth }, { person = unknown }) => t('sync.rows.pauses', { person, month: format.month(fromMonth) }),
+    waivers: ({ month }, { person = unknown }) => t('sync.rows.waivers', { person, month: format.month(month) }),
     series: ({ title }) => t('sync.rows.series', { name: title }),
     sessions: ({ title, startsAt }) => session(title, startsAt),
     attendance: ({ visitorName }, names) =>
@@ -46,7 +54,10 @@ export function createRowWords(t: TFunction, format: Format): RowWords {
         session: session(names.session, names.sessionStartsAt),
       }),
     payments: ({ amountMinor, currency }, { person = unknown }) =>
-      t('sync.rows.payments', { amount: format.money(amountMinor, currency), person }),
+      t(amountMinor < 0 ? 'sync.rows.refund' : 'sync.rows.payments', {
+        amount: format.money(Math.abs(amountMinor), currency),
+        person,
+      }),
   };
 
   const choice = (value: Choice): string => t(`sync.choices.${value}`);

@@ -40,6 +40,22 @@ const SYNCED_TABLES: Record<string, { columns: Columns; indexed?: string[] }> = 
     },
   },
   groups: { columns: { name: 'text', color: 'text', ...EDIT_STAMPS } },
+  feePlans: {
+    columns: {
+      name: 'text',
+      kind: 'text',
+      everyMonths: 'integer',
+      classes: 'integer',
+      validMonths: 'integer',
+      retired: 'integer',
+      ...EDIT_STAMPS,
+    },
+  },
+  planPrices: {
+    columns: { planId: 'text', fromMonth: 'text', amountMinor: 'bigInteger', currency: 'text', ...EDIT_STAMPS },
+    indexed: ['planId'],
+  },
+  families: { columns: { payerName: 'text', contact: 'text', ...EDIT_STAMPS } },
   students: {
     columns: {
       firstName: 'text',
@@ -48,6 +64,8 @@ const SYNCED_TABLES: Record<string, { columns: Columns; indexed?: string[] }> = 
       contact: 'text',
       joinedOn: 'text',
       status: 'text',
+      leftOn: 'text',
+      familyId: 'text',
       notes: 'text',
       ...EDIT_STAMPS,
     },
@@ -72,6 +90,23 @@ const SYNCED_TABLES: Record<string, { columns: Columns; indexed?: string[] }> = 
     },
     indexed: ['studentId'],
   },
+  enrolments: {
+    columns: {
+      studentId: 'text',
+      fromMonth: 'text',
+      planId: 'text',
+      amountMinor: 'bigInteger',
+      currency: 'text',
+      reason: 'text',
+      ...EDIT_STAMPS,
+    },
+    indexed: ['studentId'],
+  },
+  pauses: {
+    columns: { studentId: 'text', fromMonth: 'text', toMonth: 'text', reason: 'text', ...EDIT_STAMPS },
+    indexed: ['studentId'],
+  },
+  waivers: { columns: { studentId: 'text', month: 'text', reason: 'text', ...EDIT_STAMPS }, indexed: ['studentId'] },
   series: {
     columns: {
       lineageId: 'text',
@@ -122,7 +157,12 @@ const SYNCED_TABLES: Record<string, { columns: Columns; indexed?: string[] }> = 
       currency: 'text',
       method: 'text',
       paidOn: 'text',
+      category: 'text',
       periodMonth: 'text',
+      months: 'integer',
+      refundOf: 'text',
+      splitId: 'text',
+      isDistinct: 'integer',
       note: 'text',
       recordedBy: 'text',
       ...EDIT_STAMPS,

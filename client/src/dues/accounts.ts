@@ -1,0 +1,76 @@
+import type { Account, Paid } from '@rollbook/core/dues/account';
+import { type Ledger, ledgerOf } from '@rollbook/core/dues/ledger';
+import type { Tariff } from '@rollbook/core/dues/terms';
+import type { Student } from '@rollbook/core/tables/tables';
+import type { Day } from '@rollbook/core/time/days';
+import { IN_LIST, list, type Reader } from '../store/reader';
+
+export const tariffOf = async (db: Reader): Promise<Tariff> => ({
+  currency: (await db.club()).currency,
+  plans: await db.rows('feePlans'),
+  prices: await db.rows('planPrices'),
+});
+
+function byStudent<Row extends { studentId: string }>(rows: readonly Row[]): (studentId: string) => Row[] {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(row.studentId);
+    if (group) group.push(row);
+    else groups.set(row.studentId, [row]);
+  }
+  return (studentId) => groups.get(studentId) ?? [];
+}
+
+/** The accounts of those who have ever been on a plan: all of them, or those among `studentIds`. */
+export async function accountsOf(db: Reader, studentIds?: readonly string[]): Promise<Map<string, Account>> {
+  const [chosen, params] = studentIds ? [`WHERE studentId ${IN_LIST}`, [list(studentIds)]] : ['', []];
+  const students = await db.query<Pick<Student, 'id' | 'status' | 'leftOn'>>(
+    `SELECT id, status, leftOn FROM students WHERE id IN (SELECT studentId FROM enrolments ${chosen})`,
+    params,
+  );
+  if (students.length === 0) return new Map();
+  const ids = [list(students.map(({ id }) => id))];
+  const enrolments = byStudent(await db.rows('enrolments', chosen, params));
+  const pauses = byStudent(await db.rows('pauses', chosen, params));
+  const waivers = byStudent(await db.rows('waivers', chosen, params));
+  const payments = byStudent(
+    await db.query<Paid & { studentId: string }>(
+      `SELECT id, studentId, amountMinor, currency, category, paidOn, periodMonth, months, refundOf
+       FROM payments WHERE studentId ${IN_LIST}`,
+      ids,
+    ),
+  );
+  const visits = byStudent(
+    await db.query<{ studentId: string; day: Day }>(
+      `SELECT studentId, substr(startsAt, 1, 10) AS day FROM attendance JOIN sessions ON sessions.id = sessionId
+       WHERE status = 'held' AND kind = 'training' AND studentId IN (
+         SELECT studentId FROM enrolments JOIN feePlans ON feePlans.id = planId
+         WHERE feePlans.kind IN ('card', 'dropIn') AND studentId ${IN_LIST})`,
+      ids,
+    ),
+  );
+  return new Map(
+    students.map(({ id, status, leftOn }) => [
+      id,
+      {
+        status,
+        leftOn,
+        enrolments: enrolments(id),
+        pauses: pauses(id),
+        waivedMonths: waivers(id).map(({ month }) => month),
+        payments: payments(id),
+        visits: visits(id).map(({ day }) => day),
+      },
+    ]),
+  );
+}
+
+/** By student. Someone who has never been on a plan has none. */
+export async function ledgersOf(db: Reader, studentIds?: readonly string[]): Promise<Map<string, Ledger>> {
+  const [accounts, tariff, today] = [await accountsOf(db, studentIds), await tariffOf(db), await db.today()];
+  return new Map([...accounts].map(([id, account]) => [id, ledgerOf(account, tariff, today)]));
+}
+
+/** A club that has set up no plan sees nothing of dues. */
+export const hasFeePlans = async (db: Reader): Promise<boolean> =>
+  !!(await db.value<number>('SELECT 1 FROM feePlans LIMIT 1'));
