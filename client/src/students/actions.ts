@@ -1,6 +1,8 @@
 import { studentGroupId } from '@rollbook/core/ids';
 import { checkBirthDate, type StudentDetails } from '@rollbook/core/students/details';
 import type { Student } from '@rollbook/core/tables/tables';
+import { enrol } from '../plans/enrolments';
+import { pauseTimeAway } from '../plans/pauses';
 import { saveStartingBelts } from '../promotions/starting-belts';
 import type { ClubStore } from '../store/club-store';
 import type { Editor } from '../store/editor';
@@ -9,16 +11,20 @@ import type { Undo } from '../store/undo';
 import { moveJoinDate } from './join-date';
 import { withMergedIds } from './merged';
 
-type NewStudent = Pick<StudentDetails, 'firstName'> & Partial<StudentDetails>;
+type NewStudent = Pick<StudentDetails, 'firstName'> & Partial<StudentDetails> & { planId?: string | null };
 
-/** Without a join date, they join today. */
-export const addStudent = (store: ClubStore, { groupIds = [], belts = [], ...details }: NewStudent): Promise<Student> =>
+/** Without a join date, they join today. A fee plan starts this month, or when they join if that is later. */
+export const addStudent = (
+  store: ClubStore,
+  { groupIds = [], belts = [], planId, ...details }: NewStudent,
+): Promise<Student> =>
   store.write(async (db) => {
     const today = await db.today();
     const student = await db.create('students', { ...details, joinedOn: details.joinedOn ?? today });
     checkBirthDate(student.birthDate, today);
     await changeGroups(db, student.id, [], groupIds);
     await saveStartingBelts(db, student, belts);
+    if (planId) await enrol(db, [student.id], { planId, notBeforeJoining: true });
     return student;
   });
 
@@ -38,8 +44,13 @@ export const editStudent = (
     return student;
   });
 
+/** Dues stop after the month of archiving, and start again in the month of coming back. */
 export const setStudentStatus = (store: ClubStore, id: string, status: Student['status']): Promise<Undo> =>
-  store.writeWithUndo((db) => db.update('students', { id, status }));
+  store.writeWithUndo(async (db) => {
+    if ((await db.get('students', id)).status === status) return;
+    if (status === 'active') await pauseTimeAway(db, id);
+    await db.update('students', { id, status, leftOn: status === 'active' ? null : await db.today() });
+  });
 
 /** Their marks, payments, promotions and places in groups go too. */
 export const deleteStudent = (store: ClubStore, id: string): Promise<Undo> =>

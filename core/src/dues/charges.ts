@@ -61,7 +61,7 @@ function punch(card: Card | null, { plan }: Terms, days: readonly Day[]): { card
 }
 
 /** Without a day of leaving, as in an import, nothing is charged after the last month in which they paid. */
-function lastChargedMonth({ status, leftOn, payments }: Account): Month | null {
+export function lastChargedMonth({ status, leftOn, payments }: Account): Month | null {
   if (status === 'active') return null;
   const paidDays = payments.map(({ paidOn }) => paidOn).sort();
   return monthOf(leftOn ?? paidDays.at(-1) ?? '');
