@@ -6,8 +6,10 @@ import calendar from './en/calendar.json';
 import charts from './en/charts.json';
 import club from './en/club.json';
 import common from './en/common.json';
+import contact from './en/contact.json';
 import deleted from './en/deleted.json';
 import documents from './en/documents.json';
+import dues from './en/dues.json';
 import exporting from './en/exporting.json';
 import files from './en/files.json';
 import groups from './en/groups.json';
@@ -19,6 +21,7 @@ import matching from './en/matching.json';
 import passkeys from './en/passkeys.json';
 import payments from './en/payments.json';
 import periods from './en/periods.json';
+import plans from './en/plans.json';
 import promotions from './en/promotions.json';
 import reading from './en/reading.json';
 import reports from './en/reports.json';
@@ -31,6 +34,9 @@ import students from './en/students.json';
 import sync from './en/sync.json';
 
 const subjects = {
+  plans,
+  contact,
+  dues,
   importing,
   backup,
   files,

@@ -1,0 +1,1 @@
+export { ContactDialog } from './contact-dialog';
