@@ -1,17 +1,25 @@
-import type { PaymentMethod } from '../tables/payments';
+import { type ChargedMonth, chargedMonths, isUsable } from '../dues/charges';
+import type { Tariff } from '../dues/terms';
 import type { Payment, Visitor } from '../tables/tables';
-import { addDays, addMonths, type Day, dayOf, firstDayOf, monthOf, yearOf } from '../time/days';
-import type { ProgrammeName } from './academy';
+import { addDays, addMonths, type Day, dayOf, daysBetween, firstDayOf, monthOf } from '../time/days';
 import type { Member } from './members';
+import type { Payer } from './payers';
+import { DROP_IN_MINOR } from './plans';
 import { SAMPLE_CLUB, type Setting } from './setting';
 import type { Visits } from './visits';
 
-const MONTHLY_FEES_MINOR: Record<ProgrammeName, number> = { Adults: 8500, Kids: 5500 };
-/** Fees have gone up by this much every second year. */
-const RISE_MINOR = 500;
-const DROP_IN_MINOR = 1500;
-const METHODS: PaymentMethod[] = ['transfer', 'transfer', 'transfer', 'card', 'card', 'cash'];
-const MONTHS_MISSED = 0.02;
+type Sale = Pick<Payment, 'category' | 'amountMinor' | 'note'>;
+
+const SEMINAR: Sale = { category: 'seminar', amountMinor: 3000, note: null };
+const SALES: Sale[] = [
+  { category: 'grading', amountMinor: 2500, note: null },
+  { category: 'grading', amountMinor: 2500, note: null },
+  { category: 'equipment', amountMinor: 9000, note: 'Club gi' },
+  { category: 'equipment', amountMinor: 3500, note: 'Rash guard' },
+  { category: 'other', amountMinor: 2000, note: 'Competition bus' },
+];
+const DAYS_BETWEEN_SALES = 300;
+const REFUNDED = 0.02;
 
 function payment({ random, ownerId }: Setting, amountMinor: number, paidOn: Day, details: Partial<Payment>): Payment {
   return {
@@ -34,21 +42,81 @@ function payment({ random, ownerId }: Setting, amountMinor: number, paidOn: Day,
   };
 }
 
-/** Most pay in the first days of each month, and some are always late. */
-export function monthlyFeesOf(setting: Setting, { student, programme, lastDay }: Member): Payment[] {
-  const { random, today } = setting;
-  const usualMethod = random.pick(METHODS);
-  const mostDaysLate = random.pick([1, 3, 3, 6, 6, 12, 24]);
+function settle(setting: Setting, payer: Payer, charged: ChargedMonth, before: ChargedMonth | undefined): Payment[] {
+  const { month, terms, chargedMinor } = charged;
+  if (!terms || chargedMinor === 0) return [];
+  const { id: studentId, joinedOn } = payer.member.student;
+  const details = { studentId, method: payer.method };
+  if (terms.plan.kind === 'recurring') {
+    const paidOn = month === monthOf(joinedOn) ? joinedOn : addDays(firstDayOf(month), payer.daysLate);
+    const covered = { periodMonth: month, months: terms.plan.everyMonths };
+    return paidOn > setting.today ? [] : [payment(setting, chargedMinor, paidOn, { ...details, ...covered })];
+  }
+  const days = payer.account.visits.filter((day) => monthOf(day) === month);
+  if (terms.plan.kind === 'dropIn') {
+    const classesOn = (day: Day): number => days.filter((other) => other === day).length;
+    return [...new Set(days)].map((day) => payment(setting, terms.priceMinor * classesOn(day), day, details));
+  }
+  const card = before?.card ?? null;
+  const onOldCard = days.filter((day, index) => isUsable(card, terms.plan.id, day) && index < card.classesLeft);
+  return [payment(setting, chargedMinor, days[onOldCard.length] as Day, details)];
+}
+
+/** What the dues function charges is what is paid, except for the months that the payer is behind. */
+function feesOf(setting: Setting, tariff: Tariff, payer: Payer): Payment[] {
+  const lastPaid = addMonths(monthOf(payer.member.lastDay), -payer.monthsBehind);
   const payments: Payment[] = [];
-  for (let month = monthOf(student.joinedOn); month <= monthOf(lastDay); month = addMonths(month, 1)) {
-    const isFirst = month === monthOf(student.joinedOn);
-    const paidOn = isFirst ? student.joinedOn : addDays(firstDayOf(month), random.integer(0, mostDaysLate));
-    if (paidOn > today || random.chance(MONTHS_MISSED)) continue;
-    const fee = MONTHLY_FEES_MINOR[programme] - RISE_MINOR * Math.floor((yearOf(today) - yearOf(month)) / 2);
-    const method = random.chance(0.9) ? usualMethod : random.pick(METHODS);
-    payments.push(payment(setting, fee, paidOn, { studentId: student.id, periodMonth: month, method }));
+  let before: ChargedMonth | undefined;
+  for (const charged of chargedMonths(payer.enrolment.fromMonth, payer.account, tariff)) {
+    if (charged.month > lastPaid) break;
+    payments.push(...settle(setting, payer, charged, before));
+    before = charged;
   }
   return payments;
+}
+
+/** What siblings pay on one day is one payment, split among them. */
+export function feesOfAll(setting: Setting, tariff: Tariff, payers: readonly Payer[]): Payment[] {
+  const firstParts = new Map<string, Payment>();
+  return payers.flatMap((payer) => {
+    const fees = feesOf(setting, tariff, payer);
+    const { familyId } = payer.member.student;
+    for (const part of familyId ? fees : []) {
+      const first = firstParts.get(`${familyId} ${part.paidOn}`);
+      if (first) first.splitId = part.splitId = first.id;
+      else firstParts.set(`${familyId} ${part.paidOn}`, part);
+    }
+    return fees;
+  });
+}
+
+/** Seminars, gradings and kit, which no dues depend on. */
+export function salesTo(setting: Setting, { person, sessions }: Visits<Member>): Payment[] {
+  const { random } = setting;
+  const { id: studentId, joinedOn } = person.student;
+  const sell = (sale: Sale, day: Day): Payment =>
+    payment(setting, sale.amountMinor, day, { ...sale, studentId, method: random.pick(['cash', 'card'] as const) });
+  const trainings = sessions.filter(({ kind }) => kind === 'training');
+  return [
+    ...sessions.filter(({ kind }) => kind === 'seminar').map(({ startsAt }) => sell(SEMINAR, dayOf(startsAt))),
+    ...random
+      .some(trainings, Math.round(daysBetween(joinedOn, person.lastDay) / DAYS_BETWEEN_SALES))
+      .map(({ startsAt }) => sell(random.pick(SALES), dayOf(startsAt))),
+  ];
+}
+
+export function refundsOf(setting: Setting, sales: readonly Payment[]): Payment[] {
+  const { random, today } = setting;
+  const kit = sales.filter(({ category, paidOn }) => category === 'equipment' && addDays(paidOn, 7) <= today);
+  return random.some(kit, Math.ceil(kit.length * REFUNDED)).map(({ id, studentId, amountMinor, ...sale }) =>
+    payment(setting, -amountMinor, addDays(sale.paidOn, 7), {
+      studentId,
+      method: sale.method,
+      category: sale.category,
+      refundOf: id,
+      note: 'Wrong size',
+    }),
+  );
 }
 
 /** A visitor's first class is free. */

@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { ledgerOf } from '../dues/ledger';
+import { standingOf } from '../dues/standing';
 import { markId } from '../ids';
 import { turnsOf } from '../series/lineage';
 import { parseRow } from '../tables/rows';
 import { MOST_SESSIONS_IN_SERIES } from '../tables/sessions';
 import { type AnyRow, TABLE_NAMES, type TableName } from '../tables/tables';
-import { addDays, dayOf, daysBetween, daysOf, weekdayOf } from '../time/days';
+import { addDays, addMonths, dayOf, daysBetween, daysOf, monthOf, weekdayOf } from '../time/days';
 import { generateClub, type SampleClub, type SampleOptions } from './generate-club';
 
 const OPTIONS: SampleOptions = {
@@ -25,6 +27,9 @@ const REFERENCES: Record<string, TableName> = {
   toRankId: 'ranks',
   seriesId: 'series',
   lineageId: 'series',
+  planId: 'feePlans',
+  familyId: 'families',
+  refundOf: 'payments',
   sessionId: 'sessions',
   priorSessionIds: 'sessions',
 };
@@ -87,6 +92,48 @@ function expectPossibleHistory(club: SampleClub, today: string) {
   );
   expect(daysOf({ from: today, to: addDays(today, 7) }).filter((day) => !classDays.has(day))).toEqual([]);
 }
+
+function standingsIn(club: SampleClub, today: string) {
+  const tariff = { currency: 'EUR', plans: club.feePlans, prices: club.planPrices };
+  const trainings = byId(club.sessions.filter(({ kind }) => kind === 'training'));
+  const byStudent = (rows) => {
+    const groups = new Map(club.students.map(({ id }) => [id, []]));
+    for (const row of rows) groups.get(row.studentId)?.push(row);
+    return (id: string) => groups.get(id);
+  };
+  const [enrolments, pauses, waivers] = [club.enrolments, club.pauses, club.waivers].map(byStudent);
+  const [payments, marks] = [club.payments, club.attendance].map(byStudent);
+  return club.students.map((student) => {
+    const account = {
+      ...student,
+      enrolments: enrolments(student.id),
+      pauses: pauses(student.id),
+      waivedMonths: waivers(student.id).map(({ month }) => month),
+      payments: payments(student.id),
+      visits: marks(student.id).flatMap(({ sessionId }) => trainings.get(sessionId)?.startsAt.slice(0, 10) ?? []),
+    };
+    const standing = standingOf(ledgerOf(account, tariff, today), today);
+    return { ...student, ...standing, owes: ['due', 'overdue'].includes(standing?.state) };
+  });
+}
+
+function expectWellRun(club: SampleClub, today: string) {
+  const standings = standingsIn(club, today);
+  const active = standings.filter(({ status }) => status === 'active');
+  const left = standings.filter(({ status }) => status === 'archived');
+  expect(active.filter(({ owes }) => owes).length / active.length).toBeLessThan(0.4);
+  expect(active.filter(({ owes, familyId }) => owes && !familyId).length).toBeGreaterThanOrEqual(20);
+  expect(active.filter(({ owes, since }) => owes && since < addMonths(monthOf(today), -2))).toEqual([]);
+  expect(active.some(({ classes }) => classes === 1)).toBe(true);
+  expect(active.map(({ state }) => state)).toEqual(
+    expect.arrayContaining(['paidUntil', 'due', 'overdue', 'classesLeft', 'paused', 'free', 'settled']),
+  );
+  expect(left.filter(({ state }) => state).length / left.length).toBeLessThan(0.1);
+}
+
+test.each(['2027-02-01', '2027-08-31'])('on %s most are paid up, and at least twenty owe', (today) => {
+  expectWellRun(generateClub({ ...OPTIONS, size: 'typical', today }), today);
+});
 
 test('any seed on any day gives valid rows and a history that could have happened', () => {
   const days = fc.integer({ min: 0, max: 3000 }).map((offset) => addDays('2026-01-01', offset));
@@ -160,6 +207,7 @@ test('the large club is within 2% of its stated size, whatever the seed and day'
         expect(Math.abs(rows[table].length / stated - 1), table).toBeLessThan(0.02);
       }
       expectReferencesHold(club);
+      expectWellRun(club, today);
     }),
     { numRuns: 1, endOnFailure: true },
   );

@@ -3,9 +3,12 @@ import type { Row, Session, TableName } from '../tables/tables';
 import { addDays, type Day } from '../time/days';
 import { academyRows } from './academy';
 import { generateCalendar } from './calendar';
-import { dropInsOf, monthlyFeesOf } from './fees';
-import { generateMembers, placesInGroups } from './members';
+import { dropInsOf, feesOfAll, refundsOf, salesTo } from './fees';
+import { familiesOf, generateMembers, placesInGroups } from './members';
 import { Names } from './names';
+import { generatePauses, outsidePauses } from './pauses';
+import { generatePayers } from './payers';
+import { generateTariff } from './plans';
 import { promotionsOf } from './promotions';
 import { Random } from './random';
 import { SAMPLE_CLUB, SAMPLE_OWNER_NAME, type Setting } from './setting';
@@ -34,14 +37,17 @@ export function generateClub({ size, seed, today, clubId, ownerId }: SampleOptio
   const members = generateMembers(setting);
   const calendar = generateCalendar(setting);
   const visitors = visitsOfVisitors(setting, calendar);
-  const allVisits = members.map((member) => visitsOfMember(setting, calendar, member));
+  const pauses = generatePauses(setting, members);
+  const allVisits = members.map((member) => outsidePauses(visitsOfMember(setting, calendar, member), pauses));
   const visits = scale.marks ? thinVisits(setting, allVisits, scale.marks - countVisits(visitors)) : allVisits;
   const attendance = marksOf(setting, calendar.sessions, visits, visitors);
   const held = new Set(attendance.map(({ sessionId }) => sessionId));
-  const payments = [
-    ...members.flatMap((member) => monthlyFeesOf(setting, member)),
-    ...visitors.flatMap((visitor) => dropInsOf(setting, visitor)),
-  ];
+  const tariff = generateTariff(setting);
+  const payers = generatePayers(setting, tariff, visits, pauses);
+  const fees = [...feesOfAll(setting, tariff, payers), ...visitors.flatMap((visitor) => dropInsOf(setting, visitor))];
+  const allSales = visits.flatMap((member) => salesTo(setting, member));
+  // Only sales are thinned, since a missing fee would be a debt.
+  const sales = scale.payments ? random.some(allSales, scale.payments - fees.length) : allSales;
 
   return {
     clubs: [{ id: clubId, ...SAMPLE_CLUB, weekStart: 1, ownerId, createdAt: Date.parse(openedOn) }],
@@ -56,12 +62,12 @@ export function generateClub({ size, seed, today, clubId, ownerId }: SampleOptio
     ],
     ...academyRows(clubId),
     students: members.map(({ student }) => student),
-    feePlans: [],
-    planPrices: [],
-    families: [],
-    enrolments: [],
-    pauses: [],
-    waivers: [],
+    feePlans: [...tariff.plans],
+    planPrices: [...tariff.prices],
+    families: familiesOf(members),
+    enrolments: payers.map(({ enrolment }) => enrolment),
+    pauses,
+    waivers: payers.flatMap(({ waivers }) => waivers),
     erasures: [],
     merges: [],
     visitors: visitors.map(({ person }) => person),
@@ -73,6 +79,6 @@ export function generateClub({ size, seed, today, clubId, ownerId }: SampleOptio
       // Each device derives the occurrences that nobody has touched.
       .filter(({ lineageId, status }) => !lineageId || status !== 'planned'),
     attendance,
-    payments: scale.payments ? random.some(payments, scale.payments) : payments,
+    payments: [...fees, ...sales, ...refundsOf(setting, sales)],
   };
 }

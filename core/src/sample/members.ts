@@ -1,5 +1,5 @@
-import { studentGroupId } from '../ids';
-import type { Row, Student } from '../tables/tables';
+import { derivedId, studentGroupId } from '../ids';
+import type { Family, Row, Student } from '../tables/tables';
 import { addDays, type Day, daysBetween } from '../time/days';
 import { type GroupName, groupId, type ProgrammeName } from './academy';
 import type { Name } from './names';
@@ -16,6 +16,8 @@ export interface Stage {
 export interface Member {
   student: Student & Name & { birthDate: Day };
   programme: ProgrammeName;
+  /** The name of a child's parent. */
+  parent: Name | null;
   /** The place in the programme of the belt that they came with. */
   firstBelt: number;
   stages: Stage[];
@@ -67,6 +69,7 @@ export function generateMembers(setting: Setting): Member[] {
       : adult(setting, joinedOn, index % 40 === 9);
     const { name, birthDate, contact, movesUpOn, groups, ...course } = person;
     const drifts = hasLeft || random.chance(DRIFTERS);
+    if (isSibling && previous) previous.student.familyId ??= derivedId('family', previous.student.id);
     members.push({
       student: {
         id: random.id(),
@@ -76,7 +79,7 @@ export function generateMembers(setting: Setting): Member[] {
         joinedOn,
         status: hasLeft ? 'archived' : 'active',
         leftOn: hasLeft ? lastDay : null,
-        familyId: null,
+        familyId: (isSibling && previous?.student.familyId) || null,
         notes: random.chance(0.1) ? random.pick(NOTES) : null,
       },
       ...course,
@@ -91,7 +94,7 @@ export function generateMembers(setting: Setting): Member[] {
   return members;
 }
 
-interface Person extends Pick<Member, 'programme' | 'firstBelt'> {
+interface Person extends Pick<Member, 'programme' | 'parent' | 'firstBelt'> {
   name: Name;
   birthDate: Day;
   contact: string;
@@ -104,10 +107,12 @@ function child({ random, names, today }: Setting, joinedOn: Day, sibling?: Membe
   const name = sibling ? names.relativeOf(sibling.student) : names.next();
   // At least four on joining, and still under sixteen.
   const birthDate = addDays(joinedOn, -random.integer(5 * YEAR - 100, 15 * YEAR - daysBetween(joinedOn, today)));
+  const parent = sibling?.parent ?? names.relativeOf(name);
   return {
     name,
     birthDate,
-    contact: sibling?.student.contact ?? names.emailOf(names.relativeOf(name)),
+    parent,
+    contact: sibling?.student.contact ?? names.emailOf(parent),
     programme: 'Kids',
     firstBelt: 0,
     movesUpOn: addDays(birthDate, JUNIOR_AGE * YEAR),
@@ -124,10 +129,20 @@ function adult({ random, names }: Setting, joinedOn: Day, inAnotherScript: boole
     birthDate: addDays(joinedOn, -Math.round(age * YEAR)),
     contact: names.emailOf(name),
     programme: 'Adults',
+    parent: null,
     firstBelt,
     movesUpOn: addDays(joinedOn, firstBelt > 0 ? 0 : DAYS_AS_BEGINNER),
     groups: [['Beginners'], random.chance(COMPETITORS) ? ['Advanced', 'Competition team'] : ['Advanced']],
   };
+}
+
+export function familiesOf(members: readonly Member[]): Family[] {
+  const families = new Map<string, Family>();
+  for (const { student, parent } of members) {
+    const { familyId: id, contact } = student;
+    if (id && parent) families.set(id, { id, payerName: `${parent.firstName} ${parent.lastName}`, contact });
+  }
+  return [...families.values()];
 }
 
 export const placesInGroups = ({ student, stages }: Member, clubId: string): Row<'studentGroups'>[] =>
