@@ -1,6 +1,7 @@
 import account from './en/account.json';
 import attendance from './en/attendance.json';
 import backup from './en/backup.json';
+import balance from './en/balance.json';
 import belts from './en/belts.json';
 import calendar from './en/calendar.json';
 import charts from './en/charts.json';
@@ -34,6 +35,7 @@ import students from './en/students.json';
 import sync from './en/sync.json';
 
 const subjects = {
+  balance,
   plans,
   contact,
   dues,

@@ -1,5 +1,6 @@
-import { addDays, addMonths, addMonthsToDay, type Day, type Month, monthOf } from '../time/days';
+import { ALL_TIME, addDays, addMonths, addMonthsToDay, type Day, type Month, monthOf } from '../time/days';
 import type { Account } from './account';
+import { lastMonthOf } from './fees';
 import { isPausedIn, type Tariff, type Terms, termsIn } from './terms';
 
 export interface Card {
@@ -60,11 +61,12 @@ function punch(card: Card | null, { plan }: Terms, days: readonly Day[]): { card
   return { card: current, started };
 }
 
-/** Without a day of leaving, as in an import, nothing is charged after the last month in which they paid. */
+/** Without a day of leaving, as in an import, nothing is charged after the last month that they paid for. */
 export function lastChargedMonth({ status, leftOn, payments }: Account): Month | null {
   if (status === 'active') return null;
-  const paidDays = payments.map(({ paidOn }) => paidOn).sort();
-  return monthOf(leftOn ?? paidDays.at(-1) ?? '');
+  if (leftOn) return monthOf(leftOn);
+  const fees = payments.filter(({ category, refundOf }) => category === 'fees' && !refundOf);
+  return fees.map(lastMonthOf).sort().at(-1) ?? monthOf(ALL_TIME.from);
 }
 
 /** Every month from `first` on, without end. A pause stops the clock of a recurring plan. */

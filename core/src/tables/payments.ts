@@ -8,6 +8,7 @@ export const PAYMENT_CATEGORIES = ['fees', 'seminar', 'grading', 'equipment', 'o
 export type PaymentCategory = (typeof PAYMENT_CATEGORIES)[number];
 /** Small enough that the sum of a club's payments stays an exact number. */
 export const LARGEST_AMOUNT_MINOR = 99_999_999_999;
+export const MOST_MONTHS_COVERED = 60;
 
 export const payments = table(
   {
@@ -21,7 +22,7 @@ export const payments = table(
     category: choice(PAYMENT_CATEGORIES).default('fees'),
     periodMonth: optional(month()),
     /** How many months it covers, from `periodMonth` on. */
-    months: integer(1, 60).default(1),
+    months: integer(1, MOST_MONTHS_COVERED).default(1),
     refundOf: optional(id()),
     /** Shared by the parts of one payment that was split among a family. */
     splitId: optional(id()),

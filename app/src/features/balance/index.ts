@@ -1,0 +1,2 @@
+export { StandingTag } from './standing-tag';
+export { useStandingText } from './use-standing-text';
