@@ -21,6 +21,20 @@ function byStudent<Row extends { studentId: string }>(rows: readonly Row[]): (st
   return (studentId) => groups.get(studentId) ?? [];
 }
 
+// Years of history before a student's first plan cannot count, so these leave it unread.
+const paymentsSql = (chosen: string): string => `
+  SELECT id, studentId, amountMinor, currency, category, paidOn, periodMonth, months, refundOf
+  FROM (SELECT studentId, min(fromMonth) AS firstMonth FROM enrolments ${chosen} GROUP BY studentId)
+  CROSS JOIN payments USING (studentId)
+  WHERE refundOf IS NOT NULL OR (category = 'fees' AND (months > 1 OR coalesce(periodMonth, paidOn) >= firstMonth))`;
+
+const visitsSql = (chosen: string): string => `
+  SELECT studentId, substr(startsAt, 1, 10) AS day
+  FROM (SELECT studentId, min(fromMonth) AS firstMonth FROM enrolments
+        JOIN feePlans ON feePlans.id = planId AND kind IN ('card', 'dropIn') ${chosen} GROUP BY studentId)
+  CROSS JOIN attendance USING (studentId) CROSS JOIN sessions ON sessions.id = sessionId
+  WHERE status = 'held' AND kind = 'training' AND startsAt >= firstMonth`;
+
 /** The accounts of those who have ever been on a plan: all of them, or those among `studentIds`. */
 export async function accountsOf(db: Reader, studentIds?: readonly string[]): Promise<Map<string, Account>> {
   const [chosen, params] = studentIds ? [`WHERE studentId ${IN_LIST}`, [list(studentIds)]] : ['', []];
@@ -29,26 +43,11 @@ export async function accountsOf(db: Reader, studentIds?: readonly string[]): Pr
     params,
   );
   if (students.length === 0) return new Map();
-  const ids = [list(students.map(({ id }) => id))];
   const enrolments = byStudent(await db.rows('enrolments', chosen, params));
   const pauses = byStudent(await db.rows('pauses', chosen, params));
   const waivers = byStudent(await db.rows('waivers', chosen, params));
-  const payments = byStudent(
-    await db.query<Paid & { studentId: string }>(
-      `SELECT id, studentId, amountMinor, currency, category, paidOn, periodMonth, months, refundOf
-       FROM payments WHERE studentId ${IN_LIST}`,
-      ids,
-    ),
-  );
-  const visits = byStudent(
-    await db.query<{ studentId: string; day: Day }>(
-      `SELECT studentId, substr(startsAt, 1, 10) AS day FROM attendance JOIN sessions ON sessions.id = sessionId
-       WHERE status = 'held' AND kind = 'training' AND studentId IN (
-         SELECT studentId FROM enrolments JOIN feePlans ON feePlans.id = planId
-         WHERE feePlans.kind IN ('card', 'dropIn') AND studentId ${IN_LIST})`,
-      ids,
-    ),
-  );
+  const payments = byStudent(await db.query<Paid & { studentId: string }>(paymentsSql(chosen), params));
+  const visits = byStudent(await db.query<{ studentId: string; day: Day }>(visitsSql(chosen), params));
   return new Map(
     students.map(({ id, status, leftOn }) => [
       id,

@@ -1,5 +1,6 @@
-export { BalanceStatus } from './balance-status';
+export { DoubtfulPayments } from './doubtful-payments';
 export { EditPaymentScreen } from './edit-payment-screen';
 export { NewPaymentScreen } from './new-payment-screen';
+export { NewRefundScreen } from './new-refund-screen';
 export { PaymentsScreen } from './payments-screen';
 export { StudentPayments } from './student-payments';

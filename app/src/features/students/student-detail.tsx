@@ -9,10 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../ui/buttons';
 import { Screen } from '../../ui/layout/screen';
-import { Row } from '../../ui/layout/stack';
+import { Column, Row } from '../../ui/layout/stack';
 import { Segmented } from '../../ui/segmented';
+import { StudentLedger } from '../balance';
 import { useClubQuery } from '../club';
 import { StudentPayments } from '../payments';
+import { StudentPlan } from '../plans';
 import { PromotionList } from '../promotions';
 import { MissingStudent } from './missing-student';
 import { StudentMenu } from './student-menu';
@@ -77,7 +79,13 @@ export function StudentDetail({ id, back, onDeleted }: Props): ReactNode {
     >
       {tab === 'overview' && <StudentOverview record={record} />}
       {tab === 'attendance' && <StudentVisits key={student.id} studentId={student.id} />}
-      {tab === 'payments' && <StudentPayments studentId={student.id} />}
+      {tab === 'payments' && (
+        <Column key={student.id} gap="lg">
+          <StudentLedger studentId={student.id} />
+          <StudentPlan studentId={student.id} />
+          <StudentPayments studentId={student.id} />
+        </Column>
+      )}
       {tab === 'promotions' && <PromotionList record={record} />}
     </Screen>
   );

@@ -22,8 +22,8 @@ import { Section } from '../../ui/layout/section';
 import { Column } from '../../ui/layout/stack';
 import { Fact } from '../../ui/lists/fact';
 import { ListRow } from '../../ui/lists/list-row';
+import { BalanceStatus } from '../balance';
 import { useClub, useClubQuery } from '../club';
-import { BalanceStatus } from '../payments';
 import { RankCards } from '../promotions';
 import { useArchive } from './use-archive';
 

@@ -7,7 +7,8 @@ import { useFormat } from '../../i18n/use-format';
 import { Tag } from '../../ui/chips';
 import { useClub, useClubQuery } from '../club';
 
-export function BalanceStatus({ studentId }: { studentId: string }): ReactNode {
+/** The balance status of someone on no plan, who never "owes". */
+export function LastPaymentTag({ studentId }: { studentId: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useClub();
