@@ -1,7 +1,7 @@
 import { enrolmentId } from '@rollbook/core/ids';
 import { RuleError } from '@rollbook/core/problems';
 import type { Enrolment } from '@rollbook/core/tables/tables';
-import { type Month, monthOf } from '@rollbook/core/time/days';
+import { laterOf, type Month, monthOf } from '@rollbook/core/time/days';
 import type { ClubStore } from '../store/club-store';
 import type { Editor } from '../store/editor';
 import { IN_LIST, list } from '../store/reader';
@@ -49,7 +49,7 @@ export async function enrol(db: Editor, studentIds: readonly string[], placing: 
     db,
     studentIds.map((studentId) => {
       const joined = joinedIn.get(studentId) ?? fromMonth;
-      return { ...terms, studentId, fromMonth: joined > fromMonth ? joined : fromMonth };
+      return { ...terms, studentId, fromMonth: laterOf(joined, fromMonth) };
     }),
   );
 }

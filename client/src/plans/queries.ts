@@ -1,6 +1,6 @@
 import { priceIn, type Terms, termsIn } from '@rollbook/core/dues/terms';
 import type { FeePlan, Pause, PlanPrice } from '@rollbook/core/tables/tables';
-import { type Month, monthOf } from '@rollbook/core/time/days';
+import { laterOf, type Month, monthOf } from '@rollbook/core/time/days';
 import { tariffOf } from '../dues/accounts';
 import { byStudent } from '../promotions/current-ranks';
 import type { Reader } from '../store/reader';
@@ -82,8 +82,8 @@ export interface Spell {
 
 export interface Membership {
   isArchived: boolean;
-  current: Spell | null;
-  coming: Spell[];
+  /** The plan that they are on, if any, and then what is to follow. */
+  spells: Spell[];
   /** Those that have not ended. */
   pauses: Pause[];
 }
@@ -93,13 +93,13 @@ export async function membershipOf(db: Reader, studentId: string): Promise<Membe
   const enrolments = await db.rows('enrolments', 'WHERE studentId = ? ORDER BY fromMonth', [studentId]);
   const spells = enrolments.map(({ fromMonth, amountMinor }) => ({
     fromMonth,
-    terms: termsIn(fromMonth > now ? fromMonth : now, enrolments, tariff),
+    terms: termsIn(laterOf(fromMonth, now), enrolments, tariff),
     ownPriceMinor: amountMinor,
   }));
+  const current = spells.findLast(({ fromMonth }) => fromMonth <= now);
   return {
     isArchived: (await db.find('students', studentId))?.status !== 'active',
-    current: spells.findLast(({ fromMonth }) => fromMonth <= now) ?? null,
-    coming: spells.filter(({ fromMonth }) => fromMonth > now),
+    spells: spells.filter((spell) => spell.fromMonth > now || (spell === current && spell.terms)),
     pauses: await db.rows('pauses', 'WHERE studentId = ? AND (toMonth IS NULL OR toMonth >= ?) ORDER BY fromMonth', [
       studentId,
       now,

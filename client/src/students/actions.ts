@@ -11,7 +11,7 @@ import type { Undo } from '../store/undo';
 import { moveJoinDate } from './join-date';
 import { withMergedIds } from './merged';
 
-type NewStudent = Pick<StudentDetails, 'firstName'> & Partial<StudentDetails> & { planId?: string | null };
+type NewStudent = Pick<StudentDetails, 'firstName'> & Partial<StudentDetails>;
 
 /** Without a join date, they join today. A fee plan starts this month, or when they join if that is later. */
 export const addStudent = (

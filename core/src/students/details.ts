@@ -1,4 +1,4 @@
-import { type InferType, object } from 'yup';
+import { type InferType, object, string } from 'yup';
 import { RuleError } from '../problems';
 import { startingBelt } from '../promotions/details';
 import { id, listOf } from '../tables/fields';
@@ -11,6 +11,8 @@ export const studentDetails = object({
   ...students.fields,
   groupIds: listOf(id()),
   belts: listOf(startingBelt),
+  /** The fee plan that a new student starts on. */
+  planId: string().nullable(),
 }).omit(['status', 'leftOn', 'familyId']);
 export type StudentDetails = InferType<typeof studentDetails>;
 

@@ -59,6 +59,7 @@ export function addMonths(month: Month, months: number): Month {
   return `${Math.floor(number / 12)}-${String((number % 12) + 1).padStart(2, '0')}`;
 }
 
+export const laterOf = (a: Month, b: Month): Month => [a, b].sort()[1] as Month;
 export const firstDayOf = (month: Month): Day => `${month}-01`;
 export const lastDayOf = (month: Month): Day => addDays(firstDayOf(addMonths(month, 1)), -1);
 export const monthPeriod = (month: Month): Period => ({ from: firstDayOf(month), to: lastDayOf(month) });

@@ -1,8 +1,10 @@
 import { listLadders } from '@rollbook/client/belts/queries';
 import { listGroups } from '@rollbook/client/groups/queries';
+import { listPlans } from '@rollbook/client/plans/queries';
 import { sharingAName } from '@rollbook/core/club/unique-names';
 import { useRouter } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
+import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +19,7 @@ export function TrainingSection(): ReactElement {
   const router = useRouter();
   const ladders = useClubQuery(listLadders);
   const groups = useClubQuery(listGroups);
+  const plans = useClubQuery(listPlans)?.filter(({ retired }) => !retired);
 
   function beltSummary(): string | undefined {
     if (!ladders) return undefined;
@@ -41,6 +44,13 @@ export function TrainingSection(): ReactElement {
         subtitle={groups && (format.list(groups.map(({ name }) => name)) || t('groups.none'))}
         chevron
         onPress={() => router.push('/club/groups')}
+      />
+      <ListRow
+        icon={Ticket}
+        title={t('plans.title')}
+        subtitle={plans && (format.list(plans.map(({ name }) => name)) || t('plans.none'))}
+        chevron
+        onPress={() => router.push('/club/plans')}
       />
     </Section>
   );

@@ -4,7 +4,6 @@ import { startingBeltOf } from '@rollbook/core/promotions/details';
 import { type StudentDetails, studentDetails } from '@rollbook/core/students/details';
 import { fullName } from '@rollbook/core/students/names';
 import type { Programme } from '@rollbook/core/tables/tables';
-import type { Day } from '@rollbook/core/time/days';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../ui/feedback/toast';
@@ -15,7 +14,12 @@ import { useGoBack } from '../../ui/layout/use-go-back';
 import { useClub, useClubQuery } from '../club';
 import { StudentFields } from './student-fields';
 
-const blank = (programmes: readonly Programme[], joinedOn: Day, groupIds: string[] = []): StudentDetails => ({
+type Shared = Pick<StudentDetails, 'joinedOn'> & Partial<Pick<StudentDetails, 'groupIds' | 'planId'>>;
+
+const blank = (
+  programmes: readonly Programme[],
+  { joinedOn, groupIds = [], planId = null }: Shared,
+): StudentDetails => ({
   firstName: '',
   lastName: null,
   birthDate: null,
@@ -23,6 +27,7 @@ const blank = (programmes: readonly Programme[], joinedOn: Day, groupIds: string
   joinedOn,
   notes: null,
   groupIds,
+  planId,
   belts: programmes.map(({ id }) => startingBeltOf(id)),
 });
 
@@ -32,7 +37,7 @@ function NewStudent({ programmes }: { programmes: readonly Programme[] }): React
   const toast = useToast();
   const goBack = useGoBack('/students');
   const [addedCount, setAddedCount] = useState(0);
-  const form = useSchemaForm(studentDetails, blank(programmes, today));
+  const form = useSchemaForm(studentDetails, blank(programmes, { joinedOn: today }));
 
   async function add(details: StudentDetails): Promise<void> {
     toast(t('students.editor.added', { name: fullName(await addStudent(store, details)) }));
@@ -43,8 +48,8 @@ function NewStudent({ programmes }: { programmes: readonly Programme[] }): React
   });
   const saveAndAdd = useSave(form, async (details) => {
     await add(details);
-    // Students entered together mostly joined together, and train together.
-    form.reset(blank(programmes, details.joinedOn, details.groupIds));
+    // Students entered together mostly joined together, train together and pay alike.
+    form.reset(blank(programmes, details));
     setAddedCount(addedCount + 1);
   });
 

@@ -11,6 +11,7 @@ import { FieldRow } from '../../ui/forms/form';
 import { MultiChoiceField } from '../../ui/forms/multi-choice-field';
 import { TextField } from '../../ui/forms/text-field';
 import { useClubQuery } from '../club';
+import { PlanField } from '../plans';
 import { StartingBeltFields } from '../promotions';
 
 interface Props {
@@ -81,6 +82,7 @@ export function StudentFields({ form, id }: Props): ReactElement {
           options={groups.map((group) => ({ value: group.id, label: group.name }))}
         />
       )}
+      {!id && <PlanField control={control} name="planId" />}
       <StartingBeltFields form={form} studentId={id} />
       <TextField control={control} name="notes" label={t('students.fields.notes')} optional multiline />
     </>
