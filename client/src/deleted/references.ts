@@ -12,6 +12,7 @@ interface Reference {
 export const REFERENCES: readonly Reference[] = [
   ...TABLE_NAMES.flatMap(linksFrom).filter(({ onDelete }) => onDelete === 'takesAlong'),
   { child: 'ranks', field: 'programmeId', table: 'programmes' },
+  { child: 'payments', field: 'refundOf', table: 'payments' },
   { child: 'promotions', field: 'toRankId', table: 'ranks' },
 ];
 

@@ -2,11 +2,14 @@ import { totalsByMethod } from '@rollbook/core/payments/methods';
 import { ALL_TIME, monthPeriod } from '@rollbook/core/time/days';
 import { afterEach, expect, test, vi } from 'vitest';
 import type { ClubDetails } from '../club/found-club';
+import { putOnPlan } from '../plans/enrolments';
+import { addPlan } from '../plans/plans';
 import { sampleStore } from '../testing/sample-store';
 import { testClock, testStore } from '../testing/test-store';
 import { correctPayment, deletePayment, recordPayment } from './actions';
 import { changeCurrency, countInClubCurrency } from './currency';
 import { balanceOfStudent, likelyPayment, listPayers, paymentsIn } from './queries';
+import { recordRefund } from './refunds';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -64,18 +67,45 @@ test('the balance and the likely payment follow the months covered', async () =>
   const balance = () => store.read((db) => balanceOfStudent(db, ana.id, '2027-03-15'));
   const likely = () => store.read((db) => likelyPayment(db, ana.id));
   expect(await balance()).toEqual({ state: 'none' });
-  expect(await likely()).toEqual({ amountMinor: null, method: 'cash', periodMonth: '2027-03' });
+  expect(await likely()).toEqual({ amountMinor: null, method: 'cash', periodMonth: '2027-03', months: 1 });
 
   await pay({ paidOn: '2027-02-03', periodMonth: '2027-02', amountMinor: 4500, method: 'card' });
   await pay({ paidOn: '2027-01-03', periodMonth: '2027-06' });
   expect(await balance()).toEqual({ state: 'lastPaid', day: '2027-02-03' });
-  expect(await likely()).toEqual({ amountMinor: 4500, method: 'card', periodMonth: '2027-03' });
+  expect(await likely()).toEqual({ amountMinor: 4500, method: 'card', periodMonth: '2027-03', months: 1 });
 
   await pay({ periodMonth: '2027-03' });
   expect(await balance()).toEqual({ state: 'paidFor', month: '2027-03' });
   await pay({ periodMonth: '2027-04', currency: 'JPY' });
   expect(await balance()).toEqual({ state: 'paidFor', month: '2027-04' });
-  expect(await likely()).toEqual({ amountMinor: null, method: 'cash', periodMonth: '2027-05' });
+  expect(await likely()).toEqual({ amountMinor: null, method: 'cash', periodMonth: '2027-05', months: 1 });
+});
+
+test('only fees that were not given back cover months, and one may cover several', async () => {
+  const { store, ana, pay } = await clubWithAna();
+  const balance = () => store.read((db) => balanceOfStudent(db, ana.id, '2027-03-15'));
+  const likely = () => store.read((db) => likelyPayment(db, ana.id));
+  await pay({ category: 'equipment', periodMonth: '2027-03', amountMinor: 900 });
+  expect(await balance()).toEqual({ state: 'none' });
+
+  const quarter = await pay({ paidOn: '2027-02-03', periodMonth: '2027-02', months: 3, amountMinor: 12_000 });
+  await recordRefund(store, quarter.id, { refundedMinor: 2000, method: 'transfer' });
+  expect(await balance()).toEqual({ state: 'paidFor', month: '2027-04' });
+  expect(await likely()).toEqual({ amountMinor: 12_000, method: 'cash', periodMonth: '2027-05', months: 3 });
+
+  await recordRefund(store, quarter.id, { refundedMinor: 10_000 });
+  expect(await balance()).toEqual({ state: 'none' });
+  expect(await likely()).toMatchObject({ amountMinor: null, periodMonth: '2027-03' });
+});
+
+test('a student on a plan is likely to pay what they owe, and then the next month', async () => {
+  const { store, ana, pay } = await clubWithAna();
+  const likely = () => store.read((db) => likelyPayment(db, ana.id));
+  const plan = await addPlan(store, { name: 'Monthly', kind: 'recurring', everyMonths: 1, amountMinor: 5000 });
+  await putOnPlan(store, [ana.id], { planId: plan.id, fromMonth: '2027-02' });
+  expect(await likely()).toEqual({ amountMinor: 10_000, method: 'cash', periodMonth: '2027-02', months: 2 });
+  await pay({ ...(await likely()), method: 'card' });
+  expect(await likely()).toEqual({ amountMinor: 5000, method: 'card', periodMonth: '2027-04', months: 1 });
 });
 
 test('payers are active students, then visitors, who cover no month, then archived students', async () => {

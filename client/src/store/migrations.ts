@@ -100,7 +100,8 @@ CREATE TABLE payments (
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE UNIQUE INDEX paymentsById ON payments (id);
 CREATE INDEX paymentsByDay ON payments (paidOn, currency, amountMinor);
-CREATE INDEX paymentsByStudent ON payments (studentId) WHERE studentId IS NOT NULL;
+CREATE INDEX paymentsByStudent ON payments (studentId, amountMinor, periodMonth, paidOn) WHERE studentId IS NOT NULL;
+CREATE INDEX refundsByPayment ON payments (refundOf) WHERE refundOf IS NOT NULL;
 CREATE INDEX paymentsByVisitor ON payments (visitorId) WHERE visitorId IS NOT NULL;
 `;
 

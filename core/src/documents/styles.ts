@@ -60,6 +60,7 @@ tr > :last-child { padding-inline-end: 0; }
 .figure + .text, * + .figure { padding-inline-start: 16pt; }
 .total { break-before: avoid; }
 .total td { border-top: 0.5pt solid ${INK}; border-bottom: 0; font-weight: 700; }
+.signature { width: 200pt; margin-top: 64pt; padding-top: 4pt; border-top: 0.5pt solid ${INK}; break-inside: avoid; }
 .belt { width: 48pt; height: 9pt; margin-inline-end: 6pt; vertical-align: -1pt; outline: 0.5pt solid ${MUTED}; }
 `;
 

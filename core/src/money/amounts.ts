@@ -63,7 +63,7 @@ export function splitAmount({ amountMinor, currency }: Money): { whole: string; 
   return { whole: text.slice(0, text.length - digits), fraction: text.slice(text.length - digits) };
 }
 
-/** An amount as it would be typed, which `readAmount` reads back unchanged. */
+/** An amount as it would be typed, without a sign, which `readAmount` reads back unchanged. */
 export function amountText(money: Money, marks: NumberMarks): string {
   const { whole, fraction } = splitAmount(money);
   return fraction ? `${whole}${marks.decimal}${fraction}` : whole;
@@ -76,5 +76,5 @@ export function atFaceValue(money: Money, currency: string): number {
   if (/[1-9]/.test(fraction.slice(digits))) throw new RuleError('currencyWouldRound', 'currency');
   const amountMinor = Number(whole + fraction.slice(0, digits).padEnd(digits, '0'));
   if (amountMinor > LARGEST_AMOUNT_MINOR) throw new RuleError('currencyTooFine', 'currency');
-  return amountMinor;
+  return money.amountMinor < 0 ? -amountMinor : amountMinor;
 }

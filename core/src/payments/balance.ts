@@ -1,14 +1,23 @@
-import type { Payment } from '../tables/tables';
+import type { Paid } from '../dues/account';
 import { addMonths, type Day, type Month, monthOf } from '../time/days';
-
-type Paid = Pick<Payment, 'paidOn' | 'periodMonth'>;
+import { leftOf } from './refunds';
 
 /** Without a fee plan nobody can be said to owe. */
 export type Balance = { state: 'paidFor'; month: Month } | { state: 'lastPaid'; day: Day } | { state: 'none' };
 
-/** This month, or the first one after it that no payment covers. */
+/** The fees that have not been given back in full, in the order given. */
+export function keptFees<P extends Paid>(payments: readonly P[]): P[] {
+  const refunds = payments.filter(({ refundOf }) => refundOf);
+  const refundsOf = ({ id }: P): P[] => refunds.filter(({ refundOf }) => refundOf === id);
+  return payments.filter((payment) => payment.category === 'fees' && leftOf(payment, refundsOf(payment)) > 0);
+}
+
+const monthsCovered = ({ periodMonth, months }: Paid): Month[] =>
+  periodMonth ? Array.from({ length: months }, (_, step) => addMonths(periodMonth, step)) : [];
+
+/** This month, or the first one after it that no fee covers. */
 export function nextUncoveredMonth(payments: readonly Paid[], today: Day): Month {
-  const covered = new Set(payments.map(({ periodMonth }) => periodMonth));
+  const covered = new Set(keptFees(payments).flatMap(monthsCovered));
   let month = monthOf(today);
   while (covered.has(month)) month = addMonths(month, 1);
   return month;
@@ -18,7 +27,7 @@ export function nextUncoveredMonth(payments: readonly Paid[], today: Day): Month
 export function balanceOf(payments: readonly Paid[], today: Day): Balance {
   const uncovered = nextUncoveredMonth(payments, today);
   if (uncovered > monthOf(today)) return { state: 'paidFor', month: addMonths(uncovered, -1) };
-  const day = payments
+  const day = keptFees(payments)
     .map(({ paidOn }) => paidOn)
     .sort()
     .at(-1);

@@ -31,6 +31,7 @@ function NewPayment({ payers, payerId, likely }: Props): ReactElement {
     ...first,
     payerId: payerId ?? '',
     paidOn: today,
+    category: 'fees',
     note: null,
   });
   useLikelyValues(form, first);

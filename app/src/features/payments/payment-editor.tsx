@@ -1,22 +1,22 @@
 import type { Payer } from '@rollbook/client/payments/queries';
 import { type PaymentInput, type PaymentValues, paymentInputOf } from '@rollbook/core/payments/form';
-import { PAYMENT_METHODS } from '@rollbook/core/tables/payments';
+import { PAYMENT_CATEGORIES } from '@rollbook/core/tables/payments';
 import { monthOf } from '@rollbook/core/time/days';
-import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
-import { ChoiceField } from '../../ui/forms/choice-field';
 import { DayField } from '../../ui/forms/day-field';
 import { FieldRow } from '../../ui/forms/form';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { MoneyField } from '../../ui/forms/money-field';
 import { MonthField } from '../../ui/forms/month-field';
+import { NumberField } from '../../ui/forms/number-field';
 import { SelectField } from '../../ui/forms/select-field';
 import { TextField } from '../../ui/forms/text-field';
-import { useSave } from '../../ui/forms/use-save';
-import { useGoBack } from '../../ui/layout/use-go-back';
 import { useClub } from '../club';
+import { MethodField } from './method-field';
+import { useSaveAndLeave } from './use-save-and-leave';
 
 interface Props {
   title: string;
@@ -24,43 +24,45 @@ interface Props {
   currency: string;
   payers: readonly Payer[];
   actions?: ReactNode;
+  /** Stands above the fields. */
+  children?: ReactNode;
   onSave(input: PaymentInput): Promise<unknown>;
 }
 
-export function PaymentEditor({ title, form, currency, payers, actions, onSave }: Props): ReactElement {
+export function PaymentEditor({ form, currency, payers, children, onSave, ...header }: Props): ReactElement {
   const { t } = useTranslation();
   const { numberMarks } = useFormat();
   const { today } = useClub();
-  const goBack = useGoBack('/payments');
-  // On a phone the editor can still be tapped while it slides away.
-  const isSaved = useRef(false);
-  const save = useSave(form, async (values) => {
-    if (isSaved.current) return;
-    await onSave(paymentInputOf(values, currency, numberMarks));
-    isSaved.current = true;
-    goBack();
-  });
+  const save = useSaveAndLeave(form, (values) => onSave(paymentInputOf(values, currency, numberMarks)));
   const payerOptions = useMemo(
     () => payers.map(({ id, name, kind }) => ({ value: id, label: t(`payments.payer.${kind}`, { name }) })),
     [payers, t],
   );
-  const methods = PAYMENT_METHODS.map((value) => ({ value, label: t(`payments.methods.${value}`) }));
+  const categories = PAYMENT_CATEGORIES.map((value) => ({ value, label: t(`payments.categories.${value}`) }));
   const { control } = form;
+  const [category, periodMonth] = useWatch({ control, name: ['category', 'periodMonth'] });
   return (
-    <FormScreen title={title} back="/payments" actions={actions} form={form} save={save}>
+    <FormScreen {...header} back="/payments" form={form} save={save}>
+      {children}
       <SelectField control={control} name="payerId" label={t('payments.editor.payer')} options={payerOptions} />
       <FieldRow>
         <MoneyField control={control} name="amount" label={t('payments.editor.amount')} currency={currency} />
         <DayField control={control} name="paidOn" label={t('payments.editor.date')} />
       </FieldRow>
-      <ChoiceField control={control} name="method" label={t('payments.editor.method')} options={methods} />
-      <MonthField
-        control={control}
-        name="periodMonth"
-        label={t('payments.editor.month')}
-        optional
-        near={monthOf(today)}
-      />
+      <MethodField control={control} name="method" label={t('payments.editor.method')} />
+      <SelectField control={control} name="category" label={t('payments.editor.category')} options={categories} />
+      {category === 'fees' && (
+        <FieldRow>
+          <MonthField
+            control={control}
+            name="periodMonth"
+            label={t('payments.editor.month')}
+            optional
+            near={monthOf(today)}
+          />
+          {periodMonth && <NumberField control={control} name="months" label={t('payments.editor.months')} />}
+        </FieldRow>
+      )}
       <TextField control={control} name="note" label={t('payments.editor.note')} optional multiline />
     </FormScreen>
   );

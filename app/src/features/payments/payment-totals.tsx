@@ -1,4 +1,5 @@
 import type { ListedPayment } from '@rollbook/client/payments/queries';
+import { totalsByCurrency } from '@rollbook/core/money/totals';
 import { totalsByMethod } from '@rollbook/core/payments/methods';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +11,15 @@ import { useColors } from '../../ui/theme/use-colors';
 
 export function PaymentTotals({ payments }: { payments: readonly Omit<ListedPayment, 'payer'>[] }): ReactElement {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { money, list } = useFormat();
   const colors = useColors();
   const totals = useMemo(() => totalsByMethod(payments), [payments]);
+  const refunds = payments.filter(({ refundOf }) => refundOf);
+  const counts = [
+    t('payments.count', { count: payments.length - refunds.length }),
+    ...(refunds.length > 0 ? [t('payments.refundCount', { count: refunds.length })] : []),
+  ];
+  const refunded = totalsByCurrency(refunds).map(({ amountMinor, currency }) => money(-amountMinor, currency));
   return (
     <Column
       padded
@@ -22,7 +29,7 @@ export function PaymentTotals({ payments }: { payments: readonly Omit<ListedPaym
       style={[styles.totals, { backgroundColor: colors.surface, borderColor: colors.outline }]}
     >
       <Text variant="label" tone="muted">
-        {t('payments.count', { count: payments.length })}
+        {counts.join(t('payments.separator'))}
       </Text>
       {totals.map(({ amountMinor, currency, methods }) => (
         <Row key={currency} wrap gap="md" style={styles.currency}>
@@ -39,6 +46,11 @@ export function PaymentTotals({ payments }: { payments: readonly Omit<ListedPaym
           </Row>
         </Row>
       ))}
+      {refunded.length > 0 && (
+        <Text variant="small" tone="muted">
+          {t('payments.refunded', { amount: list(refunded) })}
+        </Text>
+      )}
     </Column>
   );
 }

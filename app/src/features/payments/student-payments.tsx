@@ -1,4 +1,4 @@
-import { paymentsOf } from '@rollbook/client/payments/queries';
+import { listedPaymentsOf } from '@rollbook/client/payments/queries';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { PaymentTotals } from './payment-totals';
 /** Everything one student has paid, for a screen that scrolls. */
 export function StudentPayments({ studentId }: { studentId: string }): ReactNode {
   const { t } = useTranslation();
-  const payments = useClubQuery(paymentsOf, studentId);
+  const payments = useClubQuery(listedPaymentsOf, studentId);
   if (!payments) return null;
   if (payments.length === 0) {
     return <EmptyState icon={Wallet} title={t('payments.empty.title')} message={t('payments.ofStudent.empty')} />;

@@ -7,7 +7,7 @@ import { useFormat } from '../../i18n/use-format';
 import { useAttempt } from '../../ui/feedback/use-attempt';
 import { useClub } from '../club';
 
-const LIKELY_FIELDS = ['amount', 'method', 'periodMonth'] as const;
+const LIKELY_FIELDS = ['amount', 'method', 'periodMonth', 'months'] as const;
 export type LikelyValues = Pick<PaymentValues, (typeof LIKELY_FIELDS)[number]>;
 
 export function likelyValuesOf(

@@ -1,0 +1,1 @@
+export { NewRefundScreen as default } from '../../../features/payments';
