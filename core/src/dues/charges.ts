@@ -10,8 +10,8 @@ export interface Card {
   expiresOn: Day | null;
 }
 
-/** One month of a student's dues, before any payment is set against it. */
-export interface ChargedMonth {
+/** One month of a student's dues. */
+export interface LedgerMonth {
   month: Month;
   /** Null while the student is on no plan, or has left. */
   terms: Terms | null;
@@ -22,6 +22,8 @@ export interface ChargedMonth {
   /** Classes that were charged for, or taken from a card. */
   classes: number;
   chargedMinor: number;
+  /** Nothing, until the ledger sets payments against it. */
+  paidMinor: number;
   /** The newest card, as it stands at the month's end. */
   card: Card | null;
 }
@@ -69,14 +71,17 @@ export function lastChargedMonth({ status, leftOn, payments }: Account): Month |
   return fees.map(lastMonthOf).sort().at(-1) ?? monthOf(ALL_TIME.from);
 }
 
-/** Every month from `first` on, without end. A pause stops the clock of a recurring plan. */
-export function* chargedMonths(first: Month, account: Account, tariff: Tariff): Generator<ChargedMonth, never> {
+/** Every month from the first enrolment on, without end. A pause stops the clock of a recurring plan. */
+export function* chargedMonths(first: Month, account: Account, tariff: Tariff): Generator<LedgerMonth, never> {
   const last = lastChargedMonth(account);
   const visits = visitsByMonth(account.visits);
+  const changes = new Set([...account.enrolments, ...tariff.prices].map(({ fromMonth }) => fromMonth));
+  let terms: Terms | null = null;
   let period: PaidPeriod | undefined;
   let card: Card | null = null;
   for (let month = first; ; month = addMonths(month, 1)) {
-    const terms = last !== null && month > last ? null : termsIn(month, account.enrolments, tariff);
+    if (last !== null && month > last) terms = null;
+    else if (changes.has(month)) terms = termsIn(month, account.enrolments, tariff);
     const isPaused = !!terms && isPausedIn(month, account.pauses);
     const isWaived = account.waivedMonths.includes(month);
     const kind = terms?.plan.kind;
@@ -93,6 +98,6 @@ export function* chargedMonths(first: Month, account: Account, tariff: Tariff): 
     }
     const chargedIn = period && !isPaused ? period.start : month;
     const chargedMinor = terms && !isWaived ? charges * terms.priceMinor : 0;
-    yield { month, terms, isPaused, isWaived, chargedIn, classes: days.length, chargedMinor, card };
+    yield { month, terms, isPaused, isWaived, chargedIn, classes: days.length, chargedMinor, paidMinor: 0, card };
   }
 }

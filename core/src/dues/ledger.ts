@@ -1,15 +1,13 @@
 import { type Day, type Month, monthOf, monthsBetween } from '../time/days';
 import type { Account, Paid } from './account';
-import { type ChargedMonth, chargedMonths } from './charges';
+import { chargedMonths, type LedgerMonth } from './charges';
 import { lastMonthOf, netFees } from './fees';
 import { firstMonthOf, type Tariff } from './terms';
 
 /** Money paid ahead is set against at most this many months to come. The rest is credit. */
 const MOST_MONTHS_AHEAD = 120;
 
-export interface LedgerMonth extends ChargedMonth {
-  paidMinor: number;
-}
+export type { LedgerMonth };
 
 export interface Ledger {
   /** From the first enrolment to at least the first month to come that is unpaid, or after which nothing is charged. */
@@ -26,7 +24,7 @@ export const unpaidOf = ({ chargedMinor, paidMinor }: LedgerMonth): number => ch
 class Book {
   readonly months: LedgerMonth[] = [];
   readonly length: number;
-  private readonly coming: Generator<ChargedMonth, never>;
+  private readonly coming: Generator<LedgerMonth, never>;
 
   constructor(
     readonly first: Month,
@@ -43,7 +41,7 @@ class Book {
   }
 
   at(index: number): LedgerMonth {
-    while (this.months.length <= index) this.months.push({ ...this.coming.next().value, paidMinor: 0 });
+    while (this.months.length <= index) this.months.push(this.coming.next().value);
     return this.months[index] as LedgerMonth;
   }
 
@@ -63,8 +61,7 @@ function pay(month: LedgerMonth, amountMinor: number): number {
 }
 
 /** Returns what is left of the fee for other months. A fee for a past time on no plan is history, and leaves nothing. */
-function payNamedMonths(book: Book, fee: Paid): number {
-  const last = lastMonthOf(fee);
+function payNamedMonths(book: Book, fee: Paid, last: Month): number {
   if (last < book.first) return 0;
   if (!fee.periodMonth) return fee.amountMinor;
   const named = book.between(fee.periodMonth, last);
@@ -93,9 +90,9 @@ export function ledgerOf(account: Account, tariff: Tariff, today: Day): Ledger {
 
   // The fee that has the fewest months to go to goes first, so the order of entry changes nothing.
   const fees = netFees(account.payments, tariff.currency)
-    .map((fee) => ({ fee, end: book.indexOf(lastMonthOf(fee)) }))
-    .sort((a, b) => a.end - b.end || a.fee.months - b.fee.months);
-  let creditMinor = fees.reduce((sum, { fee }) => sum + payNamedMonths(book, fee), 0);
+    .map((fee) => ({ fee, last: lastMonthOf(fee) }))
+    .sort((a, b) => monthsBetween(b.last, a.last) || a.fee.months - b.fee.months);
+  let creditMinor = fees.reduce((sum, { fee, last }) => sum + payNamedMonths(book, fee, last), 0);
 
   let owedMinor = 0;
   for (let index = 0; index < book.length; index++) {

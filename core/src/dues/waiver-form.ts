@@ -1,4 +1,4 @@
 import { object } from 'yup';
-import { LENGTHS, optional, text } from '../tables/fields';
+import { waivers } from '../tables/fees';
 
-export const waiverForm = object({ reason: optional(text(LENGTHS.line)) });
+export const waiverForm = object({ reason: waivers.fields.reason });

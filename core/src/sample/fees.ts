@@ -1,4 +1,4 @@
-import { type ChargedMonth, chargedMonths, isUsable } from '../dues/charges';
+import { chargedMonths, isUsable, type LedgerMonth } from '../dues/charges';
 import type { Tariff } from '../dues/terms';
 import type { Payment, Visitor } from '../tables/tables';
 import { addDays, addMonths, type Day, dayOf, daysBetween, firstDayOf, monthOf } from '../time/days';
@@ -42,7 +42,7 @@ function payment({ random, ownerId }: Setting, amountMinor: number, paidOn: Day,
   };
 }
 
-function settle(setting: Setting, payer: Payer, charged: ChargedMonth, before: ChargedMonth | undefined): Payment[] {
+function settle(setting: Setting, payer: Payer, charged: LedgerMonth, before: LedgerMonth | undefined): Payment[] {
   const { month, terms, chargedMinor } = charged;
   if (!terms || chargedMinor === 0) return [];
   const { id: studentId, joinedOn } = payer.member.student;
@@ -66,7 +66,7 @@ function settle(setting: Setting, payer: Payer, charged: ChargedMonth, before: C
 function feesOf(setting: Setting, tariff: Tariff, payer: Payer): Payment[] {
   const lastPaid = addMonths(monthOf(payer.member.lastDay), -payer.monthsBehind);
   const payments: Payment[] = [];
-  let before: ChargedMonth | undefined;
+  let before: LedgerMonth | undefined;
   for (const charged of chargedMonths(payer.enrolment.fromMonth, payer.account, tariff)) {
     if (charged.month > lastPaid) break;
     payments.push(...settle(setting, payer, charged, before));

@@ -1,6 +1,5 @@
 import type { DuesMonth } from '@rollbook/client/dues/student-dues';
-import { isUsable } from '@rollbook/core/dues/charges';
-import { lastDayOf } from '@rollbook/core/time/days';
+import { monthOf } from '@rollbook/core/time/days';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { useClub } from '../club';
@@ -28,8 +27,7 @@ export function useMonthLines(month: DuesMonth): string[] {
     if (terms.plan.kind !== 'card' || card?.planId !== terms.plan.id) return null;
     const { classesLeft: left, expiresOn } = card;
     if (!expiresOn || left === 0) return t('balance.line.card', { count: classes, left });
-    const end = lastDayOf(month.month) < today ? lastDayOf(month.month) : today;
-    const key = isUsable(card, terms.plan.id, end) ? 'cardUntil' : 'cardExpired';
+    const key = expiresOn < today && monthOf(expiresOn) <= month.month ? 'cardExpired' : 'cardUntil';
     return t(`balance.line.${key}`, { count: classes, left, day: format.day(expiresOn) });
   }
 
