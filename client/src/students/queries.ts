@@ -55,7 +55,17 @@ export async function findStudentDetails(db: Reader, id: string): Promise<Studen
     const [start] = await startingEntries(db, id, programme.id);
     belts.push(startingBeltOf(programme.id, start, joinedOn));
   }
-  return { firstName, lastName, birthDate, contact, joinedOn, notes, belts, groupIds: await groupIdsOf(db, id) };
+  return {
+    firstName,
+    lastName,
+    birthDate,
+    contact,
+    joinedOn,
+    notes,
+    belts,
+    planId: null,
+    groupIds: await groupIdsOf(db, id),
+  };
 }
 
 const countVisits = async (db: Reader, studentId: string): Promise<number> =>

@@ -1,4 +1,4 @@
-import { type AnyObject, mixed, type ObjectSchema, object, type Schema } from 'yup';
+import { type AnyObject, type AnySchema, mixed, type ObjectSchema, object, type Schema } from 'yup';
 import type { NumberMarks } from '../money/amounts';
 import { amountField, amountOf } from '../payments/form';
 import { enrolments, feePlans, PLAN_KINDS, type PlanKind, pauses } from '../tables/fees';
@@ -23,7 +23,7 @@ export const readPrice = (typed: string | null, { currency, marks }: Pricing): n
   amountOf(typed ?? '', currency, marks);
 
 /** A field that the chosen kind hides is dropped, so that what was left in it cannot stop the save. */
-const onlyFor = <Field extends Schema>(kinds: readonly PlanKind[], field: Field): Field =>
+const onlyFor = <Field extends AnySchema>(kinds: readonly PlanKind[], field: Field): Field =>
   field.when('kind', ([kind], schema) => (kinds.includes(kind) ? schema : mixed().nullable().strip()));
 
 const PRICED_KINDS = PLAN_KINDS.filter((kind) => kind !== 'free');

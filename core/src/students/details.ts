@@ -1,7 +1,7 @@
-import { type InferType, object, string } from 'yup';
+import { type InferType, object } from 'yup';
 import { RuleError } from '../problems';
 import { startingBelt } from '../promotions/details';
-import { id, listOf } from '../tables/fields';
+import { id, listOf, optional } from '../tables/fields';
 import { students } from '../tables/people';
 import { type Day, yearOf } from '../time/days';
 import { foldText, fullName, type Named } from './names';
@@ -11,8 +11,8 @@ export const studentDetails = object({
   ...students.fields,
   groupIds: listOf(id()),
   belts: listOf(startingBelt),
-  /** The fee plan that a new student starts on. */
-  planId: string().nullable(),
+  /** The fee plan that a new student starts on. The editor of a present student leaves it empty. */
+  planId: optional(id()),
 }).omit(['status', 'leftOn', 'familyId']);
 export type StudentDetails = InferType<typeof studentDetails>;
 

@@ -50,7 +50,7 @@ function PickStudents({ plan }: { plan: PricedPlan }): ReactElement {
   const toolbar = (
     <FieldRow>
       <SearchBar label={t('common.search')} value={query} onChange={setQuery} />
-      <Select
+      <Select<string>
         value={among}
         onChange={setAmong}
         aria={{ 'aria-label': t('plans.picker.among'), 'aria-invalid': false }}
