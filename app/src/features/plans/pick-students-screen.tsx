@@ -62,6 +62,7 @@ function PickStudents({ plan }: { plan: PricedPlan }): ReactElement {
       />
     </FieldRow>
   );
+  const movers = students?.filter(({ id, planId }) => planId && picked.has(id)).length;
   const label = picked.size ? t('plans.picker.next', { count: picked.size }) : t('plans.picker.nobody');
   const footer = <Button label={label} disabled={picked.size === 0} onPress={() => setPlacing(true)} />;
   return (
@@ -100,6 +101,7 @@ function PickStudents({ plan }: { plan: PricedPlan }): ReactElement {
           title={t('plans.picker.placing', { count: picked.size })}
           studentIds={[...picked]}
           plans={[plan]}
+          warning={movers ? t('plans.picker.movers', { count: movers }) : undefined}
           onSaved={() => {
             setPlacing(false);
             goBack();

@@ -25,11 +25,12 @@ interface Props {
   plans: readonly PricedPlan[];
   /** What the form opens with. */
   present?: Spell;
+  warning?: string;
   onSaved(): void;
   onClose(): void;
 }
 
-export function PlacingDialog({ title, studentIds, plans, present, onSaved, onClose }: Props): ReactElement {
+export function PlacingDialog({ title, studentIds, plans, present, warning, onSaved, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { store, today } = useClub();
@@ -57,6 +58,7 @@ export function PlacingDialog({ title, studentIds, plans, present, onSaved, onCl
   });
   return (
     <FormDialog title={title} save={save} onClose={onClose}>
+      {warning && <Banner tone="caution" message={warning} />}
       <SelectField
         control={control}
         name="planId"

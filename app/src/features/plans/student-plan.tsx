@@ -89,7 +89,7 @@ export function StudentPlan({ studentId }: { studentId: string }): ReactNode {
   ];
   return (
     <>
-      <Section note={isArchived ? t('plans.student.archived') : undefined}>
+      <Section title={t('plans.plan')} note={isArchived ? t('plans.student.archived') : undefined}>
         {!first && (
           <ListRow icon={Ticket} title={t('plans.student.none')} trailing={<Button kind="quiet" {...place} />} />
         )}
