@@ -2,7 +2,7 @@ import type { Account, Paid } from '@rollbook/core/dues/account';
 import { type Ledger, ledgerOf } from '@rollbook/core/dues/ledger';
 import type { Tariff } from '@rollbook/core/dues/terms';
 import type { Student } from '@rollbook/core/tables/tables';
-import type { Day } from '@rollbook/core/time/days';
+import type { Day, Month } from '@rollbook/core/time/days';
 import { IN_LIST, list, type Reader } from '../store/reader';
 
 export const tariffOf = async (db: Reader): Promise<Tariff> => ({
@@ -21,19 +21,35 @@ function byStudent<Row extends { studentId: string }>(rows: readonly Row[]): (st
   return (studentId) => groups.get(studentId) ?? [];
 }
 
+/** One row a student costs far less to fetch than one a payment or a visit. */
+async function packedLists<Item>(db: Reader, sql: string, params: string[]): Promise<(studentId: string) => Item[]> {
+  const rows = await db.query<{ studentId: string; items: string }>(sql, params);
+  const lists = new Map(rows.map(({ studentId, items }) => [studentId, items]));
+  return (studentId) => JSON.parse(lists.get(studentId) ?? '[]');
+}
+
+type PaidValues = [string, number, string, Paid['category'], Day, Month | null, number, string | null];
+
+function toPaid([id, amountMinor, currency, category, paidOn, periodMonth, months, refundOf]: PaidValues): Paid {
+  return { id, amountMinor, currency, category, paidOn, periodMonth, months, refundOf };
+}
+
 // Years of history before a student's first plan cannot count, so these leave it unread.
 const paymentsSql = (chosen: string): string => `
-  SELECT id, studentId, amountMinor, currency, category, paidOn, periodMonth, months, refundOf
+  SELECT studentId, json_group_array(json_array(
+    id, amountMinor, currency, category, paidOn, periodMonth, months, refundOf)) AS items
   FROM (SELECT studentId, min(fromMonth) AS firstMonth FROM enrolments ${chosen} GROUP BY studentId)
   CROSS JOIN payments USING (studentId)
-  WHERE refundOf IS NOT NULL OR (category = 'fees' AND (months > 1 OR coalesce(periodMonth, paidOn) >= firstMonth))`;
+  WHERE refundOf IS NOT NULL OR (category = 'fees' AND (months > 1 OR coalesce(periodMonth, paidOn) >= firstMonth))
+  GROUP BY studentId`;
 
 const visitsSql = (chosen: string): string => `
-  SELECT studentId, substr(startsAt, 1, 10) AS day
+  SELECT studentId, json_group_array(substr(startsAt, 1, 10)) AS items
   FROM (SELECT studentId, min(fromMonth) AS firstMonth FROM enrolments
         JOIN feePlans ON feePlans.id = planId AND kind IN ('card', 'dropIn') ${chosen} GROUP BY studentId)
   CROSS JOIN attendance USING (studentId) CROSS JOIN sessions ON sessions.id = sessionId
-  WHERE status = 'held' AND kind = 'training' AND startsAt >= firstMonth`;
+  WHERE status = 'held' AND kind = 'training' AND startsAt >= firstMonth
+  GROUP BY studentId`;
 
 /** The accounts of those who have ever been on a plan: all of them, or those among `studentIds`. */
 export async function accountsOf(db: Reader, studentIds?: readonly string[]): Promise<Map<string, Account>> {
@@ -46,8 +62,8 @@ export async function accountsOf(db: Reader, studentIds?: readonly string[]): Pr
   const enrolments = byStudent(await db.rows('enrolments', chosen, params));
   const pauses = byStudent(await db.rows('pauses', chosen, params));
   const waivers = byStudent(await db.rows('waivers', chosen, params));
-  const payments = byStudent(await db.query<Paid & { studentId: string }>(paymentsSql(chosen), params));
-  const visits = byStudent(await db.query<{ studentId: string; day: Day }>(visitsSql(chosen), params));
+  const payments = await packedLists<PaidValues>(db, paymentsSql(chosen), params);
+  const visits = await packedLists<Day>(db, visitsSql(chosen), params);
   return new Map(
     students.map(({ id, status, leftOn }) => [
       id,
@@ -57,8 +73,8 @@ export async function accountsOf(db: Reader, studentIds?: readonly string[]): Pr
         enrolments: enrolments(id),
         pauses: pauses(id),
         waivedMonths: waivers(id).map(({ month }) => month),
-        payments: payments(id),
-        visits: visits(id).map(({ day }) => day),
+        payments: payments(id).map(toPaid),
+        visits: visits(id),
       },
     ]),
   );

@@ -13,6 +13,7 @@ import { Column, Row } from '../../ui/layout/stack';
 import { Segmented } from '../../ui/segmented';
 import { StudentLedger } from '../balance';
 import { useClubQuery } from '../club';
+import { StudentFamily } from '../families';
 import { StudentPayments } from '../payments';
 import { StudentPlan } from '../plans';
 import { PromotionList } from '../promotions';
@@ -81,8 +82,9 @@ export function StudentDetail({ id, back, onDeleted }: Props): ReactNode {
       {tab === 'attendance' && <StudentVisits key={student.id} studentId={student.id} />}
       {tab === 'payments' && (
         <Column key={student.id} gap="lg">
-          <StudentLedger studentId={student.id} />
           <StudentPlan studentId={student.id} />
+          <StudentLedger studentId={student.id} />
+          <StudentFamily studentId={student.id} />
           <StudentPayments studentId={student.id} />
         </Column>
       )}
