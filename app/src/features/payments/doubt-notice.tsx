@@ -22,17 +22,17 @@ export function DoubtNotice({ paymentId, onDelete }: { paymentId: string; onDele
   return (
     <Column gap="sm">
       <Banner tone="caution" message={t(`payments.doubts.${found.doubt}`)} />
+      <Row wrap>
+        <Button kind="danger" label={t('payments.doubts.deleteThis')} onPress={onDelete} />
+        {isDouble && <Button kind="secondary" label={t('payments.doubts.keepBoth')} onPress={keepBoth} />}
+      </Row>
       {isDouble && (
-        <Section>
+        <Section title={t('payments.doubts.other', { count: found.twins.length })}>
           {found.twins.map((twin) => (
             <PaymentRow key={twin.id} payment={{ ...twin, doubt: null }} payer={twin.payer} />
           ))}
         </Section>
       )}
-      <Row wrap>
-        <Button kind="danger" label={t('payments.doubts.deleteThis')} onPress={onDelete} />
-        {isDouble && <Button kind="secondary" label={t('payments.doubts.keepBoth')} onPress={keepBoth} />}
-      </Row>
     </Column>
   );
 }

@@ -52,7 +52,7 @@ export function PaymentEditor({ form, currency, payers, children, onSave, ...hea
       <MethodField control={control} name="method" label={t('payments.editor.method')} />
       <SelectField control={control} name="category" label={t('payments.editor.category')} options={categories} />
       {category === 'fees' && (
-        <FieldRow>
+        <>
           <MonthField
             control={control}
             name="periodMonth"
@@ -61,7 +61,7 @@ export function PaymentEditor({ form, currency, payers, children, onSave, ...hea
             near={monthOf(today)}
           />
           {periodMonth && <NumberField control={control} name="months" label={t('payments.editor.months')} />}
-        </FieldRow>
+        </>
       )}
       <TextField control={control} name="note" label={t('payments.editor.note')} optional multiline />
     </FormScreen>
