@@ -25,6 +25,9 @@ const LISTED_IF: Partial<Record<DeletedKind, string>> = {
   students: `id NOT IN (${MERGED_IDS})`,
   attendance: NOT_MOVED_BY_MERGE,
   studentGroups: NOT_MOVED_BY_MERGE,
+  enrolments: NOT_MOVED_BY_MERGE,
+  waivers: NOT_MOVED_BY_MERGE,
+  families: 'id NOT IN (SELECT id FROM erasures)',
   series: `NOT EXISTS (
       SELECT 1 FROM series WHERE lineageId = graves.row ->> 'lineageId'
         AND (endDate IS NULL OR endDate >= graves.row ->> 'startDate'))

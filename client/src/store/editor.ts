@@ -1,5 +1,5 @@
 import { RuleError } from '@rollbook/core/problems';
-import { detailsIn, PERSONAL_TABLES, studentFieldOf } from '@rollbook/core/students/erasure';
+import { detailsIn, PERSONAL_TABLES, subjectFieldOf } from '@rollbook/core/students/erasure';
 import type { Role } from '@rollbook/core/tables/club';
 import { parseRow } from '@rollbook/core/tables/rows';
 import type { WriteContext } from '@rollbook/core/tables/table';
@@ -98,7 +98,7 @@ export class Editor extends Transaction {
   private async requireNoErasedDetails(table: TableName, rows: readonly AnyRow[]): Promise<void> {
     if (!PERSONAL_TABLES.includes(table)) return;
     const erased = new Set<unknown>((await this.rows('erasures')).map(({ id }) => id));
-    const [field] = rows.flatMap((row) => (erased.has(row[studentFieldOf(table)]) ? detailsIn(table, row) : []));
+    const [field] = rows.flatMap((row) => (erased.has(row[subjectFieldOf(table)]) ? detailsIn(table, row) : []));
     if (field) throw new RuleError('detailsErased', field);
   }
 

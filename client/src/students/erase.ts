@@ -1,4 +1,5 @@
-import { detailsIn, PERSONAL_TABLES, studentFieldOf, withoutDetails } from '@rollbook/core/students/erasure';
+import { detailsIn, PERSONAL_TABLES, subjectFieldOf, withoutDetails } from '@rollbook/core/students/erasure';
+import type { PullAnswer } from '@rollbook/core/sync/wire';
 import { type TableName, tableOf } from '@rollbook/core/tables/tables';
 import type { ClubStore } from '../store/club-store';
 import type { Editor } from '../store/editor';
@@ -6,7 +7,7 @@ import type { Entry } from '../store/entry';
 import { IN_LIST, list, type Reader } from '../store/reader';
 import type { Transaction } from '../store/transaction';
 import { listNotices } from '../sync/notices';
-import { withMergedIds } from './merged';
+import { NOT_MERGED, withMergedIds } from './merged';
 
 export const isErased = async (db: Reader, studentId: string): Promise<boolean> =>
   !!(await db.find('erasures', studentId));
@@ -14,28 +15,49 @@ export const isErased = async (db: Reader, studentId: string): Promise<boolean> 
 /** Their marks, payments and belts stay, under no name. There is no Undo, since nothing is kept to undo it with. */
 export const eraseStudent = (store: ClubStore, id: string): Promise<void> =>
   store.write(async (db) => {
-    await db.update('students', { id, status: 'archived' });
+    if ((await db.get('students', id)).status === 'active')
+      await db.update('students', { id, status: 'archived', leftOn: await db.today() });
     await erase(db, await withMergedIds(db, id));
   });
 
+/** A family that has no other member is erased with them, and goes. */
 export async function erase(db: Editor, studentIds: readonly string[]): Promise<void> {
+  const families = await db.query<{ id: string }>(
+    `SELECT familyId AS id FROM students WHERE familyId IS NOT NULL AND id ${IN_LIST}
+     EXCEPT SELECT familyId FROM students WHERE ${NOT_MERGED} AND NOT id ${IN_LIST}`,
+    [list(studentIds), list(studentIds)],
+  );
+  const familyIds = families.map(({ id }) => id);
+  const ids = [...studentIds, ...familyIds];
   await db.createAll(
     'erasures',
-    studentIds.map((id) => ({ id })),
+    ids.map((id) => ({ id })),
   );
-  await forgetDetails(db, studentIds);
+  await forgetDetails(db, ids);
+  await db.remove('families', familyIds);
+}
+
+/** Those who are erased and whom a pulled page names. It may have left the server before this device's erasure. */
+export async function erasedIn(db: Reader, { changes }: PullAnswer): Promise<string[]> {
+  const erased = await db.query<{ id: string }>('SELECT id FROM erasures');
+  if (erased.length === 0) return [];
+  const named = new Set([
+    ...(changes.erasures?.updated.map(({ id }) => id) ?? []),
+    ...PERSONAL_TABLES.flatMap((table) => changes[table]?.updated.map((row) => row[subjectFieldOf(table)]) ?? []),
+  ]);
+  return erased.map(({ id }) => id).filter((id) => named.has(id));
 }
 
 /** Clears every copy on this device: rows, unsent edits, deleted rows and notices. The server clears its own. */
-export async function forgetDetails(tx: Transaction, studentIds: readonly string[]): Promise<void> {
-  if (studentIds.length === 0) return;
-  const students = list(studentIds);
+export async function forgetDetails(tx: Transaction, erasedIds: readonly string[]): Promise<void> {
+  if (erasedIds.length === 0) return;
+  const erased = list(erasedIds);
   for (const table of PERSONAL_TABLES) {
-    const field = studentFieldOf(table);
+    const field = subjectFieldOf(table);
     const found = await tx.query<{ id: string }>(
       `SELECT id FROM ${table} WHERE ${field} ${IN_LIST}
        UNION SELECT id FROM graves WHERE tableName = ? AND row ->> '${field}' ${IN_LIST}`,
-      [students, table, students],
+      [erased, table, erased],
     );
     const entries = await tx.entries(
       table,
@@ -45,7 +67,7 @@ export async function forgetDetails(tx: Transaction, studentIds: readonly string
   }
   for (const { id, ...notice } of await listNotices(tx)) {
     const { table, row } = notice;
-    if (!studentIds.includes(row[studentFieldOf(table)] as string) || detailsIn(table, row).length === 0) continue;
+    if (!erasedIds.includes(row[subjectFieldOf(table)] as string) || detailsIn(table, row).length === 0) continue;
     if (table === 'students') await tx.query('DELETE FROM notices WHERE id = ?', [id]);
     else {
       const cleared = JSON.stringify({ ...notice, row: withoutDetails(table, row) });

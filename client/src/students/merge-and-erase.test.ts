@@ -1,7 +1,14 @@
+import { PERSONAL_TABLES } from '@rollbook/core/students/erasure';
 import { ALL_TIME } from '@rollbook/core/time/days';
 import { DATABASES, startTestServer } from '@rollbook/server/testing/test-server';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { markStudent } from '../attendance/actions';
+import { listDeleted } from '../deleted/queries';
+import { waiveMonth } from '../dues/waivers';
+import { editFamily, startFamily } from '../families/actions';
+import { putOnPlan } from '../plans/enrolments';
+import { pauseFees } from '../plans/pauses';
+import { addPlan } from '../plans/plans';
 import { attendanceByDay, incomeByDay } from '../reports/queries';
 import { startTestClub } from '../testing/test-club';
 import { deleteStudent, editStudent } from './actions';
@@ -104,7 +111,7 @@ describe.each(DATABASES)('on %s', (database) => {
         const tables = await device.store.read((db) => db.query("SELECT name FROM sqlite_master WHERE type = 'table'"));
         for (const { name } of tables) stored.push(await device.store.read((db) => db.query(`SELECT * FROM ${name}`)));
       }
-      for (const table of ['students', 'payments']) stored.push(await server.db(table).where({ clubId: a.clubId }));
+      for (const table of PERSONAL_TABLES) stored.push(await server.db(table).where({ clubId: a.clubId }));
       expect(JSON.stringify(stored)).toContain('***');
       expect(JSON.stringify(stored)).not.toMatch(/Marah|secret/);
     }
@@ -135,6 +142,45 @@ describe.each(DATABASES)('on %s', (database) => {
       await restore();
       await sync(b);
       await expectNoTrace();
+    });
+
+    bothOrders('takes reasons, and the payer of a family with nobody else, with %s first', async (first) => {
+      const { id: planId } = await addPlan(a.store, { name: 'Adults', kind: 'recurring', amountMinor: 5000 });
+      await putOnPlan(a.store, [twin.id], { planId, amountMinor: 100, reason: 'secret hardship' });
+      await pauseFees(a.store, twin.id, { fromMonth: '2027-04', reason: 'secret illness' });
+      const family = await startFamily(a.store, { payerName: 'A secret parent', contact: 'secret' }, [twin.id]);
+      await sync(a, b);
+      await waiveMonth(b.store, twin.id, '2027-03', 'secret favour');
+      await editFamily(b.store, family, { payerName: 'A secret uncle', contact: 'secret number' });
+      await eraseStudent(a.store, twin.id);
+      await sync(club[first]);
+      await expectNoTrace();
+      expect(await b.find('students', twin.id)).toMatchObject({ leftOn: '2027-03-15' });
+      expect(await b.store.read(listDeleted)).toEqual([]);
+    });
+
+    test('leaves the payer to a sibling', async () => {
+      const family = await startFamily(a.store, { payerName: 'Rita', contact: '0151' }, [twin.id, mara.id]);
+      await eraseStudent(a.store, twin.id);
+      for (const device of await club.everywhere()) expect(await device.all('families')).toMatchObject([family]);
+    });
+
+    test('beats a page that was already on its way, so that a merge can still be followed', async () => {
+      await editStudent(b.store, twin, { notes: 'secret allergy' });
+      await mergeStudents(b.store, twin.id, mara.id);
+      await sync(b);
+      await pay(a, twin, 300);
+      a.meddle('pull', async (send) => {
+        const answer = await send();
+        await eraseStudent(a.store, twin.id);
+        return answer;
+      });
+      a.meddle('push', async (send) => {
+        expect(await a.find('students', twin.id)).toMatchObject({ firstName: '***', notes: null });
+        return send();
+      });
+      await sync(a);
+      await expectEverywhere({ Mara: { attended: [0, 1, 2], paid: [100, 200, 300] } });
     });
 
     test('refuses new details, where the server would drop them unseen', async () => {

@@ -7,6 +7,7 @@ import type { Editor } from '../store/editor';
 import { IN_LIST, list, type Reader } from '../store/reader';
 import type { Undo } from '../store/undo';
 import { erase, isErased } from './erase';
+import { mergePlans } from './merge-plans';
 
 const HISTORY = linksTo('students', 'takesAlong').filter(({ child }) => child !== 'merges');
 const HAS_HISTORY = HISTORY.map(
@@ -22,7 +23,10 @@ export const mergeStudents = (store: ClubStore, duplicateId: string, keptId: str
       if (await isErased(db, id)) throw new RuleError('detailsErased');
     }
     await db.create('merges', { id: mergeId(duplicateId), studentId: duplicateId, intoId: keptId });
-    await db.update('students', { id: keptId, ...mergedDetails(kept, duplicate) });
+    await mergePlans(db, duplicate, kept);
+    // A family that was dissolved on another device is none.
+    const familyId = (await db.find('families', kept.familyId ?? ''))?.id ?? null;
+    await db.update('students', { id: keptId, ...mergedDetails({ ...kept, familyId }, duplicate) });
     await moveHistory(db, duplicateId, keptId);
   });
 
@@ -98,7 +102,8 @@ export async function followMerges(store: ClubStore): Promise<void> {
 async function callOff(db: Editor, { id, studentId, mergedAt }: Row<'merges'>): Promise<void> {
   await db.remove('merges', [id]);
   const [student] = await db.entries('students', [studentId]);
-  if (student?.pending) await db.update('students', { id: studentId, status: 'active' });
+  // One with a day of leaving was archived before the merge.
+  if (student?.pending && !student.row?.leftOn) await db.update('students', { id: studentId, status: 'active' });
   for (const { child, field } of HISTORY) {
     const removed = await db.query<{ id: string }>(
       `SELECT id FROM graves WHERE tableName = ? AND row ->> '${field}' = ? AND stamp IS NULL AND removedAt >= ?`,

@@ -2,7 +2,7 @@ import type { PullAnswer } from '@rollbook/core/sync/wire';
 import { DELETION_ORDER, TABLE_NAMES } from '@rollbook/core/tables/tables';
 import { deriveOccurrences } from '../series/derive';
 import type { Transaction } from '../store/transaction';
-import { forgetDetails } from '../students/erase';
+import { erasedIn, forgetDetails } from '../students/erase';
 import { applyPulledDeletions } from './deletions';
 import { storePackedRows } from './download';
 import { callSync, type Link } from './link';
@@ -40,7 +40,7 @@ async function applyPage(tx: Transaction, page: PullAnswer): Promise<void> {
   for (const table of DELETION_ORDER) {
     await applyPulledDeletions(tx, table, new Map(Object.entries(page.deletionStamps[table] ?? {})));
   }
-  await forgetDetails(tx, page.changes.erasures?.updated.map(({ id }) => id) ?? []);
+  await forgetDetails(tx, await erasedIn(tx, page));
   if (!page.hasMore) await deriveOccurrences(tx);
   await changeSyncState(tx, {
     cursor: page.timestamp,

@@ -19,7 +19,10 @@ export interface Terms {
   reason: string | null;
 }
 
-function standingIn<Dated extends { fromMonth: Month }>(month: Month, rows: readonly Dated[]): Dated | undefined {
+export function standingIn<Dated extends { fromMonth: Month }>(
+  month: Month,
+  rows: readonly Dated[],
+): Dated | undefined {
   let standing: Dated | undefined;
   for (const row of rows) {
     if (row.fromMonth <= month && (!standing || row.fromMonth > standing.fromMonth)) standing = row;

@@ -7,6 +7,13 @@ function both(kept: string | null, other: string | null, separator: string, long
   return joined.length <= longest ? joined : kept;
 }
 
+/** They have left only if both records say so, and then on the later day. Where one has no day, the newer record counts. */
+function presence(kept: Student, other: Student): Pick<Student, 'status' | 'leftOn'> {
+  if (kept.status === 'active' || other.status === 'active') return { status: 'active', leftOn: null };
+  const isOtherLater = kept.leftOn && other.leftOn ? other.leftOn > kept.leftOn : other.joinedOn > kept.joinedOn;
+  return { status: 'archived', leftOn: (isOtherLater ? other : kept).leftOn };
+}
+
 /** What two records of one person become: the kept one's details, with its gaps filled from the other. */
 export const mergedDetails = (kept: Student, other: Student): Partial<Student> => ({
   lastName: kept.lastName ?? other.lastName,
@@ -14,7 +21,8 @@ export const mergedDetails = (kept: Student, other: Student): Partial<Student> =
   contact: both(kept.contact, other.contact, ', ', LENGTHS.line),
   notes: both(kept.notes, other.notes, '\n\n', LENGTHS.notes),
   joinedOn: [kept.joinedOn, other.joinedOn].sort()[0],
-  status: other.status === 'active' ? 'active' : kept.status,
+  familyId: kept.familyId ?? other.familyId,
+  ...presence(kept, other),
 });
 
 /** Follows merges to the student who stands for this one now. Null if they lead in a circle. */

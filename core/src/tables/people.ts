@@ -4,7 +4,10 @@ import { choice, day, flag, id, integer, LENGTHS, listOf, moment, optional, text
 import { belongsTo, table } from './table';
 
 /** Students who share a payer, and the way to reach that person. */
-export const families = table({ payerName: text(LENGTHS.visitorName), contact: optional(text(LENGTHS.line)) });
+export const families = table(
+  { payerName: text(LENGTHS.visitorName), contact: optional(text(LENGTHS.line)) },
+  { erasedTo: { payerName: '***', contact: null } },
+);
 
 export const students = table(
   {
@@ -26,7 +29,7 @@ export const students = table(
   },
 );
 
-/** Its id is the student's. It outlives their deletion, so that no Restore or old device brings the details back. */
+/** Its id is a student's or a family's. It outlives their deletion, so that no Restore or old device brings the details back. */
 export const erasures = table(
   { erasedAt: moment() },
   { addOnly: true, permanent: true, defaults: ({ now }) => ({ erasedAt: now }) },

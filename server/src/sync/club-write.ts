@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PERSONAL_TABLES, studentFieldOf, withoutDetails } from '@rollbook/core/students/erasure';
+import { PERSONAL_TABLES, subjectFieldOf, withoutDetails } from '@rollbook/core/students/erasure';
 import { type StampedRow, stampCreation, stampEdit } from '@rollbook/core/sync/stamps';
 import { toColumns } from '@rollbook/core/tables/columns';
 import type { AnyRow, Row, TableName } from '@rollbook/core/tables/tables';
@@ -187,14 +187,13 @@ export class ClubWrite {
   /** Every write passes through here, so an erasure beats any edit, Restore or offer that follows it. */
   private async withoutErasedDetails(table: TableName, rows: readonly StampedRow[]): Promise<readonly StampedRow[]> {
     if (!PERSONAL_TABLES.includes(table)) return rows;
-    const studentOf = (row: AnyRow): string => (row[studentFieldOf(table)] as string | null) ?? '';
-    const erased = await this.find('erasures', [...new Set(rows.map(studentOf))]);
-    return rows.map((row) => (erased.has(studentOf(row)) ? withoutDetails(table, row) : row));
+    const subjectOf = (row: AnyRow): string => (row[subjectFieldOf(table)] as string | null) ?? '';
+    const erased = await this.find('erasures', [...new Set(rows.map(subjectOf))]);
+    return rows.map((row) => (erased.has(subjectOf(row)) ? withoutDetails(table, row) : row));
   }
 
-  private async erase(studentIds: readonly string[]): Promise<void> {
-    for (const table of PERSONAL_TABLES)
-      await this.put(table, await this.findBy(table, studentFieldOf(table), studentIds));
+  private async erase(ids: readonly string[]): Promise<void> {
+    for (const table of PERSONAL_TABLES) await this.put(table, await this.findBy(table, subjectFieldOf(table), ids));
   }
 
   private take(stamp: number): number {
