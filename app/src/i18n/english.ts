@@ -3,6 +3,7 @@ import attendance from './en/attendance.json';
 import backup from './en/backup.json';
 import balance from './en/balance.json';
 import belts from './en/belts.json';
+import books from './en/books.json';
 import calendar from './en/calendar.json';
 import charts from './en/charts.json';
 import club from './en/club.json';
@@ -12,6 +13,7 @@ import deleted from './en/deleted.json';
 import documents from './en/documents.json';
 import dues from './en/dues.json';
 import exporting from './en/exporting.json';
+import families from './en/families.json';
 import files from './en/files.json';
 import groups from './en/groups.json';
 import identity from './en/identity.json';
@@ -35,6 +37,8 @@ import students from './en/students.json';
 import sync from './en/sync.json';
 
 const subjects = {
+  books,
+  families,
   balance,
   plans,
   contact,

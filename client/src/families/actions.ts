@@ -3,6 +3,7 @@ import { splitPayment } from '@rollbook/core/families/split';
 import { RuleError } from '@rollbook/core/problems';
 import { changedFields, pickFields } from '@rollbook/core/tables/rows';
 import type { Family, Payment } from '@rollbook/core/tables/tables';
+import { acceptOwnRepeats } from '../payments/doubts';
 import type { ClubStore } from '../store/club-store';
 import type { Editor } from '../store/editor';
 import { IN_LIST, list } from '../store/reader';
@@ -71,8 +72,12 @@ export const recordFamilyPayment = (
     const members = await membersOf(db, (await db.get('families', familyId)).id);
     const sharing = members.filter(({ id }) => studentIds?.includes(id) ?? true);
     const shared = { ...details, paidOn: details.paidOn ?? today, splitId: db.context.newId() };
-    await db.createAll(
+    const parts = await db.createAll(
       'payments',
       splitPayment(amountMinor, sharing, today).map((part) => ({ ...shared, ...part })),
+    );
+    await acceptOwnRepeats(
+      db,
+      parts.map(({ id }) => id),
     );
   });

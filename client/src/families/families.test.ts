@@ -1,10 +1,11 @@
 import { splitPayment } from '@rollbook/core/families/split';
+import { enrolmentId } from '@rollbook/core/ids';
 import { addMonths } from '@rollbook/core/time/days';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { testStore } from '../testing/test-store';
 import { joinFamily, leaveFamily, recordFamilyPayment, startFamily } from './actions';
-import { familyOfStudent, membersOf, possibleRelatives } from './queries';
+import { familyTies, membersOf, possibleRelatives } from './queries';
 
 const TODAY = '2027-03-15';
 const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
@@ -18,7 +19,13 @@ async function familyOf(children) {
     const made = [];
     for (const [index, [fromMonth, amountMinor]] of children.entries()) {
       const { id } = await db.create('students', { firstName: `Child ${index}`, joinedOn: '2026-01-01' });
-      await db.create('enrolments', { studentId: id, planId: plan.id, fromMonth, amountMinor });
+      await db.create('enrolments', {
+        id: enrolmentId(id, fromMonth),
+        studentId: id,
+        planId: plan.id,
+        fromMonth,
+        amountMinor,
+      });
       made.push(id);
     }
     return made;
@@ -85,7 +92,7 @@ test('a family goes with its last member, and Undo brings both back', async () =
   expect(await rowsOf(store, 'families')).toEqual([]);
   await expect(joinFamily(store, ids[0], familyId)).rejects.toMatchObject({ problem: 'gone' });
   await undo();
-  expect(await store.read((db) => familyOfStudent(db, ids[1]))).toMatchObject({ payerName: 'Maria Silva' });
+  expect(await store.read((db) => familyTies(db, ids[1]))).toMatchObject({ family: { payerName: 'Maria Silva' } });
 });
 
 test('students with the same contact are suggested first, then those with the same last name', async () => {

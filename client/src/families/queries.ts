@@ -3,7 +3,7 @@ import type { Member } from '@rollbook/core/families/split';
 import { fullName, sortByName } from '@rollbook/core/students/names';
 import type { PaymentMethod } from '@rollbook/core/tables/payments';
 import type { Family, Student } from '@rollbook/core/tables/tables';
-import { ledgersOf } from '../dues/accounts';
+import { hasFeePlans, ledgersOf } from '../dues/accounts';
 import type { Reader } from '../store/reader';
 import { NOT_MERGED } from '../students/merged';
 
@@ -13,6 +13,12 @@ export interface FamilyAccount extends Family {
   members: NamedMember[];
   /** How any of its members last paid. */
   lastMethod: PaymentMethod;
+}
+
+interface FamilyTies {
+  student: Student;
+  family: Family | null;
+  otherNames: string[];
 }
 
 /** Another student, with whom one could share a payer. */
@@ -51,13 +57,16 @@ export async function familyAccount(db: Reader, familyId: string): Promise<Famil
   return { ...family, members: await membersOf(db, familyId), lastMethod: lastMethod ?? 'cash' };
 }
 
-/** A student whose family was dissolved on another device has none. */
-export async function familyOfStudent(db: Reader, studentId: string): Promise<FamilyAccount | null> {
-  const familyId = (await db.find('students', studentId))?.familyId;
-  return familyId ? familyAccount(db, familyId) : null;
+/** Null in a club without fee plans. A student whose family was dissolved on another device has none. */
+export async function familyTies(db: Reader, studentId: string): Promise<FamilyTies | null> {
+  const student = await db.find('students', studentId);
+  if (!student || !(await hasFeePlans(db)) || (await db.find('erasures', studentId))) return null;
+  const family = student.familyId ? await db.find('families', student.familyId) : null;
+  const members = family ? await studentsOfFamily(db, family.id) : [];
+  return { student, family, otherNames: members.filter(({ id }) => id !== studentId).map(fullName) };
 }
 
-/** The other active students: first those with the same contact, then those with the same last name. */
+/** The active students outside this one's family: first those with the same contact, then those with the same last name. */
 export async function possibleRelatives(db: Reader, studentId: string, locale?: string): Promise<Relative[]> {
   const student = await db.find('students', studentId);
   if (!student) return [];
@@ -65,8 +74,8 @@ export async function possibleRelatives(db: Reader, studentId: string, locale?: 
   const families = new Map((await db.rows('families')).map((family) => [family.id, family]));
   const others = await db.query<Pick<Student, 'id' | 'firstName' | 'lastName' | 'contact' | 'familyId'>>(
     `SELECT id, firstName, lastName, contact, familyId FROM students
-     WHERE status = 'active' AND id != ? AND id NOT IN (SELECT id FROM erasures)`,
-    [studentId],
+     WHERE status = 'active' AND id != ? AND coalesce(familyId, '') IS NOT ? AND id NOT IN (SELECT id FROM erasures)`,
+    [studentId, families.has(student.familyId ?? '') ? student.familyId : null],
   );
   const relatives = sortByName(others, locale).map((other) => ({
     id: other.id,

@@ -15,10 +15,13 @@ export const facts = (items: readonly Labelled[]): Markup => html`<dl>${definiti
 
 export const figures = (items: readonly Labelled[]): Markup => html`<dl class="figures">${definitions(items)}</dl>`;
 
-export const section = (title: string, content: Content): Markup =>
+export const section = (title: Content, content: Content): Markup =>
   html`<section><h2>${title}</h2>${content}</section>`;
 
 export const beside = (sections: readonly Content[]): Markup => html`<div class="beside">${sections}</div>`;
+
+/** For a table of many figures. It is kept on one page, and wraps a figure sooner than cut it off. */
+export const dense = (content: Content): Markup => html`<div class="dense">${content}</div>`;
 
 export const note = (text: string): Markup => html`<p class="note">${text}</p>`;
 

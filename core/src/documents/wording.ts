@@ -4,7 +4,7 @@ import type { Paper } from './paper';
 
 export interface DocumentFormat {
   locale: string;
-  day(day: Day, style: 'short' | 'long' | 'full'): string;
+  day(day: Day, style: 'short' | 'medium' | 'long' | 'full'): string;
   month(month: Month): string;
   span(span: Span): string;
   number(value: number): string;

@@ -1,5 +1,7 @@
 import { type Ledger, unpaidOf } from '../dues/ledger';
+import { nextPaymentOf } from '../dues/next-payment';
 import { RuleError } from '../problems';
+import { MOST_MONTHS_COVERED } from '../tables/payments';
 import type { Payment } from '../tables/tables';
 import { addMonths, type Day, type Month, monthOf } from '../time/days';
 
@@ -13,7 +15,6 @@ export interface Member {
 /** One member's part of a family's payment. */
 export type Part = { studentId: string } & Pick<Payment, 'amountMinor' | 'periodMonth' | 'months'>;
 
-const MOST_MONTHS_NAMED = 12;
 const sum = (amounts: readonly number[]): number => amounts.reduce((total, amount) => total + amount, 0);
 const unpaidMonths = ({ ledger }: Member): Ledger['months'] =>
   ledger?.months.filter((month) => unpaidOf(month) > 0) ?? [];
@@ -48,7 +49,7 @@ function monthsCovered(member: Member, amountMinor: number): Pick<Part, 'periodM
   if (!periodMonth) return { periodMonth: null, months: 1 };
   let left = amountMinor;
   let months = 0;
-  for (const month of unpaid.slice(0, MOST_MONTHS_NAMED)) {
+  for (const month of unpaid.slice(0, MOST_MONTHS_COVERED)) {
     if (left <= 0 || month.month !== addMonths(periodMonth, months)) break;
     left -= unpaidOf(month);
     months++;
@@ -81,16 +82,10 @@ export function splitPayment(amountMinor: number, members: readonly Member[], to
 export const owedBy = (members: readonly Member[]): number => sum(members.map(({ ledger }) => ledger?.owedMinor ?? 0));
 
 /** What the family most likely pays: its debts, or with none the fees that fall due next. */
-export function likelyAmount(members: readonly Member[]): number {
-  const next = members.flatMap((member) =>
-    unpaidMonths(member)
-      .slice(0, 1)
-      .map((month) => ({ member, month })),
-  );
-  const soonest = next.map(({ month }) => month.month).sort()[0];
-  const coming = next.filter(({ month }) => month.month === soonest);
+export function likelyAmount(members: readonly Member[], today: Day): number {
+  const next = members.flatMap(({ ledger }) => (ledger && nextPaymentOf(ledger, today)) ?? []);
+  const soonest = next.map(({ periodMonth }) => periodMonth).sort()[0];
   return (
-    owedBy(members) ||
-    sum(coming.map(({ member, month }) => Math.max(0, unpaidOf(month) - (member.ledger?.creditMinor ?? 0))))
+    owedBy(members) || sum(next.map(({ periodMonth, amountMinor }) => (periodMonth === soonest ? amountMinor : 0)))
   );
 }

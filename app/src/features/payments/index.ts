@@ -1,6 +1,8 @@
 export { DoubtfulPayments } from './doubtful-payments';
 export { EditPaymentScreen } from './edit-payment-screen';
+export { MethodField } from './method-field';
 export { NewPaymentScreen } from './new-payment-screen';
 export { NewRefundScreen } from './new-refund-screen';
 export { PaymentsScreen } from './payments-screen';
 export { StudentPayments } from './student-payments';
+export { useSaveAndLeave } from './use-save-and-leave';

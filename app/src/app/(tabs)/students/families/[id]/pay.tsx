@@ -1,0 +1,1 @@
+export { FamilyPaymentScreen as default } from '../../../../../features/families';

@@ -1,0 +1,3 @@
+export { FamilyPaymentScreen } from './family-payment-screen';
+export { FamilyScreen } from './family-screen';
+export { StudentFamily } from './student-family';
