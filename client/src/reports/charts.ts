@@ -1,11 +1,19 @@
 import { type Money, totalsByCurrency } from '@rollbook/core/money/totals';
 import { type AttendanceSum, sumAttendance } from '@rollbook/core/reports/attendance';
+import type { Takings } from '@rollbook/core/reports/income';
 import { type Grain, type ReportRange, type Span, spansOf, sumBySpan } from '@rollbook/core/reports/spans';
 import { fullName, sortByName } from '@rollbook/core/students/names';
 import type { Student } from '@rollbook/core/tables/tables';
 import type { Period } from '@rollbook/core/time/days';
 import type { Reader } from '../store/reader';
-import { attendanceByDay, countDifferentPeople, incomeByDay, recordedPeriod, visitsByStudent } from './queries';
+import {
+  attendanceByDay,
+  countDifferentPeople,
+  incomeByDay,
+  recordedPeriod,
+  takingsIn,
+  visitsByStudent,
+} from './queries';
 
 export interface OverTime<Sum> {
   grain: Grain;
@@ -13,7 +21,7 @@ export interface OverTime<Sum> {
   total: Sum;
 }
 
-export type Income = OverTime<Pick<Money, 'amountMinor'>> & Pick<Money, 'currency'>;
+export type Income = OverTime<Pick<Money, 'amountMinor'>> & Pick<Money, 'currency'> & { takings: Takings[] };
 
 export interface StudentTrainings {
   id: string;
@@ -48,6 +56,7 @@ export async function attendanceOverTime(db: Reader, range: ReportRange): Promis
 export async function incomeOverTime(db: Reader, range: ReportRange): Promise<Income[]> {
   const days = await incomeByDay(db, range.period);
   const spans = spansOf(range, await recordedPeriod(db));
+  const takings = await takingsIn(db, range.period);
   const totals = days.length > 0 ? totalsByCurrency(days) : [{ currency: (await db.club()).currency, amountMinor: 0 }];
   return totals.map(({ currency, amountMinor }) => ({
     currency,
@@ -58,6 +67,7 @@ export async function incomeOverTime(db: Reader, range: ReportRange): Promise<In
       (paid) => ({ amountMinor: totalsByCurrency(paid)[0]?.amountMinor ?? 0 }),
     ),
     total: { amountMinor },
+    takings: takings.filter((part) => part.currency === currency),
   }));
 }
 

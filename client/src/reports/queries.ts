@@ -1,5 +1,6 @@
 import type { Money } from '@rollbook/core/money/totals';
 import type { DayAttendance } from '@rollbook/core/reports/attendance';
+import type { Takings } from '@rollbook/core/reports/income';
 import { foldText } from '@rollbook/core/students/names';
 import type { SessionKind } from '@rollbook/core/tables/sessions';
 import { clockRange, type Day, type Period } from '@rollbook/core/time/days';
@@ -77,5 +78,14 @@ export const incomeByDay = (db: Reader, { from, to }: Period): Promise<(Money & 
   db.query(
     `SELECT paidOn AS day, currency, sum(amountMinor) AS amountMinor FROM payments
      WHERE paidOn BETWEEN ? AND ? GROUP BY paidOn, currency ORDER BY paidOn, currency`,
+    [from, to],
+  );
+
+/** By the day paid, so a refund counts in its own month and not in its payment's. */
+export const takingsIn = (db: Reader, { from, to }: Period): Promise<Takings[]> =>
+  db.query(
+    `SELECT substr(paidOn, 1, 7) AS month, currency, method, category,
+       sum(max(amountMinor, 0)) AS receivedMinor, sum(min(amountMinor, 0)) AS refundedMinor
+     FROM payments WHERE paidOn BETWEEN ? AND ? GROUP BY 1, 2, 3, 4`,
     [from, to],
   );

@@ -34,7 +34,7 @@ type MonthlyWording = Wording<
   | PageWord
   | `documents.${'name' | 'students' | 'visitors' | 'total'}`
   | `documents.monthly.${'kind' | 'fileName' | 'held' | 'sessions' | 'visits' | 'people' | 'income' | 'attendance'}`
-  | `documents.monthly.${'payments' | 'payment' | 'paid' | 'archived' | 'noStudents' | 'method'}`
+  | `documents.monthly.${'payments' | 'payment' | 'refund' | 'refunded' | 'paid' | 'archived' | 'noStudents' | 'method'}`
   | 'payments.editor.method'
   | `payments.methods.${PaymentMethod}`
   | 'sessions.fields.kind'
@@ -42,6 +42,8 @@ type MonthlyWording = Wording<
 >;
 
 const paymentsOf = (people: readonly PersonsMonth[]): MonthPayment[] => people.flatMap(({ payments }) => payments);
+
+const isRefund = ({ amountMinor }: MonthPayment): boolean => amountMinor < 0;
 
 function kindsTable({ attendance }: MonthlyReport, { t, format }: MonthlyWording): Content {
   const counted = (heading: string, count: 'sessions' | 'participants'): Column<SessionKind> => ({
@@ -62,6 +64,7 @@ function kindsTable({ attendance }: MonthlyReport, { t, format }: MonthlyWording
 
 function methodsTable(payments: readonly MonthPayment[], { t, format }: MonthlyWording): Content {
   const by = (method: PaymentMethod): MonthPayment[] => payments.filter((payment) => payment.method === method);
+  const countOf = (some: readonly MonthPayment[]): string => format.number(some.filter((one) => !isRefund(one)).length);
   return table<PaymentMethod>(
     [
       {
@@ -72,8 +75,8 @@ function methodsTable(payments: readonly MonthPayment[], { t, format }: MonthlyW
       {
         heading: t('documents.monthly.payments'),
         isFigure: true,
-        cell: (method) => format.number(by(method).length),
-        total: format.number(payments.length),
+        cell: (method) => countOf(by(method)),
+        total: countOf(payments),
       },
       {
         heading: t('documents.monthly.paid'),
@@ -87,11 +90,11 @@ function methodsTable(payments: readonly MonthPayment[], { t, format }: MonthlyW
 }
 
 function peopleTable(people: readonly PersonsMonth[], { t, format }: MonthlyWording): Content {
-  const described = ({ paidOn, method, amountMinor, currency }: MonthPayment): string =>
-    t('documents.monthly.payment', {
-      day: format.day(paidOn, 'short'),
-      method: t(`payments.methods.${method}`),
-      amount: format.money(amountMinor, currency),
+  const described = (payment: MonthPayment): string =>
+    t(isRefund(payment) ? 'documents.monthly.refund' : 'documents.monthly.payment', {
+      day: format.day(payment.paidOn, 'short'),
+      method: t(`payments.methods.${payment.method}`),
+      amount: format.money(payment.amountMinor, payment.currency),
     });
   return table<PersonsMonth>(
     [
@@ -141,6 +144,9 @@ export function monthlyDocument(report: MonthlyReport, wording: MonthlyWording):
       section(t('documents.monthly.income'), methodsTable(payments, wording)),
     ]),
     note(t('documents.monthly.method')),
+    totalsByCurrency(payments.filter(isRefund)).map(({ amountMinor, currency }) =>
+      note(t('documents.monthly.refunded', { amount: format.money(-amountMinor, currency) })),
+    ),
     section(
       t('documents.students'),
       students.length > 0 ? peopleTable(students, wording) : note(t('documents.monthly.noStudents')),

@@ -1,6 +1,7 @@
 import { addVisitor, markStudent } from '@rollbook/client/attendance/actions';
 import { classReport } from '@rollbook/client/documents/class-report';
 import { monthlyReport } from '@rollbook/client/documents/monthly-report';
+import { yearSummary } from '@rollbook/client/documents/year-summary';
 import { recordPayment } from '@rollbook/client/payments/actions';
 import { cancelSession, planSession } from '@rollbook/client/sessions/actions';
 import { addStudent } from '@rollbook/client/students/actions';
@@ -9,7 +10,8 @@ import { testStore } from '@rollbook/client/testing/test-store';
 import { classDocument } from '@rollbook/core/documents/class-report';
 import { monthlyDocument } from '@rollbook/core/documents/monthly-report';
 import { paperOf } from '@rollbook/core/documents/paper';
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { yearDocument } from '@rollbook/core/documents/year-summary';
+import { afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { documentWording } from '../../i18n/document-wording';
 import { createFormat } from '../../i18n/format';
 import { i18n } from '../../i18n/i18n';
@@ -45,10 +47,16 @@ const everything = (store) =>
 const nameOf = ({ firstName, lastName, name }) => name ?? [firstName, lastName].filter(Boolean).join(' ');
 const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
 const count = (items) => items.length.toLocaleString('en-GB');
+const isPayment = ({ refundOf }) => !refundOf;
 
 describe('over a generated club, against a naive count', () => {
+  let typical;
+  beforeAll(async () => {
+    typical = await sampleStore('typical');
+  });
+
   test('every figure of the Monthly PDF', async () => {
-    const store = await sampleStore('typical');
+    const store = typical;
     const called = await store.read((db) =>
       db.value("SELECT id FROM sessions WHERE status = 'held' AND startsAt LIKE '2027-02%'"),
     );
@@ -58,7 +66,8 @@ describe('over a generated club, against a naive count', () => {
     const sum = (paid) => (paid.length ? money(paid.reduce((total, { amountMinor }) => total + amountMinor, 0)) : '–');
     const seen = [];
 
-    for (const month of ['2023-06', '2025-10', '2026-12', '2027-02', '2027-03']) {
+    const refundMonth = club.payments.find(({ refundOf }) => refundOf).paidOn.slice(0, 7);
+    for (const month of [refundMonth, '2023-06', '2025-10', '2026-12', '2027-02', '2027-03']) {
       const held = club.sessions.filter(({ status, startsAt }) => status === 'held' && startsAt.startsWith(month));
       const marksAt = (sessions) => club.marks.filter(({ sessionId }) => sessions.some(({ id }) => id === sessionId));
       const marks = marksAt(held);
@@ -100,15 +109,53 @@ describe('over a generated club, against a naive count', () => {
       expect(methods).toEqual([
         ...['cash', 'card', 'transfer', 'other'].map((method) => {
           const payments = paid.filter((payment) => payment.method === method);
-          return [capitalised(method), count(payments), sum(payments)];
+          return [capitalised(method), count(payments.filter(isPayment)), sum(payments)];
         }),
-        ['Total', count(paid), sum(paid)],
+        ['Total', count(paid.filter(isPayment)), sum(paid)],
       ]);
       expectPeople(students, club.students);
       expectPeople(visitors, club.visitors);
       seen.push(textOf(pdf.html));
     }
     expect(seen.join()).toMatch(/Archived.*Visitors/);
+    expect(seen[0]).toMatch(/Income is shown after \S+ refunded.* refund · -/);
+  });
+
+  test('every figure of the year summary, in a year that starts in April', async () => {
+    const store = typical;
+    const { payments, currency } = await everything(store);
+    const paid = payments.filter(({ paidOn }) => paidOn >= '2026-04' && paidOn < '2027-04');
+    const total = (some) =>
+      (some.reduce((sum, one) => sum + one.amountMinor, 0) / 100).toLocaleString('en-GB', {
+        style: 'currency',
+        currency,
+      });
+    const pdf = yearDocument(await store.read((db) => yearSummary(db, '2026-04')), wording());
+    const refunds = paid.filter(({ refundOf }) => refundOf);
+    expect(refunds.length).toBeGreaterThan(0);
+    expect(figuresOf(pdf)).toEqual([total(paid.filter(isPayment)), total(refunds), total(paid)]);
+
+    for (const [index, by] of ['category', 'method'].entries()) {
+      const keys = inside(inside(pdf.html, 'thead')[index], 'th')
+        .slice(1, -2)
+        .map((heading) => heading.toLowerCase());
+      expect(new Set(keys)).toEqual(new Set(paid.map((payment) => payment[by])));
+      const cellsOf = (some) =>
+        [
+          ...keys.map((key) => some.filter((one) => isPayment(one) && one[by] === key)),
+          some.filter((one) => !isPayment(one)),
+          some,
+        ].map((part) => (part.length ? total(part) : '–'));
+      const months = Array.from({ length: 12 }, (_, step) =>
+        new Date(Date.UTC(2026, 3 + step)).toISOString().slice(0, 7),
+      );
+      expect(tablesOf(pdf)[index].map((row) => row.slice(1))).toEqual([
+        ...months.map((month) => cellsOf(paid.filter(({ paidOn }) => paidOn.startsWith(month)))),
+        cellsOf(paid),
+      ]);
+      for (const [label, amount] of tablesOf(pdf)[index + 2])
+        expect(amount).toBe(total(refunds.filter((one) => label === 'Total' || capitalised(one[by]) === label)));
+    }
   });
 
   test('every participant of the Class PDF, with the belt of that day and no contact', async () => {

@@ -1,3 +1,4 @@
 export { ClassPdfButton } from './class-pdf-button';
 export { MonthlyPdfButton } from './monthly-pdf-button';
 export { usePrint } from './use-print';
+export { YearSummaryButton } from './year-summary-button';

@@ -1,10 +1,13 @@
+import { monthlyReport } from '@rollbook/client/documents/monthly-report';
+import { monthlyDocument } from '@rollbook/core/documents/monthly-report';
 import { type Month, monthOf } from '@rollbook/core/time/days';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Fab } from '../../ui/buttons';
 import { useClub } from '../club';
-import { MonthlyPdfDialog } from './monthly-pdf-dialog';
+import { MonthPdfDialog } from './month-pdf-dialog';
+import { usePrint } from './use-print';
 
 interface Props {
   /** The month that it proposes, if not the present one. */
@@ -15,12 +18,22 @@ interface Props {
 export function MonthlyPdfButton({ month, isFloating }: Props): ReactElement {
   const { t } = useTranslation();
   const { today } = useClub();
+  const print = usePrint();
   const [isOpen, setOpen] = useState(false);
   const Opener = isFloating ? Fab : Button;
   return (
     <>
       <Opener label={t('documents.monthly.button')} icon={FileText} onPress={() => setOpen(true)} />
-      {isOpen && <MonthlyPdfDialog likelyMonth={month ?? monthOf(today)} onClose={() => setOpen(false)} />}
+      {isOpen && (
+        <MonthPdfDialog
+          title={t('documents.monthly.button')}
+          about={t('documents.monthly.about')}
+          label={t('documents.monthly.month')}
+          onMake={(chosen) => print((db) => monthlyReport(db, chosen), monthlyDocument)}
+          likelyMonth={month ?? monthOf(today)}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

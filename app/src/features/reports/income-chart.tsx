@@ -1,5 +1,6 @@
 import type { Income } from '@rollbook/client/reports/charts';
 import { digitsOf } from '@rollbook/core/money/currencies';
+import { sumTakings } from '@rollbook/core/reports/income';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
@@ -9,7 +10,8 @@ import { useTimeAxis } from './use-time-axis';
 export function IncomeChart({ income, isOnlyCurrency }: { income: Income; isOnlyCurrency: boolean }): ReactElement {
   const { t } = useTranslation();
   const { money, number } = useFormat();
-  const { currency, total, grain } = income;
+  const { currency, total, grain, takings } = income;
+  const { refundedMinor } = sumTakings(takings);
   const label = t('reports.income.title');
   const axis = useTimeAxis(
     income,
@@ -27,8 +29,14 @@ export function IncomeChart({ income, isOnlyCurrency }: { income: Income; isOnly
         series: [{ label, tone: 'good' }],
         columns: [label],
       }}
-      figures={[{ value: money(total.amountMinor, currency), label: t('reports.income.received') }]}
-      nothing={total.amountMinor === 0 ? t('reports.income.none') : undefined}
+      figures={[
+        {
+          value: money(total.amountMinor, currency),
+          label: t(refundedMinor ? 'reports.income.net' : 'reports.income.received'),
+        },
+        ...(refundedMinor ? [{ value: money(-refundedMinor, currency), label: t('reports.income.refunded') }] : []),
+      ]}
+      nothing={takings.length === 0 ? t('reports.income.none') : undefined}
     />
   );
 }

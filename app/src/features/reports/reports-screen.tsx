@@ -1,6 +1,6 @@
 import { recordedPeriod } from '@rollbook/client/reports/queries';
 import { GRAINS, type Grain, suitedGrain } from '@rollbook/core/reports/spans';
-import type { Period } from '@rollbook/core/time/days';
+import { type Period, yearOf } from '@rollbook/core/time/days';
 import { usualPeriods, wholeMonthOf } from '@rollbook/core/time/periods';
 import { useRouter } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -13,7 +13,7 @@ import { useIsWide } from '../../ui/layout/use-is-wide';
 import { PeriodPager } from '../../ui/periods/period-pager';
 import { Segmented } from '../../ui/segmented';
 import { useClub, useClubQuery } from '../club';
-import { MonthlyPdfButton } from '../documents';
+import { MonthlyPdfButton, YearSummaryButton } from '../documents';
 import { ReportCharts } from './report-charts';
 
 export function ReportsScreen(): ReactElement {
@@ -45,6 +45,12 @@ export function ReportsScreen(): ReactElement {
   }
 
   const pdf = <MonthlyPdfButton month={wholeMonthOf(period)} isFloating={!isWide} />;
+  const actions = (
+    <>
+      <YearSummaryButton likelyYear={yearOf(period.from < recorded.from ? today : period.from)} />
+      {isWide && pdf}
+    </>
+  );
   const toolbar = (
     <View style={isWide && styles.beside}>
       <View style={isWide && styles.period}>
@@ -59,7 +65,7 @@ export function ReportsScreen(): ReactElement {
     </View>
   );
   return (
-    <Screen title={title} width="full" toolbar={toolbar} actions={isWide && pdf} fab={!isWide && pdf}>
+    <Screen title={title} width="full" toolbar={toolbar} actions={actions} fab={!isWide && pdf}>
       <ReportCharts range={{ period, grain, today, weekStart: club.weekStart }} />
     </Screen>
   );

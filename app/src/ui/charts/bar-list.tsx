@@ -25,13 +25,21 @@ interface Props {
   tone: Tone;
   /** The longest first. */
   bars: readonly Bar[];
+  /** For values other than plain counts. */
+  formatValue?(value: number): string;
 }
 
 const FIRST_BARS = 7;
+const CHARACTER_WIDTH = 10;
 
-function BarRow({ bar, list: { bars, tone } }: { bar: Bar; list: Props }): ReactElement {
+function BarRow({ bar, list: { bars, tone, formatValue } }: { bar: Bar; list: Props }): ReactElement {
   const colors = useColors();
-  const share = bar.value / (bars[0]?.value || 1);
+  const { number } = useFormat();
+  const textOf = formatValue ?? number;
+  const longest = bars[0]?.value ?? 0;
+  const share = bar.value > 0 ? bar.value / longest : 0;
+  // Every row leaves the same room for its figure, so that the bars keep one scale.
+  const minWidth = Math.max(44, textOf(longest).length * CHARACTER_WIDTH);
   return (
     <Row role="row" gap="md" style={styles.row}>
       <View role="rowheader" style={styles.name}>
@@ -40,8 +48,8 @@ function BarRow({ bar, list: { bars, tone } }: { bar: Bar; list: Props }): React
           <View style={[styles.bar, { width: `${share * 100}%`, backgroundColor: colors[tone] }]} />
         </View>
       </View>
-      <Text role="cell" variant="figure" align="right" style={styles.value}>
-        {useFormat().number(bar.value)}
+      <Text role="cell" variant="figure" align="right" style={{ minWidth }}>
+        {textOf(bar.value)}
       </Text>
     </Row>
   );
@@ -112,7 +120,6 @@ const styles = StyleSheet.create({
   row: { paddingVertical: space.xs, alignItems: 'flex-end' },
   name: { flex: 1, gap: 2, paddingBottom: space.xs },
   bar: { height: 6 },
-  value: { minWidth: 44 },
   search: { paddingHorizontal: space.lg, paddingBottom: space.md },
   all: { flex: 1 },
   allRows: { paddingHorizontal: space.lg },

@@ -30,7 +30,8 @@ export function layOut(
     labels.reduce((most, label) => Math.max(most, label.length), 0) * CHARACTER_WIDTH * textScale + LABEL_GAP;
   // An axis that reaches at least its number of ticks has no halves of a person or a cent on it.
   const highest = points.reduce((most, point) => Math.max(most, heightOf(point)), TICK_COUNT);
-  const y = scaleLinear([0, highest], [PLOT_HEIGHT - MARGIN, MARGIN]).nice(TICK_COUNT);
+  const lowest = points.reduce((least, point) => Math.min(least, heightOf(point)), 0);
+  const y = scaleLinear([lowest, highest], [PLOT_HEIGHT - MARGIN, MARGIN]).nice(TICK_COUNT);
   const yTicks = y.ticks(TICK_COUNT);
   const left = widthOf(yTicks.map(formatTick));
   const x = scaleLinear([0, points.length], [left, width]);

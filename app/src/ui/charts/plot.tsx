@@ -29,7 +29,9 @@ export function Plot({ chart, chosen, onChoose }: Props): ReactElement {
   const { x, y, left, step, xTicks, yTicks } = layout;
   const { points } = chart;
   const Shape = chart.shape === 'line' ? Line : Columns;
-  const band = (index: number): string => box(x(index) + 0.5, 0.5, Math.max(step - 1, 1), y(0) - 0.5);
+  // Below the zero line when a value is negative.
+  const floor = y.range()[0] ?? 0;
+  const band = (index: number): string => box(x(index) + 0.5, 0.5, Math.max(step - 1, 1), floor - 0.5);
   const level = (value: number): string => `M${left} ${Math.round(y(value)) + 0.5}H${width}`;
   const indexAt = (offset: number): number => Math.max(0, Math.min(points.length - 1, Math.floor(x.invert(offset))));
   return (
@@ -49,7 +51,7 @@ export function Plot({ chart, chosen, onChoose }: Props): ReactElement {
             <Path d={yTicks.map(level).join('')} stroke={colors.rule} />
             <Dashed d={points.map(({ isPartial }, index) => (isPartial ? band(index) : '')).join('')} />
             <Path
-              d={level(0) + xTicks.map(({ index }) => `M${x(index + 0.5)} ${y(0)}v5`).join('')}
+              d={level(0) + xTicks.map(({ index }) => `M${x(index + 0.5)} ${floor}v5`).join('')}
               stroke={colors.outline}
             />
             <Shape chart={chart} layout={layout} />

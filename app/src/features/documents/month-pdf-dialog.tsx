@@ -1,5 +1,3 @@
-import { monthlyReport } from '@rollbook/client/documents/monthly-report';
-import { monthlyDocument } from '@rollbook/core/documents/monthly-report';
 import { month } from '@rollbook/core/tables/fields';
 import type { Month } from '@rollbook/core/time/days';
 import type { ReactElement } from 'react';
@@ -12,21 +10,24 @@ import { MonthField } from '../../ui/forms/month-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
 import { Text } from '../../ui/text';
-import { usePrint } from './use-print';
 
 const monthForm = object({ month: month() });
 
 interface Props {
+  title: string;
+  about: string;
+  label: string;
   likelyMonth: Month;
+  onMake(month: Month): Promise<void>;
   onClose(): void;
 }
 
-export function MonthlyPdfDialog({ likelyMonth, onClose }: Props): ReactElement {
+/** Asks which month a PDF is for, or starts in. */
+export function MonthPdfDialog({ title, about, label, likelyMonth, onMake, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const print = usePrint();
   const form = useSchemaForm(monthForm, { month: likelyMonth });
   const save = useSave(form, async (chosen) => {
-    await print((db) => monthlyReport(db, chosen.month), monthlyDocument);
+    await onMake(chosen.month);
     // Closing it sooner would take iOS's share sheet down with it.
     onClose();
   });
@@ -37,10 +38,10 @@ export function MonthlyPdfDialog({ likelyMonth, onClose }: Props): ReactElement 
     </>
   );
   return (
-    <Dialog title={t('documents.monthly.button')} onClose={onClose} actions={actions}>
-      <Text tone="muted">{t('documents.monthly.about')}</Text>
+    <Dialog title={title} onClose={onClose} actions={actions}>
+      <Text tone="muted">{about}</Text>
       <Form save={save}>
-        <MonthField control={form.control} name="month" label={t('documents.monthly.month')} near={likelyMonth} />
+        <MonthField control={form.control} name="month" label={label} near={likelyMonth} />
       </Form>
     </Dialog>
   );
