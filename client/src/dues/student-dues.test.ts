@@ -73,6 +73,16 @@ test('part payments add up, and one without a month goes to the oldest unpaid', 
   expect(await mara.next()).toEqual({ amountMinor: 4300, periodMonth: '2027-06', months: 1 });
 });
 
+test.each([false, true])('overlapping payments each stay in their own months (reversed: %s)', async (isReversed) => {
+  const mara = await member({}, '2027-01');
+  const entries = [
+    () => mara.pay(10_000, { periodMonth: '2027-02', months: 2 }),
+    () => mara.pay(5000, { periodMonth: '2027-03', months: 2 }),
+  ];
+  for (const enter of isReversed ? entries.reverse() : entries) await enter();
+  expect(await mara.states()).toEqual(['2027-04 paid', '2027-03 paid', '2027-02 paid', '2027-01 open']);
+});
+
 test('a waiver frees what was paid for its month, and can be taken back', async () => {
   const mara = await member({}, '2027-02');
   await mara.pay(5000, { periodMonth: '2027-02' });
