@@ -1,7 +1,9 @@
-import type { Lines, SheetName } from '@rollbook/core/export/columns';
+import { isPausedIn, standingIn } from '@rollbook/core/dues/terms';
+import type { FeeDetails, Lines, SheetName } from '@rollbook/core/export/columns';
 import { ranksFromHistory } from '@rollbook/core/promotions/history';
 import { sortByName } from '@rollbook/core/students/names';
-import { clockRange, type Period } from '@rollbook/core/time/days';
+import type { Student } from '@rollbook/core/tables/tables';
+import { clockRange, monthOf, type Period } from '@rollbook/core/time/days';
 import { listProgrammes, listRanks } from '../belts/queries';
 import { byStudent } from '../promotions/current-ranks';
 import { historiesOf } from '../promotions/queries';
@@ -15,6 +17,27 @@ interface Source<Line> {
   lines(db: Reader, ids: readonly string[]): Promise<Line[]>;
 }
 
+/** Of someone who has left, the plan is the one that they left on. */
+async function feeDetailsOf(db: Reader, ids: readonly string[]): Promise<(student: Student) => FeeDetails> {
+  const today = await db.today();
+  const plans = new Map<string | null, string>((await db.rows('feePlans')).map(({ id, name }) => [id, name]));
+  const families = new Map((await db.rows('families')).map((family) => [family.id, family]));
+  const enrolments = byStudent(await db.rows('enrolments', `WHERE studentId ${IN_LIST}`, [list(ids)]));
+  const pauses = byStudent(await db.rows('pauses', `WHERE studentId ${IN_LIST}`, [list(ids)]));
+  return ({ id, familyId, leftOn }) => {
+    const month = monthOf(leftOn ?? today);
+    const enrolment = standingIn(month, enrolments.get(id) ?? []);
+    const family = families.get(familyId ?? '');
+    return {
+      plan: plans.get(enrolment?.planId ?? null) ?? null,
+      enrolment,
+      isPaused: isPausedIn(month, pauses.get(id) ?? []),
+      payerName: family?.payerName ?? null,
+      payerContact: family?.contact ?? null,
+    };
+  };
+}
+
 async function studentLines(db: Reader, ids: readonly string[]): Promise<Lines['students'][]> {
   const ranks = await listRanks(db);
   const programmes = new Map((await listProgrammes(db)).map(({ id, name }) => [id, name]));
@@ -26,9 +49,10 @@ async function studentLines(db: Reader, ids: readonly string[]): Promise<Lines['
       [list(ids)],
     ),
   );
+  const feesOf = await feeDetailsOf(db, ids);
   const students = await db.rows('students', 'JOIN json_each(?) ON value = students.id ORDER BY key', [list(ids)]);
   return students.flatMap((student): Lines['students'][] => {
-    const line = { ...student, groups: groups.get(student.id)?.map(({ name }) => name) ?? [] };
+    const line = { ...student, ...feesOf(student), groups: groups.get(student.id)?.map(({ name }) => name) ?? [] };
     const standings = ranksFromHistory(histories.get(student.id) ?? [], ranks);
     if (standings.length === 0) return [{ ...line, programme: null, belt: null }];
     return standings.map(({ rank, stripes, latest }) => ({
@@ -75,8 +99,12 @@ export const SOURCES: { [Name in SheetName]: Source<Lines[Name]> } = {
       db.query('SELECT id FROM payments WHERE paidOn BETWEEN ? AND ? ORDER BY paidOn, id', [from, to]),
     lines: (db, ids) =>
       db.query(
-        `SELECT payments.*, coalesce(firstName, visitors.name) AS firstName, lastName, visitors.contact AS visitorContact
-         FROM json_each(?) CROSS JOIN payments ON payments.id = value ${PEOPLE} ORDER BY key`,
+        `SELECT payments.*, coalesce(firstName, visitors.name) AS firstName, lastName, visitors.contact AS visitorContact,
+           refundedOn, refundedMinor, refundedMonth
+         FROM json_each(?) CROSS JOIN payments ON payments.id = value ${PEOPLE}
+         LEFT JOIN (SELECT id, paidOn AS refundedOn, amountMinor AS refundedMinor, periodMonth AS refundedMonth FROM payments)
+           AS refunded ON refunded.id = refundOf
+         ORDER BY key`,
         [list(ids)],
       ),
   },

@@ -1,4 +1,4 @@
-import { COLUMNS, type SheetName, type SheetWord } from '@rollbook/core/export/columns';
+import { COLUMNS, OPTIONAL_COLUMNS, type SheetName, type SheetWord } from '@rollbook/core/export/columns';
 import { type ExportedFile, SHEET_FORMATS, type SheetFormat } from '@rollbook/core/export/formats';
 import { RuleError } from '@rollbook/core/problems';
 import type { Period } from '@rollbook/core/time/days';
@@ -23,7 +23,11 @@ export async function exportSheet<Name extends SheetName>(
   { sheet, format, period, t, onProgress }: SheetOrder<Name>,
 ): Promise<ExportedFile> {
   const source = SOURCES[sheet];
-  const columns = COLUMNS[sheet];
+  const columns: (typeof COLUMNS)[Name][number][] = [];
+  for (const column of COLUMNS[sheet]) {
+    const table = OPTIONAL_COLUMNS[column[0]];
+    if (!table || (await store.read((db) => db.value(`SELECT 1 FROM ${table} LIMIT 1`)))) columns.push(column);
+  }
   // Looking a word up is slow, and a few words fill a quarter of a million cells.
   const words: Partial<Record<SheetWord, string>> = {};
   const word = (key: SheetWord): string => (words[key] ??= t(key));

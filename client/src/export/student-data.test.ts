@@ -1,6 +1,11 @@
 import { markId } from '@rollbook/core/ids';
 import { linksTo } from '@rollbook/core/tables/tables';
 import { expect, test } from 'vitest';
+import { waiveMonth } from '../dues/waivers';
+import { startFamily } from '../families/actions';
+import { putOnPlan } from '../plans/enrolments';
+import { pauseFees } from '../plans/pauses';
+import { addPlan } from '../plans/plans';
 import { addTestBelts } from '../testing/test-belts';
 import { testStore } from '../testing/test-store';
 import { exportStudentData } from './student-data';
@@ -26,6 +31,16 @@ test('a student’s data holds all of their rows, and nothing of classmates or i
     }
     return students.map(({ id }) => id);
   });
+  const { id: planId } = await addPlan(store, { name: 'Monthly', kind: 'recurring', amountMinor: 5000 });
+  await startFamily(store, { payerName: 'Benedikt’s father', contact: 'Benedikt’s home' }, [ana, ben]);
+  for (const [id, reason] of [
+    [ana, 'Ana'],
+    [ben, 'Benedikt'],
+  ]) {
+    await putOnPlan(store, [id], { planId, amountMinor: 4000, reason });
+    await pauseFees(store, id, { fromMonth: '2027-05', reason });
+    await waiveMonth(store, id, '2027-03', reason);
+  }
 
   const file = await store.read((db) => exportStudentData(db, String(ana)));
   const text = new TextDecoder().decode(file.bytes);
@@ -36,6 +51,10 @@ test('a student’s data holds all of their rows, and nothing of classmates or i
     attendance: [{ studentId: ana }],
     promotions: [{ note: 'Ana' }],
     payments: [{ amountMinor: 4950, currency: 'EUR' }],
+    feePlans: [{ name: 'Monthly' }],
+    enrolments: [{ planId, amountMinor: 4000 }],
+    pauses: [{ reason: 'Ana' }],
+    waivers: [{ month: '2027-03' }],
     sessions: [{ title: 'Evening class' }],
     ranks: [{ name: 'Blue' }],
     programmes: [{ name: 'Adults' }],

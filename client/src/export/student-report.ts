@@ -20,6 +20,13 @@ export async function studentReport(db: Reader, studentId: string): Promise<Stud
     groups: groups.map(({ name }) => name),
     belts: ranksFromHistory(history, ranks),
     promotions: history.map((entry) => ({ ...entry, rank: ranks.find(({ id }) => id === entry.toRankId) })),
+    enrolments: await db.query(
+      `SELECT enrolments.*, name AS plan FROM enrolments LEFT JOIN feePlans ON feePlans.id = planId
+       WHERE studentId = ? ORDER BY fromMonth DESC`,
+      [studentId],
+    ),
+    pauses: await db.rows('pauses', 'WHERE studentId = ? ORDER BY fromMonth DESC', [studentId]),
+    waivers: await db.rows('waivers', 'WHERE studentId = ? ORDER BY month DESC', [studentId]),
     payments: await db.rows('payments', 'WHERE studentId = ? ORDER BY paidOn DESC, id', [studentId]),
     paid: await db.query(
       'SELECT currency, sum(amountMinor) AS amountMinor FROM payments WHERE studentId = ? GROUP BY currency',

@@ -1,9 +1,9 @@
 import { amountText } from '../money/amounts';
 import type { Named } from '../students/names';
-import type { PaymentMethod } from '../tables/payments';
+import type { PaymentCategory, PaymentMethod } from '../tables/payments';
 import type { SessionKind } from '../tables/sessions';
-import type { Payment, Promotion, Session, Student } from '../tables/tables';
-import { type Day, dayOf, timeOf } from '../time/days';
+import type { Enrolment, Payment, Promotion, Session, Student, TableName } from '../tables/tables';
+import { type Day, dayOf, type Month, timeOf } from '../time/days';
 import type { Cell, CellKind } from './sheet';
 
 /** A student, or else a visitor, whose whole name is in `firstName`. */
@@ -17,13 +17,31 @@ interface BeltNames {
   belt: string | null;
 }
 
+/** What a student is charged this month, and who pays. */
+export interface FeeDetails {
+  plan: string | null;
+  enrolment: Enrolment | undefined;
+  isPaused: boolean;
+  payerName: string | null;
+  payerContact: string | null;
+}
+
+/** Of a refund, the payment that it gives money back from. */
+interface Refunded {
+  refundedOn: Day | null;
+  refundedMinor: number | null;
+  refundedMonth: Month | null;
+}
+
 /** What one row of each sheet is made from. */
 export interface Lines {
-  students: Student & BeltNames & { groups: string[]; stripes?: number; beltSince?: Day; classesBefore?: number };
+  students: Student &
+    BeltNames &
+    FeeDetails & { groups: string[]; stripes?: number; beltSince?: Day; classesBefore?: number };
   attendance: Person &
     Pick<Session, 'startsAt' | 'endsAt' | 'title' | 'kind' | 'location'> &
     Pick<BeltNames, 'programme'>;
-  payments: Person & Payment;
+  payments: Person & Payment & Refunded;
   promotions: Named & BeltNames & Promotion;
 }
 
@@ -32,7 +50,8 @@ export type SheetName = keyof Lines;
 type CellWord =
   | `exporting.cells.${'yes' | 'active' | 'archived'}`
   | `sessions.kinds.${SessionKind}`
-  | `payments.methods.${PaymentMethod}`;
+  | `payments.methods.${PaymentMethod}`
+  | `payments.categories.${PaymentCategory}`;
 
 type Column<Line, Title> = readonly [
   title: Title,
@@ -41,6 +60,11 @@ type Column<Line, Title> = readonly [
 ];
 
 const POINT = { group: '', decimal: '.' };
+
+function figure(amountMinor: number | null, currency: string): Cell {
+  if (amountMinor === null) return null;
+  return `${amountMinor < 0 ? '-' : ''}${amountText({ amountMinor: Math.abs(amountMinor), currency }, POINT)}`;
+}
 
 const NAME = [
   ['firstName', 'text', (line: Named) => line.firstName],
@@ -74,6 +98,14 @@ const DECLARED = {
       'text',
       (line, t) => t(line.status === 'active' ? 'exporting.cells.active' : 'exporting.cells.archived'),
     ],
+    ['leftOn', 'day', (line) => line.leftOn],
+    ['plan', 'text', (line) => line.plan],
+    ['ownPrice', 'number', ({ enrolment }) => enrolment && figure(enrolment.amountMinor, enrolment.currency)],
+    ['priceCurrency', 'code', ({ enrolment }) => (enrolment?.amountMinor === null ? null : enrolment?.currency)],
+    ['priceReason', 'text', (line) => line.enrolment?.reason],
+    ['feesPaused', 'text', (line, t) => (line.isPaused ? t('exporting.cells.yes') : null)],
+    ['payerName', 'text', (line) => line.payerName],
+    ['payerContact', 'text', (line) => line.payerContact],
     ['notes', 'text', (line) => line.notes],
     ['studentId', 'code', (line) => line.id],
   ],
@@ -92,10 +124,14 @@ const DECLARED = {
   payments: [
     ['paidOn', 'day', (line) => line.paidOn],
     ...NAME,
-    ['amount', 'number', (line) => amountText(line, POINT)],
+    ['amount', 'number', (line) => figure(line.amountMinor, line.currency)],
     ['currency', 'code', (line) => line.currency],
     ['method', 'text', (line, t) => t(`payments.methods.${line.method}`)],
-    ['forMonth', 'text', (line) => line.periodMonth],
+    ['category', 'text', (line, t) => t(`payments.categories.${line.category}`)],
+    ['forMonth', 'text', (line) => line.periodMonth ?? line.refundedMonth],
+    ['months', 'number', (line) => (line.periodMonth ? String(line.months) : null)],
+    ['refundedOn', 'day', (line) => line.refundedOn],
+    ['refundedAmount', 'number', (line) => figure(line.refundedMinor, line.currency)],
     ['note', 'text', (line) => line.note],
     ...WHO,
   ],
@@ -117,4 +153,14 @@ export type SheetWord = CellWord | `exporting.columns.${Title}` | `exporting.she
 
 /** Each sheet's columns, in order. The import must know every title. */
 export const COLUMNS: { [Name in SheetName]: readonly Column<Lines[Name], Title>[] } = DECLARED;
+/** Columns that a club only gets once it has a row in that table. */
+export const OPTIONAL_COLUMNS: Partial<Record<Title, TableName>> = {
+  plan: 'feePlans',
+  ownPrice: 'feePlans',
+  priceCurrency: 'feePlans',
+  priceReason: 'feePlans',
+  feesPaused: 'feePlans',
+  payerName: 'families',
+  payerContact: 'families',
+};
 export const SHEET_NAMES = Object.keys(COLUMNS) as SheetName[];

@@ -8,9 +8,9 @@ import type { Wording } from '../documents/wording';
 import type { Money } from '../money/totals';
 import type { HeldRank } from '../promotions/history';
 import { fullName } from '../students/names';
-import type { PaymentMethod } from '../tables/payments';
-import type { Payment, Promotion, Rank, Session, Student } from '../tables/tables';
-import { type Day, dayOf } from '../time/days';
+import type { PaymentCategory, PaymentMethod } from '../tables/payments';
+import type { Enrolment, Pause, Payment, Promotion, Rank, Row, Session, Student } from '../tables/tables';
+import { addMonths, type Day, dayOf, type Month } from '../time/days';
 
 export interface StudentReport {
   letterhead: Letterhead;
@@ -18,6 +18,9 @@ export interface StudentReport {
   groups: string[];
   belts: HeldRank[];
   promotions: (Promotion & { rank: Rank | undefined })[];
+  enrolments: (Enrolment & { plan: string | null })[];
+  pauses: Pause[];
+  waivers: Row<'waivers'>[];
   payments: Payment[];
   paid: Money[];
   visits: Pick<Session, 'title' | 'startsAt' | 'endsAt' | 'status'>[];
@@ -28,6 +31,10 @@ type StudentWording = Wording<
   | BeltWord
   | `exporting.columns.${'birthDate' | 'contact' | 'groups' | 'joined' | 'status' | 'notes' | 'belt' | 'startingBelt'}`
   | `exporting.columns.${'date' | 'time' | 'class' | 'paidOn' | 'amount' | 'method' | 'forMonth' | 'note'}`
+  | `exporting.columns.${'leftOn' | 'plan' | 'ownPrice' | 'category'}`
+  | `exporting.student.${'plans' | 'pauses' | 'waivers' | 'from' | 'to' | 'month' | 'reason' | 'noPlan' | 'months'}`
+  | `payments.categories.${PaymentCategory}`
+  | 'payments.refund.name'
   | `exporting.cells.${'active' | 'archived'}`
   | `exporting.sheets.${'attendance' | 'payments' | 'promotions'}`
   | `exporting.student.${'kind' | 'none' | 'classesBefore'}`
@@ -37,6 +44,54 @@ type StudentWording = Wording<
 >;
 
 const paragraphs = (text: string | null): Content => text && lines(text.split('\n').map(typed));
+
+/** Each part only if there is something in it, so a club without plans sees none. */
+function feeHistories({ enrolments, pauses, waivers }: StudentReport, { t, format }: StudentWording): Content {
+  const monthly = <Entry>(heading: string, monthIn: (row: Entry) => Month | null): Column<Entry> => ({
+    heading,
+    percent: 22,
+    cell: (row) => {
+      const month = monthIn(row);
+      return month && format.month(month);
+    },
+  });
+  const listed = <Entry extends { reason: string | null }>(
+    title: string,
+    rows: Entry[],
+    columns: Column<Entry>[],
+  ): Content =>
+    rows.length > 0 &&
+    section(
+      title,
+      table([...columns, { heading: t('exporting.student.reason'), cell: ({ reason }) => paragraphs(reason) }], rows),
+    );
+  return [
+    listed(t('exporting.student.plans'), enrolments, [
+      monthly(t('exporting.student.from'), ({ fromMonth }) => fromMonth),
+      {
+        heading: t('exporting.columns.plan'),
+        percent: 30,
+        cell: ({ plan }) => (plan ? typed(plan) : t('exporting.student.noPlan')),
+      },
+      {
+        heading: t('exporting.columns.ownPrice'),
+        percent: 16,
+        cell: ({ amountMinor, currency }) => amountMinor !== null && format.money(amountMinor, currency),
+      },
+    ]),
+    listed(t('exporting.student.pauses'), pauses, [
+      monthly(t('exporting.student.from'), ({ fromMonth }) => fromMonth),
+      monthly(t('exporting.student.to'), ({ toMonth }) => toMonth),
+    ]),
+    listed(t('exporting.student.waivers'), waivers, [monthly(t('exporting.student.month'), ({ month }) => month)]),
+  ];
+}
+
+function monthsCovered({ periodMonth, months }: Payment, { t, format }: StudentWording): Content {
+  if (!periodMonth) return null;
+  const [from, to] = [format.month(periodMonth), format.month(addMonths(periodMonth, months - 1))];
+  return months > 1 ? t('exporting.student.months', { from, to }) : from;
+}
 
 function histories({ promotions, payments, visits }: StudentReport, wording: StudentWording): Content {
   const { t, format } = wording;
@@ -68,9 +123,14 @@ function histories({ promotions, payments, visits }: StudentReport, wording: Stu
       dated(t('exporting.columns.paidOn'), ({ paidOn }) => paidOn),
       { heading: t('exporting.columns.method'), percent: 13, cell: ({ method }) => t(`payments.methods.${method}`) },
       {
+        heading: t('exporting.columns.category'),
+        percent: 14,
+        cell: ({ category }) => t(`payments.categories.${category}`),
+      },
+      {
         heading: t('exporting.columns.forMonth'),
         percent: 20,
-        cell: ({ periodMonth }) => periodMonth && format.month(periodMonth),
+        cell: (payment) => (payment.refundOf ? tag(t('payments.refund.name')) : monthsCovered(payment, wording)),
       },
       { heading: t('exporting.columns.note'), cell: ({ note }) => paragraphs(note) },
       {
@@ -104,6 +164,7 @@ export function studentDocument(report: StudentReport, wording: StudentWording):
         t('exporting.columns.status'),
         t(student.status === 'active' ? 'exporting.cells.active' : 'exporting.cells.archived'),
       ],
+      [t('exporting.columns.leftOn'), student.leftOn && format.day(student.leftOn, 'long')],
       [t('exporting.columns.groups'), groups.length > 0 && lines(groups.map(typed))],
       [t('exporting.columns.belt'), belts.length > 0 && lines(belts.map((held) => belt(held, wording)))],
     ]),
@@ -112,6 +173,7 @@ export function studentDocument(report: StudentReport, wording: StudentWording):
       [t('documents.monthly.paid'), amounts(paid, format)],
     ]),
     student.notes && section(t('exporting.columns.notes'), paragraphs(student.notes)),
+    feeHistories(report, wording),
     histories(report, wording),
   ];
   const title = fullName(student);

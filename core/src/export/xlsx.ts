@@ -11,7 +11,8 @@ const FIRST_AGREED_DAY = '1900-03-01';
 const TEXT_STYLE = NUMBER_FORMATS.indexOf('@');
 const DAY_STYLE = NUMBER_FORMATS.indexOf('yyyy-mm-dd');
 
-const numberStyle = (number: string): number => NUMBER_FORMATS.indexOf(number.replace(/^\d+/, '0').replace(/\d/g, '0'));
+const numberStyle = (number: string): number =>
+  NUMBER_FORMATS.indexOf(number.replace(/^-?\d+/, '0').replace(/\d/g, '0'));
 
 const columnName = (index: number): string =>
   (index < 26 ? '' : columnName(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
