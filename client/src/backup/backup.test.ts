@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { requireBackupSize } from '@rollbook/core/backup/read';
-import { markId } from '@rollbook/core/ids';
+import { enrolmentId, markId, waiverId } from '@rollbook/core/ids';
 import { fieldsOf, pickFields } from '@rollbook/core/tables/rows';
 import { TABLE_NAMES } from '@rollbook/core/tables/tables';
 import { startTestServer } from '@rollbook/server/testing/test-server';
@@ -13,6 +13,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { Device } from '../account/device';
 import { localCatalogueOf } from '../account/device-state';
 import { databaseFilesIn, memoryKeyValueStore, openDatabase } from '../node/ports';
+import { addPlan } from '../plans/plans';
 import { deriveOccurrences } from '../series/derive';
 import { ClubStore } from '../store/club-store';
 import { eraseStudent } from '../students/erase';
@@ -55,6 +56,20 @@ const addSeries = (store: ClubStore, id: string, lineageId: string, title: strin
   });
 const sessionsOf = (store: ClubStore) => store.read((db) => db.rows('sessions', 'ORDER BY startsAt'));
 
+const addDues = (store: ClubStore, studentId: string, planId: string, words: string) =>
+  store.write(async (db) => {
+    const [month, reason] = ['2027-02', words];
+    const family = await db.create('families', { payerName: words, contact: words });
+    await db.update('students', { id: studentId, familyId: family.id });
+    const id = enrolmentId(studentId, month);
+    await db.create('enrolments', { id, studentId, planId, fromMonth: month, amountMinor: 0, reason });
+    await db.create('pauses', { studentId, fromMonth: month, reason });
+    await db.create('waivers', { id: waiverId(studentId, month), studentId, month, reason });
+    const paid = { studentId, method: 'cash', paidOn: '2027-02-01', category: 'seminar' } as const;
+    const payment = await db.create('payments', { ...paid, amountMinor: 900, periodMonth: month, months: 3 });
+    await db.create('payments', { ...paid, amountMinor: -400, refundOf: payment.id, isDistinct: true });
+  });
+
 test('backup then restore gives the same club, whatever was typed, marked, deleted or erased', async () => {
   const words = fc.string({ unit: 'binary', maxLength: 25 }).map((text) => `A${text.replaceAll('\0', '\n')}`);
   const person = fc.record({ name: words, notes: words, fate: fc.constantFrom('stays', 'deleted', 'erased') });
@@ -65,6 +80,8 @@ test('backup then restore gives the same club, whatever was typed, marked, delet
       const lineageId = randomUUID();
       await addSeries(store, lineageId, lineageId, 'Randori');
       const students = await Promise.all(people.map(({ name, notes }) => addStudent(store, name, notes)));
+      const plan = await addPlan(store, { name: 'Card', kind: 'card', validMonths: 6, amountMinor: 9000 });
+      for (const { id, firstName } of students) await addDues(store, id, plan.id, firstName);
       for (const [index, { id }] of (await sessionsOf(store)).entries()) {
         await store.write(async (db) => {
           const fate = sessionFates[index];

@@ -35,7 +35,11 @@ export function readHeader(file: Uint8Array): Header {
   const [line = ''] = linesIn(file);
   const { format, version, ...rest } = { ...parseLine(line) } as Record<string, unknown>;
   if (format !== FORMAT) throw new RuleError('notABackup');
-  if (typeof version === 'number' && version > VERSION) throw new RuleError('backupTooNew');
+  if (typeof version === 'number' && version > VERSION) {
+    // Damage can raise the number too, which the checksum at the end shows.
+    for (const _ of linesIn(file));
+    throw new RuleError('backupTooNew');
+  }
   if (version !== VERSION || !header.isValidSync(rest, { strict: true })) throw new RuleError('backupDamaged');
   return check(header, rest);
 }
