@@ -12,7 +12,7 @@ import { type BrowserOptions, Device } from './device';
 import { Mailbox } from './mailbox';
 import { Server } from './server';
 
-interface World {
+export interface World {
   folder: string;
   mailbox: Mailbox;
   /** The script that `server` runs. */

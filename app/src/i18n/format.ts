@@ -29,7 +29,7 @@ export interface Format extends MoneyFormat {
   locale: string;
   uses24Hours: boolean;
   day(day: Day, style?: keyof typeof STYLES): string;
-  month(month: Month): string;
+  month(month: Month, width?: 'short' | 'long'): string;
   monthName(month: Month, width?: 'short' | 'long'): string;
   weekday(weekday: Weekday, width?: 'narrow' | 'short' | 'long'): string;
   time(time: Time): string;
@@ -67,7 +67,7 @@ export function createFormat(locale: string, t: TFunction): Format {
     uses24Hours,
     day,
     time,
-    month: (month) => wallClock(firstDayOf(month), '00:00', { month: 'long', year: 'numeric' }),
+    month: (month, width = 'long') => wallClock(firstDayOf(month), '00:00', { month: width, year: 'numeric' }),
     monthName: (month, width = 'long') => wallClock(firstDayOf(month), '00:00', { month: width }),
     weekday: (weekday, width = 'short') => wallClock(addDays(A_SUNDAY, weekday), '00:00', { weekday: width }),
     // Hermes has neither formatRange nor ListFormat.

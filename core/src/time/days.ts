@@ -60,6 +60,7 @@ export function addMonths(month: Month, months: number): Month {
 }
 
 export const laterOf = (a: Month, b: Month): Month => [a, b].sort()[1] as Month;
+export const earlierOf = (a: Day, b: Day): Day => [a, b].sort()[0] as Day;
 export const firstDayOf = (month: Month): Day => `${month}-01`;
 export const lastDayOf = (month: Month): Day => addDays(firstDayOf(addMonths(month, 1)), -1);
 export const monthPeriod = (month: Month): Period => ({ from: firstDayOf(month), to: lastDayOf(month) });

@@ -1,4 +1,6 @@
 import { type Roll, rollOf } from '@rollbook/client/attendance/queries';
+import { hasFeePlans } from '@rollbook/client/dues/accounts';
+import { dropInsAt } from '@rollbook/client/dues/roll';
 import { currentRanks } from '@rollbook/client/promotions/current-ranks';
 import { inProgramme } from '@rollbook/core/promotions/history';
 import { dayOf } from '@rollbook/core/time/days';
@@ -15,11 +17,12 @@ import { List } from '../../ui/lists/list';
 import { SearchBar } from '../../ui/search-bar';
 import { Text } from '../../ui/text';
 import { useClubQuery, useClubSnapshot } from '../club';
+import { StudentFeeDialog, useFeeMarks } from '../dues';
 import { SessionGone } from '../sessions';
 import { RollFooter } from './roll-footer';
 import { StudentRow, VisitorRow } from './roll-rows';
 import { type RollLine, useRollLines } from './use-roll-lines';
-import { useTicks } from './use-ticks';
+import { type Tap, useTicks } from './use-ticks';
 import { VisitorDialog } from './visitor-dialog';
 
 export function RollScreen(): ReactElement | null {
@@ -39,11 +42,15 @@ function OpenRoll({ roll }: { roll: Roll }): ReactElement {
   const lines = useRollLines(roll, search);
   const { ticked, saving, tick, failures } = useTicks(roll);
   const { session, groupNames } = roll;
+  const hasPlans = useClubSnapshot(hasFeePlans) ?? false;
+  const feeMarks = useFeeMarks(roll, lines, hasPlans);
+  const [paying, setPaying] = useState<Pick<Tap, 'studentId' | 'name'>>();
+  const dropIns = useClubQuery(dropInsAt, hasPlans && roll.visitors.length > 0 ? session.id : null);
   // Forgotten on a search, after which the list starts at its top again.
   if (search && addedMarkId) setAddedMarkId(undefined);
 
   function renderLine({ item: { id, name, visitor } }: { item: RollLine }): ReactElement {
-    if (visitor) return <VisitorRow {...visitor} />;
+    if (visitor) return <VisitorRow {...visitor} dropIns={dropIns} />;
     const becoming = saving.find(({ studentId }) => studentId === id)?.present;
     const hasFailed = failures.some(({ studentId }) => studentId === id);
     const held = ranks?.[id] ?? [];
@@ -55,7 +62,10 @@ function OpenRoll({ roll }: { roll: Roll }): ReactElement {
         becoming={becoming}
         hasFailed={hasFailed}
         belt={session.programmeId ? inProgramme(held, session.programmeId) : held[0]}
+        hasPlans={hasPlans}
+        markedStanding={feeMarks.get(id)}
         onTap={tick}
+        onFee={setPaying}
       />
     );
   }
@@ -101,6 +111,7 @@ function OpenRoll({ roll }: { roll: Roll }): ReactElement {
           getItemType={({ visitor }) => (visitor ? 'visitor' : 'student')}
         />
       )}
+      {paying && <StudentFeeDialog key={paying.studentId} {...paying} onClose={() => setPaying(undefined)} />}
       {isAddingVisitor && (
         <VisitorDialog
           sessionId={session.id}

@@ -16,10 +16,12 @@ import { List } from '../../ui/lists/list';
 import { PeriodPager } from '../../ui/periods/period-pager';
 import { SearchBar } from '../../ui/search-bar';
 import { useClub, useClubQuery } from '../club';
+import { DoubtfulPayments } from './doubtful-payments';
 import { PaymentRow } from './payment-row';
 import { PaymentTotals } from './payment-totals';
 
-export function PaymentsScreen(): ReactElement {
+/** `switcher` leads to the dues, in a club that has them. */
+export function PaymentsScreen({ switcher }: { switcher?: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const isWide = useIsWide();
@@ -40,7 +42,7 @@ export function PaymentsScreen(): ReactElement {
 
   if (!payments || !hasAny) {
     return (
-      <Screen title={title}>
+      <Screen title={title} toolbar={switcher}>
         {hasAny === false && (
           <EmptyState
             icon={Wallet}
@@ -69,6 +71,8 @@ export function PaymentsScreen(): ReactElement {
       scroll={false}
       toolbar={
         <>
+          {switcher}
+          <DoubtfulPayments />
           <PeriodPager period={period} usual={usual} onChoose={setChosen} />
           <SearchBar label={t('payments.search')} value={typed} onChange={setTyped} />
         </>

@@ -1,1 +1,1 @@
-export { PaymentsScreen as default } from '../../../features/payments';
+export { PaymentsTab as default } from '../../../features/dues';

@@ -1,0 +1,33 @@
+import { type Debt, type Household, sinceOf, totalOf } from '@rollbook/core/dues/households';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { useClub } from '../club';
+import { ContactDialog } from '../contact';
+
+export function RemindDialog({
+  household: { payerName, contact, debts },
+  onClose,
+}: {
+  household: Household;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { club } = useClub();
+  const name = payerName ?? (debts[0] as Debt).firstName;
+  const words = {
+    name,
+    club: club.name,
+    names: format.list(debts.map(({ firstName }) => firstName)),
+    amount: format.money(totalOf(debts), club.currency),
+    month: format.month(sinceOf(debts)),
+  };
+  const message = {
+    subject: t('dues.reminder.subject', words),
+    text: t(payerName ? 'dues.reminder.family' : 'dues.reminder.own', words),
+  };
+  return (
+    <ContactDialog title={t('dues.remind', words)} name={name} contact={contact} message={message} onClose={onClose} />
+  );
+}

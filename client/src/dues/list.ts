@@ -1,0 +1,39 @@
+import type { Debt, Household } from '@rollbook/core/dues/households';
+import { type NextPayment, nextPaymentOf } from '@rollbook/core/dues/next-payment';
+import { sortByName } from '@rollbook/core/students/names';
+import type { Student } from '@rollbook/core/tables/tables';
+import { IN_LIST, list, type Reader } from '../store/reader';
+import { ledgersOf } from './accounts';
+import { habitsOf } from './habits';
+
+export interface DuesList {
+  isAnyoneOnPlan: boolean;
+  /** By name, a family under its first student's. */
+  households: Household[];
+}
+
+type Debtor = Pick<Student, 'id' | 'firstName' | 'lastName' | 'status'> &
+  Pick<Household, 'payerName' | 'contact'> & { householdId: string };
+
+export async function duesList(db: Reader, locale?: string): Promise<DuesList> {
+  const [ledgers, today] = [await ledgersOf(db), await db.today()];
+  const owed = new Map(
+    [...ledgers]
+      .filter(([, { owedMinor }]) => owedMinor > 0)
+      .map(([id, ledger]) => [id, nextPaymentOf(ledger, today) as NextPayment]),
+  );
+  const habitOf = await habitsOf(db, [...owed.keys()]);
+  const debtors = await db.query<Debtor>(
+    `SELECT students.id, firstName, lastName, status, payerName,
+       coalesce(families.id, students.id) AS householdId, coalesce(families.contact, students.contact) AS contact
+     FROM students LEFT JOIN families ON families.id = familyId WHERE students.id ${IN_LIST} ORDER BY students.id`,
+    [list(owed.keys())],
+  );
+  const households = new Map<string, Household>();
+  for (const { householdId: id, payerName, contact, ...student } of sortByName(debtors, locale)) {
+    const debt: Debt = { ...student, ...(owed.get(student.id) as NextPayment), ...habitOf(student.id) };
+    const known = households.get(id);
+    households.set(id, { id, payerName, contact: known?.contact ?? contact, debts: [...(known?.debts ?? []), debt] });
+  }
+  return { isAnyoneOnPlan: ledgers.size > 0, households: [...households.values()] };
+}
