@@ -2,6 +2,8 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { readSheets } from '@rollbook/core/import/files/read';
+import { isNameTitle } from '@rollbook/core/import/find-header';
+import { isGridTitle } from '@rollbook/core/import/grid-titles';
 import { guessLayout } from '@rollbook/core/import/guess-layout';
 import { readRecords } from '@rollbook/core/import/read-records';
 import type { Answers, Reading } from '@rollbook/core/import/reading';
@@ -83,7 +85,12 @@ async function preview(): Promise<object> {
   const options = { locale, currency, answers, today: new Date().toISOString().slice(0, 10) };
 
   const sheets = await readSheets(readFileSync(file));
-  const readings = sheets.map((sheet) => readRecords(sheet, guessLayout(sheet), options));
+  const tabs = sheets.map((sheet) => ({ sheet, layout: guessLayout(sheet) }));
+  // The screen lets the user pick a tab. Here, one of remarks or prices must not pass for a list of names.
+  const titled = tabs.filter(({ layout }) =>
+    layout.columns.some(({ title }) => isNameTitle(title) || isGridTitle(title)),
+  );
+  const readings = (titled.length > 0 ? titled : tabs).map(({ sheet, layout }) => readRecords(sheet, layout, options));
   const readable = readings.filter(({ missingFields }) => missingFields.length === 0);
   if (readable.length > 0) return printable(readable);
   throw new Error(fill(words.missingField, { field: words.fields[readings[0]?.missingFields[0] ?? 'fullName'] }));

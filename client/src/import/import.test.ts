@@ -135,6 +135,14 @@ describe('students', () => {
     expect(causes(await plan({ attendance }, { [questions[2].key]: LEAVE_OUT }))).toEqual([[4, 'nameLeftOut']]);
   });
 
+  test('offers the student whose name is a letter off, and leaves the choice to the user', async () => {
+    await run({ students: [{ firstName: 'Dana', lastName: 'Whitlock' }] });
+    for (const kind of ['students', 'payments']) {
+      const { questions } = await plan({ [kind]: [{ firstName: 'Danna', lastName: 'Whitlock' }] });
+      expect(questions).toMatchObject([{ answer: CREATE, options: [{ name: 'Dana Whitlock' }] }]);
+    }
+  });
+
   test('brings back neither a corrected name, a merged duplicate nor erased details', async () => {
     const given = { students: [{ contact: 'secret' }, { firstName: 'Anna' }, { firstName: 'Riu' }] };
     await run(given);

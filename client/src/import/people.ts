@@ -1,7 +1,7 @@
 import { isDerivedId } from '@rollbook/core/ids';
 import { couldBe, pairNamesakes, shareContact, type Traits } from '@rollbook/core/import/matching/namesakes';
 import { CREATE, LEAVE_OUT, type Question } from '@rollbook/core/import/matching/questions';
-import { hasSameWords, isShortFor } from '@rollbook/core/import/matching/words';
+import { hasSameWords, isMistyped, isShortFor } from '@rollbook/core/import/matching/words';
 import type { Records, StudentRecord, Who } from '@rollbook/core/import/records';
 import { RuleError } from '@rollbook/core/problems';
 import { foldText, fullName } from '@rollbook/core/students/names';
@@ -191,7 +191,10 @@ export class People {
 
   private candidatesFor(listed: Listed): Student[] {
     const namesakes = this.roster.named(listed.name).slice(0, MOST_OPTIONS);
-    const alike = namesakes.length > 0 ? namesakes : this.roster.alike(listed.name, listed, isShortFor);
+    const alike =
+      namesakes.length > 0
+        ? namesakes
+        : this.roster.alike(listed.name, listed, (a, b) => isShortFor(a, b) || isMistyped(a, b));
     return alike.filter((student) => !this.matched.has(student) && couldBe(listed, student)).slice(0, MOST_OPTIONS);
   }
 
@@ -205,11 +208,14 @@ export class People {
     }));
     if (listed.wasErased) return { answer: LEAVE_OUT, options };
     const { name, who, isInStudentList } = listed;
-    const isSameName = (student: Student): boolean =>
-      hasSameWords(name.split(' '), nameKey(fullName(student)).split(' '));
+    // A name that is a letter off may be a sibling's, so it is offered and never proposed.
+    const fits = isInStudentList || who.studentId ? hasSameWords : isShortFor;
     const [likely, rival] = candidates
       .filter(({ id }) => !who.studentId || !isDerivedId(id))
-      .filter((student) => isSameName(student) || !(isInStudentList || who.studentId));
+      .filter(
+        (student) =>
+          this.roster.named(name).includes(student) || fits(name.split(' '), nameKey(fullName(student)).split(' ')),
+      );
     if (!likely) return { answer: CREATE, options };
     return { answer: rival || this.roster.named(name).length > 0 ? null : likely.id, options };
   }

@@ -1,7 +1,8 @@
 import { digitsOf } from '../money/currencies';
-import { readAttended, readPaid } from './cells/choices';
+import { readAttended, readPaid, readPassed } from './cells/choices';
 import { orderShownBy, readDate } from './cells/dates';
 import { type DecimalMark, readWrittenAmount } from './cells/money';
+import { listsSeveralNames } from './cells/people';
 import { isFilled, textOf } from './cells/words';
 import type { Field, Layout } from './layout';
 import type { DateOrder, Reading, ReadingOptions } from './reading';
@@ -11,12 +12,18 @@ const DATE_FIELDS: unknown[] = [
   'birthDate',
   'beltSince',
   'joinedOn',
+  'leftOn',
   'date',
   'endDate',
   'paidOn',
   'periodMonth',
 ] satisfies Field[];
 const AMOUNT_FIELDS: unknown[] = ['amount', 'fee', 'gridMonth'] satisfies Field[];
+const YES_OR_NO: Partial<Record<Field, typeof readPaid>> = {
+  attended: readAttended,
+  paymentStatus: readPaid,
+  passed: readPassed,
+};
 /** Three numbers, so that a left-out column of scores or versions is not taken for dates. */
 const WHOLE_DATE = /^\D{0,12}\d\d?([./-])\d\d?\1(?:\d\d|\d{4})(?:$|\s)/;
 
@@ -26,6 +33,8 @@ export class Conventions {
   readonly filled = new Set<number>();
   /** Columns that say yes somewhere, where a blank therefore says no. */
   readonly sayingYes = new Set<number>();
+  /** Whether a cell of names holds a whole class. */
+  listsNames = false;
   /** The first date that shows each order, and the first dotted one. */
   private readonly examples: Partial<Record<DateOrder | 'dotted', string>> = {};
   private readonly decimalMarks = new Set<DecimalMark>();
@@ -44,13 +53,13 @@ export class Conventions {
       if (cell === undefined || cell === '') return;
       if (!this.filled.has(at) && isFilled(cell)) this.filled.add(at);
       if (typeof cell === 'string') {
-        const canBeDate = field === null || field === 'gridMonth';
+        if (field === 'fullName') this.listsNames ||= listsSeveralNames(cell);
+        const canBeDate = field === null || field === 'gridMonth' || field === 'gridDay';
         if (canBeDate ? WHOLE_DATE.test(cell) : DATE_FIELDS.includes(field)) this.learnDate(textOf(cell));
         const mark = AMOUNT_FIELDS.includes(field) && !WHOLE_DATE.test(cell) && readWrittenAmount(cell)?.decimalMark;
         if (mark) this.decimalMarks.add(mark);
       }
-      const read = field === 'attended' ? readAttended : field === 'paymentStatus' ? readPaid : null;
-      if (read?.(textOf(cell)) === 'yes') this.sayingYes.add(at);
+      if (field && YES_OR_NO[field]?.(textOf(cell)) === 'yes') this.sayingYes.add(at);
     });
   }
 

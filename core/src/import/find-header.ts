@@ -1,4 +1,5 @@
 import { isWeekday } from './cells/dates';
+import { isBelt } from './cells/people';
 import { isFilled, textOf } from './cells/words';
 import { isDayNumber, isGridTitle } from './grid-titles';
 import type { Sheet } from './sheet';
@@ -12,7 +13,7 @@ interface Line {
   texts: string[];
 }
 
-const isNameTitle = (text: string): boolean => NAME_TITLES.includes(meaningOf(text));
+export const isNameTitle = (text: string): boolean => NAME_TITLES.includes(meaningOf(text));
 const isGridPart = (text: string): boolean => isGridTitle(text) || isDayNumber(text) || isWeekday(text);
 
 /** How much a line looks like a header. One known word among data ("Ana, Student, 1990") does not count. */
@@ -35,7 +36,9 @@ function unknownHeader(lines: Line[]): Line | undefined {
   const isDated = ({ texts }: Line): boolean => texts.some(isGridTitle);
   if (first.texts.filter(isGridTitle).length > 1 && !rest.some(isDated)) return first;
   const isWidest = rest.every(({ texts }) => texts.length <= first.texts.length);
-  return isWidest && !holdsData(first) && rest.filter(holdsData).length * 2 > rest.length ? first : undefined;
+  return isWidest && !holdsData(first) && !first.texts.some(isBelt) && rest.filter(holdsData).length * 2 > rest.length
+    ? first
+    : undefined;
 }
 
 /** The row that holds the columns' titles, from 1, or 0 if there is none. */

@@ -1,17 +1,18 @@
 import { isId } from '../tables/fields';
-import { readAttended, readPaid, readSessionKind } from './cells/choices';
+import { readAttended, readCategory, readFlag, readMethod, readPaid, readSessionKind } from './cells/choices';
 import { isWeekday, readDate, readMonth } from './cells/dates';
 import { readWrittenAmount } from './cells/money';
-import { hasLetter, isBeltColour, isEmail, isPhone, splitBelt } from './cells/people';
+import { hasLetter, isBelt, isEmail, isPhone } from './cells/people';
 import { readTimes } from './cells/times';
 import { isFilled, isPlaceholder, isTotal, textOf } from './cells/words';
 import { findHeaderRow } from './find-header';
-import { isGridTitle, titlesAt } from './grid-titles';
+import { isDayNumber, isGridTitle, titlesAt } from './grid-titles';
 import { FIELDS_OF, type Field, type Layout, REPEATABLE, type SheetKind } from './layout';
 import type { Sheet } from './sheet';
-import { type Meaning, meaningOf } from './titles';
+import { isOutcome, type Meaning, meaningOf } from './titles';
 
 const SAMPLED_ROWS = 300;
+const LEAST_DAYS = 5;
 
 interface Column {
   title: string;
@@ -25,13 +26,32 @@ type Has = (...meanings: Meaning[]) => boolean;
 const mostly = (values: string[], fits: (text: string) => unknown): boolean =>
   values.filter(fits).length * 2 > values.length;
 
-const isName = (text: string): boolean => hasLetter(text) && !/[@\d]/.test(text.replace(/^\d+[.)]/, ''));
+const isName = (text: string): boolean =>
+  hasLetter(text) && !readFlag(text) && !/^[a-z]$/i.test(text) && !/[@\d]/.test(text.replace(/^\d+[.)]/, ''));
 const isContact = (text: string): boolean => isEmail(text) || (isPhone(text) && !readDate(text));
-const isBelt = (text: string): boolean => isBeltColour(splitBelt(text).belt);
+const isFullDate = (text: string): boolean => /\D/.test(text) && !!readDate(text)?.year;
+
+function isPrice(text: string): boolean {
+  const amount = readWrittenAmount(text);
+  return !!amount && (amount.sign !== '' || /^\d+[.,]\d\d$/.test(text));
+}
+
+/** In a sheet without titles. Days of classes and payments come again and again, and birth dates do not. */
+function meaningOfCells(values: string[], hasPrices: boolean): Meaning | undefined {
+  if (mostly(values, isPrice)) return 'amount';
+  if (mostly(values, isFullDate)) {
+    const areEvents = new Set(values).size * 3 <= values.length * 2 || mostly(values, (text) => readDate(text)?.time);
+    return hasPrices || areEvents ? 'date' : 'birthDate';
+  }
+  if (hasPrices && mostly(values, (text) => readMethod(text) !== 'other')) return 'method';
+  return mostly(values, (text) => text.includes(':') && readTimes(text)) ? 'time' : undefined;
+}
 
 /** "Check-in", "Day" and "Time" stand over dates, times, weekdays or ticks, so the cells decide. */
 function meaningWith(title: string, values: string[]): Meaning | undefined {
   const meaning = meaningOf(title);
+  if (meaning === 'left' && mostly(values, readDate)) return 'leftOn';
+  if (/^(?:to|para|nach)$/i.test(title) && mostly(values, isBelt)) return 'belt';
   if (meaning !== 'date' && meaning !== 'time' && meaning !== 'attended') return meaning;
   if (mostly(values, (text) => readDate(text) && !(meaning === 'time' && readTimes(text) && !/^\d{4}-/.test(text))))
     return 'date';
@@ -42,6 +62,13 @@ function meaningWith(title: string, values: string[]): Meaning | undefined {
 
 function gridKind(columns: Column[], has: Has): SheetKind | null {
   const dated = columns.filter(({ title }) => isGridTitle(title));
+  // Days that lack their month: each is then listed as a problem, and the marks are not lost unseen.
+  if (
+    dated.length === 0 &&
+    columns.filter(({ title }) => isDayNumber(title)).length >= LEAST_DAYS &&
+    !has('birthDate', 'date')
+  )
+    return 'attendanceGrid';
   if (dated.length === 0 || has('date', 'paidOn') || (dated.length === 1 && has('birthDate', 'joinedOn'))) return null;
   const values = dated.flatMap((column) => column.values).filter((text) => text !== '0');
   const holdsMoney = mostly(
@@ -76,7 +103,7 @@ function guessKind(columns: Column[], has: Has): SheetKind {
 
 /** The field that a column is meant as, whether or not this kind of sheet has it. */
 function fieldFor({ title, meaning, values }: Column, kind: SheetKind, has: Has): Field | null {
-  if (kind === 'attendanceGrid' && readDate(title)) return 'gridDay';
+  if (kind === 'attendanceGrid' && (readDate(title) || isDayNumber(title))) return 'gridDay';
   if (kind === 'paymentsGrid' && isGridTitle(title)) return 'gridMonth';
   const isPayments = kind === 'payments';
   switch (meaning) {
@@ -105,11 +132,15 @@ function fieldFor({ title, meaning, values }: Column, kind: SheetKind, has: Has)
       return isPayments ? (has('paidOn') ? null : 'paidOn') : meaning;
     case 'joinedOn':
       return kind === 'attendance' && mostly(values, readTimes) ? 'time' : meaning;
+    case 'paymentStatus':
+      return kind === 'promotions' ? 'passed' : meaning;
     case 'promotedOn':
       return kind === 'promotions' ? 'date' : 'beltSince';
     case 'title':
       return kind === 'students' ? 'groups' : meaning;
     case 'groups':
+      // "Category" also stands over age groups, so the cells decide.
+      if (isPayments) return mostly(values, readCategory) ? 'category' : null;
       return kind.startsWith('attendance') && !has('title') ? 'title' : meaning;
     case 'kind':
       return values.every(readSessionKind) ? meaning : has('title') ? null : 'title';
@@ -122,7 +153,10 @@ function fieldFor({ title, meaning, values }: Column, kind: SheetKind, has: Has)
       if (mostly(values, readWrittenAmount)) return 'amount';
       return mostly(values, readDate) ? 'paidOn' : 'method';
     case undefined:
-      return !title && mostly(values, isContact) ? 'contact' : null;
+      // Card processors date a payment by when it was made.
+      if (isPayments && /^created\b/i.test(title) && !has('date', 'paidOn')) return 'paidOn';
+      if (title) return null;
+      return mostly(values, isContact) ? 'contact' : has('name', 'fullName') && mostly(values, isBelt) ? 'belt' : null;
     default:
       return meaning;
   }
@@ -130,7 +164,11 @@ function fieldFor({ title, meaning, values }: Column, kind: SheetKind, has: Has)
 
 /** Of several columns for one field, the first that holds something is read. A "Total" comes after an "Amount". */
 function withoutRivals(fields: (Field | null)[], columns: Column[]): (Field | null)[] {
-  const rank = (at: number): number => (columns[at]?.values.length ? 0 : 2) + Number(isTotal(columns[at]?.title ?? ''));
+  const rank = (at: number): number => {
+    const { title = '', values = [] } = columns[at] ?? {};
+    const isPreferred = (fields[at] === 'belt' || fields[at] === 'amount') && isOutcome(title);
+    return (values.length > 0 ? 0 : 3) + Number(isTotal(title)) - Number(isPreferred);
+  };
   const best = new Map<Field | null, number>();
   fields.forEach((field, at) => {
     const rival = best.get(field);
@@ -164,12 +202,13 @@ export function guessLayout(sheet: Sheet, chosen: Partial<Pick<Layout, 'kind' | 
     (widest, row) => Math.max(widest, row.findLastIndex(isFilled) + 1),
     titles.findLastIndex(Boolean) + 1,
   );
+  const hasPrices = headerRow === 0 && sample.filter((row) => row.map(textOf).some(isPrice)).length * 2 > sample.length;
   const columns = Array.from({ length: width }, (_, at): Column => {
     const title = titles[at] ?? '';
     const values = sample
       .map((row) => textOf(row[at]))
       .filter((text) => text && text !== title && !isPlaceholder(text));
-    return { title, meaning: meaningWith(title, values), values };
+    return { title, meaning: headerRow > 0 ? meaningWith(title, values) : meaningOfCells(values, hasPrices), values };
   });
   const meanings = new Set(columns.map(({ meaning }) => meaning));
   const has: Has = (...wanted) => wanted.some((meaning) => meanings.has(meaning));

@@ -1,4 +1,4 @@
-const NAME = ['fullName', 'firstName', 'middleName', 'lastName'] as const;
+const NAME = ['fullName', 'firstName', 'middleName', 'lastName', 'secondLastName'] as const;
 const PERSON = [...NAME, 'visitor', 'contact', 'studentId'] as const;
 const STUDENT = [
   ...NAME,
@@ -12,6 +12,15 @@ const STUDENT = [
   'classesSoFar',
   'joinedOn',
   'status',
+  'left',
+  'leftOn',
+  'plan',
+  'ownPrice',
+  'currency',
+  'priceReason',
+  'feesPaused',
+  'payerName',
+  'payerContact',
   'notes',
   'studentId',
 ] as const;
@@ -33,9 +42,33 @@ export const FIELDS_OF = {
     'cancelled',
   ],
   attendanceGrid: [...NAME, 'title', 'gridDay'],
-  payments: [...PERSON, 'paidOn', 'amount', 'currency', 'method', 'periodMonth', 'paymentStatus', 'notes'],
+  payments: [
+    ...PERSON,
+    'paidOn',
+    'amount',
+    'currency',
+    'method',
+    'category',
+    'periodMonth',
+    'months',
+    'refundedOn',
+    'refundedAmount',
+    'paymentStatus',
+    'notes',
+  ],
   paymentsGrid: [...NAME, 'fee', 'method', 'gridMonth'],
-  promotions: [...NAME, 'date', 'programme', 'belt', 'stripes', 'notes', 'isStart', 'classesSoFar', 'studentId'],
+  promotions: [
+    ...NAME,
+    'date',
+    'programme',
+    'belt',
+    'stripes',
+    'passed',
+    'notes',
+    'isStart',
+    'classesSoFar',
+    'studentId',
+  ],
 } as const;
 
 export type SheetKind = keyof typeof FIELDS_OF;

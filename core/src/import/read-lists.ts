@@ -1,16 +1,17 @@
 import { LENGTHS } from '../tables/fields';
-import type { PaymentMethod } from '../tables/payments';
+import { type PaymentMethod, payments } from '../tables/payments';
 import { firstDayOf } from '../time/days';
-import { readAttended, readFlag, readMethod, readPaid, readSessionKind } from './cells/choices';
-import { readDate } from './cells/dates';
+import { readAttended, readCategory, readFlag, readMethod, readPaid, readSessionKind } from './cells/choices';
+import { namesListedIn, splitName } from './cells/people';
 import { readTimes } from './cells/times';
 import { notesIn, readWho } from './read-people';
+import type { PaymentRecord, Who } from './records';
 import type { RowReader } from './row-reader';
 
 function timesIn(reader: RowReader, field: 'time' | 'endTime'): ReturnType<typeof readTimes> {
   const text = reader.textAt(reader.at(field));
   if (!text) return null;
-  const withDate = readTimes(text) ? null : readDate(text)?.time;
+  const withDate = /^\d{4}-/.test(text) || !readTimes(text) ? reader.timeWith(field) : null;
   return readTimes(withDate ?? text) ?? reader.refuse('unreadableTime', reader.at(field));
 }
 
@@ -23,7 +24,12 @@ export function readAttendance(reader: RowReader): void {
     reader.skip('notAttended');
     return;
   }
-  const who = readWho(reader);
+  const listed = reader.conventions.listsNames ? namesListedIn(reader.textAt(reader.at('fullName'))) : [];
+  if (listed.length === 0) readMark(reader, readWho(reader));
+  for (const name of listed) readMark(reader, readWho(reader, splitName(name)));
+}
+
+function readMark(reader: RowReader, who: Who): void {
   const date = reader.textAt(reader.at('date')) ? reader.day('date') : reader.refuse('rowWithoutDate');
   const times = timesIn(reader, 'time');
   const mark = Object.assign(who, {
@@ -46,6 +52,22 @@ export function methodIn(reader: RowReader): PaymentMethod | null {
   return method;
 }
 
+function purposeIn(reader: RowReader): Pick<PaymentRecord, 'category' | 'months'> {
+  const word = reader.textAt(reader.at('category'));
+  const category = word ? readCategory(word) : undefined;
+  if (word && !category) reader.apply('categoryFees');
+  const months = reader.count('months', payments.fields.months);
+  return { ...(category && { category }), ...(months && { months }) };
+}
+
+function refundedIn(reader: RowReader): PaymentRecord['refunded'] {
+  const paidOn = reader.day('refundedOn');
+  if (!paidOn) return null;
+  const at = reader.at('refundedAmount');
+  const money = reader.textAt(at) ? reader.money(reader.cells[at] ?? '', at) : reader.refuse('refundWithoutPayment');
+  return money && { paidOn, amountMinor: money.amountMinor };
+}
+
 export function readPayment(reader: RowReader): void {
   if (reader.says('paymentStatus', readPaid) === 'no') {
     reader.skip('notPaid');
@@ -53,8 +75,9 @@ export function readPayment(reader: RowReader): void {
   }
   const who = readWho(reader);
   const [amountAt, monthAt] = [reader.at('amount'), reader.at('periodMonth')];
+  const refunded = refundedIn(reader);
   const money = reader.textAt(amountAt)
-    ? reader.money(reader.cells[amountAt] ?? '', amountAt)
+    ? reader.money(reader.cells[amountAt] ?? '', amountAt, refunded ? -1 : 1)
     : reader.refuse('rowWithoutAmount');
   const day = reader.day('paidOn');
   const periodMonth = reader.monthIn(reader.textAt(monthAt), monthAt, day);
@@ -63,6 +86,12 @@ export function readPayment(reader: RowReader): void {
     else reader.refuse('rowWithoutDate');
   }
   const paidOn = day ?? (periodMonth && firstDayOf(periodMonth));
-  const rest = { method: methodIn(reader), periodMonth, note: notesIn(reader) };
+  const rest = {
+    method: methodIn(reader),
+    periodMonth,
+    note: notesIn(reader),
+    ...purposeIn(reader),
+    ...(refunded && { refunded }),
+  };
   reader.keep(reader.reading.records.payments, money && paidOn ? Object.assign(who, money, rest, { paidOn }) : null);
 }

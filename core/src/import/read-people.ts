@@ -1,23 +1,26 @@
+import type { Money } from '../money/totals';
 import type { Named } from '../students/names';
 import { isId, LENGTHS } from '../tables/fields';
 import { promotions } from '../tables/people';
-import { readFlag, readStatus } from './cells/choices';
+import { readFlag, readPassed, readStatus } from './cells/choices';
 import { hasLetter, isEmail, SEVERAL, splitBelt, splitGroups, splitName, tidyName } from './cells/people';
 import { textOf } from './cells/words';
-import type { PromotionRecord, Who } from './records';
+import type { PromotionRecord, StudentRecord, Who } from './records';
 import type { RowReader } from './row-reader';
 import { isLastNameFirst } from './titles';
 
 function namesIn(reader: RowReader): Named {
   // "Null" and "None" are names too, so these cells are read as they stand.
-  const [first = '', middle, last = '', whole = ''] = (
-    ['firstName', 'middleName', 'lastName', 'fullName'] as const
+  const [first = '', middle, firstLast = '', secondLast, whole = ''] = (
+    ['firstName', 'middleName', 'lastName', 'secondLastName', 'fullName'] as const
   ).map((field) => {
     const at = reader.at(field);
-    if (reader.isExport || at < 0) return reader.textAt(at);
+    if (at < 0) return '';
+    if (reader.isExport) return reader.textAt(at);
     const text = textOf(reader.cells[at]);
     return /^[-–—?.]*$|^n\/a$/i.test(text) ? '' : tidyName(text);
   });
+  const last = secondLast ? `${firstLast} ${secondLast}`.trim() : firstLast;
   if (first) return { firstName: middle ? `${first} ${middle}` : first, lastName: last || null };
   if (!whole) return { firstName: last, lastName: null };
   const isTurned = !whole.includes(',') && isLastNameFirst(reader.layout.columns[reader.at('fullName')]?.title ?? '');
@@ -39,8 +42,7 @@ function contactIn(reader: RowReader): string | null {
   return reader.text('contact', LENGTHS.line, contact);
 }
 
-export function readWho(reader: RowReader): Who {
-  const { firstName, lastName } = namesIn(reader);
+export function readWho(reader: RowReader, { firstName, lastName } = namesIn(reader)): Who {
   const field = reader.at('fullName') < 0 ? 'firstName' : 'fullName';
   if (!firstName) reader.refuse('rowWithoutName');
   else if (!reader.isExport && (!hasLetter(firstName) || isEmail(firstName)))
@@ -88,19 +90,54 @@ function groupsIn(reader: RowReader): string[] {
     const text = reader.textAt(at);
     return reader.isExport ? text.split('; ') : splitGroups(text);
   });
+  const { group } = reader.heading;
+  if (group && names.length === 0) {
+    reader.apply('fromHeading');
+    names.push(group);
+  }
   return [...new Set(names)].filter((name) => reader.text('groups', LENGTHS.name, name));
 }
 
-export function readStudent(reader: RowReader): void {
+function ownPriceIn(reader: RowReader): Money | null {
+  const at = reader.at('ownPrice');
+  const text = reader.textAt(at);
+  // No payment is ever of nothing, but a price can be.
+  if (/^\D*0[0.,]*\D*$/.test(text)) return { amountMinor: 0, currency: reader.options.currency };
+  return text ? reader.money(reader.cells[at] ?? '', at) : null;
+}
+
+function feesIn(reader: RowReader): Partial<StudentRecord> {
+  const plan = reader.text('plan', LENGTHS.name);
+  const payerName = reader.text('payerName', LENGTHS.visitorName);
+  const leftOn = reader.day('leftOn');
+  return {
+    ...(leftOn && { leftOn }),
+    ...(plan && {
+      plan,
+      ownPrice: ownPriceIn(reader),
+      priceReason: reader.text('priceReason', LENGTHS.line),
+      isPaused: reader.says('feesPaused', readFlag) === 'yes',
+    }),
+    ...(payerName && { payerName, payerContact: reader.text('payerContact', LENGTHS.line) }),
+  };
+}
+
+function statusIn(reader: RowReader): StudentRecord['status'] {
+  if (reader.says('left', readFlag) === 'yes') return 'archived';
   const word = reader.textAt(reader.at('status'));
-  const status = readStatus(word) ?? null;
+  const status = (word ? readStatus(word) : reader.heading.status) ?? null;
   if (word && !status) reader.apply('statusActive');
-  const student = Object.assign(readWho(reader), rankIn(reader), {
+  if (!word && status) reader.apply('fromHeading');
+  return status;
+}
+
+export function readStudent(reader: RowReader): void {
+  const student = Object.assign(readWho(reader), rankIn(reader), feesIn(reader), {
     birthDate: reader.day('birthDate'),
     groups: groupsIn(reader),
     beltSince: reader.day('beltSince'),
     joinedOn: reader.day('joinedOn'),
-    status,
+    status: statusIn(reader),
     notes: notesIn(reader),
   });
   if (!student.joinedOn) reader.apply('joinedAtEarliestRecord');
@@ -108,6 +145,10 @@ export function readStudent(reader: RowReader): void {
 }
 
 export function readPromotion(reader: RowReader): void {
+  if (reader.says('passed', readPassed) === 'no') {
+    reader.skip('notPassed');
+    return;
+  }
   const who = readWho(reader);
   const rank = rankIn(reader);
   const belt = rank.belt ?? reader.refuse('rowWithoutBelt');

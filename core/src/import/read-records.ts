@@ -1,8 +1,9 @@
 import { isWeekday, readDate } from './cells/dates';
 import { hasLetter } from './cells/people';
-import { isFilled, isTotal, keyOf, textOf } from './cells/words';
+import { isErrorValue, isFilled, isTotal, keyOf, textOf } from './cells/words';
 import { Conventions } from './conventions';
-import { isDayNumber, isGridTitle } from './grid-titles';
+import { isDayNumber, isGridTitle, titlesAt } from './grid-titles';
+import { type Heading, readHeading } from './headings';
 import type { Field, Layout, SheetKind } from './layout';
 import { attendanceGridReader, paymentsGridReader } from './read-grids';
 import { readAttendance, readPayment } from './read-lists';
@@ -84,6 +85,38 @@ function shiftTest({ name, rows }: Sheet, { headerRow, columns }: Layout): (cell
     ((cells.some(isSpaced) && !header.some(isSpaced)) || (amountAt >= 0 && /^\d/.test(String(cells[amountAt + 1]))));
 }
 
+/** A row such as "Kids" among a list's names. */
+function headingIn({ layout, isExport }: RowReader, cells: readonly Cell[]): Heading | null {
+  if (isExport || layout.kind !== 'students') return null;
+  const first = cells.findIndex(isFilled);
+  const isAlone = first >= 0 && cells.findLastIndex(isFilled) === first;
+  const canBeHeading = first === 0 || NAMES.some((field) => field === layout.columns[first]?.field);
+  return isAlone && canBeHeading ? readHeading(textOf(cells[first])) : null;
+}
+
+/** A grid may go on below with other dates, under a header of its own. Null for any other row. */
+function nextBlock({ name, rows }: Sheet, { kind, headerRow, columns }: Layout, row: number): Layout | null {
+  if (!kind.endsWith('Grid')) return null;
+  const nameAt = columns.findIndex(({ field }) => field && NAMES.includes(field));
+  if (textOf(rows[row - 1]?.[nameAt]) !== textOf(rows[headerRow - 1]?.[nameAt]) || !rows[row - 1]?.some(isFilled))
+    return null;
+  const titles = titlesAt(rows, row, name);
+  if (!titles.some(isGridTitle) || (!titles[nameAt] && !rows[row - 1]?.map(textOf).some(isGridTitle))) return null;
+  const dated = kind === 'attendanceGrid' ? 'gridDay' : 'gridMonth';
+  const fieldUnder = (title: string, at: number): Field | null => {
+    const same = columns[at]?.title === title ? columns[at] : columns.find((column) => column.title === title);
+    return same ? same.field : isGridTitle(title) ? dated : null;
+  };
+  return { kind, headerRow: row, columns: titles.map((title, at) => ({ title, field: fieldUnder(title, at) })) };
+}
+
+/** A grid's own cells are judged one by one, so that one of them does not cost the row. */
+function errorColumnIn({ layout, isExport }: RowReader, cells: readonly Cell[]): number {
+  return isExport
+    ? -1
+    : cells.findIndex((cell, at) => isErrorValue(cell) && layout.columns[at]?.field?.startsWith('grid') === false);
+}
+
 /** Reads a few thousand cells at a time, and says after each step how much is done, from 0 to 1. */
 export function* readRecordsInSteps(sheet: Sheet, layout: Layout, options: ReadingOptions): Generator<number, Reading> {
   const reading: Reading = {
@@ -107,15 +140,25 @@ export function* readRecordsInSteps(sheet: Sheet, layout: Layout, options: Readi
   if (reading.missingFields.length > 0) return reading;
 
   const isShifted = shiftTest(sheet, layout);
-  const reader = new RowReader(layout, conventions, options, reading);
-  const isFurniture = furnitureTest(reader, sheet);
-  const readRow = KINDS[layout.kind].readerFor(reader);
+  let reader = new RowReader(layout, conventions, options, reading);
+  let isFurniture = furnitureTest(reader, sheet);
+  let readRow = KINDS[layout.kind].readerFor(reader);
   const last = rows.findLastIndex((cells) => cells.some(isFilled));
   for (let at = layout.headerRow; at <= last; at++) {
     const cells = rows[at] ?? [];
     reader.start(at + 1, cells);
-    if (!isFurniture(cells, at === last)) {
-      if (isShifted(cells)) reading.records.problems.push({ row: at + 1, problem: 'extraCells' });
+    const block = nextBlock(sheet, layout, at + 1);
+    const heading = headingIn(reader, cells);
+    if (block) {
+      reader = new RowReader(block, conventions, options, reading);
+      isFurniture = furnitureTest(reader, sheet);
+      readRow = KINDS[layout.kind].readerFor(reader);
+    } else if (heading) reader.heading = heading;
+    else if (!isFurniture(cells, at === last)) {
+      const errorAt = errorColumnIn(reader, cells);
+      if (errorAt >= 0) reader.keep([], reader.refuse('spreadsheetError', errorAt));
+      else if (reader.layout === layout && isShifted(cells))
+        reading.records.problems.push({ row: at + 1, problem: 'extraCells' });
       else readRow(reader);
     }
     if (at % step === step - 1) yield (1 + (3 * at) / rows.length) / 4;

@@ -26,6 +26,8 @@ export interface ReadingOptions {
   locale: string;
   currency: string;
   today: Day;
+  /** The club's. Without it, a time that names its zone is read as it is written. */
+  timeZone?: string;
   answers?: Answers;
 }
 
@@ -33,16 +35,21 @@ export interface ReadingOptions {
 export type Default =
   | 'paidOnFirstOfMonth'
   | 'methodOther'
+  | 'categoryFees'
   | 'joinedAtEarliestRecord'
   | 'birthdayWithoutYear'
   | 'twoDigitYear'
+  | 'clubTime'
+  | 'dateWithoutDay'
+  | 'untitledBirthDate'
+  | 'fromHeading'
   | 'yearFromTitle'
   | 'statusActive'
   | 'contactShortened'
   | 'feeForTick';
 
 /** Why a sound row is not imported. */
-export type Skip = 'notAttended' | 'notPaid';
+export type Skip = 'notAttended' | 'notPassed' | 'notPaid';
 
 export interface Reading {
   /** Rows that wait on a question are in neither the records nor their problems. */

@@ -1,5 +1,6 @@
+import type { Money } from '../money/totals';
 import type { Problem } from '../problems';
-import type { PaymentMethod } from '../tables/payments';
+import type { PaymentCategory, PaymentMethod } from '../tables/payments';
 import type { SessionKind } from '../tables/sessions';
 import type { Day, Month } from '../time/days';
 
@@ -26,6 +27,13 @@ export interface StudentRecord extends Who {
   classesSoFar?: number | null;
   joinedOn?: Day | null;
   status?: 'active' | 'archived' | null;
+  leftOn?: Day | null;
+  plan?: string | null;
+  ownPrice?: Money | null;
+  priceReason?: string | null;
+  isPaused?: boolean;
+  payerName?: string | null;
+  payerContact?: string | null;
   notes?: string | null;
 }
 
@@ -55,7 +63,12 @@ export interface PaymentRecord extends Who {
   amountMinor: number;
   currency: string;
   method?: PaymentMethod | null;
+  category?: PaymentCategory | null;
+  /** Of a refund, the month of the payment that it names. */
   periodMonth?: Month | null;
+  months?: number | null;
+  /** The payment that a refund gives money back from. A refund's own amount is below zero. */
+  refunded?: { paidOn: Day; amountMinor: number } | null;
   note?: string | null;
 }
 

@@ -3,14 +3,16 @@ import type { Money } from '../money/totals';
 import { type Problem, RuleError } from '../problems';
 import { FieldCheck } from '../tables/field-check';
 import { textProblem } from '../tables/fields';
-import { type Day, isDay, type Month, monthOf, type Time, yearOf } from '../time/days';
+import { type Day, isDay, type Month, monthOf, type Time, type WallClock, yearOf } from '../time/days';
 import type { YesOrNo } from './cells/choices';
 import { orderShownBy, readDate, readMonth } from './cells/dates';
 import { minorUnitsOf, readCurrency, readWrittenAmount } from './cells/money';
 import { readCount } from './cells/people';
 import { twoDigits } from './cells/times';
 import { isPlaceholder, remembering, textOf } from './cells/words';
+import { clubClockIn } from './club-clock';
 import type { Conventions } from './conventions';
+import type { Heading } from './headings';
 import type { Field, Layout } from './layout';
 import type { Default, Question, Reading, ReadingOptions, Skip } from './reading';
 import type { RowProblem } from './records';
@@ -18,6 +20,7 @@ import type { Cell } from './sheet';
 
 const SHOWN_CHARACTERS = 60;
 const NO_COLUMN = -1;
+const NO_COLUMNS: readonly number[] = [];
 const isKnownDay = remembering(isDay);
 
 /**
@@ -27,6 +30,8 @@ const isKnownDay = remembering(isDay);
 export class RowReader {
   row = 0;
   cells: readonly Cell[] = [];
+  /** The last one above this row. */
+  heading: Heading = {};
   /** Rollbook's own export is taken at its word: no name is turned round, and "None" may be a note. */
   readonly isExport: boolean;
   private fault: RowProblem | 'waiting' | null = null;
@@ -35,6 +40,7 @@ export class RowReader {
   private readonly checks = new Map<AnySchema, FieldCheck>();
   private readonly dateOrder: Reading['dateOrder'];
   private readonly titleYear: number | null;
+  private readonly clubClock?: ReturnType<typeof clubClockIn>;
 
   constructor(
     readonly layout: Layout,
@@ -48,6 +54,7 @@ export class RowReader {
     this.isExport = this.columns.has('studentId');
     this.dateOrder = conventions.dateOrder();
     this.titleYear = conventions.titleYear();
+    if (options.timeZone) this.clubClock = clubClockIn(options.timeZone);
   }
 
   start(row: number, cells: readonly Cell[]): void {
@@ -96,7 +103,7 @@ export class RowReader {
   }
 
   all(field: Field | null): readonly number[] {
-    return this.columns.get(field) ?? [];
+    return this.columns.get(field) ?? NO_COLUMNS;
   }
 
   at(field: Field): number {
@@ -146,17 +153,54 @@ export class RowReader {
   day(field: Field): Day | null {
     const at = this.at(field);
     const text = this.textAt(at);
-    if (field !== 'birthDate' || readDate(text)?.year !== null) return this.dayIn(text, at, field === 'birthDate');
-    this.apply('birthdayWithoutYear');
-    return null;
+    if (!text) return null;
+    if (field === 'birthDate') return this.birthDateIn(text, at);
+    const lacksDay =
+      (field === 'joinedOn' || field === 'beltSince') &&
+      /^\d{4}$|\D\d{4}$|^\d{4}-\d\d$/.test(text) &&
+      !readDate(text)?.year;
+    if (!lacksDay) return this.dayIn(text, at);
+    this.apply('dateWithoutDay');
+    const first = this.monthIn(/^\d{4}$/.test(text) ? `${text}-01` : text, at);
+    return first && `${first}-01`;
+  }
+
+  private birthDateIn(text: string, at: number): Day | null {
+    if (readDate(text)?.year === null) {
+      this.apply('birthdayWithoutYear');
+      return null;
+    }
+    if (!this.layout.columns[at]?.title) this.apply('untitledBirthDate');
+    const day = this.dayIn(text, at, true);
+    return day && day > this.options.today ? this.refuse('bornAfterToday', at) : day;
   }
 
   /** The time written with a date. */
   timeWith(field: Field): Time | null {
-    return readDate(this.textAt(this.at(field)))?.time ?? null;
+    const at = this.at(field);
+    const text = this.textAt(at);
+    const time = readDate(text)?.time ?? null;
+    return time && (this.atClub(text, at)?.slice(11) ?? time);
   }
 
   dayIn(text: string, at: number, isPast = false): Day | null {
+    return this.atClub(text, at, isPast)?.slice(0, 10) ?? this.writtenDay(text, at, isPast);
+  }
+
+  /** What the club's clock showed, for a time whose cell or title names its zone. */
+  private atClub(text: string, at: number, isPast = false): WallClock | null {
+    const date = this.clubClock && readDate(text);
+    if (!date?.time || !this.clubClock) return null;
+    const ahead = date.minutesAhead ?? (this.layout.columns[at]?.title.includes('UTC') ? 0 : null);
+    const day = ahead !== null && this.writtenDay(text, at, isPast);
+    if (!day) return null;
+    const written = `${day}T${date.time}`;
+    const clock = this.clubClock(written, ahead);
+    if (clock !== written) this.apply('clubTime');
+    return clock;
+  }
+
+  private writtenDay(text: string, at: number, isPast: boolean): Day | null {
     if (!text) return null;
     const date = readDate(text);
     if (!date) return this.refuse('unreadableDate', at, text);
@@ -204,11 +248,12 @@ export class RowReader {
     return latest - ((latest - year) % 100);
   }
 
-  money(cell: Cell, at: number): Money | null {
+  /** An amount below zero is refused, unless `sign` asks for one. */
+  money(cell: Cell, at: number, sign: 1 | -1 = 1): Money | null {
     const text = textOf(cell);
     const written = readWrittenAmount(cell);
     if (!written) return this.refuse('unreadableAmount', at, text);
-    if (written.isNegative) return this.refuse('negativeAmount', at, text);
+    if (written.isNegative && sign > 0) return this.refuse('negativeAmount', at, text);
     const inTitle = /[€£]|\b[A-Z]{3}(?=\))/.exec(this.layout.columns[at]?.title ?? '')?.[0];
     const named = this.textAt(this.at('currency'));
     const currency = readCurrency(named || written.sign || inTitle || '', this.options.currency);
@@ -219,7 +264,7 @@ export class RowReader {
     const mark = written.decimalMark ?? (isPlain ? '.' : this.conventions.decimalMark(figure, currency));
     if (!mark) return this.ask('decimal-mark', text);
     const { amountMinor, problem } = minorUnitsOf(figure, currency, mark);
-    if (amountMinor !== undefined) return { amountMinor, currency };
+    if (amountMinor !== undefined) return { amountMinor: sign * amountMinor, currency };
     return this.refuse(problem === 'notAnAmount' ? 'unreadableAmount' : problem, at, text);
   }
 }

@@ -16,7 +16,8 @@ const listed = vocabulary<Meaning>({
   firstName: `first name, first names, first, fname, given name, forename, forenames, primeiro nome, nome proprio,
     nombre de pila, primer nombre, vorname, prenom, prenoms`,
   lastName: `last name, last, lname, surname, family name, sobrenome, apelido, ultimo nome, apellido, apellidos,
-    primer apellido, nachname, familienname, zuname, nom de famille`,
+    primer apellido, apellido 1, 1 apellido, apellido paterno, nachname, familienname, zuname, nom de famille`,
+  secondLastName: 'second surname, segundo apellido, apellido 2, 2 apellido, apellido materno',
   birthDate: `birth date, date of birth, dob, born, born on, birthday, birth, bday, nascimento, data de nascimento,
     data nasc, nasc, aniversario, nacimiento, fecha de nacimiento, fecha nac, f nac, f nacimiento, cumpleanos, geburtsdatum,
     geburtstag, geboren, geboren am, geb, geb datum, date de naissance, naissance, ne le, nee le, ddn`,
@@ -27,7 +28,8 @@ const listed = vocabulary<Meaning>({
   programme: `programme, program, programs, discipline, style, art, martial art, sport, programa, modalidade, modalidad,
     disciplina, programm, sportart, disziplin`,
   belt: `belt, belts, rank, ranks, grade, level, belt colour, belt color, belt rank, belt level, current belt, current rank,
-    current grade, new belt, new rank, to belt, to rank, promoted to, kyu, faixa, faixa atual, nova faixa, graduacao,
+    current grade, new belt, new rank, to belt, to rank, promoted to, new grade, belt awarded,
+    nova graduacao, nuevo cinturon, nuevo grado, neuer gurtel, neuer grad, nouvelle ceinture, nouveau grade, kyu, faixa, faixa atual, nova faixa, graduacao,
     cinturao, cinto, cinturon, grado, rango, gurtel, guertel, gurt, gurtfarbe, gurtelfarbe, graduierung, grad, ceinture`,
   stripes: 'stripes, stripe, tabs, tips, degrees, grau, graus, listras, rayas, franjas, grados, streifen, barrettes',
   beltSince: `belt since, rank since, belt date, rank date, last promotion, last promoted, last promotion date, last grading,
@@ -47,9 +49,19 @@ const listed = vocabulary<Meaning>({
     membre depuis`,
   status: `status, membership status, active, situacao, estado, ativo, activo, situacion, estatus, aktiv, mitgliedsstatus,
     statut, etat, actif`,
+  left: 'left, inactive, archived, inativo, inactivo, baja, inaktiv, ausgetreten, inactif',
+  passed: 'passed, pass, pass fail, aprovado, aprobado, apto, bestanden, admis',
   notes: `notes, note, comments, comment, remarks, memo, description, reference, notas, nota, observacoes, observacao, obs,
     descricao, observaciones, comentarios, concepto, notizen, notiz, bemerkung, bemerkungen, anmerkung, anmerkungen,
     kommentar, verwendungszweck, remarques, remarque, commentaire, commentaires, observations, libelle`,
+  leftOn: `left on, date left, leaving date, data de saida, fecha de baja, austritt, austrittsdatum, date de depart,
+    date de sortie`,
+  plan: 'fee plan, plano de mensalidade, plan de cuotas, beitragsmodell, formule de cotisation',
+  ownPrice: 'own price, preco proprio, precio propio, eigener preis, prix personnel',
+  priceReason: 'price reason',
+  feesPaused: 'fees paused',
+  payerName: 'family payer, responsavel financeiro, pagador familiar, beitragszahler, payeur de la famille',
+  payerContact: 'family contact',
   studentId: 'student id',
   visitor: 'visitor, guest, drop in, visitante, invitado, gast, visiteur, invite',
   date: `date, day, when, date time, date and time, timestamp, class date, session date, attendance date, visit date,
@@ -68,7 +80,8 @@ const listed = vocabulary<Meaning>({
   cancelled: `cancelled, canceled, no show, absent, late cancel, cancelado, ausente, falta, storniert, abgesagt, abwesend,
     annule`,
   paidOn: `paid on, paid at, date paid, paid date, payment date, date of payment, transaction date, charge date,
-    date received, received on, pago em, data de pagamento, data do pagamento, data pagamento, fecha de pago, fecha pago,
+    date received, received on, pago em, data de pagamento, data do pagamento, data pagamento, data pgto, data pagto,
+    fecha de pago, fecha pago,
     pagado el, bezahlt am, zahlungsdatum, zahldatum, buchungstag, buchungsdatum, paye le, date de paiement,
     date du paiement, date de reglement`,
   amount: `amount, amount paid, paid amount, payment amount, amount received, gross, sum, total, total paid, value, valor,
@@ -77,11 +90,18 @@ const listed = vocabulary<Meaning>({
   paid: 'paid, payment, pago, pagamento, pagado, bezahlt, zahlung, paye, paiement, reglement',
   currency: 'currency, moeda, moneda, divisa, wahrung, devise',
   method: `method, payment method, method of payment, payment type, paid with, paid via, how paid, mode, payment mode, tender,
-    metodo, forma, forma de pagamento, meio de pagamento, metodo de pagamento, forma de pago, metodo de pago, medio de pago,
+    metodo, forma, forma de pagamento, forma pgto, forma pagto, forma pagamento,
+    meio de pagamento, metodo de pagamento, forma de pago, metodo de pago, medio de pago,
     zahlungsart, zahlart, zahlungsweise, zahlungsmethode, methode, moyen de paiement, mode de paiement, mode de reglement`,
   periodMonth: `for month, month, period, month covered, covers, mes, mes de referencia, competencia, periodo, monat,
     fur monat, zeitraum, beitragsmonat, mois, periode`,
-  paymentStatus: 'payment status, transaction status, result, zahlungsstatus, estado del pago, statut du paiement',
+  category: `payment category, income category, categoria do pagamento, categoria de pago, zahlungskategorie,
+    categorie de paiement`,
+  months: 'months covered, number of months, numero de meses, anzahl monate, nombre de mois',
+  refundedOn: 'refund of payment on',
+  refundedAmount: 'refund of payment of',
+  paymentStatus:
+    'payment status, transaction status, result, resultado, ergebnis, resultat, zahlungsstatus, estado del pago, statut du paiement',
   isStart: 'starting belt',
 });
 
@@ -102,6 +122,10 @@ export const meaningOf = remembering((title): Meaning | undefined => {
   if (meaning === 'notes' && /medic|health|allerg|saude|salud|gesundheit|sante/.test(keyOf(title))) return undefined;
   return meaning ?? (CONTACT.test(key) && !isElse && !title.includes('@') ? 'contact' : undefined);
 });
+
+/** "New belt" beside "Current belt", and "Paid" beside "Amount", say what came of it. */
+export const isOutcome = (title: string): boolean =>
+  /\b(?:new|to|awarded|nova|nuevo|neuer|nouvelle|nouveau|paid|received|pago|pagado|bezahlt|paye)\b/.test(keyOf(title));
 
 /** Whether a column of whole names says that the last name comes first. */
 export const isLastNameFirst = (title: string): boolean =>

@@ -52,11 +52,11 @@ async function inTurns<Result>(steps: Iterator<number, Result>, signal: AbortSig
 export function usePreview(sheet: Sheet, layout: Layout, answers: Answers, choices: Choices): Outcome<Preview> {
   const { store, club, today } = useClub();
   const { locale } = useFormat();
-  const { currency } = club;
+  const { currency, timeZone } = club;
   const read = useLatest(
     useCallback(
-      (signal) => inTurns(readRecordsInSteps(sheet, layout, { locale, currency, today, answers }), signal),
-      [sheet, layout, locale, currency, today, answers],
+      (signal) => inTurns(readRecordsInSteps(sheet, layout, { locale, currency, today, timeZone, answers }), signal),
+      [sheet, layout, locale, currency, today, timeZone, answers],
     ),
   );
   const reading = read.result;

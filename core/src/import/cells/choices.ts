@@ -1,4 +1,4 @@
-import type { PaymentMethod } from '../../tables/payments';
+import type { PaymentCategory, PaymentMethod } from '../../tables/payments';
 import type { SessionKind } from '../../tables/sessions';
 import { keyOf, remembering, vocabulary } from './words';
 
@@ -16,7 +16,7 @@ export const readAttended = vocabulary<YesOrNo>({
     asiste, tarde, atrasado, anwesend, teilgenommen, da, verspatet, en retard`,
   no: `${NO}, ${CANCELLED}, a, e, f, absent, no show, missed, not attended, did not attend, excused, sick, ill, injured,
     holiday, away, booked, reserved, registered, enrolled, rsvp, pending, waitlist, waitlisted, late cancel,
-    late cancelled, late canceled, early cancel, ausente, falta, faltou, falto, justificado, no asistio, reservado,
+    late cancelled, late canceled, early cancel, ausente, falta, fj, faltou, falto, justificado, no asistio, reservado,
     inscrito, abwesend, entschuldigt, unentschuldigt, gefehlt, fehlt, krank, urlaub, abgesagt, gebucht, angemeldet,
     absente, abs, excuse, excusee, malade, reserve, inscrit`,
 });
@@ -31,6 +31,13 @@ export const readPaid = vocabulary<YesOrNo>({
     atrasado, vencido, isento, fallido, rechazado, devuelto, pendiente, impagado, debe, exento, fehlgeschlagen,
     abgelehnt, erstattet, rucklastschrift, offen, ausstehend, unbezahlt, befreit, echec, echoue, refuse, rejete,
     rembourse, en attente, impaye`,
+});
+
+export const readPassed = vocabulary<YesOrNo>({
+  yes: `${YES}, p, pass, passed, promoted, merit, distinction, aprovado, aprovada, aprobado, aprobada, apto, apta, bestanden,
+    admis, admise, recu, reussi`,
+  no: `${NO}, ${CANCELLED}, f, fail, failed, not passed, absent, pending, deferred, reprovado, reprovada, suspenso, no apto,
+    no apta, nicht bestanden, durchgefallen, ajourne, ajournee, refuse, echec`,
 });
 
 export const readStatus = vocabulary<'active' | 'archived'>({
@@ -61,4 +68,23 @@ const METHODS: [PaymentMethod, RegExp][] = [
 /** Banks and tills add to the word ("Visa 4242"), so it is looked for within the text. */
 export const readMethod = remembering(
   (text): PaymentMethod => METHODS.find(([, words]) => words.test(keyOf(text)))?.[0] ?? 'other',
+);
+
+// "Grading fee" is a grading, so fees come after the others.
+const CATEGORIES: [PaymentCategory, RegExp][] = [
+  ['seminar', /seminai?r|workshop|lehrgang|\b(stage|camp|estagio|cursillo)\b/],
+  ['grading', /grading|\bexam|belt test|graduac|prufung|pruefung|passage de/],
+  [
+    'equipment',
+    /equip[ea]?ment|equipamiento|equipacion|material|materiel|ausrustung|ausruestung|uniform|kimono|merch|\b(gi|kit|gear|shop|loja|tienda|boutique)\b/,
+  ],
+  [
+    'fees',
+    /membership|tuition|subscription|mensalidade|mensualidad|[cq]uota|beitrag|cotisation|abonnement|\b(fees?|dues|drop in)\b/,
+  ],
+  ['other', /^(others?|misc\w*|outr[oa]s?|otr[oa]s?|sonstiges?|autres?|divers)$/],
+];
+
+export const readCategory = remembering(
+  (text): PaymentCategory | undefined => CATEGORIES.find(([, words]) => words.test(keyOf(text)))?.[0],
 );

@@ -18,6 +18,8 @@ export interface WrittenDate {
   order: DateOrder | null;
   isDotted?: boolean;
   time?: Time | null;
+  /** How far its clock is ahead of UTC, where it says so. */
+  minutesAhead?: number;
 }
 
 const monthNamed = vocabulary<string>({
@@ -93,6 +95,13 @@ function readSerial(text: string): WrittenDate | null {
   return date && { ...date, time: days % 1 ? timeOfFraction(days % 1) : null };
 }
 
+/** Without a T or seconds, the end of `18:00-19:30` is no offset. */
+function minutesAheadIn(text: string): number | undefined {
+  const [, zone, sign, hours = 0, minutes = 0] = /(z|utc|gmt)?\s?(?:([+-])(\d\d):?(\d\d)?)?$/.exec(text) ?? [];
+  if (!zone && !(sign && /\dt\d|:\d\d:\d\d/.test(text))) return undefined;
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+}
+
 export const readDate = remembering((written): WrittenDate | null => {
   if (written.length > LONGEST_DATE) return null;
   if (/^[1-6]\d{4}(?:[.,]\d+)?$/.test(written)) return readSerial(written);
@@ -101,8 +110,11 @@ export const readDate = remembering((written): WrittenDate | null => {
   if (!clock) return readDay(text);
   const date = readDay(text.slice(0, clock.index + 1));
   const time = readTimes(clock[1]?.trim() ?? '')?.start;
+  if (!date || !time) return null;
   // Programs write midnight where they have no time.
-  return date && time ? { ...date, time: time === '00:00' ? null : time } : null;
+  return time === '00:00'
+    ? { ...date, time: null }
+    : { ...date, time, minutesAhead: minutesAheadIn(text.slice(clock.index)) };
 });
 
 /** Reads `2026-01`, `01/2026`, `Jan-26` or `Januar`. */

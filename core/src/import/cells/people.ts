@@ -1,7 +1,10 @@
 import type { Named } from '../../students/names';
-import { isPlaceholder, keyOf, plainFigure, remembering } from './words';
+import { meaningOf } from '../matching/belt-names';
+import { isPlaceholder, plainFigure, remembering } from './words';
 
 const LIST_MARK = /^(?:\d{1,4}\s?[.)-]|[-–*•·]+)\s*|\*+$/g;
+/** Most names are two such words, and need none of the slower rules. */
+const PLAIN_NAME = /^([A-Z][a-z]+) ([A-Z][a-z]{3,})$/;
 const SUFFIX = /^(?:jr|sr|ii|iii|iv)\.?$/i;
 const isCapitals = (word: string): boolean =>
   word.length > 2 && word === word.toUpperCase() && word !== word.toLowerCase();
@@ -13,6 +16,8 @@ export const hasLetter = (text: string): boolean => /\p{L}/u.test(text);
 
 /** The first word is the first name, since last names of several words are the commoner. */
 export const splitName = remembering((written): Named => {
+  const [, firstName, lastName] = PLAIN_NAME.exec(written) ?? [];
+  if (firstName && lastName) return { firstName, lastName };
   const text = tidyName(written).replace(LIST_MARK, '');
   const parts = text.split(',').map((part) => part.trim());
   const [last = '', ...first] = parts.filter((part) => part && !SUFFIX.test(part));
@@ -27,6 +32,17 @@ export const splitName = remembering((written): Named => {
   }
   return { firstName: words[0] ?? '', lastName: words.slice(1).join(' ') || null };
 });
+
+const BETWEEN_NAMES = /[,;\n]/;
+export const namesListedIn = (text: string): string[] =>
+  text
+    .split(BETWEEN_NAMES)
+    .map((name) => name.trim())
+    .filter(Boolean);
+
+/** Two parts may be `García López, Ana María`, but three whole names are three people. */
+export const listsSeveralNames = (text: string): boolean =>
+  BETWEEN_NAMES.test(text) && namesListedIn(text).filter((name) => name.includes(' ')).length > 2;
 
 /** Google parts several values of one cell with this. */
 export const SEVERAL = ':::';
@@ -45,11 +61,14 @@ const STRIPES = new RegExp(
   'i',
 );
 const COUNTS = ['no', 'one', 'two', 'three', 'four'];
-const COLOUR =
-  /^(?:(?:faixa|cinturon|ceinture) )?(?:white|gr[ae]y|yellow|orange|green|blue|purple|brown|black|red|branca|cinza|amarela|laranja|verde|azul|roxa|marrom|preta|blanco|amarillo|naranja|morado|marron|negro|weiss|gelb|grun|blau|lila|braun|schwarz|blanche|jaune|verte|bleue|violette|noire)(?: belt|gurt)?$/;
 const LONGEST_BELT = 200;
 
-export const isBeltColour = (text: string): boolean => COLOUR.test(keyOf(text));
+function isBeltName(text: string): boolean {
+  const { colors, grade, otherWords } = meaningOf(text);
+  return !otherWords && (colors.length > 0 || grade !== null);
+}
+
+export const isBelt = (text: string): boolean => isBeltName(splitBelt(text).belt);
 
 /** Takes the stripes out of `Blue Belt - 3 stripes` or `Azul (2)`. The 1 of `1st Dan` belongs to the belt. */
 export const splitBelt = remembering((text): { belt: string; stripes: number | null } => {
@@ -64,7 +83,7 @@ export const splitBelt = remembering((text): { belt: string; stripes: number | n
     return { belt, stripes: COUNTS.includes(count) ? COUNTS.indexOf(count) : Number(count) };
   }
   const [, colour = '', count] = /^(\D+?)[\s,(+-]+(\d)\)?$/.exec(text) ?? [];
-  return isBeltColour(colour) ? { belt: colour, stripes: Number(count) } : { belt: text, stripes: null };
+  return isBeltName(colour) ? { belt: colour, stripes: Number(count) } : { belt: text, stripes: null };
 });
 
 /** Reads `3`, `3.0`, `1,200`, `3 stripes` or `III`. */

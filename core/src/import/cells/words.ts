@@ -51,9 +51,13 @@ export function remembering<Result>(read: (text: string) => Result): (text: stri
 
 /** What people and programs write in place of an empty cell. Outlook's empty date is 0/0/00. */
 export const isPlaceholder = (text: string): boolean =>
-  /^(?:[-–—?.]+|#?n[/.]a\.?|null|none|unknown|unbekannt|keine?|inconnue?|desconocid[oa]|0+([/.-])0+\1(?:0+))$/i.test(
+  /^(?:[-–—?.]+|n[/.]a\.?|null|none|unknown|unbekannt|keine?|inconnue?|desconocid[oa]|0+([/.-])0+\1(?:0+))$/i.test(
     text,
   );
+
+/** What a spreadsheet shows for a formula that failed, or in a column that is too narrow. */
+export const isErrorValue = (cell: Cell | undefined): boolean =>
+  typeof cell === 'string' && cell[0] === '#' && /^#(?:N\/[AD]|NV|[¡¿]?[\p{Lu}/0]{3,}[!?]|#{2,})$/u.test(cell);
 
 const TOTAL =
   /^(?:(?:grand|sub|sous)[ -]?)?(?:total(?:s|es)?|totais|totaux|gesamt\w*|(?:zwischen)?summe)\b|^(?:sum|suma|somme|(?:head ?)?count|anzahl|average|attendance|attendees|presentes?|present|anwesend):?$/i;

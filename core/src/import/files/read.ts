@@ -4,6 +4,7 @@ import type { Sheet } from '../sheet';
 import { readCsv } from './csv';
 import { checkFileSize } from './limits';
 import { type Encoding, textOf } from './text';
+import { readTypedList } from './typed-list';
 import { isVCard, readVCards } from './vcard';
 import { type OnProgress, readWorkbook } from './xlsx';
 
@@ -33,7 +34,7 @@ export async function sheetsOfText(text: string): Promise<Sheet[]> {
   // Programs leave a second byte order mark, NULs and a closing Ctrl+Z behind, and chats put ``` around a table.
   const body = text.replace(/^\ufeff+|\0|\cZ|^```\w*$/gm, '');
   if (!/[^\s,;"]/.test(body)) throw new RuleError('emptyFile');
-  return filled([await (isVCard(body) ? readVCards(body) : readCsv(body))]);
+  return filled([await (isVCard(body) ? readVCards(body) : (readTypedList(body) ?? readCsv(body)))]);
 }
 
 export const isWorkbook = (bytes: Uint8Array): boolean => startsWith(bytes, ZIP);

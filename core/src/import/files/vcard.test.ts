@@ -17,20 +17,21 @@ test('reads each version', async () => {
   const iphone = card(
     '3.0',
     'N:Park;Jun;;;',
+    'CATEGORIES:myContacts,Kids',
     'item1.EMAIL;type=pref:jun@example.com',
     'NOTE:Left\\, kn',
     ' ee\\nTaped',
   );
   const modern = card('4.0', 'FN:Adewale Obi', 'TEL;VALUE=uri:tel:+1-555-0100', 'BDAY:1990-04-23T00:00:00Z', 'NOTE:');
   expect(await contactsOf(android + iphone + modern)).toEqual([
-    ['Jörg', 'Müßig', '1979-04-03', '', '0171 5550101', '45 €'],
-    ['Jun', 'Park', '', 'jun@example.com', '', 'Left, knee\nTaped'],
-    ['Adewale', 'Obi', '1990-04-23', '', '+1-555-0100', ''],
+    ['Jörg', 'Müßig', '1979-04-03', '', '0171 5550101', '45 €', ''],
+    ['Jun', 'Park', '', 'jun@example.com', '', 'Left, knee\nTaped', 'myContacts,Kids'],
+    ['Adewale', 'Obi', '1990-04-23', '', '+1-555-0100', '', ''],
   ]);
 });
 
 test.each(['BDAY:--0423', 'BDAY;X-APPLE-OMIT-YEAR=1604:1604-04-23'])('%s is no birth date', async (line) => {
-  expect(await contactsOf(card('3.0', 'FN:Jun', line))).toEqual([['Jun', '', '', '', '', '']]);
+  expect(await contactsOf(card('3.0', 'FN:Jun', line))).toEqual([['Jun', '', '', '', '', '', '']]);
 });
 
 test('names the contact at which a file was cut short', async () => {

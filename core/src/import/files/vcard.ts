@@ -7,7 +7,7 @@ import { checkExtents } from './limits';
 import { pause } from './pause';
 import { textOf } from './text';
 
-const TITLES = ['First name', 'Last name', 'Birth date', 'Email', 'Phone', 'Notes'];
+const TITLES = ['First name', 'Last name', 'Birth date', 'Email', 'Phone', 'Notes', 'Groups'];
 const CARDS_BETWEEN_PAUSES = 2_000;
 /** What an iPhone writes for a birthday without a year. */
 const NO_YEAR = '1604';
@@ -62,7 +62,13 @@ function rowOf(text: string): string[] {
   const card = new VCard().parse(lines);
   const notes = entriesOf(card, 'note').map(({ value }) => plain(value));
   const contacts = ['email', 'tel'].map((name) => likeliest(entriesOf(card, name)));
-  return [...namesOf(card), birthDateOf(card), ...contacts, notes.join('\n')];
+  return [
+    ...namesOf(card),
+    birthDateOf(card),
+    ...contacts,
+    notes.join('\n'),
+    plain(entriesOf(card, 'categories')[0]?.value),
+  ];
 }
 
 /** A row of titles, then a row for each contact. */

@@ -9,12 +9,14 @@ const VALUE = /<(?:\w+:)?(?:v|is)[\s>]/;
 /** A row or a cell up to its address: the column's letters, and then the row's number. */
 const ADDRESS = /(<(?:\w+:)?(?:c|row)(?:\s[^<>]*?)??\sr=["']([^\d"'<]*))(\d*)/g;
 const EMPTY_CELL = /<(?:\w+:)?c\s[^<>]*\/>/g;
+/** The library reads an error such as #N/A as an empty cell, so it is handed over as text. */
+const ERROR_TYPE = /(<(?:\w+:)?c\s[^<>]*?\bt=["'])e(?=["'])/g;
 const BATCH_BYTES = 128 * 1024;
 const BATCHES_BETWEEN_PAUSES = 4;
 
 function bareRow(piece: string): string {
   const opening = piece.match(ROW_START)?.at(-1) ?? '';
-  return `${piece.slice(piece.lastIndexOf(opening)).replace(EMPTY_CELL, '')}</${opening.slice(1, -1)}>`;
+  return `${piece.slice(piece.lastIndexOf(opening)).replace(EMPTY_CELL, '').replace(ERROR_TYPE, '$1str')}</${opening.slice(1, -1)}>`;
 }
 
 /** The XML of the rows that hold a value, some at a time. Formatting alone often reaches down to row 1,048,576. */

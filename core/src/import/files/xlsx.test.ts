@@ -98,3 +98,8 @@ test.each([
 ])('names the cause: %s', async (problem, bytes) => {
   await expect(readSheets(bytes)).rejects.toThrow(problem);
 });
+
+test('keeps the error that a formula shows', async () => {
+  const [{ rows }] = await readSheets(workbook(row(1, '<c r="A1" t="e"><f>NA()</f><v>#N/A</v></c>')));
+  expect(rows).toEqual([['#N/A']]);
+});

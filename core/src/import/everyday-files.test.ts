@@ -1,0 +1,109 @@
+import { expect, test } from 'vitest';
+import { sheetsOfText } from './files/read';
+import { guessLayout } from './guess-layout';
+import { readRecords } from './read-records';
+
+const OPTIONS = { locale: 'en-GB', currency: 'GBP', today: '2027-01-06', timeZone: 'America/Los_Angeles' };
+
+async function read(text) {
+  const [sheet] = await sheetsOfText(text);
+  const reading = readRecords(sheet, guessLayout(sheet), OPTIONS);
+  return { ...reading, ...reading.records };
+}
+
+const AMY = { firstName: 'Amy', lastName: 'Wu' };
+const BOB = { firstName: 'Bob', lastName: 'Ray' };
+const CY = { firstName: 'Cy', lastName: 'Day' };
+
+test.each([
+  ['names on one line', 'Amy Wu, Bob Ray, Cy Day', [AMY, BOB, CY]],
+  [
+    'an email’s recipients',
+    'Amy Wu <a@example.com>; "Day, Cy" <c@example.com>',
+    [{ ...AMY, contact: 'a@example.com' }, CY],
+  ],
+  ['phones after names', 'Amy Wu 07700 900123\nBob Ray', [{ ...AMY, contact: '07700 900123' }, BOB]],
+  [
+    'belts after commas',
+    'Amy Wu, blue\nBob Ray, 5th kyu',
+    [
+      { ...AMY, belt: 'blue' },
+      { ...BOB, belt: '5th kyu' },
+    ],
+  ],
+  ['colours that are names', 'Jo Black\nSmith, Violet', [{ lastName: 'Black' }, { firstName: 'Violet' }]],
+  ['columns lined up with spaces', 'Name     Belt\nAmy Wu   Blue', [{ ...AMY, belt: 'Blue' }]],
+  [
+    'headings, and belts after a dash or in brackets',
+    'Adults\nAmy Wu - blue belt\nBob Ray (white, 2 stripes)\n\nFormer members:\nCy Day',
+    [
+      { ...AMY, belt: 'blue belt', groups: ['Adults'] },
+      { ...BOB, belt: 'white', stripes: 2 },
+      { ...CY, groups: [], status: 'archived' },
+    ],
+  ],
+  ['two last names', 'Nombre,Primer apellido,Segundo apellido\nAna,García,López', [{ lastName: 'García López' }]],
+  ['a column of leavers', 'Name,Inactive\nAmy Wu,yes\nBob Ray,', [{ status: 'archived' }, { status: null }]],
+  ['days of leaving', 'Nombre;Baja\nAmy Wu;31/12/2025', [{ leftOn: '2025-12-31' }]],
+  [
+    'joining without a day',
+    'Name,Joined\nAmy Wu,Sep 2024\nBob Ray,2025',
+    [{ joinedOn: '2024-09-01' }, { joinedOn: '2025-01-01' }],
+  ],
+])('students from %s', async (_, text, students) => {
+  expect(await read(text)).toMatchObject({ students, problems: [] });
+});
+
+test.each([
+  ['weekdays under a month', 'March 2026 - Adults\nName,Mon 2,4th,Total\nKids,,,\nAmy Wu,x,x,2', ['03-02', '03-04']],
+  ['a Spanish Tuesday', 'Asistencia abril de 2026\nAlumno,Lun 6,Mar 7\nAmy Wu,x,x', ['04-06', '04-07']],
+  [
+    'a block for each month',
+    'September 2026\nName,5,7\nAmy Wu,x,\n\nOctober 2026\nName,5,7\nAmy Wu,,x',
+    ['09-05', '10-07'],
+  ],
+  ['a class in one cell', 'Date,Students\n14/09/2026,"Amy Wu, Bob Ray, Cy Day"', ['09-14', '09-14', '09-14']],
+  ['rows without titles', 'Amy Wu,14/09/2026\nBob Ray,14/09/2026', ['09-14', '09-14']],
+])('attendance from %s', async (_, text, days) => {
+  const attendance = days.map((day) => ({ date: `2026-${day}` }));
+  expect(await read(text)).toMatchObject({ attendance, students: [], problems: [] });
+});
+
+test.each([
+  ['2026-09-15T01:30:00Z', 1],
+  ['2026-09-15T03:30+02:00', 1],
+  ['2026-09-14 18:30:00 -0700', undefined],
+  ['14/09/2026 18:30-20:00', undefined],
+])('%s is half past six at the club', async (moment, changed) => {
+  const { attendance, defaults } = await read(`Name,Check-in\nAmy Wu,${moment}`);
+  expect(attendance).toMatchObject([{ date: '2026-09-14', time: '18:30' }]);
+  expect(defaults.clubTime).toBe(changed);
+});
+
+test('dates without a title are birth dates, and the preview says so', async () => {
+  expect(await read('Amy Wu,a@example.com,17/03/1994')).toMatchObject({
+    students: [{ birthDate: '1994-03-17' }],
+    defaults: { untitledBirthDate: 1 },
+  });
+});
+
+test.each([
+  ['no titles', 'Amy Wu,14/09/2026,£20.00,cash'],
+  ['a part paid', 'Name,Date,Amount,Paid\nAmy Wu,14/09/2026,45,20'],
+  ['a card processor’s titles', 'Created (UTC),Amount,Customer Name\n2026-09-15 02:00:00,20.00,Amy Wu'],
+])('a payment with %s', async (_, text) => {
+  expect((await read(text)).payments).toMatchObject([{ ...AMY, paidOn: '2026-09-14', amountMinor: 2000 }]);
+});
+
+test('a grading gives the new belt, to those who passed', async () => {
+  const text =
+    'Name,Date,Current belt,New belt,Result\nAmy Wu,14/09/2026,White,Blue,Pass\nBob Ray,14/09/2026,White,Blue,Fail';
+  expect(await read(text)).toMatchObject({ promotions: [{ ...AMY, belt: 'Blue' }], skipped: { notPassed: 1 } });
+});
+
+test.each([
+  ['spreadsheetError', 'Name,Belt,Age\nAmy Wu,#N/A,\nBob Ray,Blue,#REF!'],
+  ['bornAfterToday', 'Name,Born\nAmy Wu,17/03/2094\nBob Ray,'],
+])('lists a row with %s', async (problem, text) => {
+  expect(await read(text)).toMatchObject({ students: [BOB], problems: [{ row: 2, problem }] });
+});
