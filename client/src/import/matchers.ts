@@ -6,6 +6,8 @@ import { listProgrammes, listRanks } from '../belts/queries';
 import type { Reader } from '../store/reader';
 import { Belts } from './belts';
 import type { Draft } from './draft';
+import { Families } from './families';
+import { FeePlans } from './fee-plans';
 import { Histories } from './histories';
 import { NamedRows } from './named-rows';
 import { People } from './people';
@@ -20,6 +22,8 @@ export interface Matchers {
   groups: NamedRows<'groups'>;
   belts: Belts;
   histories: Histories;
+  families: Families;
+  feePlans: FeePlans;
   /** Who is in which group, as `studentId|groupId`. */
   places: Set<string>;
 }
@@ -33,7 +37,8 @@ function countProgrammes({ students, attendance, promotions }: Records): number 
 }
 
 export async function loadMatchers(db: Reader, draft: Draft, records: Records): Promise<Matchers> {
-  const people = await People.match(draft, await Roster.load(db), records);
+  const roster = await Roster.load(db);
+  const people = await People.match(draft, roster, records);
   const known = await listProgrammes(db);
   // Where the club and the file each have one programme, it is likely the same one by another name.
   const onlyProgramme = known.length === 1 && countProgrammes(records) === 1 ? known[0] : undefined;
@@ -48,6 +53,8 @@ export async function loadMatchers(db: Reader, draft: Draft, records: Records): 
     groups: new NamedRows(draft, 'groups', groups, (all) => ({ color: nextGroupColor(all) })),
     belts,
     histories: new Histories(draft, belts, await db.rows('promotions')),
+    families: await Families.load(db, draft, roster.erasedIds),
+    feePlans: await FeePlans.load(db, draft),
     places: new Set(places.map(({ place }) => place)),
   };
 }

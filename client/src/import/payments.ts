@@ -7,8 +7,14 @@ import type { Draft } from './draft';
 import { addTo } from './maps';
 import type { Matchers } from './matchers';
 import type { Person } from './people';
+import { type Paid, Refundable } from './refundable';
 
-type Paid = Pick<Payment, 'id' | 'studentId' | 'visitorId' | 'amountMinor' | 'currency' | 'paidOn' | 'periodMonth'>;
+interface Entry {
+  payment: Payment;
+  person: Person | null;
+  visitor: Visitor | null;
+  hasMethod: boolean;
+}
 
 const ANY = '*';
 const keyOf = (paid: Paid, day: string, month: string | null): string =>
@@ -58,46 +64,84 @@ export async function draftPayments(
 ): Promise<void> {
   if (records.length === 0) return;
   const ledger = new Ledger();
+  const refundable = new Refundable();
+  const refunds = records.filter(({ refunded }) => refunded);
   await forEachOf(
-    await db.query<Paid>('SELECT id, studentId, visitorId, amountMinor, currency, paidOn, periodMonth FROM payments'),
-    (paid) => ledger.note(paid),
+    await db.query<Paid>(
+      'SELECT id, studentId, visitorId, amountMinor, currency, paidOn, periodMonth, category, refundOf FROM payments',
+    ),
+    (paid) => {
+      ledger.note(paid);
+      if (refunds.length > 0) refundable.note(paid);
+    },
   );
   const { summary } = draft;
   const repeats = new Map<string, number>();
-  const unmatched: { payment: Payment; person: Person | null; visitor: Visitor | null; hasMethod: boolean }[] = [];
+  const addedKeys = new Set<string>();
 
-  await draft.takeEach(records, (record) => {
+  function entryOf(record: PaymentRecord): Entry {
     const visitor = visitors.of(record);
     const person = visitor ? null : people.inHistory(record);
-    const { paidOn, amountMinor, currency, periodMonth, method } = record;
+    const { paidOn, amountMinor, currency, method, refunded } = record;
+    const periodMonth = refunded ? null : record.periodMonth;
     const key = [visitor?.id ?? person?.student.id, paidOn, amountMinor, periodMonth].join();
     const repeat = repeats.get(key) ?? 0;
+    const id = draft.idFor('payment', key, repeat);
     const payment = draft.checked('payments', {
-      id: draft.idFor('payment', key, repeat),
+      id,
       studentId: person?.student.id,
       visitorId: visitor?.id,
       paidOn,
       amountMinor,
       currency,
+      category: record.category ?? undefined,
       periodMonth,
+      months: (periodMonth && record.months) || undefined,
+      // A refund's payment is only looked for if the refund is new.
+      refundOf: refunded ? id : null,
       method: method ?? 'other',
       note: person?.isErased ? null : record.note,
     });
     repeats.set(key, repeat + 1);
-    // Its id finds a payment that was imported and has been corrected since.
-    if (ledger.takeEqual(payment) || ledger.ids.has(payment.id)) summary.alreadyThere.payments++;
-    else unmatched.push({ payment, person, visitor, hasMethod: !!method });
-  });
+    return { payment, person, visitor, hasMethod: !!method };
+  }
 
-  await forEachOf(unmatched, ({ payment, person, visitor, hasMethod }) => {
-    if (ledger.takeAlike(payment)) {
+  // Its id finds a payment that was imported and has been corrected since.
+  const isThere = (payment: Payment): boolean => ledger.takeEqual(payment) || ledger.ids.has(payment.id);
+
+  function add({ payment, person, visitor, hasMethod }: Entry): void {
+    if (person) people.use(person, payment.paidOn);
+    if (visitor) visitors.use(visitor);
+    // Rows of one file that look alike are meant, and not an entry made on two devices.
+    const keys = [keyOf(payment, payment.paidOn, payment.periodMonth)];
+    if (payment.periodMonth) keys.push(keyOf(payment, ANY, payment.periodMonth));
+    draft.add('payments', { ...payment, isDistinct: keys.some((key) => addedKeys.has(key)) });
+    for (const key of keys) addedKeys.add(key);
+    if (refunds.length > 0) refundable.note(payment);
+    summary.adds.payments++;
+    if (!hasMethod) summary.defaults.methodOther++;
+  }
+
+  const unmatched: Entry[] = [];
+  await draft.takeEach(
+    records.filter(({ refunded }) => !refunded),
+    (record) => {
+      const entry = entryOf(record);
+      if (isThere(entry.payment)) summary.alreadyThere.payments++;
+      else unmatched.push(entry);
+    },
+  );
+  await forEachOf(unmatched, (entry) => {
+    if (ledger.takeAlike(entry.payment)) summary.alreadyThere.payments++;
+    else add(entry);
+  });
+  await draft.takeEach(refunds, (record) => {
+    const { payment, ...payer } = entryOf(record);
+    if (isThere(payment)) {
       summary.alreadyThere.payments++;
       return;
     }
-    if (person) people.use(person, payment.paidOn);
-    if (visitor) visitors.use(visitor);
-    draft.add('payments', payment);
-    summary.adds.payments++;
-    if (!hasMethod) summary.defaults.methodOther++;
+    const { id: refundOf, category } = refundable.paymentFor(payer.visitor?.id ?? payer.person?.student.id, record);
+    add({ ...payer, payment: { ...payment, refundOf, category } });
   });
 }

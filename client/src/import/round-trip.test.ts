@@ -16,12 +16,19 @@ import { runImport } from './run';
 const SHEETS = ['students', 'promotions', 'attendance', 'payments'] as const;
 const OPTIONS = { locale: 'en-US', currency: SAMPLE_CLUB.currency, today: '2027-03-15' };
 
+/** An import puts nobody on a plan who has left or paused, or whose card or quarter is under way. */
+function withoutPlansLeftOut(rows) {
+  const [status, plan, paused] = ['Status', 'Fee plan', 'Fees paused'].map((title) => rows[0].indexOf(title));
+  const isLeftOut = (row) => row[status] === 'Archived' || row[paused] === 'Yes' || /card|quarterly/.test(row[plan]);
+  return rows.map((row) => (isLeftOut(row) ? row.toSpliced(plan, paused - plan + 1, ...Array(5).fill('')) : row));
+}
+
 async function exported(store, sheet, format, period) {
   const { bytes } = await exportSheet(store, { sheet, format, period, t: i18n.t });
   const [table] = await readSheets(bytes);
   const { records, questions } = readRecords(table, guessLayout(table), OPTIONS);
   expect([questions, records.problems]).toEqual([[], []]);
-  return { records, rows: table.rows };
+  return { records, rows: sheet === 'students' ? withoutPlansLeftOut(table.rows) : table.rows };
 }
 
 /** Another club gives its students other ids, so each is replaced by all that the list of students says of them. */
@@ -41,12 +48,14 @@ const student = fc.record({
 
 test.each(['csv', 'xlsx'])('what is exported as %s imports again unchanged', { timeout: 60_000 }, async (format) => {
   const recent = { from: '2027-02-15', to: ALL_TIME.to };
-  const periodOf = (sheet) => (['attendance', 'payments'].includes(sheet) ? recent : ALL_TIME);
+  const periodOf = (sheet) => (sheet === 'attendance' ? recent : ALL_TIME);
   await fc.assert(
     fc.asyncProperty(fc.nat(), fc.array(student, { minLength: 5 }), async (seed, others) => {
       const club = await sampleStore('small', { seed });
       for (const details of [...others, others[0]]) await addStudent(club, details);
       const empty = await testStore({ currency: SAMPLE_CLUB.currency });
+      const plans = await club.read((db) => db.rows('feePlans'));
+      await empty.write((db) => db.createAll('feePlans', plans));
       const files = {};
       for (const sheet of SHEETS) {
         files[sheet] = await exported(club, sheet, format, periodOf(sheet));
@@ -55,6 +64,7 @@ test.each(['csv', 'xlsx'])('what is exported as %s imports again unchanged', { t
         expect((await runImport(empty, await planIn(empty))).problems, sheet).toEqual([]);
         expect((await planIn(empty)).hasChanges, sheet).toBe(false);
       }
+      expect(files.payments.records.payments.some(({ refunded }) => refunded)).toBe(true);
       const students = (await exported(empty, 'students', format, ALL_TIME)).rows;
       for (const sheet of SHEETS) {
         const { rows } = await exported(empty, sheet, format, periodOf(sheet));

@@ -12,7 +12,14 @@ export interface ImportSummary {
   completed: number;
   /** How often each default applies. The preview states those above zero. */
   defaults: Counts<
-    'joinedAtFirstRecord' | 'joinedToday' | 'joinedEarlier' | 'sessionMade' | 'sessionHeld' | 'methodOther'
+    | 'joinedAtFirstRecord'
+    | 'joinedToday'
+    | 'joinedEarlier'
+    | 'sessionMade'
+    | 'sessionHeld'
+    | 'methodOther'
+    | 'planStarts'
+    | 'planLeftOut'
   >;
   /** Every row that stays out, the reader's included, in the file's order. */
   problems: RowProblem[];
@@ -31,6 +38,8 @@ export const emptySummary = (): ImportSummary => ({
     sessionMade: 0,
     sessionHeld: 0,
     methodOther: 0,
+    planStarts: 0,
+    planLeftOut: 0,
   },
   problems: [],
 });

@@ -3,7 +3,7 @@ import { lastChargedMonth } from '@rollbook/core/dues/charges';
 import { enrolmentId } from '@rollbook/core/ids';
 import { lastChargedOfBoth, mergedEnrolments } from '@rollbook/core/students/merge-plans';
 import type { Student } from '@rollbook/core/tables/tables';
-import type { Month } from '@rollbook/core/time/days';
+import { laterOf, type Month } from '@rollbook/core/time/days';
 import { accountsOf } from '../dues/accounts';
 import type { Editor } from '../store/editor';
 
@@ -53,6 +53,6 @@ async function endPauses(db: Editor, studentId: string, leftIn: Month): Promise<
   const open = await db.rows('pauses', 'WHERE studentId = ? AND toMonth IS NULL', [studentId]);
   await db.updateAll(
     'pauses',
-    open.map(({ id, fromMonth }) => ({ id, toMonth: fromMonth > leftIn ? fromMonth : leftIn })),
+    open.map(({ id, fromMonth }) => ({ id, toMonth: laterOf(fromMonth, leftIn) })),
   );
 }

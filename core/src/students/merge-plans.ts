@@ -1,7 +1,7 @@
 import type { Account } from '../dues/account';
 import { lastChargedMonth } from '../dues/charges';
 import { type Placement, standingIn } from '../dues/terms';
-import { addMonths, type Month } from '../time/days';
+import { addMonths, laterOf, type Month } from '../time/days';
 
 const TERMS = ['planId', 'amountMinor', 'reason'] as const;
 
@@ -20,7 +20,7 @@ function turnsOf(account: Account): Month[] {
 /** Null while either record is active. */
 export function lastChargedOfBoth(kept: Account, other: Account): Month | null {
   const [a, b] = [lastChargedMonth(kept), lastChargedMonth(other)];
-  return a === null || b === null ? null : a > b ? a : b;
+  return a === null || b === null ? null : laterOf(a, b);
 }
 
 /**

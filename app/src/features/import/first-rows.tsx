@@ -76,6 +76,7 @@ export function FirstRows({ plan, students }: { plan: ImportPlan; students: read
       ...student.groups.map((group) => matched('group', group)),
       dated('born', student.birthDate),
       dated('joined', student.joinedOn),
+      student.plan,
       student.contact,
       student.notes?.replace(/\s+/g, ' '),
     ]),
@@ -85,10 +86,12 @@ export function FirstRows({ plan, students }: { plan: ImportPlan; students: read
       title,
       isVisitor && t('importing.rows.visitor'),
     ]),
-    first(records.payments, ({ amountMinor, currency, paidOn, method, periodMonth, note }) => [
+    first(records.payments, ({ amountMinor, currency, paidOn, method, category, periodMonth, refunded, note }) => [
+      refunded && t('payments.refund.name'),
       format.money(amountMinor, currency),
       format.day(paidOn),
       t(`payments.methods.${method ?? 'other'}`),
+      category && t(`payments.categories.${category}`),
       periodMonth && t('importing.rows.forMonth', { month: format.month(periodMonth) }),
       note,
     ]),
