@@ -1,10 +1,11 @@
+import { ledgersOf } from '@rollbook/client/dues/accounts';
 import { rollSeriesForward } from '@rollbook/client/series/derive';
 import { countPending } from '@rollbook/client/sync/unsent';
 import { testClock } from '@rollbook/client/testing/test-store';
 import { Random } from '@rollbook/core/sample/random';
 import type { Device } from './device';
 import { backUp } from './mishaps';
-import { Broken, checkSame, Verdict } from './model/promises';
+import { Broken, checkSame, checkSameDues, Verdict } from './model/promises';
 import { readView } from './model/view';
 import type { SimulatedServer } from './server';
 import { HAPPENINGS, type Step, type Story } from './story';
@@ -68,12 +69,14 @@ async function judge(world: World): Promise<void> {
   const fresh = await world.addDevice('new', world.founder.account, true);
   await world.sync(fresh);
   const view = await fresh.store.read(readView);
+  const ledgers = await fresh.store.read(ledgersOf);
   for (const { name, store, clock, account } of devices) {
     if (world.removedUserIds.has(account.user.id)) throw new Broken('A removal stands', `${name} still syncs`);
     if (await store.read(countPending)) throw new Broken('Sync ends', `${name} has entries pending`);
     clock.set(testClock().now());
     await rollSeriesForward(store);
     checkSame(name, await store.read(readView), view);
+    checkSameDues(name, await store.read(ledgersOf), ledgers);
   }
   new Verdict(world.model, view, world.overruled, world.setAside).check();
 }

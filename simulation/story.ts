@@ -33,6 +33,8 @@ const OPENING = [
   'promote',
   'joinGroup',
 ];
+/** Only stories about plans or dues open with these, since every row slows each step. */
+const DUES_OPENING = ['addPlan', 'putOnPlan', 'putOnPlan', 'startFamily'];
 
 const watched = (actions: Actions): Happenings =>
   Object.fromEntries(
@@ -71,9 +73,10 @@ export function storyOf(seed: number): Story {
   const actions = [REMEDIES, ...random.some(ACTIONS, random.integer(1, 3))];
   const mishaps = [syncing, ...MISHAPS.filter(() => random.chance(0.7))];
   const step = (name: string, device: number): Step => ({ name, device, seed: random.integer(1, 2 ** 30) });
+  const isAboutDues = actions.some((set) => 'putOnPlan' in set || 'settleDebts' in set);
   return {
     deviceCount,
-    opening: OPENING.map((name) => step(name, 0)),
+    opening: [...OPENING, ...(isAboutDues ? DUES_OPENING : [])].map((name) => step(name, 0)),
     steps: Array.from({ length: STEPS }, () =>
       step(
         draw(random, random.chance(0.6) ? actions : mishaps),

@@ -3,7 +3,7 @@ import type { Undo } from '@rollbook/client/store/undo';
 import { RuleError } from '@rollbook/core/problems';
 import type { Random } from '@rollbook/core/sample/random';
 import type { Row, TableName } from '@rollbook/core/tables/tables';
-import { addDays, type Day } from '@rollbook/core/time/days';
+import { addDays, addMonths, type Day, type Month, monthOf } from '@rollbook/core/time/days';
 
 export const FIRST_DAY = '2027-03-15';
 
@@ -34,6 +34,15 @@ export class User {
 
   day(least: number, most: number): Day {
     return addDays(FIRST_DAY, this.random.integer(least, most));
+  }
+
+  month(least: number, most: number): Month {
+    return addMonths(monthOf(FIRST_DAY), this.random.integer(least, most));
+  }
+
+  /** Round enough to keep its face value in most currencies. */
+  amount(): number {
+    return this.random.integer(1, 900) * 1000;
   }
 
   async keepUndo(action: Promise<Undo>): Promise<void> {

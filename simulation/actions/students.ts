@@ -4,19 +4,8 @@ import { mergeStudents } from '@rollbook/client/students/merge';
 import { NOT_MERGED } from '@rollbook/client/students/merged';
 import type { Actions } from './action';
 
-export const students: Actions = {
-  addStudent: [2, (user) => addStudent(user.store, { firstName: user.text(), joinedOn: user.day(-90, 5) })],
-  editStudent: [
-    5,
-    async (user) => {
-      const field = user.random.pick(['firstName', 'contact', 'notes']);
-      await editStudent(user.store, await user.pick('students'), { [field]: user.text() });
-    },
-  ],
-  changeJoinDate: [
-    1,
-    async (user) => editStudent(user.store, await user.pick('students'), { joinedOn: user.day(-90, 0) }),
-  ],
+/** These change dues too, so the stories about dues share them. */
+export const departures: Actions = {
   archiveOrReturn: [
     1,
     async (user) => {
@@ -33,5 +22,21 @@ export const students: Actions = {
     },
   ],
   eraseStudent: [1, async (user) => eraseStudent(user.store, await user.pickId('students', NOT_MERGED))],
+};
+
+export const students: Actions = {
+  addStudent: [2, (user) => addStudent(user.store, { firstName: user.text(), joinedOn: user.day(-90, 5) })],
+  editStudent: [
+    5,
+    async (user) => {
+      const field = user.random.pick(['firstName', 'contact', 'notes']);
+      await editStudent(user.store, await user.pick('students'), { [field]: user.text() });
+    },
+  ],
+  changeJoinDate: [
+    1,
+    async (user) => editStudent(user.store, await user.pick('students'), { joinedOn: user.day(-90, 0) }),
+  ],
+  ...departures,
   deleteStudent: [3, async (user) => user.keepUndo(deleteStudent(user.store, await user.pickId('students')))],
 };

@@ -1,9 +1,11 @@
 import type { Actions } from './action';
 import { attendance } from './attendance';
 import { club } from './club';
+import { dues } from './dues';
 import { groups } from './groups';
 import { imports } from './imports';
 import { payments } from './payments';
+import { plans } from './plans';
 import { promotions } from './promotions';
 import { ranks } from './ranks';
 import { series } from './series';
@@ -14,9 +16,11 @@ import { students } from './students';
 export const SUBJECTS: Actions[] = [
   attendance,
   club,
+  dues,
   groups,
   imports,
   payments,
+  plans,
   promotions,
   ranks,
   series,

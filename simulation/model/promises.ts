@@ -1,4 +1,6 @@
+import type { Ledger } from '@rollbook/core/dues/ledger';
 import { mergeId } from '@rollbook/core/ids';
+import { subjectFieldOf } from '@rollbook/core/students/erasure';
 import { linksFrom, TABLES } from '@rollbook/core/tables/tables';
 import { type Deed, describeChange, valuesOf } from './deeds';
 import type { Model } from './knowledge';
@@ -28,6 +30,14 @@ export function checkSame(name: string, view: View, servers: View): void {
       'Devices converge',
       `for ${key}${what}, ${name} has ${show(here)} and a new device ${show(there)}`,
     );
+  }
+}
+
+/** Devices store the same rows in different orders, which must make no difference to anyone's dues. */
+export function checkSameDues(name: string, ledgers: Map<string, Ledger>, servers: Map<string, Ledger>): void {
+  for (const id of new Set([...ledgers.keys(), ...servers.keys()])) {
+    const [here, there] = [JSON.stringify(ledgers.get(id)), JSON.stringify(servers.get(id))];
+    if (here !== there) throw new Broken('Dues agree', `for ${id}, ${name} has ${here} and a new device ${there}`);
   }
 }
 
@@ -131,9 +141,9 @@ export class Verdict {
     // A deletion drops the edits that it meets, and an Undo brings back the row as that device had it.
     const binds = (write: Deed): boolean =>
       this.isHeard(write) && !write.followsSeries && deletions.every((deletion) => write.knew.has(deletion));
-    const studentId = table === 'students' ? row.id : row.studentId;
+    const subject = subjectFieldOf(table);
     for (const [name, value] of valuesOf(table, row)) {
-      if (name in TABLES[table].erasedTo && this.view.has(keyOf('erasures', studentId))) {
+      if (name in TABLES[table].erasedTo && this.view.has(keyOf('erasures', row[subject]))) {
         if (value !== 'null' && value !== '"***"') throw new Broken('An erasure stands', `${key} has ${name}=${value}`);
         continue;
       }
