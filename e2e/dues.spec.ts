@@ -3,7 +3,7 @@ import { type APIRequestContext, expect } from '@playwright/test';
 import { enrolmentId } from '@rollbook/core/ids';
 import type { Payment, Session } from '@rollbook/core/tables/tables';
 import { addMonths, monthOf } from '@rollbook/core/time/days';
-import { button, fill, openTab } from './steps/controls';
+import { button, fill, openTab, shown } from './steps/controls';
 import { expectCount, tick } from './steps/sessions';
 import { countTaps } from './steps/taps';
 import { test, type World } from './world/fixtures';
@@ -56,6 +56,8 @@ async function clubWithDebtors({
   const answer = await (await request.post(`${server.url}/sync/push`, { ...asOwner, data })).json();
   expect(answer).toMatchObject({ rejected: [] });
   const lastPulledAt = (await pull()).latest;
+  await device.page.goto('/students');
+  await expect(shown(device.page, 'Aapo 10')).toBeVisible();
   await device.close();
   await device.open();
 

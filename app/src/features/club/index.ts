@@ -6,5 +6,5 @@ export { InviteScreen } from './invite-screen';
 export { JoinClubScreen } from './join-club-screen';
 export { OwnerOnly, OwnersRow } from './owner-only';
 export { ReachStrip } from './reach-strip';
-export { useClubQuery, useClubSnapshot, useDeviceQuery } from './use-club-query';
+export { useClubQuery, useClubSnapshot, useDeviceQuery, usePausableQuery } from './use-club-query';
 export { useLikelyName, YourNameField } from './your-name-field';

@@ -13,6 +13,15 @@ export function useClubQuery<Args extends unknown[], Result>(
   return useStoreQuery(useClub().store, useIsFocused() ? 'rows' : 'nothing', query, args);
 }
 
+/** As `useClubQuery`, but while `isPaused` it keeps its last result, and catches up afterwards. */
+export function usePausableQuery<Args extends unknown[], Result>(
+  isPaused: boolean,
+  query: Query<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useStoreQuery(useClub().store, useIsFocused() && !isPaused ? 'rows' : 'nothing', query, args);
+}
+
 /** A query's result as the screen opened, for what is too costly to read again after every commit. */
 export function useClubSnapshot<Args extends unknown[], Result>(
   query: Query<Args, Result>,

@@ -38,9 +38,9 @@ export function DuesRow({ line: { kind, household, debts, open }, settling, onRe
   const first = debts[0] as Debt;
   const isPaid = open.length === 0;
   const counted = isPaid ? debts : open;
-  const settlements = new Set(debts.map(({ id }) => settling.settlements.get(id)));
-  // A family's line takes back only a payment that was made for all of it.
-  const settlement = settlements.size === 1 ? [...settlements][0] : undefined;
+  const settlements = debts.flatMap(({ id }) => settling.settlements.get(id) ?? []);
+  // A payment for several students is taken back on their payer's line, and one for a single student on their own.
+  const settlement = settlements.find((made) => made.debts.length > 1 === (kind === 'family'));
 
   const name =
     kind === 'family' && household.payerName
@@ -101,7 +101,10 @@ export function DuesRow({ line: { kind, household, debts, open }, settling, onRe
         )}
       </View>
       {isPaid ? (
-        <PaidStamp label={t(settlement ? 'dues.paid' : 'dues.settled')} aria-label={t('dues.hasPaid', { name })} />
+        <PaidStamp
+          label={t(settlements.length > 0 ? 'dues.paid' : 'dues.settled')}
+          aria-label={t('dues.hasPaid', { name })}
+        />
       ) : (
         <PaidButton
           label={t('dues.paid')}

@@ -12,7 +12,7 @@ import { Screen } from '../../ui/layout/screen';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { List } from '../../ui/lists/list';
 import { SearchBar } from '../../ui/search-bar';
-import { useClubQuery } from '../club';
+import { usePausableQuery } from '../club';
 import { DoubtfulPayments } from '../payments';
 import { linesOf } from './dues-lines';
 import { DuesRow } from './dues-row';
@@ -31,9 +31,10 @@ export function DuesScreen({ switcher }: { switcher: ReactElement }): ReactEleme
   const [typed, setTyped] = useState('');
   const [reminded, setReminded] = useState<Household>();
   const query = useDeferredValue(typed);
-  const dues = useClubQuery(duesList, useFormat().locale);
-  const households = useHouseholds(dues?.households ?? NOBODY);
   const settling = useSettling();
+  // Reading the list takes every student's ledger, and the next tap would wait behind that.
+  const dues = usePausableQuery(settling.isInARun, duesList, useFormat().locale);
+  const households = useHouseholds(dues?.households ?? NOBODY);
 
   const owingIds = new Set(dues?.households.flatMap(({ debts }) => debts.map(({ id }) => id)));
   const isOpen = ({ id }: Debt): boolean => owingIds.has(id) && !settling.settlements.has(id);

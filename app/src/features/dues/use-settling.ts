@@ -2,7 +2,8 @@ import { settleDebts } from '@rollbook/client/dues/settle';
 import type { Undo } from '@rollbook/client/store/undo';
 import type { Debt } from '@rollbook/core/dues/households';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { clock } from '../../platform/clock';
 import { useAttempt } from '../../ui/feedback/use-attempt';
 import { useClub } from '../club';
 
@@ -15,9 +16,13 @@ export interface Settlement {
 export interface Settling {
   /** By student. */
   settlements: ReadonlyMap<string, Settlement>;
+  /** Paid was tapped a moment ago, so another tap is likely. */
+  isInARun: boolean;
   settle(debts: readonly Debt[]): Promise<void>;
   undo(settlement: Settlement): Promise<void>;
 }
+
+const RUN_ENDS_AFTER_MS = 3000;
 
 export function useSettling(): Settling {
   const { store } = useClub();
@@ -28,31 +33,39 @@ export function useSettling(): Settling {
   useFocusEffect(useCallback(() => () => setSettlements(new Map()), []));
 
   // A second tap that lands while the first is being written does nothing.
-  const once = useCallback(
-    async (debts: readonly Debt[], work: () => Promise<Settlement | undefined>) => {
-      const ids = debts.map(({ id }) => id);
-      if (ids.some((id) => busyIds.has(id))) return;
-      for (const id of ids) busyIds.add(id);
-      await attempt(async () => {
-        const made = await work();
-        setSettlements((all) => {
-          const next = new Map([...all].filter(([id]) => !ids.includes(id)));
-          if (made) for (const id of ids) next.set(id, made);
-          return next;
-        });
+  async function once(debts: readonly Debt[], work: () => Promise<Settlement | undefined>): Promise<void> {
+    const ids = debts.map(({ id }) => id);
+    if (ids.some((id) => busyIds.has(id))) return;
+    for (const id of ids) busyIds.add(id);
+    await attempt(async () => {
+      const made = await work();
+      setSettlements((all) => {
+        const next = new Map([...all].filter(([id]) => !ids.includes(id)));
+        if (made) for (const id of ids) next.set(id, made);
+        return next;
       });
-      for (const id of ids) busyIds.delete(id);
-    },
-    [attempt, busyIds],
-  );
+    });
+    for (const id of ids) busyIds.delete(id);
+  }
 
-  const settle = useCallback(
-    (debts: readonly Debt[]) => once(debts, async () => ({ debts, undo: await settleDebts(store, debts) })),
-    [once, store],
-  );
-  const undo = useCallback(
-    (settlement: Settlement) => once(settlement.debts, () => settlement.undo().then(() => undefined)),
-    [once],
-  );
-  return { settlements, settle, undo };
+  const [runLength, setRunLength] = useState(0);
+  useEffect(() => (runLength > 0 ? clock.after(RUN_ENDS_AFTER_MS, () => setRunLength(0)) : undefined), [runLength]);
+
+  const settle = (debts: readonly Debt[]): Promise<void> =>
+    once(debts, async () => {
+      setRunLength((length) => length + 1);
+      try {
+        return { debts, undo: await settleDebts(store, debts) };
+      } catch (error) {
+        setRunLength(0);
+        throw error;
+      }
+    });
+  const undo = (settlement: Settlement): Promise<void> =>
+    once(settlement.debts, async () => {
+      await settlement.undo();
+      setRunLength(0);
+      return undefined;
+    });
+  return { settlements, isInARun: runLength > 0, settle, undo };
 }
