@@ -104,8 +104,12 @@ export class Conventions {
   }
 
   /** The year in the sheet's name or above its header. That of a whole date there may be the day it was printed. */
-  titleYear(): number | null {
-    const above = this.sheet.rows.slice(0, Math.max(0, this.layout.headerRow - 1)).flat();
+  titleYear(headerRow: number): number | null {
+    const { rows } = this.sheet;
+    // A grid's later block may have a title of its own, alone in its row.
+    const near = headerRow > this.layout.headerRow ? rows.slice(Math.max(0, headerRow - 3), headerRow - 1) : [];
+    const own = near.filter((row) => row.filter(isFilled).length === 1);
+    const above = [...own, ...rows.slice(0, Math.max(0, this.layout.headerRow - 1))].flat();
     const titles = [...above.map(textOf), this.sheet.name ?? ''].filter((text) => !/\d[./-]\d\d?[./-]\d/.test(text));
     const year = /\b20\d\d\b/.exec(titles.join(' '));
     return year && Number(year[0]);

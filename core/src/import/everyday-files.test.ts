@@ -31,6 +31,8 @@ test.each([
       { ...BOB, belt: '5th kyu' },
     ],
   ],
+  ['typed columns', 'Amy, Wu, a@example.com\nBob, Ray, b@example.com', [AMY, BOB]],
+  ['rows of unequal length', 'Amy Wu,Kids class,Li Wu\nBob Ray,Adult class', [AMY, BOB]],
   ['colours that are names', 'Jo Black\nSmith, Violet', [{ lastName: 'Black' }, { firstName: 'Violet' }]],
   ['columns lined up with spaces', 'Name     Belt\nAmy Wu   Blue', [{ ...AMY, belt: 'Blue' }]],
   [
@@ -93,6 +95,11 @@ test.each([
   ['a card processor’s titles', 'Created (UTC),Amount,Customer Name\n2026-09-15 02:00:00,20.00,Amy Wu'],
 ])('a payment with %s', async (_, text) => {
   expect((await read(text)).payments).toMatchObject([{ ...AMY, paidOn: '2026-09-14', amountMinor: 2000 }]);
+});
+
+test('each block of a grid takes the year of its own title', async () => {
+  const { payments } = await read('Fees 2025\nName,Nov,Dec\nAmy Wu,,45\n\nFees 2026\nName,Jan,Feb\nAmy Wu,50,');
+  expect(payments).toMatchObject([{ periodMonth: '2025-12' }, { periodMonth: '2026-01' }]);
 });
 
 test('a grading gives the new belt, to those who passed', async () => {

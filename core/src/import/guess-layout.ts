@@ -50,7 +50,7 @@ function meaningOfCells(values: string[], hasPrices: boolean): Meaning | undefin
 /** "Check-in", "Day" and "Time" stand over dates, times, weekdays or ticks, so the cells decide. */
 function meaningWith(title: string, values: string[]): Meaning | undefined {
   const meaning = meaningOf(title);
-  if (meaning === 'left' && mostly(values, readDate)) return 'leftOn';
+  if (meaning === 'left' && !values.every(readFlag)) return mostly(values, readDate) ? 'leftOn' : undefined;
   if (/^(?:to|para|nach)$/i.test(title) && mostly(values, isBelt)) return 'belt';
   if (meaning !== 'date' && meaning !== 'time' && meaning !== 'attended') return meaning;
   if (mostly(values, (text) => readDate(text) && !(meaning === 'time' && readTimes(text) && !/^\d{4}-/.test(text))))

@@ -53,7 +53,7 @@ export class RowReader {
     });
     this.isExport = this.columns.has('studentId');
     this.dateOrder = conventions.dateOrder();
-    this.titleYear = conventions.titleYear();
+    this.titleYear = conventions.titleYear(layout.headerRow);
     if (options.timeZone) this.clubClock = clubClockIn(options.timeZone);
   }
 

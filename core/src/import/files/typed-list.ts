@@ -1,4 +1,5 @@
 import { isBelt } from '../cells/people';
+import { readHeading } from '../headings';
 import type { Sheet } from '../sheet';
 import { meaningOf } from '../titles';
 
@@ -32,6 +33,7 @@ function runOfNames(lines: string[]): string[] | null {
   const isOneLine = parted.length === 1;
   if (entries.every((entry) => /\S\s*<\S+@\S+>$/.test(entry))) return entries;
   if (Math.max(...widths) < 3 || (!isOneLine && widths.size === 1)) return null;
+  if (parted.some((line) => line.slice(1).some((entry) => readHeading(entry.trim())))) return null;
   const isPerson = (entry: string): boolean => {
     const [name = ''] = entry.length > LONGEST_ENTRY ? [] : cellsOf(entry);
     return NAME.test(name) && !meaningOf(name) && !isBelt(name) && (isOneLine || /\s|:$/.test(name));
@@ -52,7 +54,9 @@ export function readTypedList(text: string): Sheet | null {
   if (widths.size === 1 && !widths.has(1) && !/[,;]/.test(text)) return { name: null, rows: aligned };
 
   const rows = lines.map(cellsOf);
-  const isEntry = ([name = '']: string[]): boolean =>
-    !/[,;]/.test(name) || (NAME.test(name.replace(', ', '')) && !name.split(',').some(meaningOf));
+  // The one comma that a name may keep is that of `Park, Jun`.
+  const isEntry = ([name = '']: string[], at: number): boolean =>
+    !/[,;]/.test(name) ||
+    (lines[at]?.split(',').length === 2 && NAME.test(name.replace(', ', '')) && !name.split(',').some(meaningOf));
   return rows.every(isEntry) && rows.some((row) => row.slice(1).some(Boolean)) ? { name: null, rows } : null;
 }
