@@ -1,6 +1,6 @@
 import { type Collection, collectionByMonth, sumCollection } from '@rollbook/core/reports/collection';
 import { type ReportRange, spansOf } from '@rollbook/core/reports/spans';
-import { firstDayOf, lastDayOf, type Month, monthOf } from '@rollbook/core/time/days';
+import { earlierOf, firstDayOf, lastDayOf, laterOf, type Month, monthOf } from '@rollbook/core/time/days';
 import { hasFeePlans, ledgersOf } from '../dues/accounts';
 import type { Reader } from '../store/reader';
 import type { OverTime } from './charts';
@@ -18,7 +18,7 @@ export function collectionOverTime(
   if (!first) return null;
   const [from, to] = [monthOf(range.period.from), monthOf(range.period.to)];
   const now = monthOf(range.today);
-  const period = { from: firstDayOf(from > first ? from : first), to: lastDayOf(to < now ? to : now) };
+  const period = { from: firstDayOf(laterOf(from, first)), to: lastDayOf(earlierOf(to, now)) };
   if (period.from > period.to) return null;
   const spans = spansOf({ ...range, period, grain: 'month' }, null).map((span) => ({
     ...span,

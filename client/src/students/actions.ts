@@ -1,6 +1,7 @@
 import { studentGroupId } from '@rollbook/core/ids';
 import { checkBirthDate, type StudentDetails } from '@rollbook/core/students/details';
 import type { Student } from '@rollbook/core/tables/tables';
+import { dropIfEmpty } from '../families/actions';
 import { enrol } from '../plans/enrolments';
 import { pauseTimeAway } from '../plans/pauses';
 import { saveStartingBelts } from '../promotions/starting-belts';
@@ -54,7 +55,11 @@ export const setStudentStatus = (store: ClubStore, id: string, status: Student['
 
 /** Their marks, payments, promotions and places in groups go too. */
 export const deleteStudent = (store: ClubStore, id: string): Promise<Undo> =>
-  store.writeWithUndo(async (db) => db.remove('students', await withMergedIds(db, id)));
+  store.writeWithUndo(async (db) => {
+    const student = await db.find('students', id);
+    await db.remove('students', await withMergedIds(db, id));
+    await dropIfEmpty(db, [student?.familyId ?? null]);
+  });
 
 async function changeGroups(db: Editor, studentId: string, before: string[], after: string[]): Promise<void> {
   const left = before.filter((groupId) => !after.includes(groupId));

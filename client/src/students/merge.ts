@@ -2,6 +2,7 @@ import { mergeId } from '@rollbook/core/ids';
 import { RuleError } from '@rollbook/core/problems';
 import { mergedDetails, survivorOf } from '@rollbook/core/students/merge';
 import { type AnyRow, linksTo, type Row, tableOf } from '@rollbook/core/tables/tables';
+import { dropIfEmpty } from '../families/actions';
 import type { ClubStore } from '../store/club-store';
 import type { Editor } from '../store/editor';
 import { IN_LIST, list, type Reader } from '../store/reader';
@@ -28,6 +29,7 @@ export const mergeStudents = (store: ClubStore, duplicateId: string, keptId: str
     const familyId = (await db.find('families', kept.familyId ?? ''))?.id ?? null;
     await db.update('students', { id: keptId, ...mergedDetails({ ...kept, familyId }, duplicate) });
     await moveHistory(db, duplicateId, keptId);
+    await dropIfEmpty(db, [duplicate.familyId]);
   });
 
 async function moveHistory(db: Editor, fromId: string, toId: string): Promise<void> {

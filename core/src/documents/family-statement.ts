@@ -4,7 +4,7 @@ import { monthOf, type Period } from '../time/days';
 import { fileNameOf } from './file-name';
 import { type Content, typed } from './markup';
 import { type Letterhead, type PageWord, type Printable, page } from './page';
-import { facts, figures, note, section, table } from './parts';
+import { dense, facts, figures, note, section, table } from './parts';
 import type { Wording } from './wording';
 
 export interface FamilyStatement {
@@ -84,7 +84,7 @@ export function statementDocument(
       [t('families.statement.closing'), money(sum(members, ({ closingMinor }) => closingMinor))],
     ]),
     note(t('families.statement.basis')),
-    members.map((member) => section(typed(member.name), memberTable(member))),
+    members.map((member) => section(typed(member.name), dense(memberTable(member)))),
   ];
   const name = fileNameOf(t('families.statement.fileName', { name: family.payerName }), period.to);
   return page({ letterhead, kind: t('families.statement.kind'), title: family.payerName, name, body }, wording);

@@ -20,7 +20,7 @@ export const section = (title: Content, content: Content): Markup =>
 
 export const beside = (sections: readonly Content[]): Markup => html`<div class="beside">${sections}</div>`;
 
-/** For a table of many figures. It is kept on one page, and wraps a figure sooner than cut it off. */
+/** For a table of many figures. It wraps a figure sooner than cut it off. */
 export const dense = (content: Content): Markup => html`<div class="dense">${content}</div>`;
 
 export const note = (text: string): Markup => html`<p class="note">${text}</p>`;

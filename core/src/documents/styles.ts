@@ -58,9 +58,9 @@ tr > :first-child { padding-inline-start: 0; }
 tr > :last-child { padding-inline-end: 0; }
 .figure { width: 1%; text-align: end; white-space: nowrap; }
 .figure + .text, * + .figure { padding-inline-start: 16pt; }
-.dense { font-size: 8.5pt; break-inside: avoid; }
+.dense { font-size: 8.5pt; }
 .dense td { padding-block: 2pt; }
-.dense .text { white-space: nowrap; }
+.dense tr > :first-child { white-space: nowrap; }
 .dense .figure { width: auto; padding-inline-start: 4pt; white-space: normal; }
 .total { break-before: avoid; }
 .total td { border-top: 0.5pt solid ${INK}; border-bottom: 0; font-weight: 700; }

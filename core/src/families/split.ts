@@ -89,3 +89,7 @@ export function likelyAmount(members: readonly Member[], today: Day): number {
     owedBy(members) || sum(next.map(({ periodMonth, amountMinor }) => (periodMonth === soonest ? amountMinor : 0)))
   );
 }
+
+/** Someone who has left shares a payment only while they owe. */
+export const likelySharers = (members: readonly Member[]): string[] =>
+  members.filter(({ isArchived, ledger }) => !isArchived || !!ledger?.owedMinor).map(({ id }) => id);

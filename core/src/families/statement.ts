@@ -1,4 +1,5 @@
 import type { Account, Paid } from '../dues/account';
+import { lastChargedMonth } from '../dues/charges';
 import { ledgerOf } from '../dues/ledger';
 import type { Tariff } from '../dues/terms';
 import { type Day, firstDayOf, isWithin, monthOf, type Period } from '../time/days';
@@ -20,15 +21,10 @@ const byDay = (a: { day: Day }, b: { day: Day }): number => Number(a.day > b.day
 
 /** One student's charges and fees. The ledger says how much of each payment counts, so the two always agree. */
 export function statementOf(account: Account, tariff: Tariff, period: Period, today: Day): Statement {
+  // Where the day of leaving is unknown it is read from the payments, and must not move as they are added.
+  const lastMonth = lastChargedMonth(account);
+  const leftOn = lastMonth && firstDayOf(lastMonth);
   function counted(payments: readonly Paid[]): number {
-    // Where the day of leaving is unknown it is read from the payments, and must not move as they are added.
-    const leftOn =
-      account.leftOn ??
-      account.payments
-        .map(({ paidOn }) => paidOn)
-        .sort()
-        .at(-1) ??
-      null;
     const { months, creditMinor } = ledgerOf({ ...account, leftOn, payments }, tariff, today);
     return months.reduce((sum, { paidMinor }) => sum + paidMinor, creditMinor);
   }

@@ -1,7 +1,7 @@
 import { recordFamilyPayment } from '@rollbook/client/families/actions';
 import type { FamilyAccount } from '@rollbook/client/families/queries';
 import { familyPaymentForm } from '@rollbook/core/families/forms';
-import { likelyAmount } from '@rollbook/core/families/split';
+import { likelyAmount, likelySharers } from '@rollbook/core/families/split';
 import { amountText } from '@rollbook/core/money/amounts';
 import { amountOf } from '@rollbook/core/payments/form';
 import type { ReactElement } from 'react';
@@ -31,7 +31,7 @@ function FamilyPayment({ family: { id, payerName, members, lastMethod } }: { fam
     method: lastMethod,
     paidOn: today,
     note: null,
-    studentIds: members.map((member) => member.id),
+    studentIds: likelySharers(members),
   });
   const save = useSaveAndLeave(form, async ({ amount, ...details }) => {
     const amountMinor = amountOf(amount, currency, numberMarks);

@@ -22,15 +22,15 @@ interface Props {
 /** The club's other students, those most likely of this one's family first. */
 export function RelativePicker({ studentId, otherAction, onPick, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { locale, list } = useFormat();
+  const { locale } = useFormat();
   const [query, setQuery] = useState('');
   const relatives = useClubQuery(possibleRelatives, studentId, locale);
   const found = searchByName(relatives ?? [], query, ({ name, family }) => `${name} ${family?.payerName ?? ''}`);
   const aboutOf = ({ likeness, family }: Relative): string =>
-    list([
+    [
       ...(likeness ? [t(`families.likeness.${likeness}`)] : []),
       ...(family ? [t('families.paidBy', { name: family.payerName })] : []),
-    ]);
+    ].join(t('payments.separator'));
   const actions = (
     <>
       {otherAction}
