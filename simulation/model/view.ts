@@ -11,9 +11,14 @@ export type View = Map<string, Shown>;
 
 export const keyOf = (table: string, id: unknown): string => `${table}/${id}`;
 
+// A view is read twice a step, and half of its tables are empty in any one story.
+const TABLES_WITH_ROWS = TABLE_NAMES.map(
+  (table) => `SELECT '${table}' AS name WHERE EXISTS (SELECT 1 FROM ${table})`,
+).join(' UNION ALL ');
+
 export async function readView(db: Reader): Promise<View> {
   const view: View = new Map();
-  for (const table of TABLE_NAMES) {
+  for (const { name: table } of await db.query<{ name: TableName }>(TABLES_WITH_ROWS)) {
     for (const row of await db.rows(table)) view.set(keyOf(table, row.id), { table, row });
   }
   return view;
