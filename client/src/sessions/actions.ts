@@ -6,7 +6,10 @@ import type { Undo } from '../store/undo';
 import { countMarks } from './queries';
 
 export type SessionChanges = Partial<
-  Pick<Session, 'title' | 'kind' | 'startsAt' | 'endsAt' | 'location' | 'groupIds' | 'programmeId' | 'notes'>
+  Pick<
+    Session,
+    'title' | 'kind' | 'startsAt' | 'endsAt' | 'location' | 'groupIds' | 'programmeId' | 'taughtBy' | 'notes'
+  >
 >;
 export type NewSession = SessionChanges & Pick<Session, 'title' | 'startsAt' | 'endsAt'>;
 

@@ -88,6 +88,7 @@ export async function likelySession(db: Reader, day: Day): Promise<SessionInput>
     location: (usual ?? recent[0])?.location ?? null,
     groupIds: usual?.groupIds ?? [],
     programmeId: usual?.programmeId ?? null,
+    taughtBy: usual?.taughtBy ?? null,
     ...likelySpan(day, usual),
   };
 }

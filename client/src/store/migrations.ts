@@ -26,7 +26,8 @@ CREATE TABLE programmes (
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE TABLE ranks (
   id TEXT PRIMARY KEY, programmeId TEXT, name TEXT, color TEXT, secondColor TEXT, "order" INTEGER,
-  maxStripes INTEGER, retired INTEGER,
+  maxStripes INTEGER, retired INTEGER, stripeClasses INTEGER, stripeMonths INTEGER, stripeAge INTEGER,
+  beltClasses INTEGER, beltMonths INTEGER, beltAge INTEGER, countsDays INTEGER, agesByYear INTEGER,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE TABLE groups (
   id TEXT PRIMARY KEY, name TEXT, color TEXT,
@@ -42,7 +43,7 @@ CREATE TABLE families (
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE TABLE students (
   id TEXT PRIMARY KEY, firstName TEXT, lastName TEXT, birthDate TEXT, contact TEXT, joinedOn TEXT, status TEXT,
-  leftOn TEXT, familyId TEXT, notes TEXT,
+  leftOn TEXT, familyId TEXT, alert TEXT, notes TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE TABLE erasures (
   id TEXT PRIMARY KEY, erasedAt INTEGER,
@@ -51,7 +52,7 @@ CREATE TABLE merges (
   id TEXT PRIMARY KEY, studentId TEXT, intoId TEXT, mergedAt INTEGER,
   updatedAt INTEGER, updatedBy TEXT);
 CREATE TABLE visitors (
-  id TEXT PRIMARY KEY, name TEXT, contact TEXT,
+  id TEXT PRIMARY KEY, name TEXT, contact TEXT, studentId TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE TABLE studentGroups (
   id TEXT PRIMARY KEY, studentId TEXT, groupId TEXT,
@@ -78,11 +79,14 @@ CREATE INDEX waiversByStudent ON waivers (studentId);
 CREATE TABLE series (
   id TEXT PRIMARY KEY, lineageId TEXT, rule TEXT, weekdays TEXT, interval INTEGER, weekStart INTEGER, startDate TEXT,
   endDate TEXT, count INTEGER, startTime TEXT, endTime TEXT, endsAfterDays INTEGER, title TEXT, kind TEXT,
-  location TEXT, groupIds TEXT, programmeId TEXT, notes TEXT,
+  location TEXT, groupIds TEXT, programmeId TEXT, taughtBy TEXT, notes TEXT,
+  updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE TABLE closures (
+  id TEXT PRIMARY KEY, startDate TEXT, endDate TEXT, reason TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE TABLE sessions (
   id TEXT PRIMARY KEY, seriesId TEXT, lineageId TEXT, plannedFor TEXT, startsAt TEXT, endsAt TEXT, status TEXT,
-  title TEXT, kind TEXT, location TEXT, groupIds TEXT, programmeId TEXT, notes TEXT,
+  title TEXT, kind TEXT, location TEXT, groupIds TEXT, programmeId TEXT, taughtBy TEXT, notes TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE INDEX sessionsByStart ON sessions (startsAt, status, kind, id);
 CREATE INDEX sessionsByLineage ON sessions (lineageId, plannedFor) WHERE lineageId IS NOT NULL;

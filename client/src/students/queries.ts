@@ -49,7 +49,7 @@ export async function groupIdsOf(db: Reader, studentId: string): Promise<string[
 export async function findStudentDetails(db: Reader, id: string): Promise<StudentDetails | null> {
   const student = await findStudent(db, id);
   if (!student) return null;
-  const { firstName, lastName, birthDate, contact, joinedOn, notes } = student;
+  const { firstName, lastName, birthDate, contact, joinedOn, alert, notes } = student;
   const belts: StudentDetails['belts'] = [];
   for (const programme of await listProgrammes(db)) {
     const [start] = await startingEntries(db, id, programme.id);
@@ -61,6 +61,7 @@ export async function findStudentDetails(db: Reader, id: string): Promise<Studen
     birthDate,
     contact,
     joinedOn,
+    alert,
     notes,
     belts,
     planId: null,

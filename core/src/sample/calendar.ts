@@ -93,6 +93,7 @@ function seriesOf({ random, openedOn, today, clubId }: Setting, standing: Standi
     location,
     groupIds: groups.map((name) => groupId(name, clubId)),
     programmeId: programmeId(programme, clubId),
+    taughtBy: null,
     notes: null,
   }));
 }
@@ -119,6 +120,7 @@ function eventsOf({ random, openedOn, today, clubId }: Setting): Slot[] {
       location: isSeminar ? MAIN_MAT : 'Riverside Sports Arena',
       groupIds: groups.map((name) => groupId(name, clubId)),
       programmeId: isSeminar ? programmeId('Adults', clubId) : null,
+      taughtBy: null,
       notes: isSeminar ? 'With a guest instructor. Bring a gi.' : 'Weigh-in closes an hour before the first match.',
     };
     return { groups, sessions: [session] };

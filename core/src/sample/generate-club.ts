@@ -74,6 +74,7 @@ export function generateClub({ size, seed, today, clubId, ownerId }: SampleOptio
     studentGroups: members.flatMap((member) => placesInGroups(member, clubId)),
     promotions: visits.flatMap((member) => promotionsOf(setting, member)),
     series: calendar.series,
+    closures: [],
     sessions: calendar.sessions
       .map((session): Session => (held.has(session.id) ? { ...session, status: 'held' } : session))
       // Each device derives the occurrences that nobody has touched.

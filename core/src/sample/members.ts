@@ -80,6 +80,7 @@ export function generateMembers(setting: Setting): Member[] {
         status: hasLeft ? 'archived' : 'active',
         leftOn: hasLeft ? lastDay : null,
         familyId: (isSibling && previous?.student.familyId) || null,
+        alert: null,
         notes: random.chance(0.1) ? random.pick(NOTES) : null,
       },
       ...course,

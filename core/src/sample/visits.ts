@@ -64,6 +64,7 @@ export function visitsOfVisitors({ random, names, scale }: Setting, calendar: Ca
         id: random.id(),
         name: `${name.firstName} ${name.lastName}`,
         contact: random.chance(0.7) ? names.emailOf(name) : null,
+        studentId: null,
       },
       sessions: sessions.slice(first, first + random.pick(VISITS_OF_A_VISITOR)),
     };

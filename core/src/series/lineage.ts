@@ -66,7 +66,7 @@ export const timesOf = ({ startsAt, endsAt }: Span): SeriesTimes => ({
 
 /** The session of a turn, as it is until someone edits, marks or deletes it. */
 export function occurrenceOf(turn: Turn): Session {
-  const { lineageId, title, kind, location, groupIds, programmeId, notes } = turn.series;
+  const { lineageId, title, kind, location, groupIds, programmeId, taughtBy, notes } = turn.series;
   return {
     id: occurrenceId(turn.day, lineageId),
     seriesId: seriesIdOf(turn),
@@ -79,6 +79,7 @@ export function occurrenceOf(turn: Turn): Session {
     location,
     groupIds,
     programmeId,
+    taughtBy,
     notes,
   };
 }

@@ -39,12 +39,13 @@ export const spanOf = (values: TimeValues): Span => ({
   endsAt: at(values.endsLater ? values.endDay : values.day, values.endTime),
 });
 
-const detailsOf = ({ title, kind, location, groupIds, programmeId, notes }: Details): Details => ({
+const detailsOf = ({ title, kind, location, groupIds, programmeId, taughtBy, notes }: Details): Details => ({
   title,
   kind,
   location,
   groupIds,
   programmeId,
+  taughtBy,
   notes,
 });
 

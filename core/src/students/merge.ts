@@ -19,6 +19,7 @@ export const mergedDetails = (kept: Student, other: Student): Partial<Student> =
   lastName: kept.lastName ?? other.lastName,
   birthDate: kept.birthDate ?? other.birthDate,
   contact: both(kept.contact, other.contact, ', ', LENGTHS.line),
+  alert: both(kept.alert, other.alert, '; ', LENGTHS.line),
   notes: both(kept.notes, other.notes, '\n\n', LENGTHS.notes),
   joinedOn: [kept.joinedOn, other.joinedOn].sort()[0],
   familyId: kept.familyId ?? other.familyId,

@@ -60,6 +60,17 @@ export const ranks = table(
     order: position,
     maxStripes: integer(0, MOST_STRIPES).default(0),
     retired: flag(),
+    // What the rank asks for its next stripe, and for the next belt. It is advice, and blocks nothing.
+    stripeClasses: optional(integer(1, 10_000)),
+    stripeMonths: optional(integer(1, 600)),
+    stripeAge: optional(integer(1, 100)),
+    beltClasses: optional(integer(1, 10_000)),
+    beltMonths: optional(integer(1, 600)),
+    beltAge: optional(integer(1, 100)),
+    /** Several classes on one day count once. */
+    countsDays: flag(),
+    /** An age is this year less the year of birth, as some federations have it. */
+    agesByYear: flag(),
   },
   { writer: 'owner' },
 );

@@ -20,11 +20,21 @@ export const students = table(
     /** The day on which they were archived, where that is known. */
     leftOn: optional(day()),
     familyId: optional(id()),
+    /** What an instructor must see on the roll, such as asthma or an injury. */
+    alert: optional(text(LENGTHS.line)),
     notes: optional(text(LENGTHS.notes)),
   },
   {
     // The same in every language, since the server writes it too.
-    erasedTo: { firstName: '***', lastName: null, birthDate: null, contact: null, familyId: null, notes: null },
+    erasedTo: {
+      firstName: '***',
+      lastName: null,
+      birthDate: null,
+      contact: null,
+      familyId: null,
+      alert: null,
+      notes: null,
+    },
     together: [['status', 'leftOn']],
   },
 );
@@ -49,6 +59,8 @@ export const merges = table(
 export const visitors = table({
   name: text(LENGTHS.visitorName),
   contact: optional(text(LENGTHS.line)),
+  /** The student whom they became, to whom their entries now go. */
+  studentId: optional(id()),
 });
 
 export const studentGroups = table(

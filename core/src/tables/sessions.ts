@@ -27,6 +27,8 @@ export const sessionDetails = {
   location: optional(text(LENGTHS.line)),
   groupIds: listOf(id()),
   programmeId: optional(id()),
+  /** A name, since a guest or an assistant has no account. */
+  taughtBy: optional(text(LENGTHS.name)),
   notes: optional(text(LENGTHS.notes)),
 };
 
@@ -62,6 +64,15 @@ export const series = table(
         holds: (row) => row.endsAfterDays > 0 || row.endTime > row.startTime,
       },
     ],
+  },
+);
+
+/** Days on which the club is closed. Both are included. */
+export const closures = table(
+  { startDate: day(), endDate: day(), reason: optional(text(LENGTHS.line)) },
+  {
+    together: [['startDate', 'endDate']],
+    rules: [{ field: 'endDate', problem: 'endsBeforeStart', holds: (row) => row.endDate >= row.startDate }],
   },
 );
 

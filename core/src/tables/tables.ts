@@ -3,7 +3,7 @@ import { clubs, groups, memberships, programmes, type Role, ranks } from './club
 import { enrolments, feePlans, pauses, planPrices, waivers } from './fees';
 import { payments } from './payments';
 import { erasures, families, merges, promotions, studentGroups, students, visitors } from './people';
-import { attendance, series, sessions } from './sessions';
+import { attendance, closures, series, sessions } from './sessions';
 import type { Parent, Table } from './table';
 
 /** Every synced table, parents before the rows that refer to them. */
@@ -26,6 +26,7 @@ export const TABLES = {
   pauses,
   waivers,
   series,
+  closures,
   sessions,
   attendance,
   payments,
@@ -45,6 +46,7 @@ export type Student = Row<'students'>;
 export type Visitor = Row<'visitors'>;
 export type Promotion = Row<'promotions'>;
 export type Series = Row<'series'>;
+export type Closure = Row<'closures'>;
 export type Session = Row<'sessions'>;
 export type Mark = Row<'attendance'>;
 export type FeePlan = Row<'feePlans'>;

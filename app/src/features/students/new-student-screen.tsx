@@ -25,6 +25,7 @@ const blank = (
   birthDate: null,
   contact: null,
   joinedOn,
+  alert: null,
   notes: null,
   groupIds,
   planId,

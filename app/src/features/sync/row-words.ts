@@ -47,6 +47,8 @@ export function createRowWords(t: TFunction, format: Format): RowWords {
     pauses: ({ fromMonth }, { person = unknown }) => t('sync.rows.pauses', { person, month: format.month(fromMonth) }),
     waivers: ({ month }, { person = unknown }) => t('sync.rows.waivers', { person, month: format.month(month) }),
     series: ({ title }) => t('sync.rows.series', { name: title }),
+    closures: ({ startDate, endDate }) =>
+      t('sync.rows.closures', { from: format.day(startDate), to: format.day(endDate) }),
     sessions: ({ title, startsAt }) => session(title, startsAt),
     attendance: ({ visitorName }, names) =>
       t('sync.rows.attendance', {

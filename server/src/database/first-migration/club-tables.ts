@@ -9,6 +9,7 @@ const SESSION_DETAILS: Columns = {
   location: 'text',
   groupIds: 'text',
   programmeId: 'text',
+  taughtBy: 'text',
   notes: 'text',
 };
 
@@ -36,6 +37,14 @@ const SYNCED_TABLES: Record<string, { columns: Columns; indexed?: string[] }> = 
       order: 'integer',
       maxStripes: 'integer',
       retired: 'integer',
+      stripeClasses: 'integer',
+      stripeMonths: 'integer',
+      stripeAge: 'integer',
+      beltClasses: 'integer',
+      beltMonths: 'integer',
+      beltAge: 'integer',
+      countsDays: 'integer',
+      agesByYear: 'integer',
       ...EDIT_STAMPS,
     },
   },
@@ -66,13 +75,14 @@ const SYNCED_TABLES: Record<string, { columns: Columns; indexed?: string[] }> = 
       status: 'text',
       leftOn: 'text',
       familyId: 'text',
+      alert: 'text',
       notes: 'text',
       ...EDIT_STAMPS,
     },
   },
   erasures: { columns: { erasedAt: 'bigInteger' } },
   merges: { columns: { studentId: 'text', intoId: 'text', mergedAt: 'bigInteger' }, indexed: ['studentId'] },
-  visitors: { columns: { name: 'text', contact: 'text', ...EDIT_STAMPS } },
+  visitors: { columns: { name: 'text', contact: 'text', studentId: 'text', ...EDIT_STAMPS } },
   studentGroups: { columns: { studentId: 'text', groupId: 'text' }, indexed: ['studentId', 'groupId'] },
   promotions: {
     columns: {
@@ -124,6 +134,7 @@ const SYNCED_TABLES: Record<string, { columns: Columns; indexed?: string[] }> = 
       ...EDIT_STAMPS,
     },
   },
+  closures: { columns: { startDate: 'text', endDate: 'text', reason: 'text', ...EDIT_STAMPS } },
   sessions: {
     columns: {
       seriesId: 'text',
