@@ -19,5 +19,17 @@ test('names follow each art', () => {
   expect(names('shotokan').slice(7, 12).join()).toBe('Brown (3rd kyu),Brown (2nd kyu),Brown (1st kyu),1st dan,2nd dan');
   expect(names('kyokushin').slice(0, 3).join()).toBe('White,Orange (10th kyu),Orange striped (9th kyu)');
   expect(names('taekwondoItf').slice(8, 10).join()).toBe('Red (2nd gup),Black tag (1st gup)');
-  expect(names('aikido')[0]).toBe('5th kyu');
+  expect(names('aikido').slice(0, 2).join()).toBe('White,5th kyu');
+});
+
+test.each([
+  ['bjjAdults', 'Purple', { beltMonths: 18, beltAge: 18, agesByYear: true, stripeClasses: null }],
+  ['bjjKids', 'Yellow and black', { beltAge: 10, beltMonths: null }],
+  ['shotokan', 'Brown (1st kyu)', { beltMonths: 6 }],
+  ['taekwondoItf', '3rd dan', { beltMonths: 36 }],
+  ['taekwondoWt', '2nd dan', { beltMonths: 24 }],
+  ['aikido', '1st kyu', { beltClasses: 70, countsDays: true }],
+  ['judo', 'Brown (1st kyu)', { beltClasses: null, beltMonths: null, beltAge: null }],
+] as const)('in %s, %s asks what the art asks for the next belt', (key, name, asked) => {
+  expect(templatePlan(i18n.t, key).ranks.find((rank) => rank.name === name)).toMatchObject(asked);
 });

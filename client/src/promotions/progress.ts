@@ -5,6 +5,7 @@ import { listRanks } from '../belts/queries';
 import { IN_LIST, list, type Reader } from '../store/reader';
 import { byStudent } from './current-ranks';
 import { historiesOf } from './queries';
+import { countSessions, type Start } from './session-counts';
 
 export interface Tally {
   since: Day;
@@ -22,27 +23,6 @@ export interface Progress {
   ranks: RankProgress[];
   /** What counts while they have no belt. Null once they have one. */
   sinceJoining: Tally | null;
-}
-
-type Start = Pick<Promotion, 'id' | 'studentId' | 'date' | 'priorSessionIds'> & { programmeId: string | null };
-
-/** Held sessions attended from each start on, by the start's id. One statement, however many there are. */
-async function countSessions(db: Reader, starts: readonly Start[]): Promise<Map<string, number>> {
-  const distinct = new Map(starts.map((start) => [start.id, start]));
-  const counts = await db.query<{ id: string; attended: number }>(
-    `WITH starts AS MATERIALIZED (
-       SELECT value ->> 'id' AS id, value ->> 'studentId' AS studentId, value ->> 'date' AS date,
-         value ->> 'programmeId' AS programmeId, value ->> 'priorSessionIds' AS priorSessionIds
-       FROM json_each(?))
-     SELECT starts.id, (
-       SELECT count(*) FROM attendance JOIN sessions ON sessions.id = sessionId
-       WHERE attendance.studentId = starts.studentId AND status = 'held' AND startsAt >= starts.date
-         AND coalesce(sessions.programmeId = starts.programmeId, TRUE)
-         AND NOT (substr(startsAt, 1, 10) = starts.date AND instr(starts.priorSessionIds, sessionId))) AS attended
-     FROM starts`,
-    [list(distinct.values())],
-  );
-  return new Map(counts.map(({ id, attended }) => [id, attended]));
 }
 
 /** How long and how often students have trained at their ranks, by their ids. Forty take no more queries than one. */

@@ -1,8 +1,24 @@
-import { object } from 'yup';
+import { type InferType, object } from 'yup';
 import { ranks } from '../tables/club';
 import type { Rank } from '../tables/tables';
 
-export type RankDetails = Pick<Rank, 'name' | 'color' | 'secondColor' | 'maxStripes'>;
+/** What a rank asks for its next stripe and for the next belt. */
+export const NO_REQUIREMENTS = {
+  stripeClasses: null,
+  stripeMonths: null,
+  stripeAge: null,
+  beltClasses: null,
+  beltMonths: null,
+  beltAge: null,
+  countsDays: false,
+  agesByYear: false,
+} satisfies Partial<Rank>;
+
+export type RequirementField = keyof typeof NO_REQUIREMENTS;
+export type Requirements = Partial<Pick<Rank, RequirementField>>;
+export const REQUIREMENT_FIELDS = Object.keys(NO_REQUIREMENTS) as RequirementField[];
+
+export type RankDetails = Pick<Rank, 'name' | 'color' | 'secondColor' | 'maxStripes'> & Requirements;
 
 /** A programme with its ranks, lowest first, before any of it is stored. */
 export interface ProgrammePlan {
@@ -10,5 +26,11 @@ export interface ProgrammePlan {
   ranks: readonly RankDetails[];
 }
 
-const { name, color, secondColor, maxStripes } = ranks.fields;
-export const rankForm = object({ name, color, secondColor, maxStripes });
+export const rankForm = object(ranks.fields).pick([
+  'name',
+  'color',
+  'secondColor',
+  'maxStripes',
+  ...REQUIREMENT_FIELDS,
+]);
+export type RankValues = InferType<typeof rankForm>;

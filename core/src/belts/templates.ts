@@ -1,5 +1,5 @@
 import { BELT_COLORS, type BeltColor } from './colors';
-import type { RankDetails } from './details';
+import { NO_REQUIREMENTS, type RankValues, type Requirements } from './details';
 
 interface Grade {
   scale: 'kyu' | 'gup' | 'dan';
@@ -43,6 +43,11 @@ const JUDO_DANS = graded(
   'dan',
   [...repeated(5, belt('black')), ...repeated(3, belt('red', 'white')), ...repeated(2, belt('red'))].map(byGrade),
 );
+
+const months = (...figures: number[]): Requirements[] => figures.map((beltMonths) => ({ beltMonths }));
+const years = (...figures: number[]): Requirements[] => months(...figures.map((figure) => figure * 12));
+const nothing = (times: number): Requirements[] => Array.from({ length: times }, () => ({}));
+const byYearOfBirth = (all: Requirements[]): Requirements[] => all.map((each) => ({ ...each, agesByYear: true }));
 
 /** Starting points that the owner edits, lowest rank first. */
 const BELT_TEMPLATES = {
@@ -108,11 +113,30 @@ const BELT_TEMPLATES = {
     { ...belt('red', 'black'), naming: 'poom' },
     ...blackDans(9),
   ],
-  aikido: [...graded('kyu', repeated(5, byGrade(belt('white')))), ...blackDans(5)],
+  aikido: [belt('white'), ...graded('kyu', repeated(5, byGrade(belt('white')))), ...blackDans(5)],
 } satisfies Record<string, readonly TemplateRank[]>;
 
 export type TemplateKey = keyof typeof BELT_TEMPLATES;
 export const TEMPLATE_KEYS = Object.keys(BELT_TEMPLATES) as TemplateKey[];
+
+/** What each rank asks for the belt after it, lowest first, where the art's federation or custom gives a figure. */
+const REQUIREMENTS: Partial<Record<TemplateKey, readonly Requirements[]>> = {
+  bjjAdults: byYearOfBirth([
+    { beltAge: 16 },
+    { beltMonths: 24, beltAge: 16 },
+    { beltMonths: 18, beltAge: 18 },
+    { beltMonths: 12, beltAge: 19 },
+    { beltMonths: 31 * 12, beltAge: 50 },
+    { beltMonths: 7 * 12, beltAge: 57 },
+    { beltMonths: 10 * 12, beltAge: 67 },
+  ]),
+  // An age opens each colour, which has three belts.
+  bjjKids: byYearOfBirth([4, 7, 10, 13].flatMap((beltAge) => [{ beltAge }, ...nothing(2)])),
+  shotokan: [...months(3, 3, 3, 3, 3, 3, 3, 3, 3, 6), ...years(1, 2)],
+  taekwondoItf: [...months(3, 3, 4, 4, 4, 4, 4, 5, 6, 6, 18), ...years(2, 3, 4, 5, 6, 7, 8)],
+  taekwondoWt: [...nothing(5), { beltAge: 15 }, ...years(1, 2, 3, 4, 5, 6, 7, 8)],
+  aikido: [30, 40, 50, 50, 60, 70].map((beltClasses) => ({ beltClasses, countsDays: true })),
+};
 
 export const SPORT_TEMPLATES = {
   bjj: ['bjjAdults', 'bjjKids'],
@@ -125,12 +149,14 @@ export const SPORT_TEMPLATES = {
 type Sport = keyof typeof SPORT_TEMPLATES;
 export const SPORTS = Object.keys(SPORT_TEMPLATES) as Sport[];
 
-export const templateRanks = (key: TemplateKey, nameOf: (rank: TemplateRank) => string): RankDetails[] =>
+export const templateRanks = (key: TemplateKey, nameOf: (rank: TemplateRank) => string): RankValues[] =>
   BELT_TEMPLATES[key].map(
-    (rank: TemplateRank): RankDetails => ({
+    (rank: TemplateRank, place): RankValues => ({
       name: nameOf(rank),
       color: BELT_COLORS[rank.color],
       secondColor: rank.secondColor ? BELT_COLORS[rank.secondColor] : null,
       maxStripes: rank.maxStripes,
+      ...NO_REQUIREMENTS,
+      ...REQUIREMENTS[key]?.[place],
     }),
   );
