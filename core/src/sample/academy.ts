@@ -61,23 +61,23 @@ export function academyRows(clubId: string): { programmes: Programme[]; ranks: R
   return {
     programmes: programmes.map((name, order) => ({ id: programmeId(name, clubId), name, order })),
     ranks: programmes.flatMap((programme) =>
-      BELTS[programme].map(({ name, color, secondColor, maxStripes }, order) => ({
+      BELTS[programme].map((belt, order, belts) => ({
         id: rankId(programme, order, clubId),
         programmeId: programmeId(programme, clubId),
-        name,
-        color,
-        secondColor,
+        name: belt.name,
+        color: belt.color,
+        secondColor: belt.secondColor,
         order,
-        maxStripes,
+        maxStripes: belt.maxStripes,
         retired: false,
-        stripeClasses: null,
+        stripeClasses: belt.classesPerStripe,
         stripeMonths: null,
         stripeAge: null,
-        beltClasses: null,
-        beltMonths: null,
-        beltAge: null,
+        beltClasses: belt.classesPerStripe,
+        beltMonths: belt.leastMonths || null,
+        beltAge: belts[order + 1]?.fromAge ?? null,
         countsDays: false,
-        agesByYear: false,
+        agesByYear: true,
       })),
     ),
     groups: Object.entries(GROUPS).map(([name, color]) => ({

@@ -1,9 +1,9 @@
 import { occurrenceOf, turnsOf } from '../series/lineage';
 import { MOST_SESSIONS_IN_SERIES } from '../tables/sessions';
-import type { Series, Session } from '../tables/tables';
-import { addDays, at, type Day, dayOf, daysBetween, startOfWeek, type Weekday, weekdayOf } from '../time/days';
+import type { Closure, Series, Session } from '../tables/tables';
+import { addDays, at, type Day, dayOf, daysBetween, startOfWeek, type Weekday, weekdayOf, yearOf } from '../time/days';
 import { type GroupName, groupId, programmeId } from './academy';
-import type { Setting } from './setting';
+import { SAMPLE_OWNER_NAME, type Setting } from './setting';
 import { MAIN_MAT, type StandingClass, timetableOf } from './timetable';
 
 /** Sessions that the same people tend to come to: one class on one weekday, or a single event. */
@@ -15,6 +15,7 @@ export interface Slot {
 
 export interface Calendar {
   series: Series[];
+  closures: Closure[];
   /** None is held yet: its marks make it so. */
   sessions: Session[];
   classes: (Slot & { weekday: Weekday; hasEnded: boolean })[];
@@ -25,28 +26,38 @@ const WEEKS_PLANNED_AHEAD = 53;
 const WEEKS_BETWEEN_EVENTS = 6;
 const CANCELLED = 0.006;
 const WITHOUT_ROLL = 0.005;
-const HOLIDAYS = ['12-24', '12-25', '12-26', '01-01'];
+const HOLIDAYS = [
+  { from: '01-01', to: '01-01', reason: 'New Year' },
+  { from: '12-24', to: '12-26', reason: 'Christmas' },
+];
+const TEACHERS = [SAMPLE_OWNER_NAME, 'Declan Moran', 'Yuki Harada'];
+const KIDS_TEACHER = 'Aoife Brennan';
 const CANCELLATIONS = ['The coach is ill.', 'Storm warning.', 'New mats are being laid.', 'No heating in the hall.'];
 const SEMINARS = ['Guard passing', 'Back attacks', 'Half guard', 'Escapes', 'Takedowns', 'Self-defence'];
 const COMPETITIONS = ['City Open', 'Coastal Cup', 'National Championship', 'No-Gi Open', 'Interclub Challenge'];
 
 export function generateCalendar(setting: Setting): Calendar {
   const { random, size, today } = setting;
-  const standing = timetableOf(size).map((standingClass) => {
-    const series = seriesOf(setting, standingClass);
+  const standing = timetableOf(size).map((standingClass, index) => {
+    const teacher = standingClass.programme === 'Kids' ? KIDS_TEACHER : (TEACHERS[index % TEACHERS.length] as string);
+    const series = seriesOf(setting, standingClass, teacher);
     return { ...standingClass, series, sessions: turnsOf(series, today).map(occurrenceOf) };
   });
   const events = eventsOf(setting);
   const past = standing.flatMap(({ sessions }) => sessions).filter(({ startsAt }) => dayOf(startsAt) < today);
   for (const session of random.some(past, Math.ceil(past.length * CANCELLED)))
     cancel(session, random.pick(CANCELLATIONS));
-  for (const session of past)
-    if (HOLIDAYS.includes(session.startsAt.slice(5, 10))) cancel(session, 'Closed for the holidays.');
+  const closures = closuresOf(setting);
+  for (const { startDate, endDate } of closures)
+    for (const session of past)
+      if (session.startsAt >= startDate && dayOf(session.startsAt) <= endDate)
+        cancel(session, 'Closed for the holidays.');
   const withoutRoll = new Set(random.some(past, Math.ceil(past.length * WITHOUT_ROLL)));
   const hasRoll = (session: Session): boolean =>
     dayOf(session.startsAt) < today && session.status !== 'cancelled' && !withoutRoll.has(session);
   return {
     series: standing.flatMap(({ series }) => series),
+    closures,
     sessions: [...standing, ...events].flatMap(({ sessions }) => sessions).sort(byStart),
     classes: standing.flatMap(({ weekdays, groups, sessions, hasEnded = false }) =>
       weekdays.map((weekday) => ({
@@ -68,8 +79,23 @@ function cancel(session: Session, reason: string): void {
   session.notes = reason;
 }
 
+/** Only up to yesterday, so that there is a class to open on any day. */
+function closuresOf({ random, openedOn, today }: Setting): Closure[] {
+  const years = Array.from({ length: yearOf(today) - yearOf(openedOn) + 1 }, (_, index) => yearOf(openedOn) + index);
+  return years
+    .flatMap((year) =>
+      HOLIDAYS.map(({ from, to, reason }) => ({
+        id: random.id(),
+        startDate: `${year}-${from}`,
+        endDate: `${year}-${to}` < today ? `${year}-${to}` : addDays(today, -1),
+        reason,
+      })),
+    )
+    .filter(({ startDate, endDate }) => startDate <= endDate && endDate >= openedOn);
+}
+
 /** A class that would outlive one series, with the year that is planned ahead, goes on in the next. */
-function seriesOf({ random, openedOn, today, clubId }: Setting, standing: StandingClass): Series[] {
+function seriesOf({ random, openedOn, today, clubId }: Setting, standing: StandingClass, taughtBy: string): Series[] {
   const { title, weekdays, startTime, endTime, location, groups, programme, hasEnded } = standing;
   const lastDay = hasEnded ? addDays(openedOn, Math.floor(daysBetween(openedOn, today) / 2)) : null;
   const daysInSeries = 7 * (Math.floor(MOST_SESSIONS_IN_SERIES / weekdays.length) - WEEKS_PLANNED_AHEAD);
@@ -93,7 +119,7 @@ function seriesOf({ random, openedOn, today, clubId }: Setting, standing: Standi
     location,
     groupIds: groups.map((name) => groupId(name, clubId)),
     programmeId: programmeId(programme, clubId),
-    taughtBy: null,
+    taughtBy,
     notes: null,
   }));
 }
@@ -112,6 +138,7 @@ function eventsOf({ random, openedOn, today, clubId }: Setting): Slot[] {
       seriesId: null,
       lineageId: null,
       plannedFor: null,
+      closureId: null,
       startsAt: at(day, isSeminar ? '15:00' : '09:00'),
       endsAt: at(day, '18:00'),
       status: 'planned',

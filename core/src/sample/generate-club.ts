@@ -13,7 +13,7 @@ import { promotionsOf } from './promotions';
 import { Random } from './random';
 import { SAMPLE_CLUB, SAMPLE_OWNER_NAME, type Setting } from './setting';
 import { type ClubSize, SCALES } from './sizes';
-import { countVisits, marksOf, thinVisits, visitsOfMember, visitsOfVisitors } from './visits';
+import { countVisits, marksOf, thinVisits, visitorsWhoJoined, visitsOfMember, visitsOfVisitors } from './visits';
 
 export interface SampleOptions {
   size: ClubSize;
@@ -70,11 +70,11 @@ export function generateClub({ size, seed, today, clubId, ownerId }: SampleOptio
     waivers: payers.flatMap(({ waivers }) => waivers),
     erasures: [],
     merges: [],
-    visitors: visitors.map(({ person }) => person),
+    visitors: [...visitors.map(({ person }) => person), ...visitorsWhoJoined(setting, visits)],
     studentGroups: members.flatMap((member) => placesInGroups(member, clubId)),
     promotions: visits.flatMap((member) => promotionsOf(setting, member)),
     series: calendar.series,
-    closures: [],
+    closures: calendar.closures,
     sessions: calendar.sessions
       .map((session): Session => (held.has(session.id) ? { ...session, status: 'held' } : session))
       // Each device derives the occurrences that nobody has touched.

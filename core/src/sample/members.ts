@@ -34,14 +34,9 @@ const COMPETITORS = 0.3;
 const DAYS_AS_BEGINNER = 2 * YEAR;
 const JUNIOR_AGE = 9;
 const BELTS_BROUGHT = [1, 1, 1, 1, 1, 1, 2, 2, 2, 3, 4];
-const NOTES = [
-  'Asthma. Inhaler is in the side pocket of the bag.',
-  'Left knee is still weak: no takedowns for now.',
-  'Did judo for a few years.',
-  'Wears contact lenses.',
-  'Nut allergy.',
-  'Prefers a message to a phone call.',
-];
+const NOTES = ['Did judo for a few years.', 'Wears contact lenses.', 'Prefers a message to a phone call.'];
+const ALERTS = ['Asthma. Inhaler is in the bag.', 'Weak left knee: no takedowns for now.', 'Nut allergy.'];
+const ONE_ALERT_IN = 17;
 
 /** In the order that they joined. */
 export function generateMembers(setting: Setting): Member[] {
@@ -80,7 +75,7 @@ export function generateMembers(setting: Setting): Member[] {
         status: hasLeft ? 'archived' : 'active',
         leftOn: hasLeft ? lastDay : null,
         familyId: (isSibling && previous?.student.familyId) || null,
-        alert: null,
+        alert: index % ONE_ALERT_IN === 11 ? (ALERTS[index % ALERTS.length] as string) : null,
         notes: random.chance(0.1) ? random.pick(NOTES) : null,
       },
       ...course,

@@ -5,11 +5,16 @@ import type { Member } from './members';
 import type { Setting } from './setting';
 import type { Visits } from './visits';
 
-/** The belt that a member came with, then a stripe or a belt whenever their classes have earned one. */
-export function promotionsOf({ random, clubId, ownerId }: Setting, { person, sessions }: Visits<Member>): Promotion[] {
+/** Nobody is promoted in these last days, so that many are waiting, as before a grading. */
+const DAYS_SINCE_GRADING = 63;
+
+/** The belt that a member came with, then a stripe or a belt soon after their classes have earned one. */
+export function promotionsOf(setting: Setting, { person, sessions }: Visits<Member>): Promotion[] {
+  const { random, today, clubId, ownerId } = setting;
+  const lastGrading = addDays(today, -DAYS_SINCE_GRADING);
   const { student, programme, firstBelt } = person;
   const belts = BELTS[programme];
-  const pace = random.between(0.85, 1.25);
+  const pace = random.between(1, 1.15);
   const history: Promotion[] = [];
   let order = firstBelt;
   let stripes = firstBelt > 0 ? random.integer(0, 1) : 0;
@@ -36,6 +41,7 @@ export function promotionsOf({ random, clubId, ownerId }: Setting, { person, ses
   for (const { startsAt } of sessions) {
     const belt = belts[order] as Belt;
     const day = dayOf(startsAt);
+    if (day > lastGrading) break;
     if (day === history[history.length - 1]?.date || ++classes < belt.classesPerStripe * pace) continue;
     if (stripes < belt.maxStripes) {
       stripes++;

@@ -50,7 +50,7 @@ const ADDED_CLASSES: Record<ClubSize, StandingClass[]> = {
     weekly('Beginners', BEGINNERS, [2, 4], '18:15', '19:15'),
     weekly('Juniors', JUNIORS, [1, 5], '17:15', '18:15'),
     weekly('Little kids', LITTLE_KIDS, [3], '16:30', '17:15'),
-    weekly('Competition training', TEAM, [6], '11:30', '13:00'),
+    weekly('Sparring', ADULTS, [6], '11:30', '13:00'),
     { ...weekly('Wrestling for BJJ', ADULTS, [6], '13:30', '14:30'), hasEnded: true },
   ],
   large: [

@@ -15,9 +15,14 @@ const DAYS_A_WEEK = [2, 2, 3, 3, 3, 3, 4, 4, 5];
 const WHILE_DRIFTING = 0.15;
 const IN_AUGUST = 0.7;
 const SUNDAY = 7;
-const ON_SUNDAYS = 0.6;
+const ON_SUNDAYS = 0.9;
 const AT_EVENTS = 0.5;
 const VISITS_OF_A_VISITOR = [1, 1, 1, 1, 2, 2, 3, 5];
+const RECENT_VISITORS = 5;
+const CAME_AS_VISITORS = 0.25;
+
+/** A class for several groups draws three times as many of each as their own class does. */
+const isForAll = ({ groups }: Slot): boolean => groups.length > 1;
 
 /** Each member keeps to a few classes of the week, and comes to those at their own rate. */
 export function visitsOfMember({ random }: Setting, calendar: Calendar, member: Member): Visits<Member> {
@@ -39,7 +44,7 @@ export function visitsOfMember({ random }: Setting, calendar: Calendar, member: 
         choicesByDay.filter((choices) => choices.length > 0),
         daysAWeek,
       )
-      .map((choices) => random.pick(choices));
+      .map((choices) => random.pick([...choices, ...choices.filter(isForAll), ...choices.filter(isForAll)]));
     const extras = [
       ...calendar.events.filter(isInvited),
       ...classes.filter(({ hasEnded }) => hasEnded && daysAWeek > 3),
@@ -54,11 +59,11 @@ export function visitsOfMember({ random }: Setting, calendar: Calendar, member: 
 
 /** A visitor tries a class that takes beginners, and some come back in the weeks after. */
 export function visitsOfVisitors({ random, names, scale }: Setting, calendar: Calendar): Visits<Visitor>[] {
-  const classes = calendar.classes.filter(({ groups }) => groups.includes('Beginners'));
-  return Array.from({ length: scale.visitors }, () => {
+  const classes = calendar.classes.filter(({ groups, hasEnded }) => groups.includes('Beginners') && !hasEnded);
+  return Array.from({ length: scale.visitors }, (_, index) => {
     const name = names.next();
     const { sessions } = random.pick(classes);
-    const first = random.integer(0, sessions.length - 1);
+    const first = random.integer(index < RECENT_VISITORS ? sessions.length - 3 : 0, sessions.length - 1);
     return {
       person: {
         id: random.id(),
@@ -69,6 +74,17 @@ export function visitsOfVisitors({ random, names, scale }: Setting, calendar: Ca
       sessions: sessions.slice(first, first + random.pick(VISITS_OF_A_VISITOR)),
     };
   });
+}
+
+/** Their first class was a trial, whose mark went to the student that they became. */
+export function visitorsWhoJoined({ random, openedOn }: Setting, members: readonly Visits<Member>[]): Visitor[] {
+  const newcomers = members.filter(({ person, sessions }) => person.student.joinedOn > openedOn && sessions.length > 0);
+  return random.some(newcomers, Math.ceil(newcomers.length * CAME_AS_VISITORS)).map(({ person: { student } }) => ({
+    id: random.id(),
+    name: `${student.firstName} ${student.lastName}`,
+    contact: student.contact,
+    studentId: student.id,
+  }));
 }
 
 /** Leaves out visits, evenly among people, until `total` remain. */
