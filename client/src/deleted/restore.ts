@@ -1,11 +1,13 @@
 import { RuleError } from '@rollbook/core/problems';
 import type { TableName } from '@rollbook/core/tables/tables';
 import { holdSession } from '../attendance/actions';
+import { withClosuresApplied } from '../closures/actions';
 import { deriveOccurrences } from '../series/derive';
 import type { ClubStore } from '../store/club-store';
 import type { Editor } from '../store/editor';
 import type { Grave } from '../store/entry';
 import { followMerges } from '../students/merge';
+import { followVisitors } from '../visitors/follow';
 import { keptSince } from './expiry';
 import { findMissingParents, REFERENCES } from './references';
 
@@ -18,6 +20,7 @@ export async function restoreDeleted(store: ClubStore, table: TableName, id: str
     if (!grave?.row || grave.removedAt < keptSince(db)) throw new RuleError('noLongerKept');
     const { row } = grave;
     if ((await findMissingParents(db, table, [row])).size > 0) throw new RuleError('parentDeleted');
+    if (table === 'closures') return withClosuresApplied(db, () => db.restore(table, [id]));
     if ((await db.restore(table, [id])).length === 0) throw new RuleError('noLongerKept');
 
     for (const { child, field } of REFERENCES.filter((reference) => reference.table === table)) {
@@ -36,6 +39,7 @@ export async function restoreDeleted(store: ClubStore, table: TableName, id: str
   });
   // A payment's student may have been merged into another since.
   await followMerges(store);
+  await followVisitors(store);
 }
 
 /** Some actions delete a row's children themselves, as the Undo of an import does. One pull may hold older ones too. */

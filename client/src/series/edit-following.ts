@@ -1,3 +1,4 @@
+import { isCancelledByClosure } from '@rollbook/core/closures/rule';
 import { RuleError } from '@rollbook/core/problems';
 import { sameRhythm } from '@rollbook/core/series/form';
 import {
@@ -99,7 +100,7 @@ async function carryAlong(db: Editor, lineageId: string, from: Day, { details, t
   const patches = touched.flatMap(({ session, hasMarks }) => {
     const turn = turns.get(session.plannedFor ?? '');
     if (!turn) {
-      if (!hasMarks && session.status === 'planned') dropped.push(session.id);
+      if (!hasMarks && (session.status === 'planned' || isCancelledByClosure(session))) dropped.push(session.id);
       return [];
     }
     const span = times && !hasMarks ? spanOn(dayOf(session.startsAt), times) : {};

@@ -1,5 +1,8 @@
+import { closureOn } from '@rollbook/core/closures/rule';
 import { type StatusChange, statusAfter, statusAfterMark } from '@rollbook/core/sessions/status';
 import type { Session } from '@rollbook/core/tables/tables';
+import { dayOf } from '@rollbook/core/time/days';
+import { followClosures } from '../closures/follow';
 import { deriveOccurrences } from '../series/derive';
 import type { ClubStore } from '../store/club-store';
 import type { Undo } from '../store/undo';
@@ -18,7 +21,11 @@ export const planSession = (store: ClubStore, input: NewSession): Promise<Sessio
 
 /** Takes only what the user changed, so that a colleague's edits to other fields stand. */
 export const editSession = (store: ClubStore, id: string, changes: SessionChanges): Promise<Session> =>
-  store.write((db) => db.update('sessions', { ...changes, id }));
+  store.write(async (db) => {
+    await db.update('sessions', { ...changes, id });
+    if (changes.startsAt) await followClosures(db);
+    return db.get('sessions', id);
+  });
 
 /** Refused while the session has attendance. */
 export const deleteSession = (store: ClubStore, id: string): Promise<void> =>
@@ -34,8 +41,9 @@ const changeStatus =
   (change: StatusChange) =>
   (store: ClubStore, id: string): Promise<Session> =>
     store.write(async (db) => {
-      const { status } = await db.get('sessions', id);
-      return db.update('sessions', { id, status: statusAfter(change, status, await countMarks(db, id)) });
+      const { status, startsAt } = await db.get('sessions', id);
+      const closureId = closureOn(await db.rows('closures'), dayOf(startsAt))?.id ?? null;
+      return db.update('sessions', { id, closureId, status: statusAfter(change, status, await countMarks(db, id)) });
     });
 
 export const markHeld = changeStatus('markHeld');
@@ -45,12 +53,12 @@ export const restoreSession = changeStatus('restore');
 /** Unlike Restore, its undo remembers that a session with nobody marked had been held. */
 export const cancelSession = (store: ClubStore, id: string): Promise<Undo> =>
   store.write(async (db) => {
-    const { status } = await db.get('sessions', id);
-    await db.update('sessions', { id, status: 'cancelled' });
+    const { status, closureId } = await db.get('sessions', id);
+    await db.update('sessions', { id, status: 'cancelled', closureId: null });
     return () =>
       store.write(async (later) => {
         if ((await later.get('sessions', id)).status !== 'cancelled') return;
         const isMarked = (await countMarks(later, id)) > 0;
-        await later.update('sessions', { id, status: isMarked ? statusAfterMark(status) : status });
+        await later.update('sessions', { id, closureId, status: isMarked ? statusAfterMark(status) : status });
       });
   });

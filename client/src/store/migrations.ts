@@ -86,7 +86,7 @@ CREATE TABLE closures (
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE TABLE sessions (
   id TEXT PRIMARY KEY, seriesId TEXT, lineageId TEXT, plannedFor TEXT, startsAt TEXT, endsAt TEXT, status TEXT,
-  title TEXT, kind TEXT, location TEXT, groupIds TEXT, programmeId TEXT, taughtBy TEXT, notes TEXT,
+  closureId TEXT, title TEXT, kind TEXT, location TEXT, groupIds TEXT, programmeId TEXT, taughtBy TEXT, notes TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE INDEX sessionsByStart ON sessions (startsAt, status, kind, id);
 CREATE INDEX sessionsByLineage ON sessions (lineageId, plannedFor) WHERE lineageId IS NOT NULL;
@@ -98,14 +98,17 @@ CREATE UNIQUE INDEX attendanceById ON attendance (id);
 CREATE INDEX attendanceBySession ON attendance (sessionId, studentId);
 CREATE INDEX attendanceByStudent ON attendance (studentId, sessionId) WHERE studentId IS NOT NULL;
 CREATE INDEX attendanceByVisitor ON attendance (visitorId) WHERE visitorId IS NOT NULL;
+CREATE INDEX attendanceOfVisitors ON attendance (visitorId) WHERE isVisitor;
 CREATE TABLE payments (
   id TEXT, studentId TEXT, visitorId TEXT, amountMinor INTEGER, currency TEXT, method TEXT, paidOn TEXT,
-  category TEXT, periodMonth TEXT, months INTEGER, refundOf TEXT, splitId TEXT, isDistinct INTEGER, note TEXT, recordedBy TEXT,
+  category TEXT, periodMonth TEXT, months INTEGER, refundOf TEXT, splitId TEXT, isDistinct INTEGER,
+  paidAsVisitor INTEGER, note TEXT, recordedBy TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE UNIQUE INDEX paymentsById ON payments (id);
 CREATE INDEX paymentsByDay ON payments (paidOn, currency, amountMinor);
 CREATE INDEX paymentsByStudent ON payments (studentId, amountMinor, periodMonth, paidOn) WHERE studentId IS NOT NULL;
 CREATE INDEX refundsByPayment ON payments (refundOf) WHERE refundOf IS NOT NULL;
+CREATE INDEX paymentsAsVisitor ON payments (studentId) WHERE paidAsVisitor;
 CREATE INDEX paymentsByVisitor ON payments (visitorId) WHERE visitorId IS NOT NULL;
 `;
 

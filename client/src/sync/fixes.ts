@@ -17,6 +17,7 @@ export const applyNotice = (store: ClubStore, id: number, corrections: Record<st
     if (isDeletion(notice)) await db.remove(table, [row.id]);
     else await save(db, table, { ...wantedRow(notice, await db.find(table, row.id)), ...corrections });
     if (table === 'series') await deriveOccurrences(db, row.lineageId as string);
+    if (table === 'closures') await deriveOccurrences(db);
   });
 
 /** Gives a payment, mark, promotion or place in a group to another student. */

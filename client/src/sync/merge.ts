@@ -31,11 +31,13 @@ export function withPulledRow(table: TableName, entry: Entry, pulled: StampedRow
   }
   const wasJustCancelled =
     table === 'sessions' && pulled.status === 'cancelled' && pending.base?.status !== 'cancelled';
+  // Of two cancellations the one made by hand stands, so that lifting the closure does not bring the session back.
+  const overruled = row?.status === 'cancelled' && !row.closureId ? ['status'] : ['status', 'closureId'];
   return rebased(
     table,
     entry,
     pulled,
-    wasJustCancelled ? pending.changed.filter((field) => field !== 'status') : pending.changed,
+    wasJustCancelled ? pending.changed.filter((field) => !overruled.includes(field)) : pending.changed,
   );
 }
 

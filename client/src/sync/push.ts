@@ -43,8 +43,8 @@ export async function settleOutbox(
   }
   for (const table of DELETION_ORDER)
     await settleDeletions(tx, table, changes[table]?.deleted ?? [], reasonsIn(table), write);
-  // A rejected series has just been taken back.
-  if (changes.series) await deriveOccurrences(tx);
+  // A rejected series or closure has just been taken back.
+  if (changes.series || changes.closures) await deriveOccurrences(tx);
   await setOutbox(tx, null);
 }
 

@@ -1,7 +1,9 @@
 import type { NewClubRequest } from '@rollbook/core/sync/requests';
 import { PUSH_BATCH_ROWS } from '@rollbook/core/sync/wire';
+import { followPulledClosures } from '../closures/follow';
 import { isRefusal, Unreachable } from '../server/requests';
 import { followMerges } from '../students/merge';
+import { followVisitors } from '../visitors/follow';
 import type { Link } from './link';
 import { sendOffer, startOffer } from './offer';
 import { fillOutbox } from './outbox';
@@ -32,6 +34,8 @@ export async function runSync(link: Link, onProgress: (fraction: number) => void
       const stamp = await pullAll(link, onProgress);
       if (await repeatRemovals(link)) continue;
       await followMerges(store);
+      await followVisitors(store);
+      await followPulledClosures(store);
       const pending = await store.read(countPending);
       if (pending === 0) return;
       mostPending = Math.max(mostPending, pending);

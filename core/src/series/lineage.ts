@@ -74,6 +74,7 @@ export function occurrenceOf(turn: Turn): Session {
     plannedFor: turn.day,
     ...spanOn(turn.day, turn.series),
     status: 'planned',
+    closureId: null,
     title,
     kind,
     location,

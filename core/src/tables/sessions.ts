@@ -85,10 +85,15 @@ export const sessions = table(
     startsAt: wallClock(),
     endsAt: wallClock(),
     status: choice(['planned', 'held', 'cancelled']).default('planned'),
+    /** The closure that cancelled it or, if it is not cancelled, the one that it goes ahead in spite of. */
+    closureId: optional(id()),
     ...sessionDetails,
   },
   {
-    together: [['startsAt', 'endsAt']],
+    together: [
+      ['startsAt', 'endsAt'],
+      ['status', 'closureId'],
+    ],
     rules: [
       { field: 'endsAt', problem: 'endsBeforeStart', holds: (row) => row.endsAt > row.startsAt },
       {

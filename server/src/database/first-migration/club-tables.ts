@@ -82,7 +82,7 @@ const SYNCED_TABLES: Record<string, { columns: Columns; indexed?: string[] }> = 
   },
   erasures: { columns: { erasedAt: 'bigInteger' } },
   merges: { columns: { studentId: 'text', intoId: 'text', mergedAt: 'bigInteger' }, indexed: ['studentId'] },
-  visitors: { columns: { name: 'text', contact: 'text', studentId: 'text', ...EDIT_STAMPS } },
+  visitors: { columns: { name: 'text', contact: 'text', studentId: 'text', ...EDIT_STAMPS }, indexed: ['studentId'] },
   studentGroups: { columns: { studentId: 'text', groupId: 'text' }, indexed: ['studentId', 'groupId'] },
   promotions: {
     columns: {
@@ -143,6 +143,7 @@ const SYNCED_TABLES: Record<string, { columns: Columns; indexed?: string[] }> = 
       startsAt: 'text',
       endsAt: 'text',
       status: 'text',
+      closureId: 'text',
       ...SESSION_DETAILS,
       ...EDIT_STAMPS,
     },
@@ -174,6 +175,7 @@ const SYNCED_TABLES: Record<string, { columns: Columns; indexed?: string[] }> = 
       refundOf: 'text',
       splitId: 'text',
       isDistinct: 'integer',
+      paidAsVisitor: 'integer',
       note: 'text',
       recordedBy: 'text',
       ...EDIT_STAMPS,
