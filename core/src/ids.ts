@@ -1,4 +1,4 @@
-import { v5, version } from 'uuid';
+import { parse, v4, v5, version } from 'uuid';
 import type { Day, Month } from './time/days';
 
 const USER_NAMESPACE = '6f1d3c52-8b0e-4a77-9c41-2e5a7d90b3f6';
@@ -15,6 +15,10 @@ export const mergeId = (duplicateId: string): string => v5('merged', duplicateId
 export const planPriceId = (planId: string, fromMonth: Month): string => v5(fromMonth, planId);
 export const enrolmentId = (studentId: string, fromMonth: Month): string => v5(`plan ${fromMonth}`, studentId);
 export const waiverId = (studentId: string, month: Month): string => v5(`waiver ${month}`, studentId);
+export const namedVisitorId = (name: string, contact: string, clubId: string): string =>
+  v5(`visitor ${name}\n${contact}`, clubId);
+/** Shaped like a random id, since no import made this student. */
+export const studentIdOfVisitor = (visitorId: string): string => v4({ random: parse(v5('student', visitorId)) });
 export const derivedId = (name: string, namespace: string): string => v5(name, namespace);
 /** A student, rank or promotion that someone typed in has a random id; one that an import made has a derived one. */
 export const isDerivedId = (id: string): boolean => version(id) === 5;

@@ -23,7 +23,10 @@ const NOT_MOVED_BY_MERGE = `coalesce(row ->> 'studentId', '') NOT IN (${MERGED_I
 /** Leaves out what only made way for another row, and what comes back as part of another. */
 const LISTED_IF: Partial<Record<DeletedKind, string>> = {
   students: `id NOT IN (${MERGED_IDS})`,
-  attendance: NOT_MOVED_BY_MERGE,
+  attendance: `${NOT_MOVED_BY_MERGE}
+    AND coalesce(row ->> 'visitorId', '') NOT IN (SELECT id FROM visitors WHERE studentId IS NOT NULL)
+    AND NOT EXISTS (
+      SELECT 1 FROM attendance WHERE visitorId = graves.row ->> 'visitorId' AND sessionId = graves.row ->> 'sessionId')`,
   studentGroups: NOT_MOVED_BY_MERGE,
   enrolments: NOT_MOVED_BY_MERGE,
   waivers: NOT_MOVED_BY_MERGE,

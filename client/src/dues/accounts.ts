@@ -40,15 +40,19 @@ const paymentsSql = (chosen: string): string => `
     id, amountMinor, currency, category, paidOn, periodMonth, months, refundOf)) AS items
   FROM (SELECT studentId, min(fromMonth) AS firstMonth FROM enrolments ${chosen} GROUP BY studentId)
   CROSS JOIN payments USING (studentId)
-  WHERE refundOf IS NOT NULL OR (category = 'fees' AND (months > 1 OR coalesce(periodMonth, paidOn) >= firstMonth))
+  WHERE refundOf IS NOT NULL
+    OR (category = 'fees' AND NOT paidAsVisitor AND (months > 1 OR coalesce(periodMonth, paidOn) >= firstMonth))
   GROUP BY studentId`;
 
+// A class that was paid for as a visitor is not charged again.
 const visitsSql = (chosen: string): string => `
   SELECT studentId, json_group_array(substr(startsAt, 1, 10)) AS items
   FROM (SELECT studentId, min(fromMonth) AS firstMonth FROM enrolments
         JOIN feePlans ON feePlans.id = planId AND kind IN ('card', 'dropIn') ${chosen} GROUP BY studentId)
   CROSS JOIN attendance USING (studentId) CROSS JOIN sessions ON sessions.id = sessionId
   WHERE status = 'held' AND kind = 'training' AND startsAt >= firstMonth
+    AND (studentId, substr(startsAt, 1, 10)) NOT IN (
+      SELECT studentId, paidOn FROM payments WHERE paidAsVisitor AND category = 'fees' AND studentId IS NOT NULL)
   GROUP BY studentId`;
 
 /** The accounts of those who have ever been on a plan: all of them, or those among `studentIds`. */

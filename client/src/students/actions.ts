@@ -9,6 +9,7 @@ import type { ClubStore } from '../store/club-store';
 import type { Editor } from '../store/editor';
 import { patchSince } from '../store/patch';
 import type { Undo } from '../store/undo';
+import { forgetVisitorsOf } from '../visitors/nameless';
 import { moveJoinDate } from './join-date';
 import { withMergedIds } from './merged';
 
@@ -57,11 +58,13 @@ export const setStudentStatus = (store: ClubStore, id: string, status: Student['
 export const deleteStudent = (store: ClubStore, id: string): Promise<Undo> =>
   store.writeWithUndo(async (db) => {
     const student = await db.find('students', id);
-    await db.remove('students', await withMergedIds(db, id));
+    const ids = await withMergedIds(db, id);
+    await forgetVisitorsOf(db, ids);
+    await db.remove('students', ids);
     await dropIfEmpty(db, [student?.familyId ?? null]);
   });
 
-async function changeGroups(db: Editor, studentId: string, before: string[], after: string[]): Promise<void> {
+export async function changeGroups(db: Editor, studentId: string, before: string[], after: string[]): Promise<void> {
   const left = before.filter((groupId) => !after.includes(groupId));
   await db.remove(
     'studentGroups',

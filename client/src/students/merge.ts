@@ -1,16 +1,20 @@
 import { mergeId } from '@rollbook/core/ids';
 import { RuleError } from '@rollbook/core/problems';
 import { mergedDetails, survivorOf } from '@rollbook/core/students/merge';
-import { type AnyRow, linksTo, type Row, tableOf } from '@rollbook/core/tables/tables';
+import { linksTo, type Row } from '@rollbook/core/tables/tables';
 import { dropIfEmpty } from '../families/actions';
 import type { ClubStore } from '../store/club-store';
 import type { Editor } from '../store/editor';
-import { IN_LIST, list, type Reader } from '../store/reader';
+import type { Reader } from '../store/reader';
 import type { Undo } from '../store/undo';
 import { erase, isErased } from './erase';
 import { mergePlans } from './merge-plans';
+import { moveRows, type Reference, restoreMoved } from './move-rows';
 
-const HISTORY = linksTo('students', 'takesAlong').filter(({ child }) => child !== 'merges');
+const HISTORY: Reference[] = [
+  ...linksTo('students', 'takesAlong').filter(({ child }) => child !== 'merges'),
+  { child: 'visitors', field: 'studentId' },
+];
 const HAS_HISTORY = HISTORY.map(
   ({ child, field }) => `EXISTS (SELECT 1 FROM ${child} WHERE ${child}.${field} = merges.studentId)`,
 ).join(' OR ');
@@ -34,29 +38,7 @@ export const mergeStudents = (store: ClubStore, duplicateId: string, keptId: str
 
 async function moveHistory(db: Editor, fromId: string, toId: string): Promise<void> {
   await db.update('students', { id: fromId, status: 'archived' });
-  for (const { child, field } of HISTORY) {
-    const rows: AnyRow[] = await db.rows(child, `WHERE ${field} = ?`, [fromId]);
-    const { idOf } = tableOf(child);
-    if (!idOf) {
-      await db.updateAll(
-        child,
-        rows.map(({ id }) => ({ id, [field]: toId })),
-      );
-      continue;
-    }
-    // A row whose id derives from its student is made anew, unless the kept student has one already.
-    const copies = rows.map((row) => ({ ...row, [field]: toId })).map((row) => ({ ...row, id: idOf(row) as string }));
-    const present = await db.rows(child, `WHERE id ${IN_LIST}`, [list(copies.map(({ id }) => id))]);
-    const taken = new Set(present.map(({ id }) => id));
-    await db.createAll(
-      child,
-      copies.filter(({ id }) => !taken.has(id)),
-    );
-    await db.remove(
-      child,
-      rows.map(({ id }) => id),
-    );
-  }
+  for (const reference of HISTORY) await moveRows(db, reference, fromId, { [reference.field]: toId });
 }
 
 /** What a merge still needs: to be carried on to `survivorId`, or with none to be called off. */
@@ -106,14 +88,5 @@ async function callOff(db: Editor, { id, studentId, mergedAt }: Row<'merges'>): 
   const [student] = await db.entries('students', [studentId]);
   // One with a day of leaving was archived before the merge.
   if (student?.pending && !student.row?.leftOn) await db.update('students', { id: studentId, status: 'active' });
-  for (const { child, field } of HISTORY) {
-    const removed = await db.query<{ id: string }>(
-      `SELECT id FROM graves WHERE tableName = ? AND row ->> '${field}' = ? AND stamp IS NULL AND removedAt >= ?`,
-      [child, studentId, mergedAt],
-    );
-    await db.restore(
-      child,
-      removed.map((grave) => grave.id),
-    );
-  }
+  for (const reference of HISTORY) await restoreMoved(db, reference, studentId, mergedAt);
 }

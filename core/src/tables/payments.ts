@@ -28,6 +28,8 @@ export const payments = table(
     splitId: optional(id()),
     /** Someone has said that it is no double entry, though another payment looks the same. */
     isDistinct: flag(),
+    /** Its student paid it before joining, so it is no part of their dues. */
+    paidAsVisitor: flag(),
     note: optional(text(LENGTHS.notes)),
     recordedBy: id(),
   },

@@ -56,12 +56,15 @@ export const merges = table(
   },
 );
 
-export const visitors = table({
-  name: text(LENGTHS.visitorName),
-  contact: optional(text(LENGTHS.line)),
-  /** The student whom they became, to whom their entries now go. */
-  studentId: optional(id()),
-});
+export const visitors = table(
+  {
+    name: text(LENGTHS.visitorName),
+    contact: optional(text(LENGTHS.line)),
+    /** The student whom they became, to whom their entries now go. */
+    studentId: optional(id()),
+  },
+  { erasedTo: { name: '***', contact: null } },
+);
 
 export const studentGroups = table(
   { studentId: id(), groupId: id() },

@@ -1,0 +1,50 @@
+import { namedVisitorId } from '@rollbook/core/ids';
+import { foldText } from '@rollbook/core/students/names';
+import { visitors } from '@rollbook/core/tables/people';
+import type { AnyRow, Mark } from '@rollbook/core/tables/tables';
+import type { Editor } from '../store/editor';
+import { IN_LIST, list, type Reader } from '../store/reader';
+
+// A student's name is kept in one place, so that erasing or deleting them leaves no copy from their time as a visitor.
+
+export const NO_NAME = visitors.erasedTo.name as string;
+
+type Signed = Pick<Mark, 'id' | 'visitorId' | 'visitorName' | 'visitorContact'>;
+
+/** Marks that hold only a name and a contact are one visitor's if those are the same. */
+export const visitorIdOf = (db: Reader, { visitorId, visitorName, visitorContact }: Omit<Signed, 'id'>): string =>
+  visitorId ?? namedVisitorId(foldText(visitorName ?? ''), foldText(visitorContact ?? ''), db.context.clubId);
+
+export async function forgetVisitorsOf(db: Editor, studentIds: readonly string[]): Promise<void> {
+  const named = await db.rows('visitors', `WHERE studentId ${IN_LIST}`, [list(studentIds)]);
+  await db.updateAll(
+    'visitors',
+    named.map(({ id }) => ({ id, ...visitors.erasedTo })),
+  );
+}
+
+/** The deleted marks that still hold a name although their visitor has joined, or has got a row. Gives each one's visitor. */
+export async function findSignedGraves(db: Reader): Promise<Map<string, string>> {
+  const graves = await db.query<{ row: string }>(
+    `SELECT row FROM graves WHERE tableName = 'attendance' AND row IS NOT NULL AND row ->> 'visitorName' IS NOT NULL`,
+  );
+  if (graves.length === 0) return new Map();
+  const marks = graves.map(({ row }): Signed => JSON.parse(row)).map((mark) => ({ mark, of: visitorIdOf(db, mark) }));
+  const known = await db.rows('visitors', `WHERE id ${IN_LIST}`, [list(marks.map(({ of }) => of))]);
+  const hasJoined = new Map(known.map(({ id, studentId }) => [id, !!studentId]));
+  const signed = marks.filter(({ mark, of }) => (mark.visitorId ? hasJoined.get(of) : hasJoined.has(of)));
+  return new Map(signed.map(({ mark, of }) => [mark.id, of]));
+}
+
+/** Each device clears its own, since the server keeps nothing of a deleted row. */
+export async function unsignGraves(db: Editor): Promise<void> {
+  const signed = await findSignedGraves(db);
+  if (signed.size === 0) return;
+  const unsigned = <Row extends AnyRow>(row: Row | null): Row | null =>
+    row && { ...row, visitorId: signed.get(row.id), visitorName: null, visitorContact: null };
+  await db.change('attendance', await db.entries('attendance', [...signed.keys()]), (entry) => ({
+    ...entry,
+    pending: entry.pending && { ...entry.pending, base: unsigned(entry.pending.base) },
+    grave: entry.grave && { ...entry.grave, row: unsigned(entry.grave.row) },
+  }));
+}
