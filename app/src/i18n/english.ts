@@ -11,15 +11,19 @@ import common from './en/common.json';
 import contact from './en/contact.json';
 import deleted from './en/deleted.json';
 import documents from './en/documents.json';
+import drifting from './en/drifting.json';
 import dues from './en/dues.json';
 import exporting from './en/exporting.json';
 import families from './en/families.json';
+import feed from './en/feed.json';
 import files from './en/files.json';
+import grading from './en/grading.json';
 import groups from './en/groups.json';
 import identity from './en/identity.json';
 import importing from './en/importing.json';
 import install from './en/install.json';
 import instructors from './en/instructors.json';
+import kiosk from './en/kiosk.json';
 import matching from './en/matching.json';
 import passkeys from './en/passkeys.json';
 import payments from './en/payments.json';
@@ -35,8 +39,16 @@ import settings from './en/settings.json';
 import start from './en/start.json';
 import students from './en/students.json';
 import sync from './en/sync.json';
+import timetable from './en/timetable.json';
+import visitors from './en/visitors.json';
 
 const subjects = {
+  feed,
+  visitors,
+  timetable,
+  grading,
+  kiosk,
+  drifting,
   books,
   families,
   balance,

@@ -1,3 +1,4 @@
+import { markId } from '@rollbook/core/ids';
 import { addDays } from '@rollbook/core/time/days';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -21,7 +22,7 @@ async function whiteBelt(asks, { birthDate = null, stripes = 0, since = '2026-03
   return { store, id, progress, ...belts };
 }
 
-test('classes and training days agree with a count by hand', async () => {
+test('classes and training days agree with a naive count', async () => {
   const visit = fc.record({
     daysAgo: fc.integer({ min: 0, max: 14 }),
     status: fc.constantFrom('held', 'held', 'held', 'cancelled'),
@@ -44,7 +45,8 @@ test('classes and training days agree with a count by hand', async () => {
         for (const { daysAgo, status, programme } of visits) {
           const times = { startsAt: `${ago(daysAgo)}T09:00`, endsAt: `${ago(daysAgo)}T10:00` };
           const session = { title: 'Class', status, programmeId: programmes[programme], ...times };
-          await db.create('attendance', { sessionId: (await db.create('sessions', session)).id, studentId: id });
+          const { id: sessionId } = await db.create('sessions', session);
+          await db.create('attendance', { id: markId(id, sessionId), sessionId, studentId: id });
         }
       });
 

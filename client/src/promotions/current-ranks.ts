@@ -1,6 +1,6 @@
 import { type HeldRank, type HistoryEntry, ranksFromHistory } from '@rollbook/core/promotions/history';
 import { listRanks } from '../belts/queries';
-import type { Reader } from '../store/reader';
+import { IN_LIST, list, type Reader } from '../store/reader';
 
 export function byStudent<Item extends { studentId: string }>(items: readonly Item[]): Map<string, Item[]> {
   const grouped = new Map<string, Item[]>();
@@ -12,12 +12,14 @@ export function byStudent<Item extends { studentId: string }>(items: readonly It
   return grouped;
 }
 
-/** Every student's rank in each of their programmes, by the student's id. Someone with no belt is left out. */
-export async function currentRanks(db: Reader): Promise<Record<string, HeldRank[]>> {
+/** Some students' ranks, or else everyone's, in each of their programmes and by their id. Someone with no belt is left out. */
+export async function currentRanks(db: Reader, studentIds?: readonly string[]): Promise<Record<string, HeldRank[]>> {
   const ranks = await listRanks(db);
   // Only the most stripes on each belt can decide a rank, so the rest stay in the database.
   const entries = await db.query<Omit<HistoryEntry, 'isStart'> & { studentId: string }>(
-    'SELECT studentId, toRankId, max(stripes) AS stripes, date FROM promotions GROUP BY studentId, toRankId',
+    `SELECT studentId, toRankId, max(stripes) AS stripes, date FROM promotions
+     ${studentIds ? `WHERE studentId ${IN_LIST}` : ''} GROUP BY studentId, toRankId`,
+    studentIds && [list(studentIds)],
   );
   return Object.fromEntries(
     [...byStudent(entries.map((entry) => ({ ...entry, isStart: false })))].map(([studentId, history]) => [

@@ -1,9 +1,9 @@
 import { PAGE_MARGINS, type Paper } from './paper';
 
-const INK = '#1f1b18';
-const MUTED = '#655c53';
+export const INK = '#1f1b18';
+export const MUTED = '#655c53';
 const RULE = '#ddd4c4';
-const ACCENT = '#9b1c22';
+export const ACCENT = '#9b1c22';
 const FACE = "system-ui, -apple-system, 'Segoe UI', Roboto, 'Noto Sans', sans-serif";
 
 /** Every character is written as its code, so none can end the string or the style element. */
@@ -64,6 +64,14 @@ tr > :last-child { padding-inline-end: 0; }
 .dense .figure { width: auto; padding-inline-start: 4pt; white-space: normal; }
 .total { break-before: avoid; }
 .total td { border-top: 0.5pt solid ${INK}; border-bottom: 0; font-weight: 700; }
+.week { margin-top: 14pt; border-top: 1pt solid ${INK}; }
+.weekday { display: flex; gap: 10pt; padding: 8pt 0; border-bottom: 0.5pt solid ${RULE}; break-inside: avoid; }
+.weekday h2 { flex: none; width: 96pt; margin: 0; font-size: 14pt; }
+.classes { flex: 1; display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 8pt; }
+.class { padding-inline-start: 7pt; border-inline-start: 2pt solid ${ACCENT}; }
+.class .time { color: ${ACCENT}; font-weight: 600; }
+.class .title { font-size: 13pt; font-weight: 700; line-height: 1.2; }
+.class .limits { font-size: 8.5pt; font-weight: 600; }
 .signature { width: 200pt; margin-top: 64pt; padding-top: 4pt; border-top: 0.5pt solid ${INK}; break-inside: avoid; }
 .belt { width: 48pt; height: 9pt; margin-inline-end: 6pt; vertical-align: -1pt; outline: 0.5pt solid ${MUTED}; }
 `;

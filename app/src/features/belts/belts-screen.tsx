@@ -39,6 +39,9 @@ export function BeltsScreen(): ReactNode {
           mode={isOwner ? ownersMode : 'read'}
         />
       ))}
+      {!isOrdering && (
+        <Button kind="secondary" label={t('grading.open')} onPress={() => router.push('/students/grading')} />
+      )}
       {!isOwner && (
         <Text variant="small" tone="muted">
           {t('settings.ownerChanges')}

@@ -1,7 +1,7 @@
 import { isAnyRankUsed } from '@rollbook/client/belts/queries';
 import { addRank, editRank, reinstateRank, removeRank } from '@rollbook/client/belts/ranks';
 import { BELT_COLORS } from '@rollbook/core/belts/colors';
-import { type RankDetails, rankForm } from '@rollbook/core/belts/details';
+import { NO_REQUIREMENTS, type RankValues, rankForm } from '@rollbook/core/belts/details';
 import type { Rank } from '@rollbook/core/tables/tables';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -20,7 +20,7 @@ import { OwnerOnly, OwnersRow, useClub, useClubQuery } from '../club';
 import { RankFields, useColorFollowsName } from './rank-fields';
 
 const LIST = '/club/belts';
-const BLANK: RankDetails = { name: '', color: BELT_COLORS.white, secondColor: null, maxStripes: 0 };
+const BLANK: RankValues = { name: '', color: BELT_COLORS.white, secondColor: null, maxStripes: 0, ...NO_REQUIREMENTS };
 
 export function NewRankScreen(): ReactElement {
   const { t } = useTranslation();
@@ -56,9 +56,9 @@ function EditRank({ opened }: { opened: Rank }): ReactElement {
   const { t } = useTranslation();
   const { store } = useClub();
   const goBack = useGoBack(LIST);
-  const { id, name, color, secondColor, maxStripes, retired } = opened;
+  const { id, name, retired } = opened;
   const isUsed = useClubQuery(isAnyRankUsed, [id]);
-  const form = useSchemaForm(rankForm, { name, color, secondColor, maxStripes });
+  const form = useSchemaForm(rankForm, rankForm.cast(opened, { stripUnknown: true }));
   const closeWith = useClosingStep(form, LIST);
   const save = useSave(form, (details) => editRank(store, opened, details).then(goBack));
   const reinstate = {

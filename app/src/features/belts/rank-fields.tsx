@@ -1,5 +1,5 @@
 import { BELT_COLORS, type BeltColor } from '@rollbook/core/belts/colors';
-import type { RankDetails } from '@rollbook/core/belts/details';
+import type { RankValues } from '@rollbook/core/belts/details';
 import { foldText } from '@rollbook/core/students/names';
 import { MOST_STRIPES } from '@rollbook/core/tables/club';
 import { type ReactElement, useEffect, useRef } from 'react';
@@ -9,8 +9,9 @@ import { Belt } from '../../ui/belt';
 import { ColorField } from '../../ui/forms/color-field';
 import { NumberField } from '../../ui/forms/number-field';
 import { TextField } from '../../ui/forms/text-field';
+import { RequirementFields } from './requirement-fields';
 
-type RankForm = UseFormReturn<RankDetails>;
+type RankForm = UseFormReturn<RankValues>;
 
 /** Typing "Blue" dyes the belt blue, until a colour is chosen by hand. */
 export function useColorFollowsName(form: RankForm): void {
@@ -54,6 +55,7 @@ export function RankFields({ form, autoFocus }: { form: RankForm; autoFocus?: bo
         optional
         palette={BELT_COLORS}
       />
+      <RequirementFields form={form} />
     </>
   );
 }

@@ -7,11 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { Belt } from '../../ui/belt';
+import { Button } from '../../ui/buttons';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Section } from '../../ui/layout/section';
 import { Column } from '../../ui/layout/stack';
 import { ListRow } from '../../ui/lists/list-row';
 import { Text } from '../../ui/text';
+import { BeltTimeline } from './belt-timeline';
 import { NoRanks } from './no-ranks';
 import { useRankName } from './use-rank-name';
 
@@ -46,11 +48,12 @@ export function PromotionList({ record }: { record: RankRecord }): ReactElement 
 
   const promotions = history.filter(({ isStart }) => !isStart);
   return (
-    <Column gap="sm">
+    <Column gap="lg">
+      <BeltTimeline studentId={student.id} programmes={programmes} />
       {promotions.length === 0 ? (
         <EmptyState icon={Award} title={t('promotions.empty.title')} message={t('promotions.empty.message')} />
       ) : (
-        <Section>
+        <Section title={t('promotions.title')}>
           <View role="list" aria-label={t('promotions.title')}>
             {promotions.map(row)}
           </View>
@@ -63,6 +66,7 @@ export function PromotionList({ record }: { record: RankRecord }): ReactElement 
             {t('promotions.started', { rank: nameOf(start), day: format.day(start.date) })}
           </Text>
         ))}
+      <Button kind="quiet" label={t('grading.open')} onPress={() => router.push('/students/grading')} />
     </Column>
   );
 }

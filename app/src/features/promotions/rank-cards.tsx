@@ -1,6 +1,7 @@
+import { readinessOf } from '@rollbook/client/grading/readiness';
 import { progressOf, type RankProgress } from '@rollbook/client/promotions/progress';
 import type { RankRecord } from '@rollbook/client/promotions/queries';
-import { timeSince } from '@rollbook/core/time/spans';
+import type { StepProgress } from '@rollbook/core/grading/readiness';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,7 +11,9 @@ import { Section } from '../../ui/layout/section';
 import { Column, Row } from '../../ui/layout/stack';
 import { Text } from '../../ui/text';
 import { useClub, useClubQuery } from '../club';
+import { NextStep } from './next-step';
 import { useRankName } from './use-rank-name';
+import { useTimeHeld } from './use-time-held';
 
 function Count({ label, count, note }: { label: string; count: number; note: string }): ReactElement {
   return (
@@ -24,18 +27,18 @@ function Count({ label, count, note }: { label: string; count: number; note: str
   );
 }
 
-function RankCard({ progress, programme }: { progress: RankProgress; programme?: string }): ReactElement {
+interface CardProps {
+  progress: RankProgress;
+  step?: StepProgress;
+  programme?: string;
+}
+
+function RankCard({ progress, step, programme }: CardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const rankName = useRankName();
   const { rank, stripes, atRank, atBelt } = progress;
-  const { years, months, days } = timeSince(atBelt.since, useClub().today);
-  const underAYear =
-    months > 0 ? t('promotions.time.months', { count: months }) : t('promotions.time.days', { count: days });
-  const time =
-    years > 0
-      ? t('promotions.time.andMonths', { years: t('promotions.time.years', { count: years }), count: months })
-      : underAYear;
+  const time = useTimeHeld()(atBelt.since, useClub().today);
   return (
     <Section padded>
       <Column>
@@ -57,6 +60,7 @@ function RankCard({ progress, programme }: { progress: RankProgress; programme?:
         />
         <Count label={t('promotions.atBelt')} count={atBelt.sessions} note={time} />
       </Row>
+      {step && step.requirements.length > 0 && <NextStep progress={step} />}
     </Section>
   );
 }
@@ -66,6 +70,7 @@ export function RankCards({ record: { student, programmes, ranks } }: { record: 
   const { t } = useTranslation();
   const format = useFormat();
   const progress = useClubQuery(progressOf, [student.id])?.[student.id];
+  const steps = useClubQuery(readinessOf, [student.id])?.[student.id];
   if (!progress || ranks.length === 0) return null;
   if (progress.sinceJoining) {
     return (
@@ -87,6 +92,7 @@ export function RankCards({ record: { student, programmes, ranks } }: { record: 
     <RankCard
       key={held.rank.id}
       progress={held}
+      step={steps?.find((step) => step.held.rank.id === held.rank.id)}
       programme={programmes.length > 1 ? programmes.find(({ id }) => id === held.rank.programmeId)?.name : undefined}
     />
   ));

@@ -1,0 +1,2 @@
+export { GradingScreen } from './grading-screen';
+export { useGradingCount } from './use-grading-count';
