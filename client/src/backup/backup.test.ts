@@ -12,6 +12,7 @@ import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { Device } from '../account/device';
 import { localCatalogueOf } from '../account/device-state';
+import { closeClub } from '../closures/actions';
 import { databaseFilesIn, memoryKeyValueStore, openDatabase } from '../node/ports';
 import { addPlan } from '../plans/plans';
 import { deriveOccurrences } from '../series/derive';
@@ -70,6 +71,15 @@ const addDues = (store: ClubStore, studentId: string, planId: string, words: str
     await db.create('payments', { ...paid, amountMinor: -400, refundOf: payment.id, isDistinct: true });
   });
 
+const addMatDetails = (store: ClubStore, studentId: string, words: string) =>
+  store.write(async (db) => {
+    await db.update('students', { id: studentId, alert: words });
+    await db.create('visitors', { name: words, studentId });
+    const { id: programmeId } = await db.create('programmes', { name: studentId, order: 0 });
+    const asks = { stripeClasses: 20, beltMonths: 6, beltAge: 16, countsDays: true, agesByYear: true };
+    await db.create('ranks', { programmeId, name: words, color: '#ffffff', order: 0, ...asks });
+  });
+
 test('backup then restore gives the same club, whatever was typed, marked, deleted or erased', async () => {
   const words = fc.string({ unit: 'binary', maxLength: 25 }).map((text) => `A${text.replaceAll('\0', '\n')}`);
   const person = fc.record({ name: words, notes: words, fate: fc.constantFrom('stays', 'deleted', 'erased') });
@@ -82,11 +92,12 @@ test('backup then restore gives the same club, whatever was typed, marked, delet
       const students = await Promise.all(people.map(({ name, notes }) => addStudent(store, name, notes)));
       const plan = await addPlan(store, { name: 'Card', kind: 'card', validMonths: 6, amountMinor: 9000 });
       for (const { id, firstName } of students) await addDues(store, id, plan.id, firstName);
+      for (const { id, firstName } of students) await addMatDetails(store, id, firstName);
       for (const [index, { id }] of (await sessionsOf(store)).entries()) {
         await store.write(async (db) => {
           const fate = sessionFates[index];
           if (fate === 'deleted') await db.remove('sessions', [id]);
-          if (fate === 'renamed') await db.update('sessions', { id, title: 'Kata' });
+          if (fate === 'renamed') await db.update('sessions', { id, title: 'Kata', taughtBy: 'Mio' });
           if (fate !== 'marked') return;
           await db.update('sessions', { id, status: 'held' });
           for (const student of students)
@@ -97,6 +108,7 @@ test('backup then restore gives the same club, whatever was typed, marked, delet
         if (people[index]?.fate === 'deleted') await store.write((db) => db.remove('students', [id]));
         if (people[index]?.fate === 'erased') await eraseStudent(store, id);
       }
+      await closeClub(store, { startDate: '2027-03-15', endDate: '2027-03-29', reason: people[0]?.name });
       const copy = await restored((await backupOf(store)).bytes);
       const copyOfCopy = await restored((await backupOf(copy)).bytes);
       expect(await contents(copy)).toEqual(await contents(store));
@@ -182,7 +194,8 @@ test('a bad file is refused by its cause and leaves nothing, and a good one stan
     [new Uint8Array(), 'notABackup'],
     [Buffer.from('First name,Last name\n'), 'notABackup'],
     [gzipSync('{"format":"other"}\n'), 'notABackup'],
-    [file.subarray(0, file.length - 40), 'backupCutShort'],
+    // Stored, since a cut through compressed bytes can also read as damage.
+    [gzipSync(text, { level: 0 }).subarray(0, -40), 'backupCutShort'],
     [edited(/[^\n]*4950[^\n]*\n/, ''), 'backupCutShort'],
     [file.map((byte, index) => (index === file.length - 6 ? byte ^ 1 : byte)), 'backupDamaged'],
     [Buffer.concat([Buffer.from([0x1f, 0x8b, 8, 8]), Buffer.alloc(20e6, 'name')]), 'backupDamaged'],

@@ -66,7 +66,8 @@ async function studentLines(db: Reader, ids: readonly string[]): Promise<Lines['
   });
 }
 
-const PEOPLE = 'LEFT JOIN students ON students.id = studentId LEFT JOIN visitors ON visitors.id = visitorId';
+const peopleOf = (table: 'attendance' | 'payments'): string =>
+  `LEFT JOIN students ON students.id = ${table}.studentId LEFT JOIN visitors ON visitors.id = visitorId`;
 
 export const SOURCES: { [Name in SheetName]: Source<Lines[Name]> } = {
   students: {
@@ -84,12 +85,13 @@ export const SOURCES: { [Name in SheetName]: Source<Lines[Name]> } = {
       ),
     lines: (db, ids) =>
       db.query(
-        `SELECT startsAt, endsAt, title, kind, location, programmes.name AS programme, studentId, lastName,
+        `SELECT startsAt, endsAt, title, kind, location, taughtBy, programmes.name AS programme,
+           attendance.studentId, lastName,
            coalesce(students.firstName, visitors.name, visitorName) AS firstName,
            coalesce(visitors.contact, visitorContact) AS visitorContact
          FROM json_each(?) CROSS JOIN sessions ON sessions.id = value CROSS JOIN attendance ON sessionId = sessions.id
-         LEFT JOIN programmes ON programmes.id = programmeId ${PEOPLE}
-         ORDER BY key, isVisitor, firstName, lastName, studentId`,
+         LEFT JOIN programmes ON programmes.id = programmeId ${peopleOf('attendance')}
+         ORDER BY key, isVisitor, firstName, lastName, attendance.studentId`,
         [list(ids)],
       ),
   },
@@ -101,7 +103,7 @@ export const SOURCES: { [Name in SheetName]: Source<Lines[Name]> } = {
       db.query(
         `SELECT payments.*, coalesce(firstName, visitors.name) AS firstName, lastName, visitors.contact AS visitorContact,
            refundedOn, refundedMinor, refundedMonth
-         FROM json_each(?) CROSS JOIN payments ON payments.id = value ${PEOPLE}
+         FROM json_each(?) CROSS JOIN payments ON payments.id = value ${peopleOf('payments')}
          LEFT JOIN (SELECT id, paidOn AS refundedOn, amountMinor AS refundedMinor, periodMonth AS refundedMonth FROM payments)
            AS refunded ON refunded.id = refundOf
          ORDER BY key`,

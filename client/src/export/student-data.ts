@@ -9,7 +9,11 @@ type Tables = Partial<Record<TableName, Record<string, unknown>[]>>;
 
 /** What the ids in a student's rows stand for. Notes are left out, since they may speak of other people. */
 const EXPLAINED: readonly { table: TableName; namedBy: string[]; fields: string[] }[] = [
-  { table: 'sessions', namedBy: ['sessionId'], fields: ['title', 'kind', 'startsAt', 'endsAt', 'location', 'status'] },
+  {
+    table: 'sessions',
+    namedBy: ['sessionId'],
+    fields: ['title', 'kind', 'startsAt', 'endsAt', 'location', 'taughtBy', 'status'],
+  },
   { table: 'feePlans', namedBy: ['planId'], fields: ['name', 'kind', 'everyMonths', 'classes', 'validMonths'] },
   { table: 'groups', namedBy: ['groupId'], fields: ['name'] },
   { table: 'ranks', namedBy: ['fromRankId', 'toRankId'], fields: ['name', 'programmeId'] },

@@ -33,7 +33,7 @@ export async function studentReport(db: Reader, studentId: string): Promise<Stud
       [studentId],
     ),
     visits: await db.query(
-      `SELECT title, startsAt, endsAt, status FROM attendance JOIN sessions ON sessions.id = sessionId
+      `SELECT title, startsAt, endsAt, status, taughtBy FROM attendance JOIN sessions ON sessions.id = sessionId
        WHERE studentId = ? ORDER BY startsAt DESC`,
       [studentId],
     ),

@@ -43,6 +43,7 @@ const student = fc.record({
   firstName: text,
   lastName: fc.option(text),
   contact: fc.option(text),
+  alert: fc.option(text),
   notes: fc.option(text),
 });
 

@@ -7,7 +7,7 @@ import type { Draft } from './draft';
 import type { Matchers } from './matchers';
 import type { Person } from './people';
 
-const FILLABLE = ['birthDate', 'contact', 'notes'] as const;
+const FILLABLE = ['birthDate', 'contact', 'alert', 'notes'] as const;
 
 /** Adds new students. Of those whom the club has, it only fills in what is empty. */
 export function draftStudents(draft: Draft, matchers: Matchers, records: readonly StudentRecord[]): Promise<void> {

@@ -77,6 +77,7 @@ export class Timetable {
       title: record.title ?? this.draft.club.sport,
       kind: record.kind ?? undefined,
       location: record.location,
+      taughtBy: record.taughtBy,
       programmeId: programme?.id,
       status: 'held',
     });

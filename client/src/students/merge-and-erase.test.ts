@@ -1,4 +1,5 @@
 import { PERSONAL_TABLES } from '@rollbook/core/students/erasure';
+import { LENGTHS } from '@rollbook/core/tables/fields';
 import { ALL_TIME } from '@rollbook/core/time/days';
 import { DATABASES, startTestServer } from '@rollbook/server/testing/test-server';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
@@ -33,7 +34,12 @@ describe.each(DATABASES)('on %s', (database) => {
   beforeEach(async () => {
     club = await startTestClub(server);
     ({ a, b, student: mara } = club);
-    twin = await a.create('students', { firstName: 'Marah', contact: '0151 secret', joinedOn: '2025-09-01' });
+    twin = await a.create('students', {
+      firstName: 'Marah',
+      contact: '0151 secret',
+      alert: 'secret asthma',
+      joinedOn: '2025-09-01',
+    });
     const times = (day) => ({ title: 'Class', startsAt: `2027-03-0${day}T18:00`, endsAt: `2027-03-0${day}T19:00` });
     sessions = await a.store.write((db) => db.createAll('sessions', [1, 2, 3, 4].map(times)));
     for (const [index, { id }] of [
@@ -72,9 +78,23 @@ describe.each(DATABASES)('on %s', (database) => {
       const before = await histories(a);
       const undo = await mergeStudents(a.store, twin.id, mara.id);
       await expectEverywhere({ Mara: { attended: [0, 1, 2], paid: [100, 200] } });
-      expect(await b.find('students', mara.id)).toMatchObject({ contact: '0151 secret', joinedOn: '2025-09-01' });
+      expect(await b.find('students', mara.id)).toMatchObject({
+        contact: '0151 secret',
+        alert: 'secret asthma',
+        joinedOn: '2025-09-01',
+      });
       await undo();
       await expectEverywhere(before);
+    });
+
+    test('puts a must-see note that has no room beside the other into the notes', async () => {
+      const long = 'Knee. '
+        .repeat(40)
+        .slice(0, LENGTHS.line - 1)
+        .trim();
+      await editStudent(a.store, mara, { alert: long });
+      await mergeStudents(a.store, twin.id, mara.id);
+      expect(await a.find('students', mara.id)).toMatchObject({ alert: long, notes: 'secret asthma' });
     });
 
     bothOrders('is followed by entries that arrive late, with %s first', async (first) => {

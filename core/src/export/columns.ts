@@ -39,7 +39,7 @@ export interface Lines {
     BeltNames &
     FeeDetails & { groups: string[]; stripes?: number; beltSince?: Day; classesBefore?: number };
   attendance: Person &
-    Pick<Session, 'startsAt' | 'endsAt' | 'title' | 'kind' | 'location'> &
+    Pick<Session, 'startsAt' | 'endsAt' | 'title' | 'kind' | 'location' | 'taughtBy'> &
     Pick<BeltNames, 'programme'>;
   payments: Person & Payment & Refunded;
   promotions: Named & BeltNames & Promotion;
@@ -106,6 +106,7 @@ const DECLARED = {
     ['feesPaused', 'text', (line, t) => (line.isPaused ? t('exporting.cells.yes') : null)],
     ['payerName', 'text', (line) => line.payerName],
     ['payerContact', 'text', (line) => line.payerContact],
+    ['alert', 'text', (line) => line.alert],
     ['notes', 'text', (line) => line.notes],
     ['studentId', 'code', (line) => line.id],
   ],
@@ -117,6 +118,7 @@ const DECLARED = {
     ['class', 'text', (line) => line.title],
     ['kind', 'text', (line, t) => t(`sessions.kinds.${line.kind}`)],
     ['location', 'text', (line) => line.location],
+    ['taughtBy', 'text', (line) => line.taughtBy],
     ['programme', 'text', (line) => line.programme],
     ...NAME,
     ...WHO,

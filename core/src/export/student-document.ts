@@ -23,7 +23,7 @@ export interface StudentReport {
   waivers: Row<'waivers'>[];
   payments: Payment[];
   paid: Money[];
-  visits: Pick<Session, 'title' | 'startsAt' | 'endsAt' | 'status'>[];
+  visits: Pick<Session, 'title' | 'startsAt' | 'endsAt' | 'status' | 'taughtBy'>[];
 }
 
 type StudentWording = Wording<
@@ -31,7 +31,7 @@ type StudentWording = Wording<
   | BeltWord
   | `exporting.columns.${'birthDate' | 'contact' | 'groups' | 'joined' | 'status' | 'notes' | 'belt' | 'startingBelt'}`
   | `exporting.columns.${'date' | 'time' | 'class' | 'paidOn' | 'amount' | 'method' | 'forMonth' | 'note'}`
-  | `exporting.columns.${'leftOn' | 'plan' | 'ownPrice' | 'category'}`
+  | `exporting.columns.${'alert' | 'taughtBy' | 'leftOn' | 'plan' | 'ownPrice' | 'category'}`
   | `exporting.student.${'plans' | 'pauses' | 'waivers' | 'from' | 'to' | 'month' | 'reason' | 'noPlan' | 'months'}`
   | `payments.categories.${PaymentCategory}`
   | 'payments.refund.name'
@@ -102,6 +102,11 @@ function histories({ promotions, payments, visits }: StudentReport, wording: Stu
   });
   const listed = <Row>(title: string, rows: readonly Row[], columns: Column<Row>[]): Content =>
     section(title, rows.length > 0 ? table(columns, rows) : note(t('exporting.student.none')));
+  const teacher: Column<Pick<Session, 'taughtBy'>> = {
+    heading: t('exporting.columns.taughtBy'),
+    percent: 22,
+    cell: ({ taughtBy }) => taughtBy && typed(taughtBy),
+  };
   return [
     listed(t('exporting.sheets.promotions'), promotions, [
       dated(t('exporting.columns.date'), ({ date }) => date),
@@ -147,6 +152,7 @@ function histories({ promotions, payments, visits }: StudentReport, wording: Stu
         cell: ({ title, status }) =>
           html`${typed(title)}${status === 'cancelled' && tag(t('sessions.standings.cancelled'))}`,
       },
+      ...(visits.some(({ taughtBy }) => taughtBy) ? [teacher] : []),
     ]),
   ];
 }
@@ -172,6 +178,7 @@ export function studentDocument(report: StudentReport, wording: StudentWording):
       [t('documents.monthly.visits'), format.number(visits.filter(({ status }) => status === 'held').length)],
       [t('documents.monthly.paid'), amounts(paid, format)],
     ]),
+    student.alert && section(t('exporting.columns.alert'), paragraphs(student.alert)),
     student.notes && section(t('exporting.columns.notes'), paragraphs(student.notes)),
     feeHistories(report, wording),
     histories(report, wording),

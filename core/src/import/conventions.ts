@@ -11,6 +11,7 @@ import type { Cell, Sheet } from './sheet';
 const DATE_FIELDS: unknown[] = [
   'birthDate',
   'beltSince',
+  'beltDate',
   'joinedOn',
   'leftOn',
   'date',

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { sheetsOfText } from './files/read';
 import { guessLayout } from './guess-layout';
+import { withField } from './layout';
 import { readRecords } from './read-records';
 
 const OPTIONS = { locale: 'en-GB', currency: 'GBP', today: '2027-01-06', timeZone: 'America/Los_Angeles' };
@@ -43,6 +44,19 @@ test.each([
       { ...BOB, belt: 'white', stripes: 2 },
       { ...CY, groups: [], status: 'archived' },
     ],
+  ],
+  [
+    'a name that starts like a heading',
+    'Kids Judo\nKinder Smith\nAdults Monday\nAmy Wu',
+    [
+      { firstName: 'Kinder', groups: ['Kids Judo'] },
+      { ...AMY, groups: ['Adults Monday'] },
+    ],
+  ],
+  [
+    'contacts of whom some have a whole name only',
+    'Name,Given Name,Family Name\nMs Amy Wu,Amy,Wu\nBob Ray,,',
+    [AMY, BOB],
   ],
   ['two last names', 'Nombre,Primer apellido,Segundo apellido\nAna,García,López', [{ lastName: 'García López' }]],
   ['a column of leavers', 'Name,Inactive\nAmy Wu,yes\nBob Ray,', [{ status: 'archived' }, { status: null }]],
@@ -113,4 +127,45 @@ test.each([
   ['bornAfterToday', 'Name,Born\nAmy Wu,17/03/2094\nBob Ray,'],
 ])('lists a row with %s', async (problem, text) => {
   expect(await read(text)).toMatchObject({ students: [BOB], problems: [{ row: 2, problem }] });
+});
+
+test('a row of a payments grid takes the year from its own column', async () => {
+  const text = 'Name,Year,Nov,Dec,Jan\nAmy Wu,2024,,45,\nAmy Wu,2025/26,50,,50\nBob Ray,soon,45,,';
+  expect(await read(text)).toMatchObject({
+    payments: [{ periodMonth: '2024-12' }, { periodMonth: '2025-11' }, { periodMonth: '2026-01' }],
+    problems: [{ row: 4, column: 'Year' }],
+    questions: [],
+  });
+});
+
+test('a roster’s column for each belt gives promotions', async () => {
+  const text =
+    'Name,Yellow,Orange belt date,Belt\nAmy Wu,14/09/2024,01/03/2025,Orange\nBob Ray,,,White\nCy Day,31/02/2025,,';
+  expect(await read(text)).toMatchObject({
+    students: [
+      { ...AMY, belt: null },
+      { ...BOB, belt: 'White' },
+    ],
+    promotions: [
+      { ...AMY, belt: 'Yellow', date: '2024-09-14' },
+      { ...AMY, belt: 'Orange belt', date: '2025-03-01' },
+    ],
+    problems: [{ row: 4, column: 'Yellow' }],
+  });
+});
+
+test.each([
+  ['Name,Jan 2026,Feb 2026\nAmy Wu,45.50,45\nBob Ray,30,\n,75.50,45\nCy Day,20,\n,30,30\nDi Fox,20,'],
+  ['Name,14/09/2026,16/09/2026\nAmy Wu,x,x\nBob Ray,x,\n,2,1\nCy Day,x,\n,1,1\nDi Fox,x,'],
+])('a row without a name is passed over only if it adds up those above it', async (text) => {
+  expect((await read(text)).problems).toEqual([{ row: 6, problem: 'rowWithoutName' }]);
+});
+
+test('a medical column is left out, unless it is chosen as the must-see note', async () => {
+  const [sheet] = await sheetsOfText('Name,Medical alert\nAmy Wu,Asthma');
+  const layout = guessLayout(sheet);
+  expect(readRecords(sheet, layout, OPTIONS)).toMatchObject({ leftOut: [1], records: { students: [{ alert: null }] } });
+  expect(readRecords(sheet, withField(layout, 1, 'alert'), OPTIONS).records.students).toMatchObject([
+    { alert: 'Asthma' },
+  ]);
 });

@@ -9,7 +9,7 @@ import { findHeaderRow } from './find-header';
 import { isDayNumber, isGridTitle, titlesAt } from './grid-titles';
 import { FIELDS_OF, type Field, type Layout, REPEATABLE, type SheetKind } from './layout';
 import type { Sheet } from './sheet';
-import { isOutcome, type Meaning, meaningOf } from './titles';
+import { beltInTitle, isOutcome, type Meaning, meaningOf } from './titles';
 
 const SAMPLED_ROWS = 300;
 const LEAST_DAYS = 5;
@@ -51,6 +51,8 @@ function meaningOfCells(values: string[], hasPrices: boolean): Meaning | undefin
 function meaningWith(title: string, values: string[]): Meaning | undefined {
   const meaning = meaningOf(title);
   if (meaning === 'left' && !values.every(readFlag)) return mostly(values, readDate) ? 'leftOn' : undefined;
+  if (meaning === 'year') return mostly(values, (text) => /^20\d\d\b/.test(text)) ? meaning : undefined;
+  if (!meaning && isBelt(beltInTitle(title)) && mostly(values, isFullDate)) return 'beltDate';
   if (/^(?:to|para|nach)$/i.test(title) && mostly(values, isBelt)) return 'belt';
   if (meaning !== 'date' && meaning !== 'time' && meaning !== 'attended') return meaning;
   if (mostly(values, (text) => readDate(text) && !(meaning === 'time' && readTimes(text) && !/^\d{4}-/.test(text))))
@@ -85,7 +87,7 @@ function gridKind(columns: Column[], has: Has): SheetKind | null {
 function guessKind(columns: Column[], has: Has): SheetKind {
   const grid = gridKind(columns, has);
   if (grid) return grid;
-  const isRoster = has('birthDate', 'joinedOn', 'beltSince');
+  const isRoster = has('birthDate', 'joinedOn', 'beltSince', 'beltDate');
   const hasSum = columns.some(
     ({ meaning, values }) =>
       meaning === 'amount' || ((meaning === 'fee' || meaning === 'paid') && mostly(values, readWrittenAmount)),
@@ -108,6 +110,8 @@ function fieldFor({ title, meaning, values }: Column, kind: SheetKind, has: Has)
   const isPayments = kind === 'payments';
   switch (meaning) {
     case 'name':
+      // Google Contacts gives some people a whole name only. It is read where the first name is missing.
+      if (kind === 'students' && has('firstName') && has('lastName') && !has('fullName')) return 'fullName';
       if (has('fullName') || (has('firstName') && has('lastName'))) {
         // Zen Planner's "Name" is the class's.
         return kind === 'attendance' && has('fullName') && has('firstName')

@@ -20,22 +20,41 @@ interface GridColumn {
 }
 
 /** Reads the titles once. Those without a year run on into the next: November, December, January. */
-function gridColumns(reader: RowReader, field: 'gridDay' | 'gridMonth'): GridColumn[] {
+function gridColumns(reader: RowReader, field: 'gridDay' | 'gridMonth', year?: string): GridColumn[] {
   const columns: GridColumn[] = [];
+  const { row, cells } = reader;
   reader.start(reader.layout.headerRow, []);
   for (const at of reader.all(field)) {
     const title = reader.layout.columns[at]?.title ?? '';
     if (!title) reader.refuse('gridColumnWithoutTitle');
-    const month = field === 'gridMonth' ? reader.monthIn(title, at) : null;
-    let day = field === 'gridDay' ? reader.dayIn(title, at) : month && firstDayOf(month);
     const hasYear = ((field === 'gridMonth' && readMonth(title)) || readDate(title))?.year !== null;
+    const month = field === 'gridMonth' ? reader.monthIn(year && !hasYear ? `${title} ${year}` : title, at) : null;
+    let day = field === 'gridDay' ? reader.dayIn(title, at) : month && firstDayOf(month);
     const before = columns.at(-1)?.day;
     // A step back of a few months is a column out of place, or a grid that runs backwards.
     while (day && before && !hasYear && monthsBetween(monthOf(day), monthOf(before)) > 5) day = addMonthsToDay(day, 12);
     const defaults = reader.takeDefaults();
     reader.keep(columns, day ? { at, day, defaults } : null);
   }
+  reader.start(row, cells);
   return columns;
+}
+
+/** Gives the months of the row being read, which depend on its own year where the grid has a column for that. */
+function monthColumns(reader: RowReader): () => GridColumn[] {
+  const at = reader.at('year');
+  const byYear = new Map<string | undefined, GridColumn[]>();
+  return () => {
+    const text = reader.textAt(at);
+    const year = /^(?:19|20)\d\d\b/.exec(text)?.[0];
+    if (text && !year) {
+      reader.keep([], reader.refuse('unreadableDate', at));
+      return [];
+    }
+    const columns = byYear.get(year) ?? gridColumns(reader, 'gridMonth', year);
+    byYear.set(year, columns);
+    return columns;
+  };
 }
 
 function eachFilledCell(
@@ -87,9 +106,9 @@ function feeFor(reader: RowReader, tick: string): Money | null {
 }
 
 export function paymentsGridReader(reader: RowReader): () => void {
-  const columns = gridColumns(reader, 'gridMonth');
+  const columnsOfRow = monthColumns(reader);
   return () =>
-    eachFilledCell(reader, columns, (who, { at, day }, text) => {
+    eachFilledCell(reader, columnsOfRow(), (who, { at, day }, text) => {
       if (isZero(text)) return;
       const said = readPaid(text);
       if (said === 'no') {

@@ -40,6 +40,7 @@ function readMark(reader: RowReader, who: Who): void {
     title: reader.text('title', LENGTHS.line),
     kind: readSessionKind(reader.textAt(reader.at('kind'))) ?? null,
     location: reader.text('location', LENGTHS.line),
+    taughtBy: reader.text('taughtBy', LENGTHS.name),
     programme: reader.text('programme', LENGTHS.name),
   });
   reader.keep(reader.reading.records.attendance, mark);

@@ -5,9 +5,10 @@ import { promotions } from '../tables/people';
 import { readFlag, readPassed, readStatus } from './cells/choices';
 import { hasLetter, isEmail, SEVERAL, splitBelt, splitGroups, splitName, tidyName } from './cells/people';
 import { textOf } from './cells/words';
+import { meaningOf, meanTheSame } from './matching/belt-names';
 import type { PromotionRecord, StudentRecord, Who } from './records';
 import type { RowReader } from './row-reader';
-import { isLastNameFirst } from './titles';
+import { beltInTitle, isLastNameFirst } from './titles';
 
 function namesIn(reader: RowReader): Named {
   // "Null" and "None" are names too, so these cells are read as they stand.
@@ -43,7 +44,7 @@ function contactIn(reader: RowReader): string | null {
 }
 
 export function readWho(reader: RowReader, { firstName, lastName } = namesIn(reader)): Who {
-  const field = reader.at('fullName') < 0 ? 'firstName' : 'fullName';
+  const field = reader.at('fullName') < 0 || reader.textAt(reader.at('firstName')) ? 'firstName' : 'fullName';
   if (!firstName) reader.refuse('rowWithoutName');
   else if (!reader.isExport && (!hasLetter(firstName) || isEmail(firstName)))
     reader.refuse('notAName', reader.at(field));
@@ -131,17 +132,41 @@ function statusIn(reader: RowReader): StudentRecord['status'] {
   return status;
 }
 
+/** From a roster that has a column of dates for each belt. */
+const promotionsIn = (reader: RowReader, who: Who, programme: string | null = null): PromotionRecord[] =>
+  reader.all('beltDate').flatMap((at) => {
+    const date = reader.dayIn(reader.textAt(at), at);
+    if (!date) return [];
+    const { belt, stripes } = splitBelt(beltInTitle(reader.layout.columns[at]?.title ?? ''));
+    const name = belt ? reader.text('beltDate', LENGTHS.name, belt) : reader.refuse('rowWithoutBelt', at);
+    return name ? { ...who, programme, belt: name, stripes, date } : [];
+  });
+
+/** Where the present belt has a date in its own column, that promotion gives it, and it is no starting belt. */
+function startsFrom(student: StudentRecord, promoted: readonly PromotionRecord[]): StudentRecord {
+  const { belt, stripes, beltSince, classesSoFar } = student;
+  const awarded = belt && promoted.findLast((step) => meanTheSame(meaningOf(step.belt), meaningOf(belt)));
+  if (!awarded) return student;
+  if ((stripes ?? 0) > (awarded.stripes ?? 0)) return { ...student, beltSince: beltSince ?? awarded.date };
+  awarded.classesSoFar = classesSoFar;
+  return { ...student, belt: null, stripes: null, beltSince: null, classesSoFar: null };
+}
+
 export function readStudent(reader: RowReader): void {
-  const student = Object.assign(readWho(reader), rankIn(reader), feesIn(reader), {
+  const [who, rank] = [readWho(reader), rankIn(reader)];
+  const promoted = promotionsIn(reader, who, rank.programme);
+  const student = Object.assign(who, rank, feesIn(reader), {
     birthDate: reader.day('birthDate'),
     groups: groupsIn(reader),
     beltSince: reader.day('beltSince'),
     joinedOn: reader.day('joinedOn'),
     status: statusIn(reader),
+    alert: reader.text('alert', LENGTHS.line),
     notes: notesIn(reader),
   });
   if (!student.joinedOn) reader.apply('joinedAtEarliestRecord');
-  reader.keep(reader.reading.records.students, student);
+  const { records } = reader.reading;
+  if (reader.keep(records.students, startsFrom(student, promoted))) records.promotions.push(...promoted);
 }
 
 export function readPromotion(reader: RowReader): void {

@@ -3,6 +3,7 @@ import { hasLetter } from './cells/people';
 import { isErrorValue, isFilled, isTotal, keyOf, textOf } from './cells/words';
 import { Conventions } from './conventions';
 import { isDayNumber, isGridTitle, titlesAt } from './grid-titles';
+import { addsUpRowsAbove } from './grid-totals';
 import { type Heading, readHeading } from './headings';
 import type { Field, Layout, SheetKind } from './layout';
 import { attendanceGridReader, paymentsGridReader } from './read-grids';
@@ -64,7 +65,7 @@ function furnitureTest(reader: RowReader, { rows }: Sheet): (cells: readonly Cel
       const isHeading =
         texts.every((text) => isWeekday(text) || isGridTitle(text)) ||
         (reader.row === headerRow + 1 && texts.every(isDayNumber));
-      return isHeading || (isLast && !texts.some(hasLetter));
+      return isHeading || (!texts.some(hasLetter) && (isLast || addsUpRowsAbove(rows, reader.row - 1, reader.layout)));
     }
     // A heading within a list, or a sum under its column.
     return isAlone && (hasLetter(leading) ? !readDate(leading)?.year : isLast && first === reader.at('amount'));

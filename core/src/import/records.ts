@@ -34,6 +34,7 @@ export interface StudentRecord extends Who {
   isPaused?: boolean;
   payerName?: string | null;
   payerContact?: string | null;
+  alert?: string | null;
   notes?: string | null;
 }
 
@@ -45,6 +46,7 @@ export interface AttendanceRecord extends Who {
   title?: string | null;
   kind?: SessionKind | null;
   location?: string | null;
+  taughtBy?: string | null;
   programme?: string | null;
 }
 

@@ -64,15 +64,17 @@ export class RowReader {
     this.applied = [];
   }
 
-  /** Adds a record unless one of its cells was at fault or waits on a question, and is ready for the next. */
-  keep<Kept>(list: Kept[], record: Kept | null): void {
+  /** Adds a record unless one of its cells was at fault or waits on a question, and says whether it did. */
+  keep<Kept>(list: Kept[], record: Kept | null): boolean {
     const { defaults, records } = this.reading;
     if (this.fault && this.fault !== 'waiting') records.problems.push(this.fault);
-    if (record && !this.fault) {
+    const isKept = !!record && !this.fault;
+    if (isKept) {
       list.push(record);
       for (const name of this.applied) defaults[name] = (defaults[name] ?? 0) + 1;
     }
     this.start(this.row, this.cells);
+    return isKept;
   }
 
   skip(why: Skip): void {

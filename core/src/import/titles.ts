@@ -62,6 +62,8 @@ const listed = vocabulary<Meaning>({
   feesPaused: 'fees paused',
   payerName: 'family payer, responsavel financeiro, pagador familiar, beitragszahler, payeur de la famille',
   payerContact: 'family contact',
+  // Only Rollbook's own title. Health data from elsewhere comes in when the user chooses it.
+  alert: 'must see note',
   studentId: 'student id',
   visitor: 'visitor, guest, drop in, visitante, invitado, gast, visiteur, invite',
   date: `date, day, when, date time, date and time, timestamp, class date, session date, attendance date, visit date,
@@ -75,6 +77,8 @@ const listed = vocabulary<Meaning>({
     actividad, kurs, einheit, cours, seance`,
   kind: 'kind, class type, session type',
   location: 'location, venue, place, room, local, lugar, sala, ubicacion, ort, halle, lieu, salle',
+  taughtBy: 'taught by',
+  year: 'year, season, ano, temporada, jahr, saison, annee',
   attended: `attended, att, attendance, attendance status, present, checked in, presente, presenca, compareceu, asistio,
     asistencia, anwesend, anwesenheit, teilgenommen, presence`,
   cancelled: `cancelled, canceled, no show, absent, late cancel, cancelado, ausente, falta, storniert, abgesagt, abwesend,
@@ -126,6 +130,10 @@ export const meaningOf = remembering((title): Meaning | undefined => {
 /** "New belt" beside "Current belt", and "Paid" beside "Amount", say what came of it. */
 export const isOutcome = (title: string): boolean =>
   /\b(?:new|to|awarded|nova|nuevo|neuer|nouvelle|nouveau|paid|received|pago|pagado|bezahlt|paye)\b/.test(keyOf(title));
+
+/** The belt in a title such as "Blue belt date", over the days on which it was given. */
+export const beltInTitle = (title: string): string =>
+  title.replace(/^(?:date(?: of)?|data|fecha|datum) |[ (]+(?:date|datum|data|fecha|on|since|am)\)?$/i, '').trim();
 
 /** Whether a column of whole names says that the last name comes first. */
 export const isLastNameFirst = (title: string): boolean =>

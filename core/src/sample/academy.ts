@@ -73,7 +73,7 @@ export function academyRows(clubId: string): { programmes: Programme[]; ranks: R
         stripeClasses: belt.classesPerStripe,
         stripeMonths: null,
         stripeAge: null,
-        beltClasses: belt.classesPerStripe,
+        beltClasses: belt.classesPerStripe * (belt.maxStripes + 1),
         beltMonths: belt.leastMonths || null,
         beltAge: belts[order + 1]?.fromAge ?? null,
         countsDays: false,

@@ -1,3 +1,4 @@
+import { closureOn } from '../closures/rule';
 import { occurrenceOf, turnsOf } from '../series/lineage';
 import { MOST_SESSIONS_IN_SERIES } from '../tables/sessions';
 import type { Closure, Series, Session } from '../tables/tables';
@@ -48,13 +49,14 @@ export function generateCalendar(setting: Setting): Calendar {
   for (const session of random.some(past, Math.ceil(past.length * CANCELLED)))
     cancel(session, random.pick(CANCELLATIONS));
   const closures = closuresOf(setting);
-  for (const { startDate, endDate } of closures)
-    for (const session of past)
-      if (session.startsAt >= startDate && dayOf(session.startsAt) <= endDate)
-        cancel(session, 'Closed for the holidays.');
   const withoutRoll = new Set(random.some(past, Math.ceil(past.length * WITHOUT_ROLL)));
+  // Devices derive these classes as cancelled, so they are not stored.
+  const isClosed = ({ lineageId, startsAt }: Session): boolean => !!lineageId && !!closureOn(closures, dayOf(startsAt));
   const hasRoll = (session: Session): boolean =>
-    dayOf(session.startsAt) < today && session.status !== 'cancelled' && !withoutRoll.has(session);
+    dayOf(session.startsAt) < today &&
+    session.status !== 'cancelled' &&
+    !withoutRoll.has(session) &&
+    !isClosed(session);
   return {
     series: standing.flatMap(({ series }) => series),
     closures,

@@ -17,7 +17,7 @@ export function promotionsOf(setting: Setting, { person, sessions }: Visits<Memb
   const pace = random.between(1, 1.15);
   const history: Promotion[] = [];
   let order = firstBelt;
-  let stripes = firstBelt > 0 ? random.integer(0, 1) : 0;
+  let stripes = 0;
   let classes = firstBelt > 0 ? random.integer(5, 40) : 0;
   let beltSince = addDays(student.joinedOn, -3 * classes);
 

@@ -14,13 +14,20 @@ function presence(kept: Student, other: Student): Pick<Student, 'status' | 'left
   return { status: 'archived', leftOn: (isOtherLater ? other : kept).leftOn };
 }
 
+/** A must-see note that finds no room beside the kept one goes into the notes, so that it is not lost. */
+function notesOf(kept: Student, other: Student): Pick<Student, 'alert' | 'notes'> {
+  const alert = both(kept.alert, other.alert, '; ', LENGTHS.line);
+  const leftOver = other.alert && !alert?.includes(other.alert) ? other.alert : null;
+  const keptNotes = both(kept.notes, leftOver, '\n\n', LENGTHS.notes);
+  return { alert, notes: both(keptNotes, other.notes, '\n\n', LENGTHS.notes) };
+}
+
 /** What two records of one person become: the kept one's details, with its gaps filled from the other. */
 export const mergedDetails = (kept: Student, other: Student): Partial<Student> => ({
   lastName: kept.lastName ?? other.lastName,
   birthDate: kept.birthDate ?? other.birthDate,
   contact: both(kept.contact, other.contact, ', ', LENGTHS.line),
-  alert: both(kept.alert, other.alert, '; ', LENGTHS.line),
-  notes: both(kept.notes, other.notes, '\n\n', LENGTHS.notes),
+  ...notesOf(kept, other),
   joinedOn: [kept.joinedOn, other.joinedOn].sort()[0],
   familyId: kept.familyId ?? other.familyId,
   ...presence(kept, other),

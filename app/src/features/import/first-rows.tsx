@@ -78,6 +78,7 @@ export function FirstRows({ plan, students }: { plan: ImportPlan; students: read
       dated('joined', student.joinedOn),
       student.plan,
       student.contact,
+      student.alert,
       student.notes?.replace(/\s+/g, ' '),
     ]),
     first(records.attendance, ({ date, time, title, isVisitor }) => [
