@@ -4,6 +4,7 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 const ES_MODULES = [
   '@exodus',
   '@formatjs',
+  '@noble',
   '@shopify',
   'color',
   'country-to-currency',

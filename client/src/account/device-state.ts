@@ -13,6 +13,8 @@ export interface DeviceState {
   open: OpenClub | null;
   /** A club's database would not open or could not be removed. */
   storageFailed: boolean;
+  /** Students have the device, and nothing but the kiosk may be shown. */
+  isKiosk: boolean;
 }
 
 export type DeviceEvent =
@@ -25,7 +27,8 @@ export type DeviceEvent =
   | { type: 'cataloguesChanged'; catalogues: Catalogues }
   | { type: 'clubOpened'; club: OpenClub }
   | { type: 'clubClosed' }
-  | { type: 'storageFailed' };
+  | { type: 'storageFailed' }
+  | { type: 'kioskChanged'; isKiosk: boolean };
 
 export const FIRST_STATE: DeviceState = {
   user: null,
@@ -34,6 +37,7 @@ export const FIRST_STATE: DeviceState = {
   catalogues: {},
   open: null,
   storageFailed: false,
+  isKiosk: false,
 };
 
 export function reduce(state: DeviceState, event: DeviceEvent): DeviceState {
@@ -41,7 +45,7 @@ export function reduce(state: DeviceState, event: DeviceEvent): DeviceState {
     case 'signedIn':
       return { ...state, user: event.user, token: 'accepted' };
     case 'signedOut':
-      return { ...FIRST_STATE, catalogues: state.catalogues };
+      return { ...FIRST_STATE, catalogues: state.catalogues, isKiosk: state.isKiosk };
     case 'tokenRejected':
       return state.token === 'accepted' ? { ...state, token: 'rejected' } : state;
     case 'continuedOffline':
@@ -58,6 +62,8 @@ export function reduce(state: DeviceState, event: DeviceEvent): DeviceState {
       return { ...state, open: null, storageFailed: false };
     case 'storageFailed':
       return { ...state, storageFailed: true };
+    case 'kioskChanged':
+      return { ...state, isKiosk: event.isKiosk };
   }
 }
 

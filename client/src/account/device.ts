@@ -2,6 +2,7 @@ import { RuleError } from '@rollbook/core/problems';
 import type { ClubListing, SignInAnswer } from '@rollbook/core/sync/wire';
 import type { ClubRows } from '../club/fill-club';
 import { claimPlace } from '../club/upload-club';
+import { KioskLock } from '../kiosk/lock';
 import { chooseServerUrl, readServerUrl } from '../server/address';
 import { type Call, createRequester, type Requester, Unreachable } from '../server/requests';
 import { readCatalogues } from './catalogue';
@@ -30,11 +31,13 @@ export class Device {
 
   /** The clubs that have no account, and no way to the network. */
   readonly localClubs: ClubShelf;
+  readonly kiosk: KioskLock;
 
   private constructor(
     private readonly ports: DevicePorts,
     private server: string,
   ) {
+    this.kiosk = new KioskLock(ports, (isKiosk) => this.dispatch({ type: 'kioskChanged', isKiosk }));
     this.localClubs = new ClubShelf(ports, {
       userId: LOCAL_USER_ID,
       call: () => Promise.reject(new Unreachable('This club has no server')),
@@ -49,6 +52,7 @@ export class Device {
     const [catalogues, signIn] = await Promise.all([
       readCatalogues(ports.settings),
       readSignIn(ports.secrets, device.server),
+      device.kiosk.load(),
     ]);
     device.dispatch({ type: 'cataloguesChanged', catalogues });
     if (signIn) {

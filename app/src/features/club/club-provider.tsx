@@ -12,19 +12,18 @@ import { DownloadScreen } from './download-screen';
 import { useStoreQuery } from './use-store-query';
 import { useToday } from './use-today';
 
-/** Shows its screens once the open club is whole on this device. */
-export function ClubProvider({ children }: PropsWithChildren): ReactNode {
-  const { open } = useDeviceState();
-  return (
-    open && (
-      <OpenClubProvider key={open.id} open={open}>
-        {children}
-      </OpenClubProvider>
-    )
-  );
+interface Props extends PropsWithChildren {
+  /** Stands in for the download's own screen, which leads to other clubs. */
+  whileDownloading?: ReactNode;
 }
 
-function OpenClubProvider({ open, children }: PropsWithChildren<{ open: OpenClub }>): ReactNode {
+/** Shows its screens once the open club is whole on this device. */
+export function ClubProvider(props: Props): ReactNode {
+  const { open } = useDeviceState();
+  return open && <OpenClubProvider key={open.id} open={open} {...props} />;
+}
+
+function OpenClubProvider({ open, whileDownloading, children }: Props & { open: OpenClub }): ReactNode {
   const { store, reach } = open;
   // The router resets a deep link's address if the tabs mount later than the stack above them.
   const standing = useStoreQuery(store, 'everything', clubStanding, []) ?? open.firstStanding;
@@ -41,5 +40,9 @@ function OpenClubProvider({ open, children }: PropsWithChildren<{ open: OpenClub
     () => standing && { ...standing, store, reach, userId: store.context.userId, today },
     [standing, store, reach, today],
   );
-  return current ? <ClubContext value={current}>{children}</ClubContext> : <DownloadScreen open={open} />;
+  return current ? (
+    <ClubContext value={current}>{children}</ClubContext>
+  ) : (
+    (whileDownloading ?? <DownloadScreen open={open} />)
+  );
 }

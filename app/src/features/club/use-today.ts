@@ -1,4 +1,4 @@
-import { type Day, dayOf } from '@rollbook/core/time/days';
+import { type Day, dayOf, type WallClock } from '@rollbook/core/time/days';
 import { wallClockAt } from '@rollbook/core/time/zones';
 import { useSyncExternalStore } from 'react';
 import { clock } from '../../platform/clock';
@@ -18,3 +18,7 @@ function watchClock(check: () => void): () => void {
 /** Turns over at the zone's midnight, also in an app left open overnight. */
 export const useToday = (timeZone: string): Day =>
   useSyncExternalStore(watchClock, () => dayOf(wallClockAt(clock.now(), timeZone)));
+
+/** Changes by the minute. */
+export const useWallClock = (timeZone: string): WallClock =>
+  useSyncExternalStore(watchClock, () => wallClockAt(clock.now(), timeZone));

@@ -5,21 +5,26 @@ import { View } from 'react-native';
 import { useAttempt } from '../../ui/feedback/use-attempt';
 import { UiProvider } from '../../ui/provider';
 import { DeviceContext, SignInScreen, useDevice, useDeviceState } from '../account';
+import { Kiosk } from '../kiosk';
 import { NoticeScreen } from './notice-screens';
 import { RootStack } from './root-stack';
-import { useLaunch } from './use-launch';
+import { type Launch, useLaunch } from './use-launch';
 
 export function RootLayout(): ReactElement {
-  return (
+  const launch = useLaunch();
+  return launch.status === 'running' ? (
+    <DeviceContext value={launch.device}>
+      <KioskGate />
+    </DeviceContext>
+  ) : (
     <UiProvider>
-      <Launcher />
+      <LaunchNotice launch={launch} />
     </UiProvider>
   );
 }
 
-function Launcher(): ReactNode {
+function LaunchNotice({ launch }: { launch: Exclude<Launch, { status: 'running' }> }): ReactNode {
   const { t } = useTranslation();
-  const launch = useLaunch();
   switch (launch.status) {
     case 'starting':
       return null;
@@ -32,13 +37,13 @@ function Launcher(): ReactNode {
       );
     case 'unavailable':
       return <NoticeScreen notice={launch.cause} />;
-    case 'running':
-      return (
-        <DeviceContext value={launch.device}>
-          <SignInGate />
-        </DeviceContext>
-      );
   }
+}
+
+/** Nothing of the instructor's is mounted behind the kiosk. The key also drops their last toast, and its Undo. */
+function KioskGate(): ReactElement {
+  const { isKiosk } = useDeviceState();
+  return <UiProvider key={String(isKiosk)}>{isKiosk ? <Kiosk /> : <SignInGate />}</UiProvider>;
 }
 
 /** Sign-in has no address: it stands in front of the screen that was asked for, and a half-filled form waits behind it. */

@@ -6,7 +6,7 @@ import { claimStorage } from '../../platform/storage';
 import type { StorageClaim } from '../../platform/storage-claim';
 import { onWake } from '../../platform/wake';
 
-type Launch =
+export type Launch =
   { status: 'starting' } | { status: 'running'; device: Device } | Exclude<StorageClaim, { status: 'held' }>;
 
 /** Claims the device's storage, then starts the device and wakes it whenever a sync is due. */

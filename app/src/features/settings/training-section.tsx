@@ -12,6 +12,7 @@ import { useFormat } from '../../i18n/use-format';
 import { Section } from '../../ui/layout/section';
 import { ListRow } from '../../ui/lists/list-row';
 import { useClubQuery } from '../club';
+import { KioskRow } from '../kiosk';
 
 export function TrainingSection(): ReactElement {
   const { t } = useTranslation();
@@ -52,6 +53,7 @@ export function TrainingSection(): ReactElement {
         chevron
         onPress={() => router.push('/club/plans')}
       />
+      <KioskRow />
     </Section>
   );
 }

@@ -1,0 +1,2 @@
+export { Kiosk } from './kiosk';
+export { KioskRow } from './kiosk-row';
