@@ -107,18 +107,37 @@ function naiveEnvelopes(story: Story, pages: Page[], first: number) {
   return story.payments.flatMap(({ amount, refunds, paidIn, from, months, category, isForeign }) => {
     const net = refunds.reduce((left, refund) => left - refund, amount);
     if (category !== 'fees' || isForeign || net <= 0) return [];
-    if (from === null) return paidIn < first ? [] : [{ money: net, named: [] as number[], rank: 0 }];
+    if (from === null) return paidIn < first ? [] : [{ money: net, paidIn, named: [] as number[], rank: 0 }];
     const named = pages.slice(Math.max(from, first), from + months);
     if (!named.some(({ plan, month }) => plan || month > paidIn)) return [];
     const money = Number((BigInt(net) * BigInt(named.length)) / BigInt(months));
-    return [{ money, named: named.map(({ chargedIn }) => chargedIn), rank: (from + months) * 100 + months }];
+    return [{ money, paidIn, named: named.map(({ chargedIn }) => chargedIn), rank: (from + months) * 100 + months }];
   });
+}
+
+/** Whoever is ahead at a month's end is handed cards to keep in their wallet, each with what it cost written on it. */
+function naiveWallet(pages: Page[], envelopes: { money: number; paidIn: number }[]) {
+  const sum = (amounts: number[]) => amounts.reduce((total, amount) => total + amount, 0);
+  let wallet: number[] = [];
+  for (const page of pages.slice(0, NOW + 1)) {
+    const sellsCards = page.plan?.kind === 'card' && page.price > 0;
+    if (!sellsCards || page.plan !== pages[page.month - 1]?.plan) wallet = [];
+    if (!sellsCards) continue;
+    wallet = wallet.map((cost) => Math.min(cost, page.price));
+    page.charged = sum(Array.from({ length: page.charged / page.price }, () => wallet.shift() ?? page.price));
+    const ahead =
+      sum(envelopes.filter(({ paidIn }) => paidIn <= page.month).map(({ money }) => money)) -
+      sum(pages.slice(0, page.month + 1).map(({ charged }) => charged));
+    // No story has more than 20 visits.
+    while (wallet.length < 20 && sum(wallet) + page.price <= ahead) wallet.push(page.price);
+  }
 }
 
 function naiveBalance(story: Story) {
   const pages = naivePages(story);
   const first = Math.min(...story.enrolments.map(({ from }) => from));
   const envelopes = naiveEnvelopes(story, pages, first).sort((a, b) => a.rank - b.rank);
+  naiveWallet(pages, envelopes);
   for (const page of pages) {
     for (const envelope of envelopes.filter(({ named }) => named.includes(page.month))) {
       const part = Math.min(envelope.money, page.charged - page.paid);

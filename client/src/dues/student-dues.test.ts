@@ -69,7 +69,7 @@ test('part payments add up, and one without a month goes to the oldest unpaid', 
   await mara.pay(15_000, { periodMonth: '2027-03', months: 3 });
   expect(await mara.standing()).toEqual({ state: 'paidUntil', month: '2027-05' });
   await mara.pay(700);
-  expect(await mara.standing()).toEqual({ state: 'inCredit', amountMinor: 700 });
+  expect(await mara.standing()).toEqual({ state: 'inCredit', amountMinor: 700, paidUntil: '2027-05' });
   expect(await mara.next()).toEqual({ amountMinor: 4300, periodMonth: '2027-06', months: 1 });
 });
 
@@ -160,6 +160,23 @@ test('months at the ends of time and huge sums keep the ledger short and lose no
   expect(await mara.next()).toEqual({ amountMinor: 1527 * 5000, periodMonth: '1900-01', months: 60 });
   await mara.pay(99_999_999_999, { periodMonth: '2199-12', months: 60 });
   expect((await mara.dues()).months).toHaveLength(1527 + 120);
-  expect(await mara.standing()).toEqual({ state: 'inCredit', amountMinor: 99_999_999_999 - 1647 * 5000 });
+  expect(await mara.standing()).toEqual({
+    state: 'inCredit',
+    amountMinor: 99_999_999_999 - 1647 * 5000,
+    paidUntil: '2037-03',
+  });
   expect(await (await member({}, '2199-12')).standing()).toEqual({ state: 'startsIn', month: '2199-12' });
+});
+
+test('a card paid in full before a price rise keeps its price, and one paid in part does not', async () => {
+  const mara = await member({ kind: 'card', classes: 1 });
+  await mara.pay(5000 + 4999);
+  await changePrice(mara.store, mara.planId, '2027-04', 6000);
+  mara.goTo('2027-04-15');
+  expect(await mara.standing()).toMatchObject({ state: 'classesLeft', classes: 1 });
+  expect(await mara.next()).toMatchObject({ amountMinor: 1001 });
+  await mara.train('2027-04-02');
+  expect(await mara.standing()).toEqual({ state: 'inCredit', amountMinor: 4999 });
+  await mara.train('2027-04-03');
+  expect(await mara.standing()).toMatchObject({ state: 'due', amountMinor: 1001 });
 });

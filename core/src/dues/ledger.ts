@@ -2,6 +2,7 @@ import { type Day, type Month, monthOf, monthsBetween } from '../time/days';
 import type { Account, Paid } from './account';
 import { chargedMonths, type LedgerMonth } from './charges';
 import { lastMonthOf, netFees } from './fees';
+import { honourPrepaidCards, type PrepaidCards, type Receipt } from './prepaid-cards';
 import { firstMonthOf, type Tariff } from './terms';
 
 /** Money paid ahead is set against at most this many months to come. The rest is credit. */
@@ -16,7 +17,11 @@ export interface Ledger {
   owedMinor: number;
   /** Fees paid that no charge has taken. */
   creditMinor: number;
+  /** Cards in that credit, at the price that they were bought for. */
+  prepaidCards: PrepaidCards[];
 }
+
+type CountedFee = Receipt & Pick<Paid, 'periodMonth' | 'months'> & { last: Month };
 
 export const unpaidOf = ({ chargedMinor, paidMinor }: LedgerMonth): number => chargedMinor - paidMinor;
 
@@ -60,15 +65,19 @@ function pay(month: LedgerMonth, amountMinor: number): number {
   return amountMinor - part;
 }
 
-/** Returns what is left of the fee for other months. A fee for a past time on no plan is history, and leaves nothing. */
-function payNamedMonths(book: Book, fee: Paid, last: Month): number {
+/** The part of a fee that counts. What was paid for a past time on no plan is history. */
+function countedOf(book: Book, fee: Paid, last: Month): number {
   if (last < book.first) return 0;
   if (!fee.periodMonth) return fee.amountMinor;
-  const named = book.between(fee.periodMonth, last);
-  if (last <= monthOf(fee.paidOn) && !named.some(({ terms }) => terms)) return 0;
+  if (last <= monthOf(fee.paidOn) && !book.between(fee.periodMonth, last).some(({ terms }) => terms)) return 0;
   const monthsSinceFirst = Math.min(fee.months, book.indexOf(last) + 1);
-  const share = Math.floor((fee.amountMinor * monthsSinceFirst) / fee.months);
-  return named.reduce((left, { chargedIn }) => pay(book.at(book.indexOf(chargedIn)), left), share);
+  return Math.floor((fee.amountMinor * monthsSinceFirst) / fee.months);
+}
+
+/** Returns what is left of the fee for other months. */
+function payNamedMonths(book: Book, { periodMonth, last, amountMinor }: CountedFee): number {
+  const named = periodMonth ? book.between(periodMonth, last) : [];
+  return named.reduce((left, { chargedIn }) => pay(book.at(book.indexOf(chargedIn)), left), amountMinor);
 }
 
 /** Whether only a class taken could bring another charge after this month. */
@@ -84,15 +93,20 @@ function endsCharges({ month, terms }: LedgerMonth, { enrolments, pauses }: Acco
  */
 export function ledgerOf(account: Account, tariff: Tariff, today: Day): Ledger {
   const first = firstMonthOf(account.enrolments);
-  if (!first) return { months: [], owedMinor: 0, creditMinor: 0 };
+  if (!first) return { months: [], owedMinor: 0, creditMinor: 0, prepaidCards: [] };
   const now = monthOf(today);
   const book = new Book(first, now, account, tariff);
 
   // The fee that has the fewest months to go to goes first, so the order of entry changes nothing.
   const fees = netFees(account.payments, tariff.currency)
-    .map((fee) => ({ fee, last: lastMonthOf(fee) }))
-    .sort((a, b) => monthsBetween(b.last, a.last) || a.fee.months - b.fee.months);
-  let creditMinor = fees.reduce((sum, { fee, last }) => sum + payNamedMonths(book, fee, last), 0);
+    .map((fee): CountedFee => {
+      const { periodMonth, months, paidOn } = fee;
+      const last = lastMonthOf(fee);
+      return { periodMonth, months, last, paidIn: monthOf(paidOn), amountMinor: countedOf(book, fee, last) };
+    })
+    .sort((a, b) => monthsBetween(b.last, a.last) || a.months - b.months);
+  const prepaidCards = honourPrepaidCards(book.between(first, now), fees);
+  let creditMinor = fees.reduce((sum, fee) => sum + payNamedMonths(book, fee), 0);
 
   let owedMinor = 0;
   for (let index = 0; index < book.length; index++) {
@@ -104,5 +118,5 @@ export function ledgerOf(account: Account, tariff: Tariff, today: Day): Ledger {
     owedMinor += unpaidOf(month);
     if (isAhead && endsCharges(month, account)) break;
   }
-  return { months: book.months, owedMinor, creditMinor };
+  return { months: book.months, owedMinor, creditMinor, prepaidCards };
 }

@@ -1,6 +1,7 @@
 import { MOST_MONTHS_COVERED } from '../tables/payments';
 import { type Day, type Month, monthOf, monthsBetween } from '../time/days';
 import { type Ledger, type LedgerMonth, unpaidOf } from './ledger';
+import { cardsBoughtBy } from './prepaid-cards';
 
 /** A fee in the club's currency, with the fields that a payment gives it. */
 export interface NextPayment {
@@ -28,5 +29,9 @@ export function nextPaymentOf(ledger: Ledger, today: Day): NextPayment | null {
   const { plan, priceMinor } = next.terms;
   return plan.kind === 'recurring'
     ? { amountMinor: unpaidOf(next) - ledger.creditMinor, periodMonth: next.month, months: plan.everyMonths }
-    : { amountMinor: priceMinor - (ledger.creditMinor % priceMinor), periodMonth: next.month, months: 1 };
+    : {
+        amountMinor: priceMinor - cardsBoughtBy(ledger.creditMinor, ledger.prepaidCards, priceMinor).restMinor,
+        periodMonth: next.month,
+        months: 1,
+      };
 }

@@ -1,11 +1,12 @@
 import { type Day, type Month, monthOf } from '../time/days';
 import { isUsable } from './charges';
 import { type Ledger, type LedgerMonth, unpaidOf } from './ledger';
+import { cardsBoughtBy } from './prepaid-cards';
 
 /** Where a student on a plan stands. `due` is for this month alone; `overdue` has an earlier month in it. */
 export type Standing =
   | { state: 'due' | 'overdue'; amountMinor: number; since: Month }
-  | { state: 'inCredit'; amountMinor: number }
+  | { state: 'inCredit'; amountMinor: number; paidUntil?: Month }
   | { state: 'paidUntil' | 'startsIn'; month: Month }
   | { state: 'classesLeft'; classes: number; expiresOn: Day | null }
   | { state: 'paused' | 'free' | 'settled' };
@@ -17,7 +18,7 @@ function paidUntil(fromNow: readonly LedgerMonth[]): Month {
 }
 
 /** Null for someone who is on no plan and has nothing open. */
-export function standingOf({ months, owedMinor, creditMinor }: Ledger, today: Day): Standing | null {
+export function standingOf({ months, owedMinor, creditMinor, prepaidCards }: Ledger, today: Day): Standing | null {
   const now = monthOf(today);
   const since = months.find((month) => unpaidOf(month) > 0)?.month;
   if (owedMinor > 0 && since) return { state: since < now ? 'overdue' : 'due', amountMinor: owedMinor, since };
@@ -28,15 +29,17 @@ export function standingOf({ months, owedMinor, creditMinor }: Ledger, today: Da
   if (current?.isPaused) return { state: 'paused' };
   if (terms?.plan.kind === 'card' && terms.priceMinor > 0) {
     const card = current && isUsable(current.card, terms.plan.id, today) ? current.card : null;
-    const unused = Math.floor(creditMinor / terms.priceMinor) * terms.plan.classes;
+    const unused = cardsBoughtBy(creditMinor, prepaidCards, terms.priceMinor).cards * terms.plan.classes;
     const classes = (card?.classesLeft ?? 0) + unused;
     if (classes > 0 || creditMinor === 0) return { state: 'classesLeft', classes, expiresOn: card?.expiresOn ?? null };
   }
-  if (creditMinor > 0) return { state: 'inCredit', amountMinor: creditMinor };
+  const recurs = terms?.plan.kind === 'recurring' && terms.priceMinor > 0;
+  if (creditMinor > 0)
+    return { state: 'inCredit', amountMinor: creditMinor, ...(recurs && { paidUntil: paidUntil(fromNow) }) };
   if (!terms) {
     const start = fromNow.find((month) => month.terms);
     return start ? { state: 'startsIn', month: start.month } : null;
   }
   if (terms.priceMinor === 0) return { state: 'free' };
-  return terms.plan.kind === 'recurring' ? { state: 'paidUntil', month: paidUntil(fromNow) } : { state: 'settled' };
+  return recurs ? { state: 'paidUntil', month: paidUntil(fromNow) } : { state: 'settled' };
 }

@@ -1,5 +1,5 @@
 import type { Standing } from '@rollbook/core/dues/standing';
-import { lastDayOf, yearOf } from '@rollbook/core/time/days';
+import { lastDayOf, type Month, yearOf } from '@rollbook/core/time/days';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { useClub } from '../club';
@@ -8,16 +8,22 @@ export function useStandingText(): (standing: Standing) => string {
   const { t } = useTranslation();
   const format = useFormat();
   const { club, today } = useClub();
+  const money = (amountMinor: number): string => format.money(amountMinor, club.currency);
+  const endOf = (month: Month): string =>
+    format.day(lastDayOf(month), yearOf(month) === yearOf(today) ? 'dayAndMonth' : 'medium');
   return (standing) => {
     switch (standing.state) {
       case 'due':
       case 'overdue':
-      case 'inCredit':
-        return t(`balance.standing.${standing.state}`, { amount: format.money(standing.amountMinor, club.currency) });
-      case 'paidUntil': {
-        const style = yearOf(standing.month) === yearOf(today) ? 'dayAndMonth' : 'medium';
-        return t('balance.standing.paidUntil', { day: format.day(lastDayOf(standing.month), style) });
+        return t(`balance.standing.${standing.state}`, { amount: money(standing.amountMinor) });
+      case 'inCredit': {
+        const amount = money(standing.amountMinor);
+        return standing.paidUntil
+          ? t('balance.standing.paidUntilInCredit', { day: endOf(standing.paidUntil), amount })
+          : t('balance.standing.inCredit', { amount });
       }
+      case 'paidUntil':
+        return t('balance.standing.paidUntil', { day: endOf(standing.month) });
       case 'startsIn':
         return t('balance.standing.startsIn', { month: format.month(standing.month) });
       case 'classesLeft':
