@@ -32,7 +32,8 @@ export async function listPayments(db: Reader, among: Among): Promise<ListedPaym
   const rows = await db.query<Omit<ListedPayment, 'payer' | 'doubt'> & Named & Pick<Payer, 'kind'>>(
     `SELECT entry.id AS id, amountMinor, currency, method, paidOn, category, periodMonth, months, refundOf, note,
        coalesce(firstName, visitors.name, '') AS firstName, lastName, coalesce(status, 'visitor') AS kind
-     FROM payments AS entry LEFT JOIN students ON students.id = studentId LEFT JOIN visitors ON visitors.id = visitorId
+     FROM payments AS entry LEFT JOIN students ON students.id = entry.studentId
+     LEFT JOIN visitors ON visitors.id = visitorId
      WHERE ${condition} ${NEWEST_FIRST}`,
     params,
   );
@@ -88,7 +89,7 @@ export const balanceOfStudent = async (db: Reader, studentId: string, today: Day
 export async function listPayers(db: Reader, locale?: string): Promise<Payer[]> {
   const people = await db.query<Named & Omit<Payer, 'name'>>(
     `SELECT id, firstName, lastName, status AS kind FROM students WHERE ${NOT_MERGED}
-     UNION ALL SELECT id, name, NULL, 'visitor' FROM visitors ORDER BY id`,
+     UNION ALL SELECT id, name, NULL, 'visitor' FROM visitors WHERE studentId IS NULL ORDER BY id`,
   );
   const payers = sortByName(people, locale).map(({ id, kind, ...name }) => ({ id, kind, name: fullName(name) }));
   return PAYER_KINDS.flatMap((kind) => payers.filter((payer) => payer.kind === kind));
