@@ -122,7 +122,7 @@ test('a change of currency keeps face values, and leaves other currencies alone'
   const { store, pay, listed } = await clubWithAna();
   await pay({ amountMinor: 5000 });
   await pay({ amountMinor: 1999, currency: 'USD', paidOn: '2027-03-16' });
-  expect(await store.read(countInClubCurrency)).toBe(1);
+  expect(await store.read(countInClubCurrency)).toEqual({ payments: 1, prices: 0 });
   await changeCurrency(store, 'JPY');
   expect(await listed()).toMatchObject([
     { amountMinor: 1999, currency: 'USD' },
@@ -152,4 +152,10 @@ test('a generated club’s totals by method equal the database’s own sums', as
   );
   expect(sums.length).toBeGreaterThan(1);
   expect(new Set(totals.flatMap(({ methods }) => methods))).toEqual(new Set(sums));
+});
+
+test('prices are counted before a change of currency, also in a club with no payments', async () => {
+  const { store } = await clubWithAna();
+  await addPlan(store, { name: 'Monthly', kind: 'recurring', amountMinor: 5000 });
+  expect(await store.read(countInClubCurrency)).toEqual({ payments: 0, prices: 1 });
 });

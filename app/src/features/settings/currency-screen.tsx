@@ -25,11 +25,18 @@ export function CurrencyScreen(): ReactElement {
   const example = (currency: string): string => money(EXAMPLE_AMOUNT * 10 ** digitsOf(currency), currency);
 
   async function isAgreed(currency: string): Promise<boolean> {
-    const count = await store.read(countInClubCurrency);
-    if (count === 0 || currency === club.currency) return true;
+    const { payments, prices } = await store.read(countInClubCurrency);
+    if (payments + prices === 0 || currency === club.currency) return true;
+    const amounts = { before: example(club.currency), after: example(currency) };
     return confirm({
       title: t('settings.currency.question', { currency }),
-      message: t('settings.currency.consequence', { count, before: example(club.currency), after: example(currency) }),
+      message:
+        payments === 0
+          ? t('settings.currency.pricesOnly', amounts)
+          : t(prices === 0 ? 'settings.currency.consequence' : 'settings.currency.withPrices', {
+              count: payments,
+              ...amounts,
+            }),
       confirmLabel: t('settings.currency.confirm'),
     });
   }
