@@ -7,7 +7,7 @@ import { clockRange, type Day, type Period } from '@rollbook/core/time/days';
 import type { Reader } from '../store/reader';
 
 /** The sessions that count in a period, given its `clockRange`. A session counts on the day it starts. */
-const HELD_IN = `sessions.status = 'held' AND startsAt BETWEEN ? AND ?`;
+export const HELD_IN = `sessions.status = 'held' AND startsAt BETWEEN ? AND ?`;
 // CROSS JOIN makes SQLite start from the sessions, and so read only their marks.
 const MARKS_BY_SESSION = 'sessions CROSS JOIN attendance ON sessionId = sessions.id';
 
@@ -34,7 +34,8 @@ export const attendanceByDay = (db: Reader, period: Period): Promise<DayAttendan
 export const visitorMarks = (db: Reader, period: Period): Promise<{ visitorId: string | null; name: string }[]> =>
   db.query(
     `SELECT visitorId, coalesce(visitors.name, visitorName) AS name
-     FROM ${MARKS_BY_SESSION} LEFT JOIN visitors ON visitors.id = visitorId WHERE ${HELD_IN} AND studentId IS NULL`,
+     FROM ${MARKS_BY_SESSION} LEFT JOIN visitors ON visitors.id = visitorId
+     WHERE ${HELD_IN} AND attendance.studentId IS NULL`,
     clockRange(period),
   );
 
