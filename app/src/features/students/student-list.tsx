@@ -5,7 +5,7 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Fab } from '../../ui/buttons';
 import { EmptyState } from '../../ui/feedback/empty-state';
@@ -15,6 +15,7 @@ import { List } from '../../ui/lists/list';
 import { SearchBar } from '../../ui/search-bar';
 import { useClub } from '../club';
 import { type FilterProps, StudentFilters } from './student-filters';
+import { StudentLinks } from './student-links';
 import { StudentRow } from './student-row';
 
 interface Props extends FilterProps {
@@ -45,6 +46,8 @@ export function StudentList({ students, found, groups, filter, onFilter, selecte
   const router = useRouter();
   const isWide = useIsWide();
   const { role } = useClub();
+  // The links are counted once the list is drawn, and stand where they move neither a row nor the Add button.
+  const links = useDeferredValue(!!students) && <StudentLinks />;
   const title = t('students.title');
   const add = { label: t('students.add'), icon: Plus, onPress: () => router.push('/students/new') };
   const importList = {
@@ -91,7 +94,7 @@ export function StudentList({ students, found, groups, filter, onFilter, selecte
           <StudentFilters groups={groups} filter={filter} onFilter={onFilter} />
         </>
       }
-      actions={isWide && <Button {...add} />}
+      actions={isWide ? <Button {...add} /> : links}
       fab={!isWide && <Fab {...add} />}
     >
       <List
@@ -109,6 +112,7 @@ export function StudentList({ students, found, groups, filter, onFilter, selecte
         )}
         ListEmptyComponent={<NoMatch students={students} filter={filter} onFilter={onFilter} />}
       />
+      {isWide && links}
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { DriftingScreen as default } from '../../../features/drifting';

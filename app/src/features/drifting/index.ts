@@ -1,0 +1,2 @@
+export { DriftingScreen } from './drifting-screen';
+export { useDriftingCount } from './use-drifting-count';

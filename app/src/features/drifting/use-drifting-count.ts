@@ -1,0 +1,4 @@
+import { countDrifting } from '@rollbook/client/drifting/queries';
+import { useClubQuery } from '../club';
+
+export const useDriftingCount = (): number | undefined => useClubQuery(countDrifting);

@@ -1,0 +1,54 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../i18n/use-format';
+import { useIsWide } from '../../ui/layout/use-is-wide';
+import { Text } from '../../ui/text';
+import { RADIUS, space, TARGET } from '../../ui/theme/tokens';
+import { useColors } from '../../ui/theme/use-colors';
+import { Touchable } from '../../ui/touchable';
+import { useDriftingCount } from '../drifting';
+
+/** The lists that have someone on them. They appear together, so that none pushes another from under a finger. */
+export function StudentLinks(): ReactElement | null {
+  const { t } = useTranslation();
+  const { number } = useFormat();
+  const router = useRouter();
+  const isWide = useIsWide();
+  const { rule } = useColors();
+  const lists = [{ name: 'drifting', count: useDriftingCount() }] as const;
+  const links = lists.flatMap(({ name, count }) => (count ? [{ name, count }] : []));
+  if (links.length === 0 || lists.some(({ count }) => count === undefined)) return null;
+  return (
+    <View style={isWide ? [styles.foot, { borderColor: rule }] : styles.head}>
+      {links.map(({ name, count }) => (
+        <Touchable
+          key={name}
+          aria-label={t(`students.links.${name}Named`, { count })}
+          onPress={() => router.push(`/students/${name}`)}
+          style={[styles.link, isWide && styles.shared]}
+        >
+          <Text variant="figure">{number(count)}</Text>
+          <Text variant="label" tone="accent">
+            {t(`students.links.${name}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', flexShrink: 1, marginRight: -space.sm },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', padding: space.sm, borderTopWidth: 1 },
+  link: {
+    minWidth: TARGET,
+    minHeight: TARGET,
+    paddingHorizontal: 6,
+    borderRadius: RADIUS,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  shared: { flexGrow: 1 },
+});
