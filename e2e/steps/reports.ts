@@ -9,6 +9,9 @@ export async function showReports(page: Page, period: string, grain: 'Weekly' | 
   await page.getByRole('tab', { name: grain }).click();
 }
 
+export const showSubject = (page: Page, name: 'Attendance' | 'People' | 'Money') =>
+  page.getByRole('tablist', { name: 'Report on' }).getByRole('tab', { name }).click();
+
 export const chart = (page: Page, title: string) => page.getByRole('region', { name: title, exact: true });
 
 /** The figures of the chosen week or month, which at first is the latest. */

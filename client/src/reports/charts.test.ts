@@ -7,13 +7,16 @@ import { recordPayment } from '../payments/actions';
 import type { ClubStore } from '../store/club-store';
 import { sampleStore } from '../testing/sample-store';
 import { testClock, testStore } from '../testing/test-store';
-import { clubReport } from './charts';
+import { attendanceReport, incomeOverTime } from './charts';
 
 afterEach(() => vi.unstubAllEnvs());
 
 const TODAY = '2027-03-15';
 const reportOf = (store: ClubStore, period: Period, grain = 'month', weekStart = 1) =>
-  store.read(async (db) => clubReport(db, { period, grain, weekStart, today: await db.today() }, 'en'));
+  store.read(async (db) => {
+    const range = { period, grain, weekStart, today: await db.today() };
+    return { ...(await attendanceReport(db, range, 'en')), incomes: await incomeOverTime(db, range) };
+  });
 
 /** A generated club, with what it lacks: cancelled classes with marks, bare visitors' names and a second currency. */
 async function awkwardClub() {

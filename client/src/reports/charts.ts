@@ -6,6 +6,7 @@ import { fullName, sortByName } from '@rollbook/core/students/names';
 import type { Student } from '@rollbook/core/tables/tables';
 import type { Period } from '@rollbook/core/time/days';
 import type { Reader } from '../store/reader';
+import { busiestClasses, type WeeklyClass } from './classes';
 import {
   attendanceByDay,
   countDifferentPeople,
@@ -30,19 +31,19 @@ export interface StudentTrainings {
   trainings: number;
 }
 
-interface ClubReport {
+interface AttendanceReport {
   attendance: OverTime<AttendanceSum>;
   people: number;
   students: StudentTrainings[];
-  incomes: Income[];
+  classes: WeeklyClass[];
 }
 
-/** Every chart in one read, so that all of them show the same period and the same moment. */
-export const clubReport = async (db: Reader, range: ReportRange, locale?: string): Promise<ClubReport> => ({
+/** The attendance charts in one read, so that all of them show the same period and the same moment. */
+export const attendanceReport = async (db: Reader, range: ReportRange, locale?: string): Promise<AttendanceReport> => ({
   attendance: await attendanceOverTime(db, range),
   people: await countDifferentPeople(db, range.period),
   students: await trainingsPerStudent(db, range.period, locale),
-  incomes: await incomeOverTime(db, range),
+  classes: await busiestClasses(db, range.period),
 });
 
 /** The participants and their trend. */

@@ -1,6 +1,6 @@
 import { type Collection, collectionByMonth, sumCollection } from '@rollbook/core/reports/collection';
-import { type ReportRange, spansOf } from '@rollbook/core/reports/spans';
-import { earlierOf, firstDayOf, lastDayOf, laterOf, type Month, monthOf } from '@rollbook/core/time/days';
+import { monthsSince, type ReportRange } from '@rollbook/core/reports/spans';
+import { type Month, monthOf } from '@rollbook/core/time/days';
 import { hasFeePlans, ledgersOf } from '../dues/accounts';
 import type { Reader } from '../store/reader';
 import type { OverTime } from './charts';
@@ -16,13 +16,9 @@ export function collectionOverTime(
 ): OverTime<Collection> | null {
   const [first] = [...byMonth.keys()].sort();
   if (!first) return null;
-  const [from, to] = [monthOf(range.period.from), monthOf(range.period.to)];
-  const now = monthOf(range.today);
-  const period = { from: firstDayOf(laterOf(from, first)), to: lastDayOf(earlierOf(to, now)) };
-  if (period.from > period.to) return null;
-  const spans = spansOf({ ...range, period, grain: 'month' }, null).map((span) => ({
+  const spans = monthsSince(first, range).map((span) => ({
     ...span,
     ...(byMonth.get(monthOf(span.from)) ?? sumCollection([])),
   }));
-  return { grain: 'month', spans, total: sumCollection(spans) };
+  return spans.length > 0 ? { grain: 'month', spans, total: sumCollection(spans) } : null;
 }

@@ -17,6 +17,9 @@ export interface AttendanceSum {
   average: number;
 }
 
+export const averageOf = (participants: number, sessions: number): number =>
+  sessions && Math.round((participants * 10) / sessions) / 10;
+
 export function sumAttendance(days: readonly DayAttendance[]): AttendanceSum {
   const byKind = { training: 0, seminar: 0, competition: 0, other: 0 };
   let sessions = 0;
@@ -26,5 +29,5 @@ export function sumAttendance(days: readonly DayAttendance[]): AttendanceSum {
     participants += day.participants;
     byKind[day.kind] += day.participants;
   }
-  return { sessions, participants, byKind, average: sessions && Math.round((participants * 10) / sessions) / 10 };
+  return { sessions, participants, byKind, average: averageOf(participants, sessions) };
 }

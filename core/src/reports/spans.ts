@@ -3,6 +3,9 @@ import {
   addDays,
   type Day,
   daysBetween,
+  firstDayOf,
+  lastDayOf,
+  type Month,
   monthOf,
   monthPeriod,
   type Period,
@@ -48,6 +51,13 @@ export function spansOf({ period, grain, weekStart, today }: ReportRange, record
     from = addDays(whole.to, 1);
   }
   return spans;
+}
+
+/** The whole months that a report's period touches, from `first` up to this one. */
+export function monthsSince(first: Month, range: ReportRange): Span[] {
+  const from = firstDayOf(later(monthOf(range.period.from), first));
+  const to = lastDayOf(monthOf(earlier(range.period.to, range.today)));
+  return from > to ? [] : spansOf({ ...range, period: { from, to }, grain: 'month' }, null);
 }
 
 /** Gives each span the sum of its days' entries, which must be in order of day and start within the first span. */

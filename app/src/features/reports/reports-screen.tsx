@@ -1,4 +1,6 @@
+import { hasFeePlans } from '@rollbook/client/dues/accounts';
 import { recordedPeriod } from '@rollbook/client/reports/queries';
+import { type ReportSubject, reportSubjects } from '@rollbook/client/reports/subjects';
 import { GRAINS, type Grain, suitedGrain } from '@rollbook/core/reports/spans';
 import { type Period, yearOf } from '@rollbook/core/time/days';
 import { usualPeriods, wholeMonthOf } from '@rollbook/core/time/periods';
@@ -12,9 +14,14 @@ import { Screen } from '../../ui/layout/screen';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { PeriodPager } from '../../ui/periods/period-pager';
 import { Segmented } from '../../ui/segmented';
+import { space } from '../../ui/theme/tokens';
 import { useClub, useClubQuery } from '../club';
 import { MonthlyPdfButton, YearSummaryButton } from '../documents';
-import { ReportCharts } from './report-charts';
+import { AttendanceReport } from './attendance-report';
+import { MoneyReport } from './money-report';
+import { PeopleReport } from './people-report';
+
+const REPORTS = { attendance: AttendanceReport, people: PeopleReport, money: MoneyReport };
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +29,9 @@ export function ReportsScreen(): ReactElement {
   const isWide = useIsWide();
   const { today, club } = useClub();
   const recorded = useClubQuery(recordedPeriod);
+  const keepsBooks = useClubQuery(hasFeePlans);
+  const subjects = useClubQuery(reportSubjects);
+  const [chosenSubject, setSubject] = useState<ReportSubject>();
   const [chosenPeriod, setPeriod] = useState<Period>();
   const [chosenGrain, setGrain] = useState<Grain>();
   const usual = usualPeriods(today, club.weekStart);
@@ -29,7 +39,7 @@ export function ReportsScreen(): ReactElement {
   const grain = chosenGrain ?? suitedGrain(period);
   const title = t('reports.title');
 
-  if (!recorded) {
+  if (!recorded || !subjects) {
     return (
       <Screen title={title} width="full">
         {recorded === null && (
@@ -47,31 +57,50 @@ export function ReportsScreen(): ReactElement {
   const pdf = <MonthlyPdfButton month={wholeMonthOf(period)} isFloating={!isWide} />;
   const actions = (
     <>
-      <YearSummaryButton likelyYear={yearOf(period.from < recorded.from ? today : period.from)} />
+      {keepsBooks && <YearSummaryButton likelyYear={yearOf(period.from < recorded.from ? today : period.from)} />}
       {isWide && pdf}
     </>
   );
+  // A club that has recorded something but held no session has recorded a payment.
+  const likelySubject = subjects.includes('attendance') ? 'attendance' : 'money';
+  const subject = subjects.find((value) => value === chosenSubject) ?? likelySubject;
+  const Report = REPORTS[subject];
+  // People are always counted by month.
+  const grains = subject !== 'people' && (
+    <Segmented<Grain>
+      label={t('reports.grain')}
+      value={grain}
+      options={GRAINS.map((value) => ({ value, label: t(`reports.${value}.grain`) }))}
+      onChange={setGrain}
+    />
+  );
   const toolbar = (
     <View style={isWide && styles.beside}>
+      {subjects.length > 1 && (
+        <Segmented<ReportSubject>
+          label={t('reports.subject')}
+          value={subject}
+          options={subjects.map((value) => ({ value, label: t(`reports.subjects.${value}`) }))}
+          onChange={setSubject}
+        />
+      )}
       <View style={isWide && styles.period}>
         <PeriodPager period={period} usual={usual} onChoose={setPeriod} />
       </View>
-      <Segmented<Grain>
-        label={t('reports.grain')}
-        value={grain}
-        options={GRAINS.map((value) => ({ value, label: t(`reports.${value}.grain`) }))}
-        onChange={setGrain}
-      />
+      {isWide && <View style={styles.last}>{grains}</View>}
     </View>
   );
   return (
     <Screen title={title} width="full" toolbar={toolbar} actions={actions} fab={!isWide && pdf}>
-      <ReportCharts range={{ period, grain, today, weekStart: club.weekStart }} />
+      {!isWide && grains && <View style={styles.aboveCharts}>{grains}</View>}
+      <Report range={{ period, grain, today, weekStart: club.weekStart }} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  beside: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  period: { width: 340, flexShrink: 1 },
+  beside: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xl },
+  period: { width: 340 },
+  last: { marginLeft: 'auto' },
+  aboveCharts: { marginTop: -space.sm, marginBottom: -space.lg },
 });
