@@ -9,6 +9,8 @@ import { RADIUS, space, TARGET } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
 import { Touchable } from '../../ui/touchable';
 import { useDriftingCount } from '../drifting';
+import { useGradingCount } from '../grading';
+import { useVisitorCount } from '../visitors';
 
 /** The lists that have someone on them. They appear together, so that none pushes another from under a finger. */
 export function StudentLinks(): ReactElement | null {
@@ -17,7 +19,11 @@ export function StudentLinks(): ReactElement | null {
   const router = useRouter();
   const isWide = useIsWide();
   const { rule } = useColors();
-  const lists = [{ name: 'drifting', count: useDriftingCount() }] as const;
+  const lists = [
+    { name: 'grading', count: useGradingCount() },
+    { name: 'drifting', count: useDriftingCount() },
+    { name: 'visitors', count: useVisitorCount() },
+  ] as const;
   const links = lists.flatMap(({ name, count }) => (count ? [{ name, count }] : []));
   if (links.length === 0 || lists.some(({ count }) => count === undefined)) return null;
   return (
