@@ -1,4 +1,4 @@
-import { underClosures } from '@rollbook/core/closures/rule';
+import { cancellingClosure, underClosures } from '@rollbook/core/closures/rule';
 import type { Closure } from '@rollbook/core/tables/tables';
 import { ALL_TIME, clockRange, type Period } from '@rollbook/core/time/days';
 import type { Reader } from '../store/reader';
@@ -12,6 +12,11 @@ export const comingClosures = async (db: Reader): Promise<Closure[]> =>
   closuresIn(db, { from: await db.today(), to: ALL_TIME.to });
 
 export const findClosure = (db: Reader, id: string): Promise<Closure | null> => db.find('closures', id);
+
+export async function closureOfSession(db: Reader, sessionId: string): Promise<Closure | null> {
+  const session = await db.find('sessions', sessionId);
+  return (session && cancellingClosure(session, await db.rows('closures'))) ?? null;
+}
 
 /** What closing a period would mean for its sessions. `id` names the closure if it exists already. */
 export async function closureEffect(db: Reader, period: Period, id = ''): Promise<{ cancelled: number; held: number }> {

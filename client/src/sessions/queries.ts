@@ -1,3 +1,4 @@
+import { cancellingClosure } from '@rollbook/core/closures/rule';
 import type { SessionInput } from '@rollbook/core/sessions/form';
 import { type Standing, standingOf } from '@rollbook/core/sessions/status';
 import { likelySpan } from '@rollbook/core/sessions/times';
@@ -5,6 +6,7 @@ import type { Named } from '@rollbook/core/students/names';
 import type { Session } from '@rollbook/core/tables/tables';
 import { addDays, clockRange, type Day, dayOf, type Period, timeOf, weekdayOf } from '@rollbook/core/time/days';
 import { invitedGroupNames, type RollVisitor, visitorsAt } from '../attendance/queries';
+import { closuresIn } from '../closures/queries';
 import type { Reader } from '../store/reader';
 
 export interface SessionSummary
@@ -12,6 +14,8 @@ export interface SessionSummary
   standing: Standing;
   /** Everyone marked, visitors included. A cancelled session keeps its marks. */
   count: number;
+  /** The reason of the closure that cancelled it. */
+  closedFor: string | null;
 }
 
 export interface SessionDetail {
@@ -28,13 +32,18 @@ export interface SessionDetail {
 /** The sessions that start in a period, earliest first. */
 export async function sessionsIn(db: Reader, period: Period): Promise<SessionSummary[]> {
   const now = await db.clubTime();
-  const sessions = await db.query<Omit<SessionSummary, 'standing'>>(
-    `SELECT id, title, kind, startsAt, endsAt, location, status,
+  const sessions = await db.query<Omit<SessionSummary, 'standing' | 'closedFor'> & Pick<Session, 'closureId'>>(
+    `SELECT id, title, kind, startsAt, endsAt, location, status, closureId,
        (SELECT count(*) FROM attendance WHERE sessionId = sessions.id) AS count
      FROM sessions WHERE startsAt BETWEEN ? AND ? ORDER BY startsAt, title, id`,
     clockRange(period),
   );
-  return sessions.map((session) => ({ ...session, standing: standingOf(session, now) }));
+  const closures = await closuresIn(db, period);
+  return sessions.map((session) => ({
+    ...session,
+    standing: standingOf(session, now),
+    closedFor: cancellingClosure(session, closures)?.reason ?? null,
+  }));
 }
 
 export const hasSessions = async (db: Reader): Promise<boolean> =>

@@ -13,6 +13,9 @@ export const closureOn = (closures: readonly Closure[], day: Day): Closure | und
 export const isCancelledByClosure = ({ status, closureId }: Omit<Closable, 'startsAt'>): boolean =>
   status === 'cancelled' && !!closureId;
 
+export const cancellingClosure = (session: Closable, closures: readonly Closure[]): Closure | undefined =>
+  isCancelledByClosure(session) ? closureOn(closures, dayOf(session.startsAt)) : undefined;
+
 /**
  * A session as the closures leave it: the same object if they change nothing. One that is held, was cancelled by
  * hand, or was restored in spite of its closure is left alone.

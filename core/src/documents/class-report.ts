@@ -15,7 +15,7 @@ import type { Wording } from './wording';
 /** It holds no contact details and no notes, since it is made to be handed out. */
 export interface ClassReport {
   letterhead: Letterhead;
-  session: Pick<Session, 'title' | 'kind' | 'startsAt' | 'endsAt' | 'location'>;
+  session: Pick<Session, 'title' | 'kind' | 'startsAt' | 'endsAt' | 'location' | 'taughtBy'>;
   standing: Standing;
   students: (Named & { belts: HeldRank[] })[];
   visitorNames: string[];
@@ -24,6 +24,7 @@ export interface ClassReport {
 type ClassWording = Wording<
   | PageWord
   | BeltWord
+  | 'timetable.taughtBy'
   | `documents.${'name' | 'students' | 'visitors'}`
   | `documents.class.${'kind' | 'status' | 'participants' | 'number' | 'belt' | 'visitor'}`
   | `sessions.${'nobody' | 'notCounted'}`
@@ -76,6 +77,7 @@ export function classDocument(report: ClassReport, wording: ClassWording): Print
       [t('sessions.fields.kind'), t(`sessions.kinds.${session.kind}`)],
       [t('documents.class.status'), t(`sessions.standings.${standing}`)],
       [t('sessions.fields.location'), session.location && typed(session.location)],
+      [t('timetable.taughtBy'), session.taughtBy && typed(session.taughtBy)],
     ]),
     figures([
       [t('documents.class.participants'), format.number(participants.length)],

@@ -1,11 +1,13 @@
 import type { Span } from '../sessions/times';
-import type { Day, Month } from '../time/days';
+import type { Day, Month, Period, Weekday } from '../time/days';
 import type { Paper } from './paper';
 
 export interface DocumentFormat {
   locale: string;
   day(day: Day, style: 'short' | 'medium' | 'long' | 'full'): string;
   month(month: Month): string;
+  weekday(weekday: Weekday, width: 'long'): string;
+  period(period: Period): string;
   span(span: Span): string;
   number(value: number): string;
   money(amountMinor: number, currency: string): string;

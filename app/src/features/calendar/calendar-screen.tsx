@@ -1,8 +1,12 @@
+import { closuresIn } from '@rollbook/client/closures/queries';
 import { hasSessions, sessionsIn } from '@rollbook/client/sessions/queries';
+import { hasSeries } from '@rollbook/client/timetable/queries';
 import { byStartDay, type CalendarView, periodShown } from '@rollbook/core/sessions/calendar';
 import type { Day } from '@rollbook/core/time/days';
 import { useRouter } from 'expo-router';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +14,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../ui/buttons';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
+import { Section } from '../../ui/layout/section';
 import { Column } from '../../ui/layout/stack';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { space } from '../../ui/theme/tokens';
 import { useClub, useClubQuery } from '../club';
 import { SyncBadge } from '../sync';
+import { ClosureRow } from '../timetable';
 import { CompactMonth } from './compact-month';
 import { CompactWeek } from './compact-week';
 import { DayAgenda } from './day-agenda';
@@ -36,11 +42,14 @@ export function CalendarScreen(): ReactElement {
   const chosenDay = choice ?? today;
   const period = periodShown(view, chosenDay, club.weekStart);
   const isStarted = useClubQuery(hasSessions);
+  const hasTimetable = useClubQuery(hasSeries);
+  const closures = useClubQuery(closuresIn, period) ?? [];
   const days = byStartDay(useClubQuery(sessionsIn, period) ?? []);
 
   const onPlan = (day: Day): void => router.push({ pathname: '/sessions/new', params: { day } });
-  const page: Page = { period, today, chosenDay, sessionsOn: (day) => days.get(day) ?? [], onPlan };
+  const page: Page = { period, today, chosenDay, closures, sessionsOn: (day) => days.get(day) ?? [], onPlan };
   const plan = { label: t('calendar.plan'), icon: Plus, onPress: () => onPlan(chosenDay) };
+  const timetable = { label: t('timetable.title'), icon: CalendarRange, onPress: () => router.push('/timetable') };
 
   // On a phone a day's sessions may lie below the edge, where choosing it would seem to do nothing.
   function showDay(day: Day): void {
@@ -62,6 +71,7 @@ export function CalendarScreen(): ReactElement {
       actions={
         <>
           <SyncBadge />
+          {hasTimetable && (isWide ? <Button kind="secondary" {...timetable} /> : <IconButton {...timetable} />)}
           {isStarted && (isWide ? <Button {...plan} /> : <IconButton {...plan} filled />)}
         </>
       }
@@ -81,6 +91,21 @@ export function CalendarScreen(): ReactElement {
             {!isWide && view === 'week' && <CompactWeek page={page} />}
           </Column>
           {!isWide && view === 'month' && <DayAgenda page={page} />}
+          {closures.length > 0 && (
+            <Section>
+              {closures.map((closure) => (
+                <ClosureRow key={closure.id} closure={closure} />
+              ))}
+            </Section>
+          )}
+          {hasTimetable === false && (
+            <Button
+              kind="quiet"
+              label={t('timetable.close')}
+              icon={CalendarOff}
+              onPress={() => router.push('/timetable/closures/new')}
+            />
+          )}
         </ScrollView>
       )}
     </Screen>

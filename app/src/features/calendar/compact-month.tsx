@@ -1,4 +1,6 @@
+import { closureOn } from '@rollbook/core/closures/rule';
 import { type Day, monthOf } from '@rollbook/core/time/days';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,16 +24,26 @@ export function CompactMonth({ page, onChoose }: { page: Page; onChoose(day: Day
   function renderDay(day: Day): ReactElement {
     const sessions = page.sessionsOn(day);
     const kinds = new Set(sessions.filter(({ status }) => status !== 'cancelled').map(({ kind }) => kind));
+    const isClosed = !!closureOn(page.closures, day);
+    const name = format.day(day, 'weekday');
     const isChosen = day === page.chosenDay;
     return (
       <Touchable
-        aria-label={t('calendar.dayWithSessions', { day: format.day(day, 'weekday'), count: sessions.length })}
+        aria-label={t('calendar.dayWithSessions', {
+          day: isClosed ? t('timetable.closedDay', { day: name }) : name,
+          count: sessions.length,
+        })}
         aria-current={isChosen || undefined}
         onPress={() => onChoose(day)}
         style={[styles.day, isChosen && { borderRadius: RADIUS, boxShadow: `inset 0 0 0 2px ${colors.accent}` }]}
       >
         <DayNumber day={day} isToday={day === page.today} isOutside={monthOf(day) !== monthOf(page.chosenDay)} />
         <View style={styles.kinds}>
+          {isClosed && (
+            <View style={[styles.kind, { backgroundColor: colors.soft.muted }]}>
+              <Icon icon={CalendarOff} tone="muted" size={KIND_SIZE} strokeWidth={2.5} />
+            </View>
+          )}
           {[...kinds].map((kind) => (
             <View key={kind} style={[styles.kind, { backgroundColor: colors.soft[kind] }]}>
               <Icon icon={KIND_ICONS[kind]} tone={kind} size={KIND_SIZE} strokeWidth={2.5} />

@@ -14,8 +14,9 @@ export function useSessionWords(session: SessionSummary): Words {
   const { t } = useTranslation();
   const format = useFormat();
   const times = format.span(session);
-  const { title, kind, location, standing, count } = session;
-  const state = standing === 'held' ? t('sessions.present', { count }) : t(`sessions.standings.${standing}`);
+  const { title, kind, location, standing, count, closedFor } = session;
+  const stands = closedFor ? t('timetable.closedFor', { reason: closedFor }) : t(`sessions.standings.${standing}`);
+  const state = standing === 'held' ? t('sessions.present', { count }) : stands;
   const timeAndPlace = location ? format.list([times, location]) : times;
   return { state, timeAndPlace, spoken: format.list([title, t(`sessions.kinds.${kind}`), timeAndPlace, state]) };
 }

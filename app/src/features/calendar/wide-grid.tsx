@@ -1,3 +1,4 @@
+import { closureOn } from '@rollbook/core/closures/rule';
 import type { CalendarView } from '@rollbook/core/sessions/calendar';
 import { type Day, monthOf } from '@rollbook/core/time/days';
 import type { ReactElement } from 'react';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/buttons';
+import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
 import { Touchable } from '../../ui/touchable';
@@ -31,6 +33,7 @@ export function WideGrid({ page, view, onShowWeek }: Props): ReactElement {
     const sessions = page.sessionsOn(day);
     const shown =
       isWeek || sessions.length <= LINES_IN_A_MONTH_DAY ? sessions : sessions.slice(0, LINES_IN_A_MONTH_DAY - 1);
+    const closure = closureOn(page.closures, day);
     const more = { count: sessions.length - shown.length, day: format.day(day, 'weekday') };
     return (
       <View style={[styles.day, isWeek && styles.tall, { borderColor: colors.rule }]}>
@@ -45,6 +48,11 @@ export function WideGrid({ page, view, onShowWeek }: Props): ReactElement {
             isOutside={!isWeek && monthOf(day) !== monthOf(page.chosenDay)}
           />
         </Touchable>
+        {closure && (
+          <Text variant="small" tone="caution" align="center" numberOfLines={2}>
+            {closure.reason ? t('timetable.closedFor', { reason: closure.reason }) : t('timetable.closed')}
+          </Text>
+        )}
         {shown.map((session) => (
           <View key={session.id}>
             <SessionChip session={session} isRoomy={isWeek} />

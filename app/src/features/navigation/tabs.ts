@@ -6,7 +6,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 
 /** `route` is the tab's first screen, and `folders` hold the screens under it. */
 export const TABS = [
-  { name: 'calendar', icon: CalendarDays, route: 'index', folders: ['index', 'sessions'] },
+  { name: 'calendar', icon: CalendarDays, route: 'index', folders: ['index', 'sessions', 'timetable'] },
   { name: 'students', icon: Users, route: 'students/index', folders: ['students'] },
   { name: 'payments', icon: Wallet, route: 'payments/index', folders: ['payments'] },
   { name: 'reports', icon: ChartColumn, route: 'reports/index', folders: ['reports'] },

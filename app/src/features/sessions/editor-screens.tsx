@@ -18,7 +18,8 @@ export function NewSessionScreen(): ReactElement | null {
   const router = useRouter();
   const goBack = useGoBack('/');
   const { store, today } = useClub();
-  const { day } = useLocalSearchParams<{ day?: string }>();
+  const { day, repeat } = useLocalSearchParams<{ day?: string; repeat?: string }>();
+  const isClass = repeat === 'weekly';
   const likely = useClubQuery(likelySession, day && isDay(day) ? day : today);
 
   async function plan({ input, repeat }: Plan): Promise<void> {
@@ -30,15 +31,19 @@ export function NewSessionScreen(): ReactElement | null {
     }
   }
 
-  return likely ? <SessionEditor title={t('sessions.new')} back="/" initial={likely} mayRepeat onSave={plan} /> : null;
+  if (!likely) return null;
+  const title = t(isClass ? 'timetable.newClass' : 'sessions.new');
+  return <SessionEditor title={title} back="/" initial={likely} mayRepeat isClass={isClass} onSave={plan} />;
 }
 
 export function EditSessionScreen(): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
   const { store } = useClub();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const goBack = useGoBack(`/sessions/${id}`);
+  const { id, scope: givenScope } = useLocalSearchParams<{ id: string; scope?: string }>();
+  const isClass = givenScope === 'following';
+  const back = isClass ? '/timetable' : (`/sessions/${id}` as const);
+  const goBack = useGoBack(back);
   const found = useClubQuery(sessionInSeries, id);
   // Changes are measured from the session as it was opened, whatever a sync brings meanwhile.
   const [opened, setOpened] = useState<SessionInSeries>();
@@ -52,14 +57,15 @@ export function EditSessionScreen(): ReactElement | null {
     else if (repeat) await repeatSession(store, id, input, repeat);
     else await editSession(store, id, changes);
     // A class that has moved to other days has no session left to go back to.
-    if (await store.read((db) => db.find('sessions', id))) goBack();
+    if (isClass || (await store.read((db) => db.find('sessions', id)))) goBack();
     else router.dismissTo('/');
   }
 
   return (
     <SessionEditor
-      title={t('sessions.edit')}
-      back={`/sessions/${id}`}
+      title={t(isClass ? 'timetable.class.changeTitle' : 'sessions.edit')}
+      back={back}
+      isClass={isClass && !!recurrence}
       initial={session}
       recurrence={recurrence}
       mayRepeat={!!recurrence || (!session.lineageId && session.status === 'planned')}

@@ -1,5 +1,6 @@
 import { listProgrammes } from '@rollbook/client/belts/queries';
 import { listGroups } from '@rollbook/client/groups/queries';
+import { teacherNames } from '@rollbook/client/sessions/teachers';
 import { RuleError } from '@rollbook/core/problems';
 import { changedRepeat, repeatOf, repeatValuesOf } from '@rollbook/core/series/form';
 import type { Recurrence, Repeat } from '@rollbook/core/series/recurrence';
@@ -10,10 +11,13 @@ import type { Href } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { Banner } from '../../ui/feedback/banner';
 import { ChoiceField } from '../../ui/forms/choice-field';
 import { DayField } from '../../ui/forms/day-field';
 import { FieldRow } from '../../ui/forms/form';
 import { FormScreen } from '../../ui/forms/form-screen';
+import { SuggestedField } from '../../ui/forms/suggested-field';
 import { SwitchField } from '../../ui/forms/switch-field';
 import { TextField } from '../../ui/forms/text-field';
 import { TimeField } from '../../ui/forms/time-field';
@@ -41,6 +45,8 @@ interface Props {
   /** How the session goes on, if it is one of a series. */
   recurrence?: Recurrence | null;
   mayRepeat: boolean;
+  /** Opened from the timetable: a new session starts out weekly, and a change takes the following ones along. */
+  isClass: boolean;
   onSave(plan: Plan): Promise<void>;
 }
 
@@ -63,16 +69,23 @@ export function SessionEditor({
   initial,
   recurrence = null,
   mayRepeat,
+  isClass,
   onSave,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
+  const format = useFormat();
+  const teachers = useClubQuery(teacherNames);
   const groups = useClubQuery(listGroups);
   const programmes = useClubQuery(listProgrammes);
   const [openedDay] = useState(dayOf(initial.startsAt));
   const plannedFor = recurrence?.startDate ?? openedDay;
   // A session that was moved on its own still holds its old place in the series.
   const startDateOf = useCallback((day: Day): Day => (day === openedDay ? plannedFor : day), [openedDay, plannedFor]);
-  const form = useSchemaForm(plannerForm, { ...valuesOf(initial), ...repeatValuesOf(recurrence, plannedFor) });
+  const form = useSchemaForm(plannerForm, {
+    ...valuesOf(initial),
+    ...repeatValuesOf(recurrence, plannedFor),
+    ...(isClass && !recurrence && { rule: 'weekly' as const }),
+  });
   const { control } = form;
   const endsLater = useWatch({ control, name: 'endsLater' });
   useEndFollowsStart(form);
@@ -93,7 +106,8 @@ export function SessionEditor({
     following: useSave(form, (values) => write('following', values)),
   };
   const ask = form.handleSubmit((values) => setQuestion({ onlyFollowing: !!repeatIn(values) }));
-  const save = recurrence ? { ...saves[lastScope], submit: () => ask() } : saves.one;
+  const saveInSeries = isClass ? saves.following : { ...saves[lastScope], submit: () => ask() };
+  const save = recurrence ? saveInSeries : saves.one;
   function saveFor(scope: Scope): void {
     setLastScope(scope);
     void saves[scope].submit();
@@ -108,6 +122,9 @@ export function SessionEditor({
 
   return (
     <FormScreen title={title} back={back} form={form} save={save}>
+      {isClass && recurrence && (
+        <Banner message={t('timetable.class.ifChanged', { first: format.day(plannedFor, 'full') })} />
+      )}
       <TextField control={control} name="title" label={t('sessions.fields.title')} autoFocus={!initial.title} />
       <ChoiceField control={control} name="kind" label={t('sessions.fields.kind')} options={kinds} />
       <DayField control={control} name="day" label={t('sessions.fields.day')} />
@@ -120,6 +137,13 @@ export function SessionEditor({
       {mayRepeat && <RepeatFields control={control} opened={recurrence} startDateOf={startDateOf} />}
       <AudienceFields control={control} groups={groups} programmes={programmes} />
       <TextField control={control} name="location" label={t('sessions.fields.location')} optional />
+      <SuggestedField
+        control={control}
+        name="taughtBy"
+        label={t('timetable.taughtBy')}
+        optional
+        suggestions={teachers ?? []}
+      />
       <TextField control={control} name="notes" label={t('sessions.fields.notes')} optional multiline />
       {question && (
         <ScopeDialog action="edit" {...question} onChoose={saveFor} onClose={() => setQuestion(undefined)} />

@@ -5,6 +5,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,7 @@ export function SessionFacts({
       <Fact icon={Clock} label={t('sessions.fields.time')} value={format.span(session)} />
       <RepeatSummary session={session} />
       {session.location && <Fact icon={MapPin} label={t('sessions.fields.location')} value={session.location} />}
+      {session.taughtBy && <Fact icon={UserRound} label={t('timetable.taughtBy')} value={session.taughtBy} />}
       {groupNames.length > 0 && (
         <Fact icon={UsersRound} label={t('sessions.invited')} value={format.list(groupNames)} />
       )}

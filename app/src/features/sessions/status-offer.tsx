@@ -1,10 +1,13 @@
+import { closureOfSession } from '@rollbook/client/closures/queries';
 import { reopenSession, restoreSession } from '@rollbook/client/sessions/actions';
+import { periodOf } from '@rollbook/core/closures/rule';
 import type { Session } from '@rollbook/core/tables/tables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
 import { Banner } from '../../ui/feedback/banner';
 import { useAttempt } from '../../ui/feedback/use-attempt';
-import { useClub } from '../club';
+import { useClub, useClubQuery } from '../club';
 
 /** Offers the way back from being cancelled, or from being held with nobody marked. */
 export function StatusOffer({
@@ -17,14 +20,7 @@ export function StatusOffer({
   const { t } = useTranslation();
   const { store } = useClub();
   const attempt = useAttempt();
-  if (status === 'cancelled')
-    return (
-      <Banner
-        tone="caution"
-        message={count > 0 ? t('sessions.attendedRestore', { count }) : t('sessions.isCancelled')}
-        action={{ label: t('sessions.restore'), onPress: () => attempt(() => restoreSession(store, id)) }}
-      />
-    );
+  if (status === 'cancelled') return <RestoreOffer id={id} count={count} />;
   if (status === 'held' && count === 0)
     return (
       <Banner
@@ -33,4 +29,26 @@ export function StatusOffer({
       />
     );
   return null;
+}
+
+function RestoreOffer({ id, count }: { id: string; count: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { store } = useClub();
+  const attempt = useAttempt();
+  const closure = useClubQuery(closureOfSession, id);
+  if (closure === undefined) return null;
+  const closed =
+    closure &&
+    t(closure.reason ? 'timetable.closure.sessionFor' : 'timetable.closure.session', {
+      period: format.period(periodOf(closure)),
+      reason: closure.reason,
+    });
+  return (
+    <Banner
+      tone="caution"
+      message={count > 0 ? t('sessions.attendedRestore', { count }) : (closed ?? t('sessions.isCancelled'))}
+      action={{ label: t('sessions.restore'), onPress: () => attempt(() => restoreSession(store, id)) }}
+    />
+  );
 }

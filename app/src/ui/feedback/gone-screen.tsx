@@ -8,7 +8,7 @@ import { EmptyState } from './empty-state';
 interface Props {
   title: string;
   /** Whose "gone" words to show. */
-  subject: 'families' | 'promotions' | 'sessions' | 'settings' | 'students' | 'payments';
+  subject: 'families' | 'promotions' | 'sessions' | 'settings' | 'students' | 'timetable' | 'payments';
   icon: IconType;
   /** The list that it stood in. */
   home: Href;

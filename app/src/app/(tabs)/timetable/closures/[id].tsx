@@ -1,0 +1,1 @@
+export { EditClosureScreen as default } from '../../../../features/timetable';

@@ -1,0 +1,1 @@
+export { NewClosureScreen as default } from '../../../../features/timetable';
