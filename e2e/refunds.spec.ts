@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { createClub, signIn } from './steps/account';
 import { button, expectProblem, field, fill } from './steps/controls';
 import { printedBy } from './steps/documents';
-import { expectPayments, paymentRows, paymentTotals, startPayment } from './steps/payments';
+import { expectPayments, paymentRows, paymentTotals, recordPayment } from './steps/payments';
 import { addStudents } from './steps/students';
 import { test } from './world/fixtures';
 
@@ -16,8 +16,22 @@ test('a payment is refunded in part, gets its receipt, and is deleted with its r
   await signIn(page, mailbox, 'owner@example.com');
   await createClub(page, 'North Dojo', { currency: 'EUR' });
   await addStudents(page, [ANA]);
-  await startPayment(page, ANA);
-  await fill(page, { Amount: '150', 'Number of months': '3', Note: 'Always late' });
+  await recordPayment(page, { payer: ANA, amount: '150' });
+
+  // Until there is a plan, a payment is as plain as can be.
+  await paymentRows(page, ANA).click();
+  await expect(field(page, 'Month covered')).toBeVisible();
+  await expect(field(page, 'Category').or(field(page, 'Number of months'))).toHaveCount(0);
+  await expect(button(page, /^(Refund|Receipt PDF)$/)).toHaveCount(0);
+  await page.goto('/club/plans/new');
+  await fill(page, { 'Plan name': 'Monthly', Price: '50' });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Monthly', exact: true })).toBeVisible();
+
+  await page.goto('/payments?view=payments');
+  await paymentRows(page, ANA).click();
+  await expect(field(page, 'Category')).toBeVisible();
+  await fill(page, { 'Number of months': '3', Note: 'Always late' });
   await button(page, 'Save').click();
   await expectPayments(page);
 

@@ -1,9 +1,10 @@
+import { hasFeePlans } from '@rollbook/client/dues/accounts';
 import { listedRefundsOf } from '@rollbook/client/payments/queries';
 import { leftOf } from '@rollbook/core/payments/refunds';
 import type { Payment } from '@rollbook/core/tables/tables';
 import { useRouter } from 'expo-router';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/buttons';
@@ -19,11 +20,13 @@ interface Props {
   isEdited: boolean;
 }
 
-export function PaymentActions({ payment, isEdited }: Props): ReactElement {
+export function PaymentActions({ payment, isEdited }: Props): ReactNode {
   const { t } = useTranslation();
   const { money } = useFormat();
   const router = useRouter();
   const refunds = useClubQuery(listedRefundsOf, payment.id) ?? [];
+  const hasPlans = useClubQuery(hasFeePlans);
+  if (!hasPlans && !payment.refundOf && refunds.length === 0) return null;
   const leftMinor = leftOf(payment, refunds);
   const left =
     leftMinor > 0

@@ -1,8 +1,9 @@
+import { hasFeePlans } from '@rollbook/client/dues/accounts';
 import type { Payer } from '@rollbook/client/payments/queries';
 import { type PaymentInput, type PaymentValues, paymentInputOf } from '@rollbook/core/payments/form';
 import { PAYMENT_CATEGORIES } from '@rollbook/core/tables/payments';
 import { monthOf } from '@rollbook/core/time/days';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
@@ -14,7 +15,7 @@ import { MonthField } from '../../ui/forms/month-field';
 import { NumberField } from '../../ui/forms/number-field';
 import { SelectField } from '../../ui/forms/select-field';
 import { TextField } from '../../ui/forms/text-field';
-import { useClub } from '../club';
+import { useClub, useClubQuery } from '../club';
 import { MethodField } from './method-field';
 import { useSaveAndLeave } from './use-save-and-leave';
 
@@ -29,6 +30,13 @@ interface Props {
   onSave(input: PaymentInput): Promise<unknown>;
 }
 
+/** Stays true, so that a field does not vanish while it is being corrected. */
+function useHasBeen(isSo: boolean): boolean {
+  const [hasBeen, setHasBeen] = useState(isSo);
+  if (isSo && !hasBeen) setHasBeen(true);
+  return hasBeen;
+}
+
 export function PaymentEditor({ form, currency, payers, children, onSave, ...header }: Props): ReactElement {
   const { t } = useTranslation();
   const { numberMarks } = useFormat();
@@ -40,7 +48,10 @@ export function PaymentEditor({ form, currency, payers, children, onSave, ...hea
   );
   const categories = PAYMENT_CATEGORIES.map((value) => ({ value, label: t(`payments.categories.${value}`) }));
   const { control } = form;
-  const [category, periodMonth] = useWatch({ control, name: ['category', 'periodMonth'] });
+  const [category, periodMonth, months] = useWatch({ control, name: ['category', 'periodMonth', 'months'] });
+  const hasPlans = !!useClubQuery(hasFeePlans);
+  const showsCategory = useHasBeen(hasPlans || category !== 'fees');
+  const showsMonths = useHasBeen(hasPlans || months !== 1);
   return (
     <FormScreen {...header} back="/payments" form={form} save={save}>
       {children}
@@ -50,7 +61,9 @@ export function PaymentEditor({ form, currency, payers, children, onSave, ...hea
         <DayField control={control} name="paidOn" label={t('payments.editor.date')} />
       </FieldRow>
       <MethodField control={control} name="method" label={t('payments.editor.method')} />
-      <SelectField control={control} name="category" label={t('payments.editor.category')} options={categories} />
+      {showsCategory && (
+        <SelectField control={control} name="category" label={t('payments.editor.category')} options={categories} />
+      )}
       {category === 'fees' && (
         <>
           <MonthField
@@ -60,7 +73,9 @@ export function PaymentEditor({ form, currency, payers, children, onSave, ...hea
             optional
             near={monthOf(today)}
           />
-          {periodMonth && <NumberField control={control} name="months" label={t('payments.editor.months')} />}
+          {periodMonth && showsMonths && (
+            <NumberField control={control} name="months" label={t('payments.editor.months')} />
+          )}
         </>
       )}
       <TextField control={control} name="note" label={t('payments.editor.note')} optional multiline />
