@@ -7,6 +7,8 @@ import { addStudent } from '@rollbook/client/students/actions';
 import { dayOf } from '@rollbook/core/time/days';
 import { wallClockAt } from '@rollbook/core/time/zones';
 import { configure, userEvent } from '@testing-library/react-native';
+import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
 import { renderRouter, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { ports, signedInDevice, storageFolder } from './phone';
@@ -46,6 +48,8 @@ test(`an instructor takes the roll on ${Platform.OS} with no signal`, async () =
   await screen.findByText('3 present');
   await tap('checkbox', 'Ben');
   await screen.findByText('2 present');
+  expect(Platform.OS === 'android' ? performAndroidHapticsAsync : selectionAsync).toHaveBeenCalledTimes(4);
+  expect(useKeepAwake).toHaveBeenCalled();
   expect(screen.getByRole('checkbox', { name: 'Ada' })).toBeChecked();
   expect(screen.getByRole('checkbox', { name: 'Ben' })).not.toBeChecked();
 

@@ -1,18 +1,37 @@
+import { randomUUID } from 'node:crypto';
 import { studentGroupId } from '@rollbook/core/ids';
+import { likelyStart, unplannedClass } from '@rollbook/core/sessions/class-now';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { planSession } from '../sessions/actions';
+import { editSession, planSession } from '../sessions/actions';
+import { addStudent } from '../students/actions';
 import { testStore } from '../testing/test-store';
-import { addVisitor, joinBySession, markStudent, removeMark, undoRemoveMark, unmarkStudent } from './actions';
-import { rollOf } from './queries';
+import {
+  addVisitor,
+  joinBySession,
+  markNewStudent,
+  markStudent,
+  markStudents,
+  removeMark,
+  undoRemoveMark,
+  unmarkStudent,
+} from './actions';
+import { knownVisitors, rollOf } from './queries';
+import { rollStudents, rosterOf } from './roster';
 
-const EVENING = { title: 'Fundamentals', startsAt: '2027-03-15T18:00', endsAt: '2027-03-15T19:00' };
+const EVENING_HOURS = { startsAt: '2027-03-15T18:00', endsAt: '2027-03-15T19:00' };
+const EVENING = { title: 'Fundamentals', ...EVENING_HOURS };
 
 async function onTheMat() {
   const store = await testStore();
   const { id } = await planSession(store, EVENING);
   const ana = await store.write((db) => db.create('students', { firstName: 'Ana', joinedOn: '2027-01-01' }));
-  return { store, id, ana: ana.id, roll: (sessionId = id) => store.read((db) => rollOf(db, sessionId)) };
+  const roll = (sessionId = id) => store.read((db) => rollOf(db, sessionId));
+  async function listed(regularIds = []) {
+    const { students } = await store.read(async (db) => rosterOf(db, await db.get('sessions', id), regularIds));
+    return new Set(students.map((student) => student.id));
+  }
+  return { store, id, ana: ana.id, roll, listed };
 }
 
 test('a student marked twice and a visitor make two, and the session held', async () => {
@@ -24,7 +43,6 @@ test('a student marked twice and a visitor make two, and the session held', asyn
     session: { status: 'held' },
     count: 2,
     presentIds: [ana],
-    students: [{ id: ana }],
     visitors: [{ name: 'Sam Trial', contact: '555 0100' }],
   });
 });
@@ -46,13 +64,13 @@ test('a mark that fails leaves the session planned', async () => {
   expect(await roll()).toMatchObject({ session: { status: 'planned' }, count: 0 });
 });
 
-test('an archived student stays only on the rolls that they attended', async () => {
-  const { store, id, ana, roll } = await onTheMat();
-  const other = await planSession(store, EVENING);
+test('an archived student is not listed, and stays on the rolls that they attended', async () => {
+  const { store, id, ana, roll, listed } = await onTheMat();
   await markStudent(store, id, ana);
   await store.write((db) => db.update('students', { id: ana, status: 'archived' }));
-  expect((await roll())?.students).toHaveLength(1);
-  expect((await roll(other.id))?.students).toEqual([]);
+  const { presentIds } = await roll();
+  expect(await store.read((db) => rollStudents(db, null, presentIds))).toMatchObject([{ firstName: 'Ana' }]);
+  expect(await listed()).toEqual(new Set());
 });
 
 test('a visitor is the same person on their return, and a namesake with another number is not', async () => {
@@ -84,8 +102,8 @@ test('removing a visitor can be undone', async () => {
   expect((await roll())?.visitors).toMatchObject([{ markId: mark.id }]);
 });
 
-test('a roll lists the invited groups and anyone marked, or everyone once those groups are deleted', async () => {
-  const { store, id, ana, roll } = await onTheMat();
+test('a roll lists the invited groups and its regulars, or everyone once those groups are deleted', async () => {
+  const { store, id, ana, listed } = await onTheMat();
   const { kids, kid, adult } = await store.write(async (db) => {
     const kids = await db.create('groups', { name: 'Kids', color: '#336699' });
     const [kid, adult, archived] = await db.createAll('students', [
@@ -102,11 +120,8 @@ test('a roll lists the invited groups and anyone marked, or everyone once those 
     await db.update('sessions', { id, groupIds: [kids.id] });
     return { kids: kids.id, kid: kid.id, adult: adult.id };
   });
-  const listed = async () => new Set((await roll())?.listedIds);
   expect(await listed()).toEqual(new Set([kid]));
-  expect((await roll())?.students).toHaveLength(3);
-  await markStudent(store, id, ana);
-  expect(await listed()).toEqual(new Set([kid, ana]));
+  expect(await listed([ana])).toEqual(new Set([kid, ana]));
   await store.write((db) => db.remove('groups', [kids]));
   expect(await listed()).toEqual(new Set([kid, ana, adult]));
 });
@@ -120,4 +135,56 @@ test('joining dates move back to a session, never forward, and that can be undon
   expect(await joinDates()).toEqual(['2027-01-01', '2027-03-15']);
   await undo();
   expect(await joinDates()).toEqual(['2027-01-01', '2027-03-16']);
+});
+
+test('undoing a shortcut takes back only its own marks, and reopens the session only if none is left', async () => {
+  const { store, id, ana, roll } = await onTheMat();
+  const ben = (await addStudent(store, { firstName: 'Ben' })).id;
+  await (await markStudents(store, id, [ana, ben, randomUUID()]))();
+  expect(await roll()).toMatchObject({ session: { status: 'planned' }, count: 0 });
+  const undoAna = await markStudents(store, id, [ana]);
+  await markStudent(store, id, ben);
+  await (await markStudents(store, id, [ana, ben]))();
+  await undoAna();
+  expect(await roll()).toMatchObject({ session: { status: 'held' }, presentIds: [ben] });
+});
+
+test('a class that nobody planned exists exactly while someone is marked', async () => {
+  const { store, ana } = await onTheMat();
+  const steps = {
+    tick: (target) => markStudent(store, target, ana),
+    untick: (target) => unmarkStudent(store, target, ana),
+    everyone: (target) => markStudents(store, target, [ana]),
+    undoneEveryone: async (target) => (await markStudents(store, target, [ana]))(),
+    undoneNewcomer: async (target) => (await markNewStudent(store, target, { firstName: 'Ben', lastName: null }))(),
+  };
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.constantFrom(...Object.keys(steps))), async (names) => {
+      const target = unplannedClass(randomUUID(), 'Extra class', likelyStart('2027-03-15T18:14'));
+      for (const name of names) await steps[name](target);
+      const { session, count } = await store.read((db) => rollOf(db, target));
+      const saved = await store.read((db) => db.find('sessions', target.id));
+      expect(session).toMatchObject(EVENING_HOURS);
+      expect(saved?.status).toBe(count > 0 ? 'held' : undefined);
+    }),
+    { numRuns: 30 },
+  );
+});
+
+test("a student added at the door is marked and in the class's groups, until that is undone", async () => {
+  const { store, id, roll, listed } = await onTheMat();
+  const kids = await store.write((db) => db.create('groups', { name: 'Kids', color: '#336699' }));
+  await editSession(store, id, { groupIds: [kids.id] });
+  const undo = await markNewStudent(store, id, { firstName: 'Ben', lastName: 'Ito' });
+  expect((await roll()).presentIds).toHaveLength(1);
+  expect(await listed()).toEqual(new Set((await roll()).presentIds));
+  await undo();
+  expect(await store.read((db) => db.rows('students'))).toMatchObject([{ firstName: 'Ana' }]);
+});
+
+test('a visitor who has become a student is no longer offered', async () => {
+  const { store, id, ana } = await onTheMat();
+  const { visitorId } = await addVisitor(store, id, { name: 'Ana' });
+  await store.write((db) => db.update('visitors', { id: visitorId, studentId: ana }));
+  expect(await store.read(knownVisitors)).toEqual([]);
 });

@@ -1,7 +1,10 @@
-import type { Session, Student, Visitor } from '@rollbook/core/tables/tables';
+import type { Session, Visitor } from '@rollbook/core/tables/tables';
 import { IN_LIST, list, type Reader } from '../store/reader';
 
-export type RollStudent = Pick<Student, 'id' | 'firstName' | 'lastName' | 'joinedOn'>;
+/** A session's id, or a class that nobody planned, which exists only while someone is marked. */
+export type RollTarget = string | Session;
+
+export const idOfTarget = (target: RollTarget): string => (typeof target === 'string' ? target : target.id);
 
 export interface RollVisitor {
   markId: string;
@@ -9,52 +12,34 @@ export interface RollVisitor {
   contact: string | null;
 }
 
+/** What a tick changes, and so all that it reads again. */
 export interface Roll {
   session: Session;
-  /** Everyone active, and archived students who attended. In no order. */
-  students: RollStudent[];
-  /** The groups that the roll lists. With none, it lists everyone. */
-  groupNames: string[];
-  /** Who is listed without a search: the invited, and anyone marked. */
-  listedIds: string[];
   presentIds: string[];
   visitors: RollVisitor[];
   count: number;
 }
 
 /** Null once the session has been deleted. */
-export async function rollOf(db: Reader, sessionId: string): Promise<Roll | null> {
-  const session = await db.find('sessions', sessionId);
-  if (!session) return null;
+export async function rollOf(db: Reader, target: RollTarget): Promise<Roll | null> {
+  const session = (await db.find('sessions', idOfTarget(target))) ?? target;
+  if (typeof session === 'string') return null;
   const marks = await db.query<{ studentId: string }>(
     'SELECT studentId FROM attendance WHERE sessionId = ? AND studentId IS NOT NULL',
-    [sessionId],
+    [session.id],
   );
-  const students = await db.query<RollStudent>(
-    `SELECT id, firstName, lastName, joinedOn FROM students
-     WHERE status = 'active' OR id IN (SELECT studentId FROM attendance WHERE sessionId = ?)`,
-    [sessionId],
-  );
-  const visitors = await visitorsAt(db, sessionId);
+  const visitors = await visitorsAt(db, session.id);
   const presentIds = marks.map(({ studentId }) => studentId);
-  const groupNames = await invitedGroupNames(db, session);
-  const invited =
-    groupNames.length === 0
-      ? students
-      : await db.query<{ id: string }>(
-          `SELECT students.id FROM studentGroups JOIN students ON students.id = studentId
-           WHERE groupId ${IN_LIST} AND status = 'active'`,
-          [list(session.groupIds)],
-        );
-  const listedIds = [...new Set([...invited.map(({ id }) => id), ...presentIds])];
-  return { session, students, groupNames, listedIds, presentIds, visitors, count: marks.length + visitors.length };
+  return { session, presentIds, visitors, count: marks.length + visitors.length };
 }
 
 /** A session may still name a group that has been deleted, which invites nobody. */
-export const invitedGroupNames = async (db: Reader, { groupIds }: Session): Promise<string[]> =>
+export const invitedGroupNames = async (db: Reader, { groupIds }: Pick<Session, 'groupIds'>): Promise<string[]> =>
   (await db.rows('groups', `WHERE id ${IN_LIST} ORDER BY name`, [list(groupIds)])).map(({ name }) => name);
 
-export const knownVisitors = (db: Reader): Promise<Visitor[]> => db.rows('visitors', 'ORDER BY id');
+/** Those who have become students are found as students. */
+export const knownVisitors = (db: Reader): Promise<Visitor[]> =>
+  db.rows('visitors', 'WHERE studentId IS NULL ORDER BY id');
 
 /** In the order that they were added. */
 export const visitorsAt = (db: Reader, sessionId: string): Promise<RollVisitor[]> =>

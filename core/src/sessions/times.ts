@@ -4,7 +4,7 @@ import { addMinutes, at, type Day, dayOf, isWallClock, minutesBetween, timeOf, t
 export type Span = Pick<Session, 'startsAt' | 'endsAt'>;
 
 const USUAL_START = '18:00';
-const USUAL_MINUTES = 60;
+export const USUAL_MINUTES = 60;
 
 /** The likeliest times for a new session: those of an earlier one, or else an evening hour. */
 export function likelySpan(day: Day, earlier?: Span): Span {

@@ -3,7 +3,7 @@ import { RuleError } from '../problems';
 import { startingBelt } from '../promotions/details';
 import { id, listOf, optional } from '../tables/fields';
 import { students } from '../tables/people';
-import { type Day, yearOf } from '../time/days';
+import { addDays, type Day, yearOf } from '../time/days';
 import { foldText, fullName, type Named } from './names';
 
 /** What an instructor enters about a student. `belts` has one entry for each programme. */
@@ -23,6 +23,9 @@ export function checkBirthDate(birthDate: Day | null | undefined, today: Day): v
 /** In whole years. Someone born on 29 February turns on 1 March in other years. */
 export const ageOn = (day: Day, birthDate: Day): number =>
   yearOf(day) - yearOf(birthDate) - (day.slice(5) < birthDate.slice(5) ? 1 : 0);
+
+export const isBirthday = (day: Day, birthDate: Day): boolean =>
+  ageOn(day, birthDate) > ageOn(addDays(day, -1), birthDate);
 
 type Person = Named & { birthDate: Day | null };
 

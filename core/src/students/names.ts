@@ -5,6 +5,10 @@ export interface Named {
 
 export const fullName = ({ firstName, lastName }: Named): string => (lastName ? `${firstName} ${lastName}` : firstName);
 
+/** A name typed into a search box, which adds no capitals. One that has any is left as it is. */
+export const capitalised = (name: string): string =>
+  name === name.toLowerCase() ? name.replace(/(^|[\s-])\p{Ll}/gu, (start) => start.toUpperCase()) : name;
+
 // Letters that Unicode does not split into a plain letter and an accent.
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',

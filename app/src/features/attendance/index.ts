@@ -1,1 +1,2 @@
 export { RollScreen } from './roll-screen';
+export { useClassNow } from './use-roll-target';

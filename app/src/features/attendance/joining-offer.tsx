@@ -1,6 +1,7 @@
 import { joinBySession } from '@rollbook/client/attendance/actions';
-import type { Roll } from '@rollbook/client/attendance/queries';
+import type { RollStudent } from '@rollbook/client/attendance/roster';
 import { fullName } from '@rollbook/core/students/names';
+import type { Session } from '@rollbook/core/tables/tables';
 import { dayOf } from '@rollbook/core/time/days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,14 +11,14 @@ import { useUndoable } from '../../ui/feedback/use-undoable';
 import { useClub } from '../club';
 import type { Ticks } from './use-ticks';
 
-/** One offer for all who are marked before their joining date, so that filling in an old roll is never interrupted. */
-export function JoiningOffer({
-  roll: { session, students },
-  ticked,
-}: {
-  roll: Roll;
+interface Props {
+  session: Session;
+  students: readonly RollStudent[];
   ticked: Ticks['ticked'];
-}): ReactElement | null {
+}
+
+/** One offer for all who are marked before their joining date, so that filling in an old roll is never interrupted. */
+export function JoiningOffer({ session, students, ticked }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { store } = useClub();

@@ -1,5 +1,3 @@
-import { knownVisitors } from '@rollbook/client/attendance/queries';
-import { searchByName } from '@rollbook/core/students/names';
 import type { Visitor } from '@rollbook/core/tables/tables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +5,8 @@ import { useFormat } from '../../i18n/use-format';
 import { Chip } from '../../ui/chips';
 import { Column, Row } from '../../ui/layout/stack';
 import { Text } from '../../ui/text';
-import { useClubQuery } from '../club';
+import { useReturningVisitors } from './use-returning-visitors';
 
-const MOST_OFFERED = 3;
-
-/** Earlier visitors whose name fits what is typed, so that a spelling does not make two people of one. */
 export function ReturningVisitors({
   typed,
   onChoose,
@@ -21,8 +16,7 @@ export function ReturningVisitors({
 }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const known = useClubQuery(knownVisitors) ?? [];
-  const offered = typed.trim() ? searchByName(known, typed, ({ name }) => name).slice(0, MOST_OFFERED) : [];
+  const offered = useReturningVisitors(typed);
   if (offered.length === 0) return null;
   return (
     <Column gap="xs">

@@ -1,4 +1,6 @@
 import type { Roll } from '@rollbook/client/attendance/queries';
+import type { RollStudent } from '@rollbook/client/attendance/roster';
+import type { Href } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,17 +18,19 @@ import type { Ticks } from './use-ticks';
 
 interface Props {
   roll: Roll;
+  students: readonly RollStudent[];
+  back: Href;
   ticked: Ticks['ticked'];
   failures: Ticks['failures'];
   onAddVisitor(): void;
 }
 
 /** Notices stand under the list, where their coming and going moves no row. The count is of saved marks only. */
-export function RollFooter({ roll, ticked, failures, onAddVisitor }: Props): ReactElement {
+export function RollFooter({ roll, students, back, ticked, failures, onAddVisitor }: Props): ReactElement {
   const { t } = useTranslation();
   const { session, visitors } = roll;
   const problemText = useProblemText();
-  const goBack = useGoBack(`/sessions/${session.id}`);
+  const goBack = useGoBack(back);
   const failure = failures.at(-1);
   // Counted from the ticks, which show before the roll has been read again.
   const count = ticked.size + visitors.length;
@@ -39,7 +43,7 @@ export function RollFooter({ roll, ticked, failures, onAddVisitor }: Props): Rea
         />
       )}
       <StatusOffer session={session} count={count} />
-      <JoiningOffer roll={roll} ticked={ticked} />
+      <JoiningOffer session={session} students={students} ticked={ticked} />
       <Row wrap>
         <View role="status" style={styles.count}>
           <Text variant="figure">{t('sessions.present', { count })}</Text>

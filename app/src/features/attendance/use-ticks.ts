@@ -1,6 +1,7 @@
 import { markStudent, unmarkStudent } from '@rollbook/client/attendance/actions';
-import type { Roll } from '@rollbook/client/attendance/queries';
+import type { Roll, RollTarget } from '@rollbook/client/attendance/queries';
 import { useCallback, useMemo, useState } from 'react';
+import { tapFeedback } from '../../platform/haptics';
 import { useClub } from '../club';
 
 export interface Tap {
@@ -22,7 +23,7 @@ export interface Ticks {
 const others = <T extends Tap>(taps: readonly T[], { studentId }: Tap): T[] =>
   taps.filter((tap) => tap.studentId !== studentId);
 
-export function useTicks({ session, presentIds }: Roll): Ticks {
+export function useTicks({ presentIds }: Roll, target: RollTarget): Ticks {
   const { store } = useClub();
   const [saving, setSaving] = useState<readonly Tap[]>([]);
   const [saved, setSaved] = useState<readonly Tap[]>([]);
@@ -34,17 +35,18 @@ export function useTicks({ session, presentIds }: Roll): Ticks {
 
   const tick = useCallback(
     async (tap: Tap) => {
+      tapFeedback();
       setSaving((all) => [...others(all, tap), tap]);
       setFailures((all) => others(all, tap));
       try {
-        await (tap.present ? markStudent : unmarkStudent)(store, session.id, tap.studentId);
+        await (tap.present ? markStudent : unmarkStudent)(store, target, tap.studentId);
         setSaved((all) => [...others(all, tap), tap]);
       } catch (error) {
         setFailures((all) => [...others(all, tap), { ...tap, error }]);
       }
       setSaving((all) => all.filter((each) => each !== tap));
     },
-    [store, session.id],
+    [store, target],
   );
 
   const ticked = useMemo(() => {

@@ -1,4 +1,5 @@
 import { addVisitor } from '@rollbook/client/attendance/actions';
+import type { RollTarget } from '@rollbook/client/attendance/queries';
 import { visitors } from '@rollbook/core/tables/people';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -16,19 +17,19 @@ import { ReturningVisitors } from './returning-visitors';
 const visitorForm = object(visitors.fields);
 
 interface Props {
-  sessionId: string;
+  target: RollTarget;
   likelyName: string;
   onAdded(markId: string): void;
   onClose(): void;
 }
 
-export function VisitorDialog({ sessionId, likelyName, onAdded, onClose }: Props): ReactElement {
+export function VisitorDialog({ target, likelyName, onAdded, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { store } = useClub();
   const form = useSchemaForm(visitorForm, { name: likelyName, contact: null });
   const typed = useWatch({ control: form.control, name: 'name' });
   const save = useSave(form, async (visitor) => {
-    onAdded((await addVisitor(store, sessionId, visitor)).id);
+    onAdded((await addVisitor(store, target, visitor)).id);
   });
   const actions = (
     <>

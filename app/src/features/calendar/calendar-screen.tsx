@@ -18,6 +18,7 @@ import { Section } from '../../ui/layout/section';
 import { Column } from '../../ui/layout/stack';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { space } from '../../ui/theme/tokens';
+import { useClassNow } from '../attendance';
 import { useClub, useClubQuery } from '../club';
 import { SyncBadge } from '../sync';
 import { ClosureRow } from '../timetable';
@@ -41,6 +42,7 @@ export function CalendarScreen(): ReactElement {
   const [todayHeight, setTodayHeight] = useState(0);
   const chosenDay = choice ?? today;
   const period = periodShown(view, chosenDay, club.weekStart);
+  const classNow = useClassNow();
   const isStarted = useClubQuery(hasSessions);
   const hasTimetable = useClubQuery(hasSeries);
   const closures = useClubQuery(closuresIn, period) ?? [];
@@ -77,7 +79,13 @@ export function CalendarScreen(): ReactElement {
       }
     >
       {isStarted === false && (
-        <EmptyState icon={CalendarPlus} title={t('calendar.empty')} message={t('calendar.emptyHint')} action={plan} />
+        <EmptyState
+          icon={CalendarPlus}
+          title={t('calendar.empty')}
+          message={t('calendar.emptyHint')}
+          action={plan}
+          otherAction={classNow}
+        />
       )}
       {isStarted && (
         <ScrollView ref={scroller} contentContainerStyle={styles.content}>

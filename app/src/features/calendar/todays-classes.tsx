@@ -1,62 +1,71 @@
 import { type SessionSummary, sessionsIn } from '@rollbook/client/sessions/queries';
+import { currentClass } from '@rollbook/core/sessions/current-class';
 import { useRouter } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
+import { Button } from '../../ui/buttons';
 import { Icon } from '../../ui/icon';
 import { Section } from '../../ui/layout/section';
+import { ListRow } from '../../ui/lists/list-row';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
 import { Touchable } from '../../ui/touchable';
-import { useClub, useClubQuery } from '../club';
+import { useClassNow } from '../attendance';
+import { useClub, useClubQuery, useWallClock } from '../club';
 import { SessionRow } from './session-row';
 import { useSessionWords } from './use-session-words';
 
-/** Each is one tap from its roll. On a day without classes this takes no room. */
+/** Each is one tap from its roll. The current class comes first, so that a full day never hides it below the edge. */
 export function TodaysClasses(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { today } = useClub();
+  const { club, today } = useClub();
+  const now = useWallClock(club.timeZone);
+  const classNow = useClassNow();
   const classes = useClubQuery(sessionsIn, { from: today, to: today });
-  if (!classes?.length) return null;
+  if (!classes) return null;
+  const current = currentClass(classes, now);
   return (
     <Section
-      title={t('calendar.today')}
-      action={
-        <Text variant="small" tone="muted">
-          {format.day(today, 'weekday')}
-        </Text>
-      }
+      title={t('attendance.today', { day: format.day(today, 'short') })}
+      action={<Button kind="quiet" {...classNow} />}
     >
       <View style={styles.classes}>
-        {classes.map((session) => (
-          <TodaysClass key={session.id} session={session} />
-        ))}
+        {current && <TodaysClass key={current.id} session={current} turn={current.startsAt <= now ? 'now' : 'next'} />}
+        {classes.map((session) => session !== current && <TodaysClass key={session.id} session={session} />)}
       </View>
+      {classes.length === 0 && <ListRow tone="muted" title={t('attendance.noClassesToday')} />}
     </Section>
   );
 }
 
-function TodaysClass({ session }: { session: SessionSummary }): ReactElement {
+function TodaysClass({ session, turn }: { session: SessionSummary; turn?: 'now' | 'next' }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const router = useRouter();
   const { spoken } = useSessionWords(session);
   const colors = useColors();
+  const tone = turn ? 'onAccent' : 'accent';
+  const when = turn && t(`attendance.current.${turn}`);
   return (
     <View style={[styles.class, { borderColor: colors.rule }]}>
       <SessionRow session={session} label={t('calendar.todaysSession', { session: spoken })} />
       {session.status !== 'cancelled' && (
         <Touchable
-          aria-label={t('calendar.rollOf', { session: spoken })}
+          aria-label={t('calendar.rollOf', { session: when ? format.list([when, spoken]) : spoken })}
           onPress={() => router.push(`/sessions/${session.id}/roll`)}
-          style={[styles.roll, { borderColor: colors.rule, backgroundColor: colors.soft.accent }]}
+          style={[
+            styles.roll,
+            { borderColor: colors.rule, backgroundColor: turn ? colors.accent : colors.soft.accent },
+          ]}
         >
-          <Icon icon={ListChecks} tone="accent" />
-          <Text variant="label" tone="accent">
-            {t('calendar.roll')}
+          <Icon icon={ListChecks} tone={tone} />
+          <Text variant="label" tone={tone}>
+            {when ?? t('calendar.roll')}
           </Text>
         </Touchable>
       )}

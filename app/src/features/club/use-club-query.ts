@@ -1,3 +1,4 @@
+import type { TableName } from '@rollbook/core/tables/tables';
 import { useIsFocused } from 'expo-router';
 import { useClub } from './club-context';
 import { type Query, useStoreQuery } from './use-store-query';
@@ -20,6 +21,15 @@ export function usePausableQuery<Args extends unknown[], Result>(
   ...args: Args
 ): Result | undefined {
   return useStoreQuery(useClub().store, useIsFocused() && !isPaused ? 'rows' : 'nothing', query, args);
+}
+
+/** As `useClubQuery`, but read again only when one of `tables`, a module's own constant, changes. */
+export function useTablesQuery<Args extends unknown[], Result>(
+  tables: readonly TableName[],
+  query: Query<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useStoreQuery(useClub().store, useIsFocused() ? tables : 'nothing', query, args);
 }
 
 /** A query's result as the screen opened, for what is too costly to read again after every commit. */

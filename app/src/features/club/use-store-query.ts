@@ -1,5 +1,6 @@
 import type { ClubStore } from '@rollbook/client/store/club-store';
 import type { Reader } from '@rollbook/client/store/reader';
+import type { TableName } from '@rollbook/core/tables/tables';
 import isEqual from 'fast-deep-equal/es6';
 import { useEffect, useEffectEvent, useState } from 'react';
 
@@ -11,7 +12,7 @@ export type Query<Args extends unknown[], Result> = (db: Reader, ...args: Args) 
  */
 export function useStoreQuery<Args extends unknown[], Result>(
   store: ClubStore,
-  watched: 'nothing' | 'rows' | 'everything',
+  watched: 'nothing' | 'rows' | 'everything' | readonly TableName[],
   query: Query<Args, Result>,
   args: Args,
 ): Result | undefined {
@@ -46,7 +47,8 @@ export function useStoreQuery<Args extends unknown[], Result>(
 
     void refresh();
     const unsubscribe = store.subscribe(({ tables }) => {
-      if (watched === 'everything' || tables.size > 0) void refresh();
+      const hasChanged = typeof watched === 'string' ? tables.size > 0 : watched.some((table) => tables.has(table));
+      if (watched === 'everything' || hasChanged) void refresh();
     });
     return () => {
       current = false;

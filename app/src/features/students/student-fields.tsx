@@ -84,6 +84,13 @@ export function StudentFields({ form, id }: Props): ReactElement {
       )}
       {!id && <PlanField control={control} name="planId" />}
       <StartingBeltFields form={form} studentId={id} />
+      <TextField
+        control={control}
+        name="alert"
+        label={t('attendance.alert.label')}
+        hint={t('attendance.alert.hint')}
+        optional
+      />
       <TextField control={control} name="notes" label={t('students.fields.notes')} optional multiline />
     </>
   );

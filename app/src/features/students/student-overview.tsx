@@ -9,6 +9,7 @@ import Cake from 'lucide-react-native/icons/cake';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Eraser from 'lucide-react-native/icons/eraser';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Phone from 'lucide-react-native/icons/phone';
@@ -31,7 +32,7 @@ export function StudentOverview({ record }: { record: RankRecord }): ReactElemen
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useClub();
-  const { id, status, birthDate, contact, joinedOn, notes } = record.student;
+  const { id, status, birthDate, contact, joinedOn, alert, notes } = record.student;
   const toggleArchive = useArchive(record.student);
   const erased = useClubQuery(isErased, id);
   const visits = useClubQuery(visitsOf, id, 1);
@@ -43,6 +44,11 @@ export function StudentOverview({ record }: { record: RankRecord }): ReactElemen
       {erased && <Banner icon={Eraser} message={t('identity.erase.notice')} />}
       {status === 'archived' && erased === false && (
         <Banner icon={Archive} message={t('students.archive.notice')} action={toggleArchive} />
+      )}
+      {alert && (
+        <Section>
+          <Fact icon={HeartPulse} label={t('attendance.alert.label')} value={alert} />
+        </Section>
       )}
       <RankCards record={record} />
       {visits && (

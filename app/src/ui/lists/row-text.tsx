@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../text';
 import type { Tone } from '../theme/tokens';
@@ -9,7 +9,7 @@ export interface RowTextProps {
   tone?: Tone;
 }
 
-export function RowText({ title, subtitle, tone }: RowTextProps): ReactElement {
+export function RowText({ title, subtitle, tone, children }: PropsWithChildren<RowTextProps>): ReactElement {
   return (
     <View style={{ flex: 1 }}>
       <Text tone={tone} numberOfLines={2} style={{ fontWeight: '500' }}>
@@ -20,6 +20,7 @@ export function RowText({ title, subtitle, tone }: RowTextProps): ReactElement {
           {subtitle}
         </Text>
       ) : null}
+      {children}
     </View>
   );
 }
