@@ -27,6 +27,12 @@ export class User {
     return (await this.pick(table, where)).id;
   }
 
+  /** Two or three different rows, where there are as many. */
+  async pickIds(table: TableName): Promise<string[]> {
+    const rows = await this.store.read((db) => db.rows(table, 'ORDER BY id'));
+    return this.random.some(rows, this.random.integer(2, 3)).map(({ id }) => id);
+  }
+
   /** Practically unique, so that the model can tell whose value it is. */
   text(): string {
     return `t${this.random.id().slice(0, 6)}`;

@@ -1,3 +1,5 @@
+import { promoteCandidates } from '@rollbook/client/grading/actions';
+import { gradingList } from '@rollbook/client/grading/list';
 import { correctPromotion, promote, removePromotion } from '@rollbook/client/promotions/actions';
 import { editStudent } from '@rollbook/client/students/actions';
 import type { Actions } from './action';
@@ -8,6 +10,15 @@ export const promotions: Actions = {
     async (user) => {
       const promotion = { studentId: await user.pickId('students'), toRankId: await user.pickId('ranks') };
       await user.keepUndo(promote(user.store, [{ ...promotion, date: user.day(-2, 0) }]));
+    },
+  ],
+  promoteMany: [
+    1,
+    async (user) => {
+      const { candidates } = await user.store.read((db) => gradingList(db));
+      const studentIds = await user.pickIds('students');
+      const ticked = studentIds.flatMap((id) => candidates.find(({ studentId }) => studentId === id) ?? []);
+      await user.keepUndo(promoteCandidates(user.store, ticked, user.day(0, 0)));
     },
   ],
   correctPromotion: [

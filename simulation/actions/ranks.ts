@@ -20,6 +20,10 @@ const aProgrammeId = (user: User): Promise<string> =>
 export const ranks: Actions = {
   addRank: [1, (user) => addRank(user.store, aRank(user))],
   renameRank: [1, async (user) => editRank(user.store, await user.pick('ranks'), { name: user.text() })],
+  setRequirements: [
+    1,
+    async (user) => editRank(user.store, await user.pick('ranks'), { stripeClasses: user.random.integer(1, 99) }),
+  ],
   moveRank: [1, async (user) => moveRank(user.store, await user.pickId('ranks'), user.random.pick([-1, 1] as const))],
   removeRank: [2, async (user) => user.keepUndo(removeRank(user.store, await user.pickId('ranks')))],
   reinstateRank: [1, async (user) => user.keepUndo(reinstateRank(user.store, await user.pickId('ranks', 'retired')))],

@@ -1,7 +1,9 @@
 import { deleteFollowing, planSeries, repeatSession } from '@rollbook/client/series/actions';
 import { editFollowing } from '@rollbook/client/series/edit-following';
+import { reachFrom } from '@rollbook/client/timetable/queries';
 import type { Repeat } from '@rollbook/core/series/recurrence';
 import type { Actions, User } from './action';
+import { closures } from './closures';
 import { aChangeTo, aSession } from './sessions';
 
 const IS_OCCURRENCE = 'lineageId IS NOT NULL';
@@ -14,6 +16,7 @@ const aRepeat = (user: User): Repeat =>
   ]);
 
 export const series: Actions = {
+  ...closures,
   planSeries: [1, (user) => planSeries(user.store, aSession(user), aRepeat(user))],
   repeatSession: [
     1,
@@ -26,6 +29,16 @@ export const series: Actions = {
       const session = await user.pick('sessions', IS_OCCURRENCE);
       const repeat = user.random.chance(0.2) ? aRepeat(user) : undefined;
       await editFollowing(user.store, session.id, aChangeTo(user, session), repeat);
+    },
+  ],
+  changeTimetableFrom: [
+    2,
+    async (user) => {
+      const { lineageId } = await user.pick('series');
+      const reach = await user.store.read((db) => reachFrom(db, lineageId, user.day(0, 9)));
+      if (!reach) return;
+      const session = await user.pick('sessions', `id = '${reach.sessionId}'`);
+      await editFollowing(user.store, session.id, aChangeTo(user, session));
     },
   ],
   moveEndOfSeries: [

@@ -13,6 +13,7 @@ import {
 import type { Session } from '@rollbook/core/tables/tables';
 import { addMinutes } from '@rollbook/core/time/days';
 import type { Actions, User } from './action';
+import { closures } from './closures';
 
 export function aSession(user: User): NewSession {
   const day = user.day(-3, 6);
@@ -23,12 +24,14 @@ export const aChangeTo = (user: User, { startsAt, endsAt }: Session): SessionCha
   user.random.pick<SessionChanges>([
     { title: user.text() },
     { location: user.text() },
+    { taughtBy: user.text() },
     { startsAt: addMinutes(startsAt, 90) },
     { endsAt: addMinutes(endsAt, -60) },
     { startsAt: addMinutes(startsAt, 24 * 60), endsAt: addMinutes(endsAt, 24 * 60) },
   ]);
 
 export const sessions: Actions = {
+  ...closures,
   planSession: [1, (user) => planSession(user.store, aSession(user))],
   editSession: [
     4,

@@ -29,7 +29,7 @@ export const students: Actions = {
   editStudent: [
     5,
     async (user) => {
-      const field = user.random.pick(['firstName', 'contact', 'notes']);
+      const field = user.random.pick(['firstName', 'contact', 'alert', 'notes']);
       await editStudent(user.store, await user.pick('students'), { [field]: user.text() });
     },
   ],

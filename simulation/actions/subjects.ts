@@ -11,6 +11,7 @@ import { ranks } from './ranks';
 import { series } from './series';
 import { sessions } from './sessions';
 import { students } from './students';
+import { visitors } from './visitors';
 
 /** Everything that a user can do to a club's rows, Undo and Fix aside. A new feature adds its file here. */
 export const SUBJECTS: Actions[] = [
@@ -26,4 +27,5 @@ export const SUBJECTS: Actions[] = [
   series,
   sessions,
   students,
+  visitors,
 ];

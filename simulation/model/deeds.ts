@@ -1,5 +1,5 @@
 import { type AnyRow, type TableName, tableOf } from '@rollbook/core/tables/tables';
-import type { Sight } from './view';
+import { keyOf, type Sight } from './view';
 
 /** What an action did to one row, as its user saw it. */
 export interface Change {
@@ -51,6 +51,12 @@ export function changesBetween(before: Sight, after: Sight): Change[] {
   for (const [key, { table, row }] of before.view) {
     if (after.view.has(key) || (before.untouched.has(key) && !after.deletedSessions.has(key))) continue;
     changes.push({ kind: 'delete', key, table, row, values: new Map(), followsSeries: false });
+  }
+  // An Undo may find that the series no longer gives the occurrence. It is back as soon as any series gives it again.
+  for (const key of before.deletedSessions) {
+    if (after.deletedSessions.has(key) || after.view.has(key)) continue;
+    const row = { id: key.slice(keyOf('sessions', '').length) };
+    changes.push({ kind: 'add', key, table: 'sessions', row, values: new Map(), followsSeries: true });
   }
   return changes;
 }

@@ -1,7 +1,7 @@
 import type { Ledger } from '@rollbook/core/dues/ledger';
 import { mergeId } from '@rollbook/core/ids';
 import { subjectFieldOf } from '@rollbook/core/students/erasure';
-import { linksFrom, TABLES } from '@rollbook/core/tables/tables';
+import { type Closure, linksFrom, TABLES } from '@rollbook/core/tables/tables';
 import { type Deed, describeChange, valuesOf } from './deeds';
 import type { Model } from './knowledge';
 import { keyOf, type Shown, type View } from './view';
@@ -14,6 +14,8 @@ export class Broken extends Error {
     super(`${promise}: ${details}`);
   }
 }
+
+const STATUS = 'status+closureId';
 
 const describe = (deed: Deed): string => `${deed.by}'s ${describeChange(deed)}`;
 
@@ -43,12 +45,16 @@ export function checkSameDues(name: string, ledgers: Map<string, Ledger>, server
 
 /** Holds the club, as every device ends with it, against what the users did. */
 export class Verdict {
+  private readonly closures: Closure[];
+
   constructor(
     private readonly model: Model,
     private readonly view: View,
     private readonly overruled: ReadonlySet<string>,
     private readonly setAside: ReadonlySet<string>,
-  ) {}
+  ) {
+    this.closures = [...view.values()].flatMap(({ table, row }) => (table === 'closures' ? (row as Closure) : []));
+  }
 
   check(): void {
     // A deed that only a removed instructor's device knew of may count, and need not.
@@ -60,6 +66,8 @@ export class Verdict {
       this.checkParents(key, shown);
       this.checkValues(key, shown);
       this.checkFollowsMerge(key, shown);
+      this.checkFollowsVisitor(key, shown);
+      if (shown.table === 'sessions') this.checkClosures(key, shown);
     }
   }
 
@@ -133,6 +141,20 @@ export class Verdict {
       throw new Broken('Entries follow a merge', key);
   }
 
+  private checkFollowsVisitor(key: string, { row }: Shown): void {
+    if (row.visitorId && this.view.get(keyOf('visitors', row.visitorId))?.row.studentId)
+      throw new Broken('Entries follow a visitor who joins', key);
+  }
+
+  private checkClosures(key: string, { row }: Shown): void {
+    const day = (row.startsAt as string).slice(0, 10);
+    const isClosed = this.closures.some(({ startDate, endDate }) => startDate <= day && day <= endDate);
+    if (isClosed && row.lineageId && row.status === 'planned' && !row.closureId)
+      throw new Broken('Closures hold', `${key} is planned on a closed day`);
+    if (!isClosed && row.status === 'cancelled' && row.closureId)
+      throw new Broken('Closures hold', `${key} is cancelled by a closure on an open day`);
+  }
+
   /** A value stands until someone writes another. Of those who did not know of each other, any may have been last. */
   private checkValues(key: string, { table, row }: Shown): void {
     const deeds = this.deedsOn(key);
@@ -155,7 +177,7 @@ export class Verdict {
       if (binding.length === 0 || this.overruled.has(key)) continue;
       const latest = writes.filter((write) => !binding.some((later) => later.knew.has(write)));
       const allowed = latest.map(({ values }) => values.get(name));
-      if (table === 'sessions' && name === 'status') this.checkStatus(key, value, allowed, binding);
+      if (table === 'sessions' && name === STATUS) this.checkStatus(key, value, allowed, binding);
       else if (!allowed.includes(value)) {
         throw new Broken('No field is lost', `${key} ends with ${name}=${value}, not ${allowed.join(' or ')}`);
       }
@@ -163,13 +185,14 @@ export class Verdict {
   }
 
   private checkStatus(key: string, status: string, allowed: (string | undefined)[], writes: Deed[]): void {
-    const wasCancelled = writes.some(({ values }) => values.get('status') === '"cancelled"');
+    const is = (wanted: string) => (value: string | undefined) => !!value?.startsWith(`"${wanted}"`);
+    const wasCancelled = writes.some(({ values }) => is('cancelled')(values.get(STATUS)));
     const wasRestored = this.deedsOn(key).some(
-      ({ before, values }) => before?.status === 'cancelled' && values.has('status'),
+      ({ before, values }) => before?.status === 'cancelled' && values.has(STATUS),
     );
-    const isHeldByMarks = status === '"held"' && allowed.includes('"planned"') && this.marksAt(key).length > 0;
+    const isHeldByMarks = is('held')(status) && allowed.some(is('planned')) && this.marksAt(key).length > 0;
     if (!allowed.includes(status) && !isHeldByMarks) throw new Broken('No field is lost', `${key} ends ${status}`);
-    if (wasCancelled && !wasRestored && this.model.restores === 0 && status !== '"cancelled"') {
+    if (wasCancelled && !wasRestored && this.model.restores === 0 && !is('cancelled')(status)) {
       throw new Broken('A roll undoes no cancellation', `${key} ends ${status}`);
     }
   }

@@ -25,8 +25,10 @@ export async function forgetVisitorsOf(db: Editor, studentIds: readonly string[]
 
 /** The deleted marks that still hold a name although their visitor has joined, or has got a row. Gives each one's visitor. */
 export async function findSignedGraves(db: Reader): Promise<Map<string, string>> {
+  // A mark that the server still has keeps its name until the deletion is sent, since an Undo could not change it there.
   const graves = await db.query<{ row: string }>(
-    `SELECT row FROM graves WHERE tableName = 'attendance' AND row IS NOT NULL AND row ->> 'visitorName' IS NOT NULL`,
+    `SELECT row FROM graves WHERE tableName = 'attendance' AND row IS NOT NULL AND row ->> 'visitorName' IS NOT NULL
+       AND id NOT IN (SELECT id FROM pending WHERE tableName = 'attendance' AND base IS NOT NULL)`,
   );
   if (graves.length === 0) return new Map();
   const marks = graves.map(({ row }): Signed => JSON.parse(row)).map((mark) => ({ mark, of: visitorIdOf(db, mark) }));
@@ -44,7 +46,6 @@ export async function unsignGraves(db: Editor): Promise<void> {
     row && { ...row, visitorId: signed.get(row.id), visitorName: null, visitorContact: null };
   await db.change('attendance', await db.entries('attendance', [...signed.keys()]), (entry) => ({
     ...entry,
-    pending: entry.pending && { ...entry.pending, base: unsigned(entry.pending.base) },
     grave: entry.grave && { ...entry.grave, row: unsigned(entry.grave.row) },
   }));
 }

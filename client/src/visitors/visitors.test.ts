@@ -58,6 +58,12 @@ describe.each(DATABASES)('on %s', (database) => {
     }
   });
 
+  test('an Undo before any sync leaves the marks as the server has them', async () => {
+    const before = await a.all('attendance');
+    await (await makeStudent(a.store, visitorId))();
+    for (const device of await club.everywhere()) expect(await device.all('attendance')).toEqual(before);
+  });
+
   test('two devices make one student, who keeps what either has entered', async () => {
     await makeStudent(a.store, visitorId);
     await a.update('students', { id: studentId, birthDate: '2001-02-03' });
