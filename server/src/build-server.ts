@@ -9,6 +9,7 @@ import { androidOrigins, type PhoneApps } from './auth/phone-apps';
 import { authRoutes } from './auth/routes';
 import { loadSigningKey } from './auth/signing-key';
 import { clubRoutes } from './clubs/routes';
+import { feedRoutes } from './feed/routes';
 import { acceptOnlyJson } from './http/bodies';
 import { answerErrors, EARLY_ERROR_HANDLERS } from './http/errors';
 import { securityHeaders } from './http/security-headers';
@@ -47,7 +48,7 @@ export async function buildServer({
   phoneApps,
 }: ServerParts): Promise<FastifyInstance> {
   const context = { db, now, guards, key: await loadSigningKey(db) };
-  // Fastify's request log stays off: invite codes travel in paths.
+  // Fastify's request log stays off: invite codes and feed tokens travel in paths.
   const app = Fastify({
     ...EARLY_ERROR_HANDLERS,
     trustProxy: guards.trustProxy,
@@ -71,6 +72,7 @@ export async function buildServer({
   wellKnownRoutes(app, phoneApps);
   accountRoutes(app, context);
   clubRoutes(app, context, publicUrl);
+  feedRoutes(app, context, publicUrl);
   syncRoutes(app, { db, now });
   await webApp(app, webDir);
   await waitRoute(app, db);

@@ -129,6 +129,11 @@ export interface ClubListing {
   role: Role;
 }
 
+/** Where a club's calendar is published. */
+export interface Feed {
+  url: string;
+}
+
 export interface Invite {
   code: string;
   link: string;

@@ -14,6 +14,7 @@ const DROPPED_WITH_CLUB = [
   'deletions',
   'clubWrites',
   'invites',
+  'feeds',
 ];
 
 /** Its owner may repeat it, which changes nothing: the first answer may have been lost. */

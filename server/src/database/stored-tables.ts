@@ -2,7 +2,14 @@ import { TABLE_NAMES } from '@rollbook/core/tables/tables';
 import type { Knex } from 'knex';
 
 /** The tables whose rows each belong to one club. */
-export const CLUB_TABLES: readonly string[] = ['clubLogs', 'clubWrites', 'deletions', 'invites', ...TABLE_NAMES];
+export const CLUB_TABLES: readonly string[] = [
+  'clubLogs',
+  'clubWrites',
+  'deletions',
+  'invites',
+  'feeds',
+  ...TABLE_NAMES,
+];
 
 /** Named rather than discovered, since a Postgres database may also hold another program's tables. */
 export const STORED_TABLES: readonly string[] = [

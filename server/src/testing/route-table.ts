@@ -74,6 +74,10 @@ export const ROUTE_TABLE: Record<string, [Answers, ((scene: Scene) => RouteCall)
     ownerOnly(204),
     ({ clubId, invite }) => ({ address: { clubId, inviteId: invite.id } }),
   ],
+  'GET /clubs/:clubId/feed': [ownerOnly(200), inClub],
+  'POST /clubs/:clubId/feed': [ownerOnly(200), inClub],
+  'DELETE /clubs/:clubId/feed': [ownerOnly(204), inClub],
+  'GET /feeds/:file': [anyone('not_found'), () => ({ address: { file: `${'a'.repeat(32)}.ics` } })],
   'POST /invites': [ownerOnly(200), ({ clubId }) => ({ body: { clubId } })],
   'POST /invites/:code/accept': [
     ['unauthorized', 200, 'not_found', 'not_found', 'not_found'],

@@ -42,6 +42,10 @@ export async function createAccountTables(db: Knex): Promise<void> {
     table.integer('count').notNullable();
     table.bigInteger('expiresAt').notNullable().index();
   });
+  await db.schema.createTable('feeds', (table) => {
+    table.text('clubId').primary();
+    table.text('token').notNullable().unique();
+  });
   await db.schema.createTable('invites', (table) => {
     table.text('codeHash').primary();
     table.text('id').notNullable();
