@@ -59,3 +59,7 @@ export async function countVisitors(db: Reader): Promise<number> {
   const marks = await db.rows('attendance', `WHERE ${NAME_ONLY}`);
   return new Set([...known.map(({ id }) => id), ...marks.map((mark) => visitorIdOf(db, mark))]).size;
 }
+
+/** Null once they have joined or been deleted. */
+export const findVisitor = async (db: Reader, id: string): Promise<ListedVisitor | null> =>
+  (await listVisitors(db)).find((visitor) => visitor.id === id) ?? null;

@@ -1,0 +1,1 @@
+export { VisitorScreen as default } from '../../../../features/visitors';

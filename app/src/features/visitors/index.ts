@@ -1,0 +1,3 @@
+export { useVisitorCount } from './use-visitor-count';
+export { VisitorScreen } from './visitor-screen';
+export { VisitorsScreen } from './visitors-screen';
