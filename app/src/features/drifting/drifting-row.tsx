@@ -40,7 +40,10 @@ export function DriftingRow({ student, onContact }: { student: Drifter; onContac
           {name}
         </Text>
         <Text variant="small" tone="muted">
-          {t('drifting.sentences', { first: driftText(t, student), second: t('drifting.lastCame', { day }) })}
+          {driftText(t, student)}
+        </Text>
+        <Text variant="small" tone="muted">
+          {t('drifting.lastCame', { day })}
         </Text>
       </Touchable>
       <IconButton label={t('drifting.contact', { name })} icon={MessageSquare} tone="accent" onPress={onContact} />

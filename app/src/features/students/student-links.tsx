@@ -36,7 +36,7 @@ export function StudentLinks(): ReactElement | null {
           style={[styles.link, isWide && styles.shared]}
         >
           <Text variant="figure">{number(count)}</Text>
-          <Text variant="label" tone="accent">
+          <Text variant="label" tone="accent" numberOfLines={1}>
             {t(`students.links.${name}`)}
           </Text>
         </Touchable>
@@ -46,12 +46,13 @@ export function StudentLinks(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', flexShrink: 1, marginRight: -space.sm },
+  // A second line of links would push the list down.
+  head: { flexDirection: 'row', flexShrink: 1, marginRight: -space.sm },
   foot: { flexDirection: 'row', flexWrap: 'wrap', padding: space.sm, borderTopWidth: 1 },
   link: {
-    minWidth: TARGET,
+    width: 68,
+    flexShrink: 1,
     minHeight: TARGET,
-    paddingHorizontal: 6,
     borderRadius: RADIUS,
     alignItems: 'center',
     justifyContent: 'center',
