@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { SAMPLE_CLUB } from '@rollbook/core/sample/setting';
 import { fullName, sortByName } from '@rollbook/core/students/names';
-import { weekdayOf } from '@rollbook/core/time/days';
+import { addDays, at, daysOf, weekdayOf } from '@rollbook/core/time/days';
 import { wallClockAt } from '@rollbook/core/time/zones';
 import { button, shown } from './steps/controls';
 import { expectCount, leaveRoll, rollRow, tick } from './steps/sessions';
@@ -9,6 +9,15 @@ import { countTaps } from './steps/taps';
 import { test } from './world/fixtures';
 
 const QUARTER_HOUR_MS = 15 * 60_000;
+
+/** The week's classes that are still as their series planned them, and so have no row of their own. */
+const comingClasses = (club, today: string) =>
+  daysOf({ from: today, to: addDays(today, 6) }).flatMap((day) =>
+    club.series
+      .filter(({ weekdays, endDate }) => weekdays.includes(weekdayOf(day)) && !endDate)
+      .filter(({ lineageId }) => !club.sessions.some((each) => each.lineageId === lineageId && each.plannedFor === day))
+      .map(({ title, lineageId, startTime }) => ({ title, lineageId, plannedFor: day, startsAt: at(day, startTime) })),
+  );
 
 /** Worked out from the generated rows, apart from the app's own query. */
 function regularsOf(club, { lineageId, plannedFor, startsAt }) {
@@ -32,10 +41,7 @@ function momentOf(startsAt: string) {
 test('a roll of 25 regulars takes at most 27 taps from launch', { tag: '@mat' }, async ({ sampleClub }) => {
   const { device, today, rows: club } = await sampleClub('typical', { viewport: { width: 360, height: 740 } });
   const { page } = device;
-  const session = club.sessions
-    .filter(({ lineageId, startsAt, status }) => lineageId && startsAt >= today && status === 'planned')
-    .sort((a, b) => a.startsAt.localeCompare(b.startsAt))
-    .find((each) => regularsOf(club, each).length > 25);
+  const session = comingClasses(club, today).find((each) => regularsOf(club, each).length > 25);
   const regulars = regularsOf(club, session);
   await page.clock.setSystemTime(momentOf(session.startsAt));
   await page.reload();

@@ -72,6 +72,7 @@ export const StudentRow = memo(function StudentRow({
     <View aria-busy={isSaving} style={isSaving && styles.saving}>
       <CheckRow
         title={name}
+        titleLines={4}
         signs={spoken.length > 0 ? { drawn, spoken: format.list(spoken) } : undefined}
         checked={present}
         onChange={() => onTap({ studentId, name, present: !(becoming ?? present) })}

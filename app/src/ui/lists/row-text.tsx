@@ -5,14 +5,21 @@ import type { Tone } from '../theme/tokens';
 
 export interface RowTextProps {
   title: string;
+  titleLines?: number;
   subtitle?: string | null;
   tone?: Tone;
 }
 
-export function RowText({ title, subtitle, tone, children }: PropsWithChildren<RowTextProps>): ReactElement {
+export function RowText({
+  title,
+  titleLines = 2,
+  subtitle,
+  tone,
+  children,
+}: PropsWithChildren<RowTextProps>): ReactElement {
   return (
     <View style={{ flex: 1 }}>
-      <Text tone={tone} numberOfLines={2} style={{ fontWeight: '500' }}>
+      <Text tone={tone} numberOfLines={titleLines} style={{ fontWeight: '500' }}>
         {title}
       </Text>
       {subtitle ? (
