@@ -102,7 +102,7 @@ function histories({ promotions, payments, visits }: StudentReport, wording: Stu
   });
   const listed = <Row>(title: string, rows: readonly Row[], columns: Column<Row>[]): Content =>
     section(title, rows.length > 0 ? table(columns, rows) : note(t('exporting.student.none')));
-  const teacher: Column<Pick<Session, 'taughtBy'>> = {
+  const teacher: Column<StudentReport['visits'][number]> = {
     heading: t('exporting.columns.taughtBy'),
     percent: 22,
     cell: ({ taughtBy }) => taughtBy && typed(taughtBy),
