@@ -42,10 +42,7 @@ function OwnersFeed(): ReactElement {
     <Section title={t('feed.title')} note={items && t('feed.note')} padded>
       {!items && !error && <ProgressBar label={t('common.fetching')} />}
       {!!error && (
-        <>
-          <Text tone="muted">{t('feed.needsServer')}</Text>
-          <Banner tone="caution" message={problemText(error)} action={{ label: t('common.retry'), onPress: refresh }} />
-        </>
+        <Banner tone="caution" message={problemText(error)} action={{ label: t('common.retry'), onPress: refresh }} />
       )}
       {items && !feed && (
         <>
