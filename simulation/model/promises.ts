@@ -16,6 +16,7 @@ export class Broken extends Error {
 }
 
 const STATUS = 'status+closureId';
+const BLANKS = ['null', '"***"'];
 
 const describe = (deed: Deed): string => `${deed.by}'s ${describeChange(deed)}`;
 
@@ -166,12 +167,12 @@ export class Verdict {
     const subject = subjectFieldOf(table);
     for (const [name, value] of valuesOf(table, row)) {
       if (name in TABLES[table].erasedTo && this.view.has(keyOf('erasures', row[subject]))) {
-        if (value !== 'null' && value !== '"***"') throw new Broken('An erasure stands', `${key} has ${name}=${value}`);
+        if (!BLANKS.includes(value)) throw new Broken('An erasure stands', `${key} has ${name}=${value}`);
         continue;
       }
       // A row can have been with an erased student on its way.
       const wasErased = deeds.some((deed) => this.deedsOn(keyOf('erasures', deed.row.studentId)).length > 0);
-      if (name in TABLES[table].erasedTo && wasErased && value === 'null') continue;
+      if (name in TABLES[table].erasedTo && wasErased && BLANKS.includes(value)) continue;
       const writes = deeds.filter(({ values }) => values.has(name));
       const binding = writes.filter((write) => binds(write) && (write.kind === 'edit' || deletions.length === 0));
       if (binding.length === 0 || this.overruled.has(key)) continue;
