@@ -172,8 +172,12 @@ export class Verdict {
       }
       // A row can have been with an erased student on its way.
       const wasErased = deeds.some((deed) => this.deedsOn(keyOf('erasures', deed.row.studentId)).length > 0);
-      if (name in TABLES[table].erasedTo && wasErased && BLANKS.includes(value)) continue;
-      const writes = deeds.filter(({ values }) => values.has(name));
+      const isErasable = name in TABLES[table].erasedTo && wasErased;
+      if (isErasable && BLANKS.includes(value)) continue;
+      // If it was taken from that student meanwhile, the erasure need not reach it.
+      const writes = deeds.filter(
+        ({ values }) => values.has(name) && !(isErasable && BLANKS.includes(values.get(name) as string)),
+      );
       const binding = writes.filter((write) => binds(write) && (write.kind === 'edit' || deletions.length === 0));
       if (binding.length === 0 || this.overruled.has(key)) continue;
       const latest = writes.filter((write) => !binding.some((later) => later.knew.has(write)));
