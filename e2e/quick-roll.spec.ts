@@ -74,6 +74,9 @@ test('a roll of 25 regulars takes at most 27 taps from launch', { tag: '@mat' },
     await button(page, 'Class now').click();
     await page.getByRole('searchbox').fill('aab newman');
     await button(page, 'Add Aab Newman as a new student').click();
+    await expectCount(page, 1);
+    await expect(page.getByRole('searchbox')).toHaveValue('');
+    await page.getByRole('searchbox').fill('aab');
     await expect(rollRow(page, 'Aab Newman')).toBeChecked();
     await page.getByRole('searchbox').fill('zed guest');
     await button(page, 'Add Zed Guest as a visitor').click();
