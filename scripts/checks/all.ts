@@ -13,6 +13,7 @@ const waiting: [name: string, program: Program][] = [
   ['Browser tests', tool('tsx', 'tsx', ['scripts/checks/e2e.ts'])],
   ['Lint', tool('@biomejs/biome', 'biome', ['check', '--error-on-warnings'])],
   ['Types of core, client and server', tool('typescript', 'tsc', [])],
+  ['Types of the stopwatch', tool('typescript', 'tsc', ['-p', 'bench/browser/in-page'])],
   ['Types of the app', tool('typescript', 'tsc', [], APP)],
   ['Unit, server and sync tests', tool('vitest', 'vitest', ['run'])],
   ['Native projects', tool('tsx', 'tsx', ['scripts/checks/native.ts'])],
