@@ -24,7 +24,7 @@ const TARGETS: Target[] = [
   },
 ];
 
-async function buildIfChanged({ name, sources, output, make }: Target): Promise<void> {
+export async function buildIfChanged({ name, sources, output, make }: Target): Promise<void> {
   const record = join(SCRATCH_DIR, `${name}.fingerprint`);
   const current = fingerprint([...SHARED_SOURCES, ...sources].map((path) => join(ROOT, path)));
   if (existsSync(output) && existsSync(record) && (await readFile(record, 'utf8')) === current) return;

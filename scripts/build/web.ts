@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { CONTENT_HASH, INTERFACE_PATH } from '@rollbook/server/http/served-paths';
-import { WEB_DIR } from '../paths';
+import { APP, WEB_DIR } from '../paths';
 import { exitCode, expo, launch } from '../programs';
 import { filesUnder } from './fingerprint';
 
@@ -41,12 +41,13 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
-export async function buildWeb(): Promise<void> {
-  const exporter = launch(expo('export', '--platform', 'web', '--output-dir', WEB_DIR), ['ignore', 2, 2]);
+export async function buildWeb(project = APP, webDir = WEB_DIR): Promise<void> {
+  const program = { ...expo('export', '--platform', 'web', '--output-dir', webDir), cwd: project };
+  const exporter = launch(program, ['ignore', 2, 2]);
   if ((await exitCode(exporter)) !== 0) throw new Error('The web app did not build. The cause is above.');
-  await writeServiceWorker(WEB_DIR);
+  await writeServiceWorker(webDir);
   await Promise.all(
-    filesUnder(WEB_DIR)
+    filesUnder(webDir)
       .filter((file) => COMPRESSIBLE.test(file))
       .map(precompress),
   );
