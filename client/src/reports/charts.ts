@@ -1,10 +1,10 @@
 import { type Money, totalsByCurrency } from '@rollbook/core/money/totals';
-import { type AttendanceSum, sumAttendance } from '@rollbook/core/reports/attendance';
+import { type AttendanceSum, type DayAttendance, sumAttendance } from '@rollbook/core/reports/attendance';
 import type { Takings } from '@rollbook/core/reports/income';
 import { type Grain, type ReportRange, type Span, spansOf, sumBySpan } from '@rollbook/core/reports/spans';
 import { fullName, sortByName } from '@rollbook/core/students/names';
 import type { Student } from '@rollbook/core/tables/tables';
-import type { Period } from '@rollbook/core/time/days';
+import type { Day, Period } from '@rollbook/core/time/days';
 import type { Reader } from '../store/reader';
 import { busiestClasses, type WeeklyClass } from './classes';
 import {
@@ -13,7 +13,7 @@ import {
   incomeByDay,
   recordedPeriod,
   takingsIn,
-  visitsByStudent,
+  trainingsByStudent,
 } from './queries';
 
 export interface OverTime<Sum> {
@@ -47,17 +47,29 @@ export const attendanceReport = async (db: Reader, range: ReportRange, locale?: 
 });
 
 /** The participants and their trend. */
-export async function attendanceOverTime(db: Reader, range: ReportRange): Promise<OverTime<AttendanceSum>> {
-  const days = await attendanceByDay(db, range.period);
+export const attendanceOverTime = async (db: Reader, range: ReportRange): Promise<OverTime<AttendanceSum>> =>
+  chartAttendance(db, range, await attendanceByDay(db, range.period));
+
+export async function chartAttendance(
+  db: Reader,
+  range: ReportRange,
+  days: readonly DayAttendance[],
+): Promise<OverTime<AttendanceSum>> {
   const spans = spansOf(range, await recordedPeriod(db));
   return { grain: range.grain, spans: sumBySpan(spans, days, sumAttendance), total: sumAttendance(days) };
 }
 
 /** One for each currency that was paid in, or the club's own if nothing was paid. */
-export async function incomeOverTime(db: Reader, range: ReportRange): Promise<Income[]> {
-  const days = await incomeByDay(db, range.period);
+export const incomeOverTime = async (db: Reader, range: ReportRange): Promise<Income[]> =>
+  chartIncome(db, range, await incomeByDay(db, range.period), await takingsIn(db, range.period));
+
+export async function chartIncome(
+  db: Reader,
+  range: ReportRange,
+  days: readonly (Money & { day: Day })[],
+  takings: readonly Takings[],
+): Promise<Income[]> {
   const spans = spansOf(range, await recordedPeriod(db));
-  const takings = await takingsIn(db, range.period);
   const totals = days.length > 0 ? totalsByCurrency(days) : [{ currency: (await db.club()).currency, amountMinor: 0 }];
   return totals.map(({ currency, amountMinor }) => ({
     currency,
@@ -73,8 +85,15 @@ export async function incomeOverTime(db: Reader, range: ReportRange): Promise<In
 }
 
 /** Everyone who trained, the most often first, then the active students who had joined and did not. */
-export async function trainingsPerStudent(db: Reader, period: Period, locale?: string): Promise<StudentTrainings[]> {
-  const visits = await visitsByStudent(db, period, 'training');
+export const trainingsPerStudent = async (db: Reader, period: Period, locale?: string): Promise<StudentTrainings[]> =>
+  chartTrainings(db, period, await trainingsByStudent(db, period), locale);
+
+export async function chartTrainings(
+  db: Reader,
+  period: Period,
+  visits: ReadonlyMap<string, number>,
+  locale?: string,
+): Promise<StudentTrainings[]> {
   const students = await db.query<Pick<Student, 'id' | 'firstName' | 'lastName' | 'status' | 'joinedOn'>>(
     'SELECT id, firstName, lastName, status, joinedOn FROM students',
   );

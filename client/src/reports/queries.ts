@@ -2,8 +2,7 @@ import type { Money } from '@rollbook/core/money/totals';
 import type { DayAttendance } from '@rollbook/core/reports/attendance';
 import type { Takings } from '@rollbook/core/reports/income';
 import { foldText } from '@rollbook/core/students/names';
-import type { SessionKind } from '@rollbook/core/tables/sessions';
-import { clockRange, type Day, type Period } from '@rollbook/core/time/days';
+import { addDays, clockRange, type Day, firstDayOf, lastDayOf, monthOf, type Period } from '@rollbook/core/time/days';
 import type { Reader } from '../store/reader';
 
 /** The sessions that count in a period, given its `clockRange`. A session counts on the day it starts. */
@@ -22,13 +21,8 @@ export async function recordedPeriod(db: Reader): Promise<Period | null> {
   return period?.from ? period : null;
 }
 
-export const attendanceByDay = (db: Reader, period: Period): Promise<DayAttendance[]> =>
-  db.query(
-    `SELECT substr(startsAt, 1, 10) AS day, kind, count(*) AS sessions,
-       sum((SELECT count(*) FROM attendance WHERE sessionId = sessions.id)) AS participants
-     FROM sessions WHERE ${HELD_IN} GROUP BY day, kind ORDER BY day, kind`,
-    clockRange(period),
-  );
+export const attendanceByDay = (db: Reader, { from, to }: Period): Promise<DayAttendance[]> =>
+  db.query('SELECT * FROM dayTallies WHERE day BETWEEN ? AND ? AND sessions > 0 ORDER BY day, kind', [from, to]);
 
 /** One entry for each visitor's mark. */
 export const visitorMarks = (db: Reader, period: Period): Promise<{ visitorId: string | null; name: string }[]> =>
@@ -51,27 +45,38 @@ export async function countDifferentPeople(db: Reader, period: Period): Promise<
   return (students ?? 0) + new Set(visitors).size;
 }
 
-/** Each student's marks at held sessions, of one kind or of all. Students with none are left out. */
-export async function visitsByStudent(db: Reader, period: Period, kind?: SessionKind): Promise<Map<string, number>> {
-  const counts = `${HELD_IN} AND kind = coalesce(?, kind)`;
-  const params = [...clockRange(period), kind ?? null];
-  const isMostOfHistory = await db.value(
-    `SELECT count(*) * 2 > (SELECT count(*) FROM sessions) FROM sessions WHERE ${counts}`,
-    params,
-  );
-  // Sorting marks by student is the cost. All marks are indexed that way, so over most of the club's history it is
-  // quicker to count them all and take away those that don't count.
+/** Each student's marks at held sessions of any kind. Students with none are left out. */
+export async function visitsByStudent(db: Reader, period: Period): Promise<Map<string, number>> {
   const rows = await db.query<{ studentId: string; visits: number }>(
-    isMostOfHistory
-      ? `SELECT studentId, sum(visits) AS visits FROM (
-           SELECT studentId, count(*) AS visits FROM attendance WHERE studentId IS NOT NULL GROUP BY studentId
-           UNION ALL SELECT studentId, -1 FROM ${MARKS_BY_SESSION} WHERE NOT (${counts}) AND studentId IS NOT NULL)
-         GROUP BY studentId HAVING sum(visits) > 0`
-      : `SELECT studentId, count(*) AS visits FROM ${MARKS_BY_SESSION}
-         WHERE ${counts} AND studentId IS NOT NULL GROUP BY studentId`,
-    params,
+    `SELECT studentId, count(*) AS visits FROM ${MARKS_BY_SESSION}
+     WHERE ${HELD_IN} AND studentId IS NOT NULL GROUP BY studentId`,
+    clockRange(period),
   );
   return new Map(rows.map(({ studentId, visits }) => [studentId, visits]));
+}
+
+/** The same for trainings alone: the tallies of the months that the period touches, less their days outside it. */
+export async function trainingsByStudent(db: Reader, { from, to }: Period): Promise<Map<string, number>> {
+  const [first, last] = [monthOf(from), monthOf(to)];
+  const tallies = await db.query<{ studentId: string; marks: number }>(
+    'SELECT studentId, sum(trainings) AS marks FROM trainingTallies WHERE month BETWEEN ? AND ? GROUP BY studentId',
+    [first, last],
+  );
+  const marksIn = `SELECT studentId FROM ${MARKS_BY_SESSION} WHERE ${HELD_IN} AND kind = 'training'`;
+  const outside = await db.query<{ studentId: string; marks: number }>(
+    `SELECT studentId, count(*) AS marks FROM (${marksIn} UNION ALL ${marksIn}) GROUP BY studentId`,
+    [
+      ...clockRange({ from: firstDayOf(first), to: addDays(from, -1) }),
+      ...clockRange({ from: addDays(to, 1), to: lastDayOf(last) }),
+    ],
+  );
+  const surplus = new Map(outside.map(({ studentId, marks }) => [studentId, marks]));
+  const trainings = new Map<string, number>();
+  for (const { studentId, marks } of tallies) {
+    const within = marks - (surplus.get(studentId) ?? 0);
+    if (within > 0) trainings.set(studentId, within);
+  }
+  return trainings;
 }
 
 /** By the day paid, with one entry for each currency. */
@@ -87,6 +92,7 @@ export const takingsIn = (db: Reader, { from, to }: Period): Promise<Takings[]> 
   db.query(
     `SELECT substr(paidOn, 1, 7) AS month, currency, method, category,
        sum(max(amountMinor, 0)) AS receivedMinor, sum(min(amountMinor, 0)) AS refundedMinor
-     FROM payments WHERE paidOn BETWEEN ? AND ? GROUP BY 1, 2, 3, 4`,
-    [from, to],
+     FROM payments INDEXED BY paymentsByMonth
+     WHERE substr(paidOn, 1, 7) BETWEEN ? AND ? AND paidOn BETWEEN ? AND ? GROUP BY 1, 2, 3, 4`,
+    [monthOf(from), monthOf(to), from, to],
   );

@@ -3,9 +3,11 @@ import type { SqlDatabase } from '../ports';
 import { DeviceFull, isOutOfRoom } from './device-full';
 import { Editor } from './editor';
 import { migrate } from './migrations';
+import { ReadAgain } from './read-again';
 import { Reader, type StoreContext } from './reader';
 import type { Transaction } from './transaction';
 import { reverse, type Undo } from './undo';
+import { WorkQueue } from './work-queue';
 
 export interface Commit {
   /** `user` for an action, whose rows now wait to be sent; `device` for syncing and housekeeping. */
@@ -15,7 +17,7 @@ export interface Commit {
 
 /** One club on one device. All work goes through one queue, so nothing sees or joins another's transaction. */
 export class ClubStore {
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly queue = new WorkQueue();
   private readonly listeners = new Set<(commit: Commit) => void>();
 
   private constructor(
@@ -26,15 +28,22 @@ export class ClubStore {
   static async open(sql: SqlDatabase, context: StoreContext): Promise<ClubStore> {
     // Without secure_delete, what is erased or forgotten would stay readable in the file's free space.
     await sql.exec('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA cache_size = -65536;');
+    // Or a row that INSERT OR REPLACE pushes out would stay in the tallies.
+    await sql.exec('PRAGMA recursive_triggers = ON;');
     await migrate(sql);
     return new ClubStore(sql, context);
   }
 
   read<Result>(query: (db: Reader) => Promise<Result>): Promise<Result> {
-    return this.enqueue(() => query(new Reader(this.sql, this.context)));
+    return this.queue
+      .add(() => query(new Reader(this.sql, this.context)))
+      .catch((error: unknown) => {
+        if (error instanceof ReadAgain) return this.read(query);
+        throw error;
+      });
   }
 
-  /** Runs an action as one transaction, and resolves once it is on disk. */
+  /** Runs an action as one transaction, ahead of waiting reads and syncs, and resolves once it is on disk. */
   write<Result>(action: (db: Editor) => Promise<Result>): Promise<Result> {
     return this.transact('user', action);
   }
@@ -50,6 +59,11 @@ export class ClubStore {
     return this.transact('device', work);
   }
 
+  /** Reads and syncs wait until `work` has ended, so it may only `write`. */
+  aheadOfAllElse<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.queue.holdDuring(work);
+  }
+
   subscribe(listener: (commit: Commit) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
@@ -57,12 +71,12 @@ export class ClubStore {
 
   close(): Promise<void> {
     this.listeners.clear();
-    return this.enqueue(() => this.sql.close());
+    return this.queue.add(() => this.sql.close());
   }
 
   private async transact<Result>(by: Commit['by'], work: (db: Editor) => Promise<Result>): Promise<Result> {
     const editor = new Editor(this.sql, this.context);
-    const result = await this.enqueue(async () => {
+    const transaction = async (): Promise<Result> => {
       try {
         await this.sql.exec('BEGIN IMMEDIATE');
         const value = await work(editor);
@@ -73,14 +87,9 @@ export class ClubStore {
         await this.sql.exec('ROLLBACK').catch(() => {});
         throw isOutOfRoom(error) ? new DeviceFull() : error;
       }
-    });
+    };
+    const result = await this.queue.add(transaction, by === 'user' ? 'urgent' : 'normal');
     for (const listener of [...this.listeners]) listener({ by, tables: editor.touched });
-    return result;
-  }
-
-  private enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(work);
-    this.queue = result.catch(() => {});
     return result;
   }
 }

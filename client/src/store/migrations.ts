@@ -12,6 +12,8 @@ CREATE TABLE graves (
   PRIMARY KEY (tableName, id)) WITHOUT ROWID;
 CREATE INDEX gravesByParent ON graves (takenWith) WHERE takenWith IS NOT NULL;
 CREATE INDEX gravesByTime ON graves (tableName, removedAt) WHERE row IS NOT NULL AND takenWith IS NULL;
+CREATE TABLE digests (
+  studentId TEXT NOT NULL, name TEXT NOT NULL, value TEXT NOT NULL, PRIMARY KEY (studentId, name)) WITHOUT ROWID;
 CREATE TABLE notices (id INTEGER PRIMARY KEY AUTOINCREMENT, notice TEXT NOT NULL);
 
 CREATE TABLE clubs (
@@ -106,13 +108,61 @@ CREATE TABLE payments (
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE UNIQUE INDEX paymentsById ON payments (id);
 CREATE INDEX paymentsByDay ON payments (paidOn, currency, amountMinor);
+CREATE INDEX paymentsByMonth ON payments (substr(paidOn, 1, 7), currency, method, category, paidOn, amountMinor);
 CREATE INDEX paymentsByStudent ON payments (studentId, amountMinor, periodMonth, paidOn) WHERE studentId IS NOT NULL;
 CREATE INDEX refundsByPayment ON payments (refundOf) WHERE refundOf IS NOT NULL;
 CREATE INDEX paymentsAsVisitor ON payments (studentId) WHERE paidAsVisitor;
 CREATE INDEX paymentsByVisitor ON payments (visitorId) WHERE visitorId IS NOT NULL;
 `;
 
-const MIGRATIONS = [FIRST];
+// The charts read counts of the marks at held sessions. Triggers keep them, so no way of writing can leave them stale.
+// The two views hold nothing: inserting into one adds a session or a mark to the counts, or with sign -1 takes it away.
+const FIRST_TALLIES = `
+CREATE TABLE dayTallies (
+  day TEXT, kind TEXT, sessions INTEGER, participants INTEGER, PRIMARY KEY (day, kind)) WITHOUT ROWID;
+CREATE TABLE trainingTallies (
+  studentId TEXT, month TEXT, trainings INTEGER, PRIMARY KEY (studentId, month)) WITHOUT ROWID;
+CREATE VIEW sessionsToTally (id, startsAt, kind, sign) AS VALUES (NULL, NULL, NULL, NULL);
+CREATE VIEW marksToTally (sessionId, studentId, sign) AS VALUES (NULL, NULL, NULL);
+
+CREATE TRIGGER tallySession INSTEAD OF INSERT ON sessionsToTally BEGIN
+  INSERT INTO dayTallies
+    VALUES (substr(new.startsAt, 1, 10), new.kind, new.sign, new.sign * (SELECT count(*) FROM attendance WHERE sessionId = new.id))
+    ON CONFLICT DO UPDATE SET sessions = sessions + excluded.sessions, participants = participants + excluded.participants;
+  INSERT INTO trainingTallies SELECT studentId, substr(new.startsAt, 1, 7), new.sign FROM attendance
+    WHERE sessionId = new.id AND new.kind = 'training' AND studentId IS NOT NULL
+    ON CONFLICT DO UPDATE SET trainings = trainings + excluded.trainings;
+END;
+CREATE TRIGGER tallyMark INSTEAD OF INSERT ON marksToTally BEGIN
+  UPDATE dayTallies SET participants = participants + new.sign
+    WHERE (day, kind) = (SELECT substr(startsAt, 1, 10), kind FROM sessions WHERE id = new.sessionId AND status = 'held');
+  INSERT INTO trainingTallies SELECT new.studentId, substr(startsAt, 1, 7), new.sign FROM sessions
+    WHERE id = new.sessionId AND status = 'held' AND kind = 'training' AND new.studentId IS NOT NULL
+    ON CONFLICT DO UPDATE SET trainings = trainings + excluded.trainings;
+END;
+
+CREATE TRIGGER tallyAddedSession AFTER INSERT ON sessions WHEN new.status = 'held' BEGIN
+  INSERT INTO sessionsToTally VALUES (new.id, new.startsAt, new.kind, 1);
+END;
+CREATE TRIGGER tallyRemovedSession AFTER DELETE ON sessions WHEN old.status = 'held' BEGIN
+  INSERT INTO sessionsToTally VALUES (old.id, old.startsAt, old.kind, -1);
+END;
+CREATE TRIGGER tallyChangedSession AFTER UPDATE OF id, startsAt, kind, status ON sessions BEGIN
+  INSERT INTO sessionsToTally SELECT old.id, old.startsAt, old.kind, -1 WHERE old.status = 'held';
+  INSERT INTO sessionsToTally SELECT new.id, new.startsAt, new.kind, 1 WHERE new.status = 'held';
+END;
+CREATE TRIGGER tallyAddedMark AFTER INSERT ON attendance BEGIN
+  INSERT INTO marksToTally VALUES (new.sessionId, new.studentId, 1);
+END;
+CREATE TRIGGER tallyRemovedMark AFTER DELETE ON attendance BEGIN
+  INSERT INTO marksToTally VALUES (old.sessionId, old.studentId, -1);
+END;
+CREATE TRIGGER tallyChangedMark AFTER UPDATE OF sessionId, studentId ON attendance BEGIN
+  INSERT INTO marksToTally VALUES (old.sessionId, old.studentId, -1), (new.sessionId, new.studentId, 1);
+END;
+`;
+
+const MIGRATIONS = [FIRST + FIRST_TALLIES];
 
 /** The database was written by a later Rollbook, and this one would damage it. */
 export class NewerDatabase extends Error {}

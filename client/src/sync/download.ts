@@ -2,6 +2,8 @@ import type { StampedRow } from '@rollbook/core/sync/stamps';
 import { PACKED_TABLES, type PackedRows, type PullAnswer } from '@rollbook/core/sync/wire';
 import { columnsOf, fromColumns } from '@rollbook/core/tables/columns';
 import { linksFrom, type TableName } from '@rollbook/core/tables/tables';
+import { forgetAllDigests } from '../store/forget-digests';
+import { recountingTallies } from '../store/tallies';
 import type { Transaction } from '../store/transaction';
 import { applyPulledRows } from './pulled-rows';
 import { changeSyncState, readSyncState } from './state';
@@ -33,7 +35,9 @@ async function gather(tx: Transaction, table: TableName, { columns, rows }: Pack
   );
 }
 
-export async function finishDownload(tx: Transaction): Promise<void> {
+export const finishDownload = (tx: Transaction): Promise<void> => recountingTallies(tx, () => swapInCopies(tx));
+
+async function swapInCopies(tx: Transaction): Promise<void> {
   for (const table of PACKED_TABLES) {
     const toMerge = await takeOutRowsKnownHere(tx, table);
     const indexes = await tx.query<{ sql: string }>(
@@ -47,6 +51,7 @@ export async function finishDownload(tx: Transaction): Promise<void> {
     tx.touched.add(table);
     await applyPulledRows(tx, table, toMerge);
   }
+  await forgetAllDigests(tx);
   await changeSyncState(tx, { downloadUpTo: null });
 }
 

@@ -1,4 +1,4 @@
-export const CLUB_SIZES = ['small', 'typical', 'large'] as const;
+export const CLUB_SIZES = ['small', 'typical', 'large', 'tenfold'] as const;
 export type ClubSize = (typeof CLUB_SIZES)[number];
 
 export interface Scale {
@@ -30,4 +30,6 @@ export const SCALES: Record<ClubSize, Scale> = {
     marks: 250_000,
     payments: 25_000,
   },
+  // Ten times the typical club's people and rows, to show whether a cost grows faster than the club.
+  tenfold: { students: 2200, weeks: 313, founders: 0.14, growth: 2.4, leavers: 0.22, visitors: 1500 },
 };

@@ -73,6 +73,7 @@ const ADDED_CLASSES: Record<ClubSize, StandingClass[]> = {
     weekly('Weekend fundamentals', ADULTS, [6, 7], '11:30', '12:30', UPSTAIRS),
     weekly('Leg locks', ADVANCED, [7], '13:00', '14:00', UPSTAIRS),
   ],
+  tenfold: [],
 };
 
 export const timetableOf = (size: ClubSize): StandingClass[] =>
