@@ -1,6 +1,7 @@
 import { ledgersOf } from '@rollbook/client/dues/accounts';
 import { rollSeriesForward } from '@rollbook/client/series/derive';
 import { countPending } from '@rollbook/client/sync/unsent';
+import { staleDigests } from '@rollbook/client/testing/stale-digests';
 import { testClock } from '@rollbook/client/testing/test-store';
 import { Random } from '@rollbook/core/sample/random';
 import type { Device } from './device';
@@ -49,6 +50,12 @@ async function take(world: World, { name, device: index, seed }: Step): Promise<
   world.story.push(`${device.name}: ${name}`);
   device.ids = new Random(-seed);
   await HAPPENINGS[name]?.[1](world, device, new Random(seed));
+  if (!device.isWiped) await checkDigests(device);
+}
+
+async function checkDigests({ name, store }: Device): Promise<void> {
+  const [stale] = await staleDigests(store);
+  if (stale) throw new Broken('Digests are fresh', `on ${name}, ${stale}`);
 }
 
 async function settle(world: World): Promise<void> {
@@ -70,7 +77,9 @@ async function judge(world: World): Promise<void> {
   await world.sync(fresh);
   const view = await fresh.store.read(readView);
   const ledgers = await fresh.store.read(ledgersOf);
-  for (const { name, store, clock, account } of devices) {
+  for (const device of devices) {
+    const { name, store, clock, account } = device;
+    await checkDigests(device);
     if (world.removedUserIds.has(account.user.id)) throw new Broken('A removal stands', `${name} still syncs`);
     if (await store.read(countPending)) throw new Broken('Sync ends', `${name} has entries pending`);
     clock.set(testClock().now());

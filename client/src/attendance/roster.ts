@@ -1,6 +1,8 @@
 import { type HeldRank, inProgramme } from '@rollbook/core/promotions/history';
 import type { Session, Student, TableName } from '@rollbook/core/tables/tables';
-import { readinessOf } from '../grading/readiness';
+import { listRanks } from '../belts/queries';
+import { digestsAmong } from '../digests/digest';
+import { PROGRESS, withRanks } from '../grading/digest';
 import type { SqlValue } from '../ports';
 import { currentRanks } from '../promotions/current-ranks';
 import { IN_LIST, list, type Reader } from '../store/reader';
@@ -50,12 +52,17 @@ export const rollStudents = (db: Reader, programmeId: string | null, ids: readon
 
 /** Those who are ready for the step after the belt that the roll shows. */
 export async function readyAmong(db: Reader, students: readonly RollStudent[]): Promise<string[]> {
-  const steps = await readinessOf(
+  const steps = await digestsAmong(
     db,
+    PROGRESS,
     students.map(({ id }) => id),
   );
+  const toProgress = withRanks(await listRanks(db));
   const isReady = ({ id, belt }: RollStudent): boolean | undefined =>
-    steps[id]?.some(({ readiness, next }) => readiness === 'ready' && next.rank.programmeId === belt?.rank.programmeId);
+    steps
+      .get(id)
+      ?.map(toProgress)
+      .some(({ readiness, next }) => readiness === 'ready' && next.rank.programmeId === belt?.rank.programmeId);
   return students.filter(isReady).map(({ id }) => id);
 }
 

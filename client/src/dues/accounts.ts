@@ -84,11 +84,28 @@ export async function accountsOf(db: Reader, studentIds?: readonly string[]): Pr
   );
 }
 
+export interface DuesSetting {
+  tariff: Tariff;
+  today: Day;
+}
+
+export const duesSettingOf = async (db: Reader): Promise<DuesSetting> => ({
+  tariff: await tariffOf(db),
+  today: await db.today(),
+});
+
 /** By student. Someone who has never been on a plan has none. */
-export async function ledgersOf(db: Reader, studentIds?: readonly string[]): Promise<Map<string, Ledger>> {
-  const [accounts, tariff, today] = [await accountsOf(db, studentIds), await tariffOf(db), await db.today()];
+export async function ledgersIn(
+  db: Reader,
+  { tariff, today }: DuesSetting,
+  studentIds?: readonly string[],
+): Promise<Map<string, Ledger>> {
+  const accounts = await accountsOf(db, studentIds);
   return new Map([...accounts].map(([id, account]) => [id, ledgerOf(account, tariff, today)]));
 }
+
+export const ledgersOf = async (db: Reader, studentIds?: readonly string[]): Promise<Map<string, Ledger>> =>
+  ledgersIn(db, await duesSettingOf(db), studentIds);
 
 /** A club that has set up no plan sees nothing of dues. */
 export const hasFeePlans = async (db: Reader): Promise<boolean> =>

@@ -1,10 +1,9 @@
 import type { Debt, Household } from '@rollbook/core/dues/households';
-import { type NextPayment, nextPaymentOf } from '@rollbook/core/dues/next-payment';
 import { sortByName } from '@rollbook/core/students/names';
 import type { Student } from '@rollbook/core/tables/tables';
+import { digestsOf } from '../digests/digest';
 import { IN_LIST, list, type Reader } from '../store/reader';
-import { ledgersOf } from './accounts';
-import { habitsOf } from './habits';
+import { DUES } from './digest';
 
 export interface DuesList {
   isAnyoneOnPlan: boolean;
@@ -16,13 +15,8 @@ type Debtor = Pick<Student, 'id' | 'firstName' | 'lastName' | 'status'> &
   Pick<Household, 'payerName' | 'contact'> & { householdId: string };
 
 export async function duesList(db: Reader, locale?: string): Promise<DuesList> {
-  const [ledgers, today] = [await ledgersOf(db), await db.today()];
-  const owed = new Map(
-    [...ledgers]
-      .filter(([, { owedMinor }]) => owedMinor > 0)
-      .map(([id, ledger]) => [id, nextPaymentOf(ledger, today) as NextPayment]),
-  );
-  const habitOf = await habitsOf(db, [...owed.keys()]);
+  const dues = await digestsOf(db, DUES);
+  const owed = new Map([...dues].flatMap(([id, { debt }]) => (debt ? [[id, debt]] : [])));
   const debtors = await db.query<Debtor>(
     `SELECT students.id, firstName, lastName, status, payerName,
        coalesce(families.id, students.id) AS householdId, coalesce(families.contact, students.contact) AS contact
@@ -31,9 +25,9 @@ export async function duesList(db: Reader, locale?: string): Promise<DuesList> {
   );
   const households = new Map<string, Household>();
   for (const { householdId: id, payerName, contact, ...student } of sortByName(debtors, locale)) {
-    const debt: Debt = { ...student, ...(owed.get(student.id) as NextPayment), ...habitOf(student.id) };
+    const debt = { ...student, ...owed.get(student.id) } as Debt;
     const known = households.get(id);
     households.set(id, { id, payerName, contact: known?.contact ?? contact, debts: [...(known?.debts ?? []), debt] });
   }
-  return { isAnyoneOnPlan: ledgers.size > 0, households: [...households.values()] };
+  return { isAnyoneOnPlan: dues.size > 0, households: [...households.values()] };
 }

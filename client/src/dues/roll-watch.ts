@@ -1,9 +1,9 @@
 import { feeMarkOf } from '@rollbook/core/dues/fee-marks';
-import { type Standing, standingOf } from '@rollbook/core/dues/standing';
+import type { Standing } from '@rollbook/core/dues/standing';
 import type { TableName } from '@rollbook/core/tables/tables';
+import { digestsAmong } from '../digests/digest';
 import type { ClubStore } from '../store/club-store';
-import type { Reader } from '../store/reader';
-import { ledgersOf } from './accounts';
+import { DUES } from './digest';
 
 /** The standing of each student whom the roll marks. */
 export type MarkedStandings = ReadonlyMap<string, Standing>;
@@ -17,14 +17,6 @@ export interface RollWatch {
 const FEE_TABLES: readonly TableName[] = ['payments', 'enrolments', 'pauses', 'waivers', 'feePlans', 'planPrices'];
 /** The store has one queue, so this is the most that a tick waits behind. */
 const STUDENTS_PER_READ = 25;
-
-async function standingsOf(db: Reader, studentIds: readonly string[]): Promise<[string, Standing | null][]> {
-  const [ledgers, today] = [await ledgersOf(db, studentIds), await db.today()];
-  return studentIds.map((id) => {
-    const ledger = ledgers.get(id);
-    return [id, ledger ? standingOf(ledger, today) : null];
-  });
-}
 
 /** Keeps an open roll's marks up to date. A tick costs one student's ledger, and comes before any reading. */
 export function watchRoll(
@@ -43,7 +35,9 @@ export function watchRoll(
       for (const id of ids) outdated.delete(id);
       const next = new Map(marked);
       let hasChanged = false;
-      for (const [id, standing] of await store.read((db) => standingsOf(db, ids))) {
+      const dues = await store.read((db) => digestsAmong(db, DUES, ids));
+      for (const id of ids) {
+        const standing = dues.get(id)?.standing;
         const shown = standing && feeMarkOf(standing) ? standing : undefined;
         if (JSON.stringify(shown) === JSON.stringify(next.get(id))) continue;
         if (shown) next.set(id, shown);

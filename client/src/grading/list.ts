@@ -1,11 +1,13 @@
 import { type Candidate, type GradingList, isDue } from '@rollbook/core/grading/candidates';
 import { ladderOf, nextStep } from '@rollbook/core/promotions/history';
-import type { Programme, Rank } from '@rollbook/core/tables/tables';
+import { sortByName } from '@rollbook/core/students/names';
+import type { Programme, Rank, Student } from '@rollbook/core/tables/tables';
 import { listProgrammes, listRanks } from '../belts/queries';
+import { digestsOf } from '../digests/digest';
 import { listGroups } from '../groups/queries';
 import type { Reader } from '../store/reader';
-import { studentDirectory } from '../students/queries';
-import { readinessOf } from './readiness';
+import { NOT_MERGED } from '../students/merged';
+import { PROGRESS, withRanks } from './digest';
 
 type Standing = Pick<Candidate, 'held' | 'next' | 'readiness' | 'requirements'>;
 
@@ -16,21 +18,29 @@ const firstSteps = (programmes: readonly Programme[], ranks: readonly Rank[]): S
     return next ? { held: undefined, next, readiness: 'unknown', requirements: [] } : [];
   });
 
+type ActiveStudent = Pick<Student, 'id' | 'firstName' | 'lastName' | 'joinedOn'> & Pick<Candidate, 'groupIds'>;
+
+/** One text costs far less to fetch than a row a student. */
+async function activeStudents(db: Reader): Promise<ActiveStudent[]> {
+  const text = await db.value<string>(
+    `SELECT json_group_array(json_object('id', id, 'firstName', firstName, 'lastName', lastName, 'joinedOn', joinedOn,
+       'groupIds', (SELECT json_group_array(groupId) FROM studentGroups WHERE studentId = active.id)))
+     FROM (SELECT * FROM students WHERE status = 'active' AND ${NOT_MERGED} ORDER BY id) AS active`,
+  );
+  return JSON.parse(text as string);
+}
+
 /** Every active student who has a step left to take, due or not. */
 export async function gradingList(db: Reader, locale?: string): Promise<GradingList> {
+  const progress = await digestsOf(db, PROGRESS);
   const programmes = await listProgrammes(db);
   const ranks = await listRanks(db);
-  const students = (await studentDirectory(db, locale)).filter(({ status }) => status === 'active');
-  const progress = await readinessOf(
-    db,
-    students.map(({ id }) => id),
-  );
-  const forBeginners = firstSteps(programmes, ranks);
-  const candidates = students.flatMap(({ id, firstName, lastName, joinedOn, groupIds, ranks: held }) =>
-    (held.length === 0 ? forBeginners : (progress[id] ?? [])).map((standing) => ({
+  const [forBeginners, toStanding] = [firstSteps(programmes, ranks), withRanks(ranks)];
+  const candidates = sortByName(await activeStudents(db), locale).flatMap(({ id, ...student }) =>
+    (progress.get(id)?.map(toStanding) ?? forBeginners).map((standing) => ({
       key: `${id} ${standing.next.rank.programmeId}`,
       studentId: id,
-      ...{ firstName, lastName, joinedOn, groupIds },
+      ...student,
       ...standing,
     })),
   );
@@ -38,11 +48,5 @@ export async function gradingList(db: Reader, locale?: string): Promise<GradingL
 }
 
 /** How many active students are ready or near. */
-export async function countDue(db: Reader): Promise<number> {
-  const active = await db.query<{ id: string }>("SELECT id FROM students WHERE status = 'active'");
-  const progress = await readinessOf(
-    db,
-    active.map(({ id }) => id),
-  );
-  return Object.values(progress).filter((steps) => steps.some(isDue)).length;
-}
+export const countDue = async (db: Reader): Promise<number> =>
+  [...(await digestsOf(db, PROGRESS)).values()].filter((steps) => steps.some(isDue)).length;

@@ -1,13 +1,30 @@
-import { type Collection, collectionByMonth, sumCollection } from '@rollbook/core/reports/collection';
+import {
+  type Charges,
+  type Collection,
+  chargesOf,
+  collectionByMonth,
+  sumCollection,
+} from '@rollbook/core/reports/collection';
 import { monthsSince, type ReportRange } from '@rollbook/core/reports/spans';
 import { type Month, monthOf } from '@rollbook/core/time/days';
-import { hasFeePlans, ledgersOf } from '../dues/accounts';
+import { type Digest, digestsOf } from '../digests/digest';
+import { type DuesSetting, duesSettingOf, hasFeePlans, ledgersIn } from '../dues/accounts';
 import type { Reader } from '../store/reader';
 import type { OverTime } from './charts';
 
-/** For every month, whatever the period: deriving all dues is the cost, and choosing another period repeats none of it. */
+export const CHARGES: Digest<DuesSetting, Charges> = {
+  name: 'charges',
+  coversArchived: true,
+  settingOf: duesSettingOf,
+  async workOut(db, studentIds, setting): Promise<Map<string, Charges>> {
+    const ledgers = await ledgersIn(db, setting, studentIds);
+    return new Map([...ledgers].map(([id, ledger]) => [id, chargesOf(ledger)]));
+  },
+};
+
+/** For every month, whatever the period, so that choosing another period reads nothing again. */
 export const feeCollection = async (db: Reader): Promise<Map<Month, Collection> | null> =>
-  (await hasFeePlans(db)) ? collectionByMonth((await ledgersOf(db)).values()) : null;
+  (await hasFeePlans(db)) ? collectionByMonth((await digestsOf(db, CHARGES)).values()) : null;
 
 /** The whole months that a period touches, from the first on any plan up to this one. Null if there are none. */
 export function collectionOverTime(

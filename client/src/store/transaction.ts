@@ -1,6 +1,7 @@
 import { columnsOf } from '@rollbook/core/tables/columns';
 import type { AnyRow, Link, TableName } from '@rollbook/core/tables/tables';
 import { belongsTo, type Entry, type Grave, type Pending } from './entry';
+import { forgetDigests } from './forget-digests';
 import { IN_LIST, list, Reader } from './reader';
 
 type PendingKind = 'save' | 'delete' | 'takenAlong';
@@ -97,6 +98,12 @@ export class Transaction extends Reader {
   async putRows(table: TableName, rows: readonly AnyRow[]): Promise<void> {
     if (rows.length === 0) return;
     this.touched.add(table);
+    await forgetDigests(
+      this,
+      table,
+      rows.map(({ id }) => id),
+      rows,
+    );
     const names = columnsOf(table).map(({ name }) => name);
     await this.query(
       `INSERT OR REPLACE INTO ${table} (${quoted(names)}) SELECT ${extracted(names)} FROM json_each(?)`,
@@ -108,6 +115,7 @@ export class Transaction extends Reader {
   async dropRows(table: TableName, ids: readonly string[]): Promise<void> {
     if (ids.length === 0) return;
     this.touched.add(table);
+    await forgetDigests(this, table, ids);
     await this.query(`DELETE FROM ${table} WHERE id ${IN_LIST}`, [list(ids)]);
   }
 

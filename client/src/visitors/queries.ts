@@ -1,7 +1,7 @@
 import { foldText, fullName, type Named } from '@rollbook/core/students/names';
 import type { Mark, Payment, Session, Student } from '@rollbook/core/tables/tables';
 import { dayOf } from '@rollbook/core/time/days';
-import type { VisitorDetails } from '@rollbook/core/visitors/joining';
+import { recentSince, type VisitorDetails } from '@rollbook/core/visitors/joining';
 import type { Reader } from '../store/reader';
 import { NOT_MERGED } from '../students/merged';
 import { visitorIdOf } from './nameless';
@@ -54,10 +54,19 @@ export async function listVisitors(db: Reader): Promise<ListedVisitor[]> {
   return [...byId.values()].sort((a, b) => latestOf(b).localeCompare(latestOf(a)) || a.name.localeCompare(b.name));
 }
 
-export async function countVisitors(db: Reader): Promise<number> {
-  const known = await db.query<{ id: string }>('SELECT id FROM visitors WHERE studentId IS NULL');
-  const marks = await db.rows('attendance', `WHERE ${NAME_ONLY}`);
-  return new Set([...known.map(({ id }) => id), ...marks.map((mark) => visitorIdOf(db, mark))]).size;
+/** How many of the listed visitors came in the last month. Null if nobody is listed at all. */
+export async function countRecentVisitors(db: Reader): Promise<number | null> {
+  const hasAny = await db.value<number>(
+    `SELECT EXISTS (SELECT 1 FROM visitors WHERE studentId IS NULL) OR EXISTS (SELECT 1 FROM attendance WHERE ${NAME_ONLY})`,
+  );
+  if (!hasAny) return null;
+  const marks = await db.query<Pick<Mark, 'visitorId' | 'visitorName' | 'visitorContact'>>(
+    `SELECT visitorId, visitorName, visitorContact FROM attendance CROSS JOIN sessions ON sessions.id = sessionId
+     WHERE isVisitor AND startsAt >= ? AND status <> 'cancelled'
+       AND (visitorId IS NULL OR EXISTS (SELECT 1 FROM visitors WHERE id = visitorId AND visitors.studentId IS NULL))`,
+    [recentSince(await db.today())],
+  );
+  return new Set(marks.map((mark) => visitorIdOf(db, mark))).size;
 }
 
 /** Null once they have joined or been deleted. */

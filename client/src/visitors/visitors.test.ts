@@ -9,7 +9,7 @@ import { eraseStudent } from '../students/erase';
 import { mergeStudents } from '../students/merge';
 import { startTestClub } from '../testing/test-club';
 import { deleteVisitor, editVisitor, makeStudent } from './actions';
-import { countVisitors, listVisitors } from './queries';
+import { countRecentVisitors, listVisitors } from './queries';
 
 const IVO = { name: 'Ivo van Zyl', contact: 'ivo@example.org' };
 
@@ -115,7 +115,11 @@ describe.each(DATABASES)('on %s', (database) => {
     for (const [index, visitorName] of ['Noor', 'noor'].entries())
       await a.create('attendance', { sessionId: sessions[index + 1].id, isVisitor: true, visitorName });
     const [noor] = await listed(a);
-    expect([noor.visits.length, await a.store.read(countVisitors)]).toEqual([2, 2]);
+    expect([noor.visits.length, await a.store.read(countRecentVisitors)]).toEqual([2, 2]);
+    const now = a.clock.now();
+    a.clock.set('2027-06-01');
+    expect(await a.store.read(countRecentVisitors)).toBe(0);
+    a.clock.set(now);
     await club.everywhere();
     await editVisitor(a.store, noor, { name: 'Noor Ali', contact: null });
     for (const device of await club.everywhere()) {

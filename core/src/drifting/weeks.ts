@@ -20,6 +20,9 @@ export interface ComparedDays {
   earlier: Day[];
 }
 
+/** Whether older rolls could add nothing. */
+export const isFullSpan = ({ earlier }: ComparedDays): boolean => earlier.length === EARLIER_DAYS;
+
 /** Reaches back past closures and weeks with no roll. Today is left out, since its classes may still be to come. */
 export function comparedDays({ today, weekStart, rollDays, closures }: ClubDays): ComparedDays {
   const isOpen = (day: Day): boolean => !closures.some(({ startDate, endDate }) => startDate <= day && day <= endDate);

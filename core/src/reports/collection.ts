@@ -16,11 +16,17 @@ export function sumCollection(parts: readonly Collection[]): Collection {
   return total;
 }
 
-/** What all students were charged in each month, and how much of that is paid. */
-export function collectionByMonth(ledgers: Iterable<Ledger>): Map<Month, Collection> {
+/** One student's months, each with what was charged and how much of that is paid. */
+export type Charges = [month: Month, chargedMinor: number, paidMinor: number][];
+
+export const chargesOf = ({ months }: Ledger): Charges =>
+  months.map(({ month, chargedMinor, paidMinor }) => [month, chargedMinor, paidMinor]);
+
+/** The same for all students together. */
+export function collectionByMonth(students: Iterable<Charges>): Map<Month, Collection> {
   const byMonth = new Map<Month, Collection>();
-  for (const { months } of ledgers) {
-    for (const { month, chargedMinor, paidMinor } of months) {
+  for (const charges of students) {
+    for (const [month, chargedMinor, paidMinor] of charges) {
       const sum = byMonth.get(month) ?? { expectedMinor: 0, collectedMinor: 0 };
       sum.expectedMinor += chargedMinor;
       sum.collectedMinor += paidMinor;

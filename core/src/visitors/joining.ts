@@ -16,6 +16,9 @@ export function splitName(name: string): Named {
   return { firstName: clipped(first), lastName: clipped(others.join(' ')) || null };
 }
 
+/** Someone who came since this day may still join. */
+export const recentSince = (today: Day): Day => addMonthsToDay(today, -1);
+
 /** The trial classes of the last month began their membership. A visit long before did not. */
 export const joinDayOf = (visits: readonly Day[], today: Day): Day =>
-  visits.filter((day) => day >= addMonthsToDay(today, -1)).reduce(earlierOf, today);
+  visits.filter((day) => day >= recentSince(today)).reduce(earlierOf, today);

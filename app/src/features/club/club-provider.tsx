@@ -1,6 +1,7 @@
 import type { OpenClub } from '@rollbook/client/account/open-club';
 import { clubStanding } from '@rollbook/client/club/standing';
 import { forgetOldDeletions } from '@rollbook/client/deleted/expiry';
+import { fillDigestsWhenQuiet } from '@rollbook/client/digests/fill';
 import { rollSeriesForward } from '@rollbook/client/series/derive';
 import { listenForNews } from '@rollbook/client/sync/listener';
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
@@ -35,6 +36,7 @@ function OpenClubProvider({ open, whileDownloading, children }: Props & { open: 
     void attempt(() => rollSeriesForward(store));
     void attempt(() => forgetOldDeletions(store));
   }, [attempt, store, shownDay]);
+  useEffect(() => (shownDay ? whileInForeground(() => fillDigestsWhenQuiet(store)) : undefined), [store, shownDay]);
   useEffect(() => whileInForeground(() => listenForNews(open)), [open]);
   const current = useMemo(
     () => standing && { ...standing, store, reach, userId: store.context.userId, today },

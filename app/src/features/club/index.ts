@@ -6,6 +6,6 @@ export { InviteScreen } from './invite-screen';
 export { JoinClubScreen } from './join-club-screen';
 export { OwnerOnly, OwnersRow } from './owner-only';
 export { ReachStrip } from './reach-strip';
-export { useClubQuery, useClubSnapshot, useDeviceQuery, usePausableQuery, useTablesQuery } from './use-club-query';
+export { useClubQuery, useClubSnapshot, useDeviceQuery, useTablesQuery } from './use-club-query';
 export { useWallClock } from './use-today';
 export { useLikelyName, YourNameField } from './your-name-field';

@@ -14,15 +14,6 @@ export function useClubQuery<Args extends unknown[], Result>(
   return useStoreQuery(useClub().store, useIsFocused() ? 'rows' : 'nothing', query, args);
 }
 
-/** As `useClubQuery`, but while `isPaused` it keeps its last result, and catches up afterwards. */
-export function usePausableQuery<Args extends unknown[], Result>(
-  isPaused: boolean,
-  query: Query<Args, Result>,
-  ...args: Args
-): Result | undefined {
-  return useStoreQuery(useClub().store, useIsFocused() && !isPaused ? 'rows' : 'nothing', query, args);
-}
-
 /** As `useClubQuery`, but read again only when one of `tables`, a module's own constant, changes. */
 export function useTablesQuery<Args extends unknown[], Result>(
   tables: readonly TableName[],

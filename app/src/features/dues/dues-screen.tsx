@@ -12,7 +12,7 @@ import { Screen } from '../../ui/layout/screen';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { List } from '../../ui/lists/list';
 import { SearchBar } from '../../ui/search-bar';
-import { usePausableQuery } from '../club';
+import { useClubQuery } from '../club';
 import { DoubtfulPayments } from '../payments';
 import { linesOf } from './dues-lines';
 import { DuesRow } from './dues-row';
@@ -32,8 +32,7 @@ export function DuesScreen({ switcher }: { switcher: ReactElement }): ReactEleme
   const [reminded, setReminded] = useState<Household>();
   const query = useDeferredValue(typed);
   const settling = useSettling();
-  // Reading the list takes every student's ledger, and the next tap would wait behind that.
-  const dues = usePausableQuery(settling.isInARun, duesList, useFormat().locale);
+  const dues = useClubQuery(duesList, useFormat().locale);
   const households = useHouseholds(dues?.households ?? NOBODY);
 
   const owingIds = new Set(dues?.households.flatMap(({ debts }) => debts.map(({ id }) => id)));
@@ -62,6 +61,7 @@ export function DuesScreen({ switcher }: { switcher: ReactElement }): ReactEleme
           data={linesOf(found, isOpen)}
           startsOverOn={query}
           keyExtractor={({ id }) => id}
+          getItemType={({ kind }) => kind}
           renderItem={({ item }) => <DuesRow line={item} settling={settling} onRemind={setReminded} />}
           ListHeaderComponent={
             found.length > 0 ? <DuesTotal debts={found.flatMap(({ debts }) => debts.filter(isOpen))} /> : null

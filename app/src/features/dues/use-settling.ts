@@ -2,8 +2,7 @@ import { settleDebts } from '@rollbook/client/dues/settle';
 import type { Undo } from '@rollbook/client/store/undo';
 import type { Debt } from '@rollbook/core/dues/households';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { clock } from '../../platform/clock';
+import { useCallback, useRef, useState } from 'react';
 import { useAttempt } from '../../ui/feedback/use-attempt';
 import { useClub } from '../club';
 
@@ -16,13 +15,9 @@ export interface Settlement {
 export interface Settling {
   /** By student. */
   settlements: ReadonlyMap<string, Settlement>;
-  /** Paid was tapped a moment ago, so another tap is likely. */
-  isInARun: boolean;
   settle(debts: readonly Debt[]): Promise<void>;
   undo(settlement: Settlement): Promise<void>;
 }
-
-const RUN_ENDS_AFTER_MS = 3000;
 
 export function useSettling(): Settling {
   const { store } = useClub();
@@ -48,24 +43,12 @@ export function useSettling(): Settling {
     for (const id of ids) busyIds.delete(id);
   }
 
-  const [runLength, setRunLength] = useState(0);
-  useEffect(() => (runLength > 0 ? clock.after(RUN_ENDS_AFTER_MS, () => setRunLength(0)) : undefined), [runLength]);
-
   const settle = (debts: readonly Debt[]): Promise<void> =>
-    once(debts, async () => {
-      setRunLength((length) => length + 1);
-      try {
-        return { debts, undo: await settleDebts(store, debts) };
-      } catch (error) {
-        setRunLength(0);
-        throw error;
-      }
-    });
+    once(debts, async () => ({ debts, undo: await settleDebts(store, debts) }));
   const undo = (settlement: Settlement): Promise<void> =>
     once(settlement.debts, async () => {
       await settlement.undo();
-      setRunLength(0);
       return undefined;
     });
-  return { settlements, isInARun: runLength > 0, settle, undo };
+  return { settlements, settle, undo };
 }

@@ -24,7 +24,10 @@ export function StudentLinks(): ReactElement | null {
     { name: 'drifting', count: useDriftingCount() },
     { name: 'visitors', count: useVisitorCount() },
   ] as const;
-  const links = lists.flatMap(({ name, count }) => (count ? [{ name, count }] : []));
+  // Earlier visitors are not counted, but their list must stay within reach.
+  const links = lists.flatMap(({ name, count }) =>
+    count || (name === 'visitors' && count === 0) ? { name, count } : [],
+  );
   if (links.length === 0 || lists.some(({ count }) => count === undefined)) return null;
   return (
     <View style={isWide ? [styles.foot, { borderColor: rule }] : styles.head}>

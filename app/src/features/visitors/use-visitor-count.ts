@@ -1,4 +1,5 @@
-import { countVisitors } from '@rollbook/client/visitors/queries';
+import { countRecentVisitors } from '@rollbook/client/visitors/queries';
 import { useClubQuery } from '../club';
 
-export const useVisitorCount = (): number | undefined => useClubQuery(countVisitors);
+/** Those of the last month. Null if the club has no visitors at all. */
+export const useVisitorCount = (): number | null | undefined => useClubQuery(countRecentVisitors);
