@@ -1,5 +1,6 @@
 import type { TableName } from '@rollbook/core/tables/tables';
 import type { SqlDatabase } from '../ports';
+import { USUAL_CACHE } from './cache';
 import { DeviceFull, isOutOfRoom } from './device-full';
 import { Editor } from './editor';
 import { migrate } from './migrations';
@@ -23,15 +24,17 @@ export class ClubStore {
   private constructor(
     private readonly sql: SqlDatabase,
     readonly context: StoreContext,
+    private readonly usualTempStore: number,
   ) {}
 
   static async open(sql: SqlDatabase, context: StoreContext): Promise<ClubStore> {
     // Without secure_delete, what is erased or forgotten would stay readable in the file's free space.
-    await sql.exec('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA cache_size = -65536;');
+    await sql.exec(`PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; ${USUAL_CACHE};`);
     // Or a row that INSERT OR REPLACE pushes out would stay in the tallies.
     await sql.exec('PRAGMA recursive_triggers = ON;');
     await migrate(sql);
-    return new ClubStore(sql, context);
+    const [setting] = await sql.query<{ temp_store: number }>('PRAGMA temp_store');
+    return new ClubStore(sql, context, setting?.temp_store ?? 0);
   }
 
   read<Result>(query: (db: Reader) => Promise<Result>): Promise<Result> {
@@ -78,7 +81,9 @@ export class ClubStore {
     const editor = new Editor(this.sql, this.context);
     const transaction = async (): Promise<Result> => {
       try {
-        await this.sql.exec('BEGIN IMMEDIATE');
+        // SQLite copies each page that a statement changes, which in a file is most of an import's cost.
+        // Syncing and restoring sort whole tables, so they keep to files where the platform has them.
+        await this.sql.exec(`PRAGMA temp_store = ${by === 'user' ? 'MEMORY' : this.usualTempStore}; BEGIN IMMEDIATE`);
         const value = await work(editor);
         await this.sql.exec('COMMIT');
         return value;
