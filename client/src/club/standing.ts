@@ -6,11 +6,14 @@ import { readSyncState } from '../sync/state';
 export interface Standing {
   club: Club;
   role: Role;
+  /** False while history is still arriving, when only today's rolls can be trusted. */
+  isComplete: boolean;
 }
 
-/** The club and the user's role in it, or null until the device has had all of it once. */
+/** The club and the user's role in it, or null until the device has enough of it to take a roll. */
 export async function clubStanding(db: Reader): Promise<Standing | null> {
   const { clubId, userId } = db.context;
-  const club = (await readSyncState(db)).isComplete ? await db.find('clubs', clubId) : null;
-  return club && { club, role: club.ownerId === userId ? 'owner' : 'instructor' };
+  const { isComplete, hasHeadStart } = await readSyncState(db);
+  const club = isComplete || hasHeadStart ? await db.find('clubs', clubId) : null;
+  return club && { club, isComplete, role: club.ownerId === userId ? 'owner' : 'instructor' };
 }

@@ -6,6 +6,7 @@ import { ALL_TIME, type Day, earlierOf, type Period } from '@rollbook/core/time/
 import type { ClubStore } from '../store/club-store';
 import { isGenerated } from '../store/entry';
 import type { Transaction } from '../store/transaction';
+import { readSyncState } from '../sync/state';
 import { listLineages } from './queries';
 
 /** What this device's untouched occurrences were last derived from. */
@@ -26,20 +27,26 @@ export async function deriveOccurrences(tx: Transaction, alsoLineageId?: string 
   const lineages = await listLineages(tx);
   const before = await tx.meta<Derived>('occurrences');
   if (!before && lineages.size === 0) return;
-  const horizon = horizonOf(await tx.today());
+  const today = await tx.today();
+  // On a head start the past's real sessions are yet to come. Only today is derived, and no day counts as sound.
+  const { hasHeadStart } = await readSyncState(tx);
+  const horizon = hasHeadStart ? ALL_TIME.from : horizonOf(today);
   const sources = Object.fromEntries([...lineages].map(([id, lineage]) => [id, sourceOf(lineage)]));
   const closures = await tx.rows('closures');
   const closuresDifferFrom = firstDifference(before?.closures ?? [], closures);
   let hasDerived = false;
   for (const id of Object.keys({ ...before?.sources, ...sources })) {
     const isSame = before?.sources[id] === sources[id] && id !== alsoLineageId;
-    if (isSame && before?.horizon === horizon && !closuresDifferFrom) continue;
+    if (isSame && before?.horizon === horizon && !closuresDifferFrom && !hasHeadStart) continue;
     const soundUntil = isSame && before && before.horizon <= horizon ? before.horizon : ALL_TIME.from;
     const from = earlierOf(soundUntil, closuresDifferFrom ?? soundUntil);
-    await deriveLineage(tx, id, lineages.get(id) ?? [], closures, { from, to: horizon });
+    const period = hasHeadStart ? { from: today, to: today } : { from, to: horizon };
+    await deriveLineage(tx, id, lineages.get(id) ?? [], closures, period);
     hasDerived = true;
   }
-  if (hasDerived) await tx.setMeta('occurrences', { horizon, sources, closures } satisfies Derived);
+  // A lineage that has gone may still have occurrences before today, which the first whole derivation removes.
+  const known = hasHeadStart ? { ...before?.sources, ...sources } : sources;
+  if (hasDerived) await tx.setMeta('occurrences', { horizon, sources: known, closures } satisfies Derived);
 }
 
 /** Called on opening a club and on each new day, so that the calendar always reaches equally far ahead. */

@@ -12,6 +12,9 @@ function pendingKind({ row, pending, grave }: Entry): PendingKind {
   return grave?.takenWith && (!pending?.base || belongsTo(pending.base, grave.takenWith)) ? 'takenAlong' : 'delete';
 }
 
+/** The rows of a JSON list as `value`. The offset keeps SQLite from parsing a row anew for each field that is read. */
+export const EACH_ROW = '(SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)';
+
 const parse = <Value>(text: string | null): Value | null => (text === null ? null : (JSON.parse(text) as Value));
 
 /** Loads and saves entries in bulk, since every statement is a trip to another thread on phones and in browsers. */
@@ -105,10 +108,9 @@ export class Transaction extends Reader {
       rows,
     );
     const names = columnsOf(table).map(({ name }) => name);
-    await this.query(
-      `INSERT OR REPLACE INTO ${table} (${quoted(names)}) SELECT ${extracted(names)} FROM json_each(?)`,
-      [JSON.stringify(rows)],
-    );
+    await this.query(`INSERT OR REPLACE INTO ${table} (${quoted(names)}) SELECT ${extracted(names)} FROM ${EACH_ROW}`, [
+      JSON.stringify(rows),
+    ]);
   }
 
   /** Removes rows without a trace, marking nothing pending. */
@@ -139,7 +141,7 @@ export class Transaction extends Reader {
     if (kept.length > 0) {
       const names = ['id', ...columns];
       await this.query(
-        `INSERT OR REPLACE INTO ${notesTable} (tableName, ${quoted(names)}) SELECT ?, ${extracted(names)} FROM json_each(?)`,
+        `INSERT OR REPLACE INTO ${notesTable} (tableName, ${quoted(names)}) SELECT ?, ${extracted(names)} FROM ${EACH_ROW}`,
         [table, list(kept)],
       );
     }

@@ -2,9 +2,10 @@ import type { StampedRow } from '@rollbook/core/sync/stamps';
 import { PACKED_TABLES, type PackedRows, type PullAnswer } from '@rollbook/core/sync/wire';
 import { columnsOf, fromColumns } from '@rollbook/core/tables/columns';
 import { linksFrom, type TableName } from '@rollbook/core/tables/tables';
+import { DOWNLOAD_CACHE, USUAL_CACHE } from '../store/cache';
 import { forgetAllDigests } from '../store/forget-digests';
 import { recountingTallies } from '../store/tallies';
-import type { Transaction } from '../store/transaction';
+import { EACH_ROW, type Transaction } from '../store/transaction';
 import { applyPulledRows } from './pulled-rows';
 import { changeSyncState, readSyncState } from './state';
 
@@ -15,6 +16,7 @@ import { changeSyncState, readSyncState } from './state';
 const copyOf = (table: TableName): string => `${table}Arriving`;
 
 export async function storePackedRows(tx: Transaction, page: PullAnswer): Promise<void> {
+  await tx.query(DOWNLOAD_CACHE);
   const downloadUpTo = (await readSyncState(tx)).downloadUpTo ?? (await startDownload(tx, page.latest));
   for (const table of PACKED_TABLES) await gather(tx, table, page.packed?.[table] as PackedRows);
   if (page.timestamp >= downloadUpTo) await finishDownload(tx);
@@ -30,24 +32,30 @@ async function gather(tx: Transaction, table: TableName, { columns, rows }: Pack
   const known = columnsOf(table).filter(({ name }) => columns.includes(name));
   await tx.query(
     `INSERT INTO ${copyOf(table)} (${known.map(({ name }) => `"${name}"`)})
-     SELECT ${known.map(({ name }) => `value ->> ${columns.indexOf(name)}`)} FROM json_each(?)`,
+     SELECT ${known.map(({ name }) => `value ->> '$[${columns.indexOf(name)}]'`)} FROM ${EACH_ROW}`,
     [rows],
   );
 }
 
-export const finishDownload = (tx: Transaction): Promise<void> => recountingTallies(tx, () => swapInCopies(tx));
+export async function finishDownload(tx: Transaction): Promise<void> {
+  await recountingTallies(tx, () => swapInCopies(tx));
+  await tx.query(USUAL_CACHE);
+}
 
 async function swapInCopies(tx: Transaction): Promise<void> {
   for (const table of PACKED_TABLES) {
-    const toMerge = await takeOutRowsKnownHere(tx, table);
+    const toMerge = await takeOutRowsChangedHere(tx, table);
     const indexes = await tx.query<{ sql: string }>(
       "SELECT sql FROM sqlite_master WHERE type = 'index' AND tbl_name = ?",
       [table],
     );
-    await tx.query(`INSERT INTO ${copyOf(table)} SELECT * FROM ${table}`);
+    await tx.query(`CREATE TABLE earlier AS SELECT * FROM ${table}`);
     await tx.query(`DROP TABLE ${table}`);
     await tx.query(`ALTER TABLE ${copyOf(table)} RENAME TO ${table}`);
     for (const { sql } of indexes) await tx.query(sql);
+    // A row that came with the head start gives way to its copy, which is as new or newer.
+    await tx.query(`INSERT OR IGNORE INTO ${table} SELECT * FROM earlier`);
+    await tx.query('DROP TABLE earlier');
     tx.touched.add(table);
     await applyPulledRows(tx, table, toMerge);
   }
@@ -56,11 +64,14 @@ async function swapInCopies(tx: Transaction): Promise<void> {
 }
 
 /** The few rows that meet something done on this device meanwhile are merged like any pulled row. */
-async function takeOutRowsKnownHere(tx: Transaction, table: TableName): Promise<StampedRow[]> {
-  const knownIds = `SELECT id FROM ${table} UNION SELECT id FROM pending WHERE tableName = '${table}'`;
+async function takeOutRowsChangedHere(tx: Transaction, table: TableName): Promise<StampedRow[]> {
+  const changedIds = `SELECT id FROM pending WHERE tableName = '${table}'`;
   const deletedParents = "SELECT id FROM pending WHERE kind = 'delete'";
-  if (!(await tx.value(`${knownIds} UNION ${deletedParents} LIMIT 1`))) return [];
-  const conditions = [`id IN (${knownIds})`, ...linksFrom(table).map(({ field }) => `${field} IN (${deletedParents})`)];
+  if (!(await tx.value(`${changedIds} UNION ${deletedParents} LIMIT 1`))) return [];
+  const conditions = [
+    `id IN (${changedIds})`,
+    ...linksFrom(table).map(({ field }) => `${field} IN (${deletedParents})`),
+  ];
   const rows = await tx.query<Record<string, unknown>>(
     `DELETE FROM ${copyOf(table)} WHERE ${conditions.join(' OR ')} RETURNING *`,
   );

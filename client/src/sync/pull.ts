@@ -13,25 +13,39 @@ const WHOLE_CLUB = 999_999_999_999_999;
 
 /** Pulls page after page until there is no more, and returns the stamp for the next push. */
 export async function pullAll(link: Link, onProgress: (fraction: number) => void): Promise<number> {
-  const { cursor, history, isComplete, downloadUpTo } = await link.store.read(readSyncState);
+  const { store } = link;
+  const { cursor, history, isComplete, hasHeadStart, downloadUpTo } = await store.read(readSyncState);
   const isNew = cursor === 0 && !isComplete;
-  let packUpTo = isNew ? WHOLE_CLUB : downloadUpTo;
+  const query = {
+    packUpTo: isNew ? WHOLE_CLUB : downloadUpTo,
+    headStartAt: isNew && !hasHeadStart ? store.context.clock.now() : null,
+  };
   const request = (lastPulledAt: number, known: string | null): Promise<PullAnswer> =>
-    callSync<PullAnswer>(link, 'pull', { lastPulledAt, history: known, packUpTo });
+    callSync<PullAnswer>(link, 'pull', { lastPulledAt, history: known, ...query });
 
-  let page = await request(cursor, history);
-  if (page.timestamp === cursor && page.history === history && isComplete) return page.stamp;
-  if (isNew) packUpTo = page.latest;
-  for (;;) {
-    const current = page;
-    // The next page travels while this one is stored. Its failure is met when it is awaited.
-    const next = current.hasMore ? request(current.timestamp, current.history) : null;
-    next?.catch(() => {});
-    await link.store.maintain((tx) => applyPage(tx, current));
-    if (!next) return current.stamp;
-    onProgress(current.timestamp / current.latest);
-    page = await next;
+  /** Stores each page while the next one travels, and gives the last. */
+  async function storeFrom(first: PullAnswer): Promise<PullAnswer> {
+    for (let page = first; ; ) {
+      const current = page;
+      const next = current.hasMore ? request(current.timestamp, current.history) : null;
+      // Its failure is met when it is awaited.
+      next?.catch(() => {});
+      await store.maintain((tx) => applyPage(tx, current));
+      if (!next) return current;
+      if (!current.isHeadStart) onProgress(current.timestamp / current.latest);
+      page = await next;
+    }
   }
+
+  const first = await request(cursor, history);
+  if (first.timestamp === cursor && first.history === history && isComplete) return first.stamp;
+  if (first.isHeadStart) {
+    await storeFrom(first);
+    return pullAll(link, onProgress);
+  }
+  query.headStartAt = null;
+  if (isNew) query.packUpTo = first.latest;
+  return (await storeFrom(first)).stamp;
 }
 
 async function applyPage(tx: Transaction, page: PullAnswer): Promise<void> {
@@ -41,10 +55,12 @@ async function applyPage(tx: Transaction, page: PullAnswer): Promise<void> {
     await applyPulledDeletions(tx, table, new Map(Object.entries(page.deletionStamps[table] ?? {})));
   }
   await forgetDetails(tx, await erasedIn(tx, page));
-  if (!page.hasMore) await deriveOccurrences(tx);
-  await changeSyncState(tx, {
-    cursor: page.timestamp,
-    history: page.history,
-    ...(page.hasMore ? {} : { isComplete: true }),
-  });
+  const { history, timestamp, hasMore, isHeadStart } = page;
+  await changeSyncState(
+    tx,
+    isHeadStart
+      ? { history, hasHeadStart: !hasMore }
+      : { history, cursor: timestamp, ...(!hasMore && { isComplete: true, hasHeadStart: false }) },
+  );
+  if (!hasMore) await deriveOccurrences(tx);
 }

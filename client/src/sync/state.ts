@@ -18,6 +18,8 @@ export interface SyncState {
   offer: OfferProgress | null;
   /** While a first download is under way, the counter value at which it ends. */
   downloadUpTo: number | null;
+  /** The device has what today's roll needs, and not yet the rest. */
+  hasHeadStart: boolean;
   /** The device has had the whole club at least once. */
   isComplete: boolean;
 }
@@ -34,6 +36,7 @@ const NEW_DEVICE: SyncState = {
   history: null,
   offer: null,
   downloadUpTo: null,
+  hasHeadStart: false,
   isComplete: false,
 };
 

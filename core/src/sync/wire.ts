@@ -58,6 +58,8 @@ export interface PackedRows {
 }
 
 export interface PullAnswer {
+  /** The page holds only what a roll needs, and its `timestamp` is a cursor for the head start alone. */
+  isHeadStart?: true;
   packed?: ByTable<PackedRows>;
   changes: ByTable<TableChanges<StampedRow>>;
   deletionStamps: DeletionStamps;

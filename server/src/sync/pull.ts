@@ -1,12 +1,17 @@
+import { HEAD_START_TABLES } from '@rollbook/core/sync/head-start';
 import type { StampedRow } from '@rollbook/core/sync/stamps';
 import { PACKED_TABLES, PULL_PAGE_ROWS, type PullAnswer, type TableChanges } from '@rollbook/core/sync/wire';
 import { fromColumns } from '@rollbook/core/tables/columns';
 import { TABLE_NAMES, type TableName } from '@rollbook/core/tables/tables';
 import type { Knex } from 'knex';
 import { nextStamp, requireKnownHistory, requireSyncingMember } from './access';
+import { tablesChangedSince } from './changed-tables';
 import { asJsonLists, columnNames } from './club-rows';
 import type { Author } from './club-write';
+import { headStartPage, type Unread } from './head-start';
 import type { SyncQuery } from './requests';
+
+const UNPACKED_TABLES = TABLE_NAMES.filter((table) => !PACKED_TABLES.some((packed) => packed === table));
 
 export async function pull(db: Knex, author: Author, query: SyncQuery, signInId: string): Promise<PullAnswer> {
   const { clubId, now } = author;
@@ -14,25 +19,37 @@ export async function pull(db: Knex, author: Author, query: SyncQuery, signInId:
   // The counter is read first. A row written after this has a greater value, and is left for the next pull.
   const log = await requireSyncingMember(db, author, signInId);
   await requireKnownHistory(db, clubId, log, cursor, query.history);
-  const packUpTo = query.packUpTo && query.packUpTo > cursor ? query.packUpTo : undefined;
-  const timestamp = Math.min(log.counter, cursor + PULL_PAGE_ROWS, packUpTo ?? Infinity);
-  const inPage: InPage = (table) =>
-    db(table)
-      .where({ clubId })
-      .whereBetween('counter', [cursor + 1, timestamp]);
+  // A club that fits one page comes whole as soon as its head start would.
   const page =
-    timestamp > cursor
-      ? await readPage(inPage, packUpTo ? PACKED_TABLES : [])
-      : { changes: noChanges(), deletionStamps: {} };
+    query.headStartAt && log.counter > PULL_PAGE_ROWS
+      ? await readHeadStart(db, clubId, query.headStartAt, { cursor, latest: log.counter })
+      : await readNext(db, clubId, query.packUpTo, { cursor, latest: log.counter });
   return {
     ...page,
-    ...(packUpTo && { packed: await packPage(db, inPage) }),
-    timestamp,
-    hasMore: timestamp < log.counter,
+    hasMore: page.timestamp < log.counter,
     latest: log.counter,
     history: log.history,
     stamp: nextStamp(log, now),
   };
+}
+
+type Rows = Omit<PullAnswer, 'hasMore' | 'latest' | 'history' | 'stamp'>;
+
+async function readNext(db: Knex, clubId: string, packUpTo = 0, { cursor, latest }: Unread): Promise<Rows> {
+  const isPacked = packUpTo > cursor;
+  const timestamp = Math.min(latest, cursor + PULL_PAGE_ROWS, isPacked ? packUpTo : Infinity);
+  const inPage: InPage = (table) =>
+    db(table)
+      .where({ clubId })
+      .whereBetween('counter', [cursor + 1, timestamp]);
+  if (isPacked) return { ...(await readPage(inPage, UNPACKED_TABLES)), packed: await packPage(db, inPage), timestamp };
+  if (timestamp === cursor) return { changes: noChanges(), deletionStamps: {}, timestamp };
+  return { ...(await readPage(inPage, await tablesChangedSince(db, clubId, cursor))), timestamp };
+}
+
+async function readHeadStart(db: Knex, clubId: string, moment: number, unread: Unread): Promise<Rows> {
+  const { upTo, rowsOf } = await headStartPage(db, clubId, moment, unread);
+  return { ...(await readPage(rowsOf, HEAD_START_TABLES)), timestamp: upTo, isHeadStart: true };
 }
 
 type AllChanges = Record<TableName, TableChanges<StampedRow>>;
@@ -57,10 +74,10 @@ async function packPage(db: Knex, inPage: InPage): Promise<PullAnswer['packed']>
 
 async function readPage(
   inPage: InPage,
-  leftOut: readonly TableName[],
+  tables: readonly TableName[],
 ): Promise<Pick<PullAnswer, 'changes' | 'deletionStamps'>> {
   const changes = noChanges();
-  for (const table of TABLE_NAMES.filter((name) => !leftOut.includes(name))) {
+  for (const table of tables) {
     const rows: Record<string, unknown>[] = await inPage(table).select(columnNames(table));
     // Every live row goes under `updated`, so that no client takes the echo of its own push for a re-creation.
     changes[table].updated = rows.map((row) => fromColumns<StampedRow>(table, row));

@@ -11,6 +11,8 @@ export interface SyncQuery {
   pushId?: string;
   stamp?: number;
   packUpTo?: number;
+  /** The device's clock, by which it tells what day it is. */
+  headStartAt?: number;
 }
 
 const invalid = (message: string): Refusal => new Refusal('invalid', message);
@@ -34,6 +36,7 @@ export function readSyncQuery(query: unknown): SyncQuery {
     lastPulledAt: readNumber('lastPulledAt'),
     stamp: readNumber('stamp'),
     packUpTo: readNumber('packUpTo'),
+    headStartAt: readNumber('headStartAt'),
     history: read('history', /^[\w.:-]{1,100}$/, 'a mark from an earlier answer'),
     pushId: read('pushId', /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i, 'a UUID'),
   };

@@ -90,7 +90,7 @@ export const ROUTE_TABLE: Record<string, [Answers, ((scene: Scene) => RouteCall)
   'GET /sync/wait': [members(200), inClub],
   'GET /sync/pull': [
     members(200),
-    ({ clubId }) => ({ address: { clubId, lastPulledAt: '0', packUpTo: '', history: '' } }),
+    ({ clubId }) => ({ address: { clubId, lastPulledAt: '0', packUpTo: '', headStartAt: '', history: '' } }),
   ],
   'POST /sync/push': [members(200), aBatch],
   'POST /sync/offer': [members(200), aBatch],

@@ -12,6 +12,7 @@ import { Row } from '../../ui/layout/stack';
 import { useGoBack } from '../../ui/layout/use-go-back';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
+import { useClub } from '../club';
 import { StatusOffer } from '../sessions';
 import { JoiningOffer } from './joining-offer';
 import type { Ticks } from './use-ticks';
@@ -29,10 +30,10 @@ interface Props {
 export function RollFooter({ roll, students, back, ticked, failures, onAddVisitor }: Props): ReactElement {
   const { t } = useTranslation();
   const { session, visitors } = roll;
+  const { isComplete } = useClub();
   const problemText = useProblemText();
   const goBack = useGoBack(back);
   const failure = failures.at(-1);
-  // Counted from the ticks, which show before the roll has been read again.
   const count = ticked.size + visitors.length;
   return (
     <>
@@ -43,7 +44,13 @@ export function RollFooter({ roll, students, back, ticked, failures, onAddVisito
         />
       )}
       <StatusOffer session={session} count={count} />
-      <JoiningOffer session={session} students={students} ticked={ticked} />
+      {isComplete ? (
+        <JoiningOffer session={session} students={students} ticked={ticked} />
+      ) : (
+        <Text variant="small" tone="muted">
+          {t('attendance.historyArriving')}
+        </Text>
+      )}
       <Row wrap>
         <View role="status" style={styles.count}>
           <Text variant="figure">{t('sessions.present', { count })}</Text>

@@ -2,10 +2,11 @@ import { classHistory } from '@rollbook/client/attendance/class-history';
 import { type Roll, type RollTarget, rollOf } from '@rollbook/client/attendance/queries';
 import { ROSTER_TABLES, rosterOf } from '@rollbook/client/attendance/roster';
 import { hasFeePlans } from '@rollbook/client/dues/accounts';
+import { opensOnHeadStart } from '@rollbook/core/sync/head-start';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useKeepAwake } from '../../platform/keep-awake';
-import { useClubQuery, useClubSnapshot, useTablesQuery } from '../club';
+import { DownloadScreen, useClub, useClubQuery, useClubSnapshot, useTablesQuery } from '../club';
 import { SessionGone } from '../sessions';
 import { OpenRoll, type OpenRollProps } from './open-roll';
 import { useRollTarget } from './use-roll-target';
@@ -14,6 +15,10 @@ export function RollScreen(): ReactElement | null {
   const target = useRollTarget();
   const roll = useClubQuery(rollOf, target);
   const isFocused = useIsFocused();
+  const { isComplete, today } = useClub();
+  if (!isComplete && roll !== undefined && !(roll && opensOnHeadStart(roll.session, today))) {
+    return <DownloadScreen back="/" />;
+  }
   if (!roll) return roll === null ? <SessionGone /> : null;
   return (
     <>
@@ -32,7 +37,10 @@ function KeepAwake(): null {
 function WithHistory(props: { roll: Roll; target: RollTarget }): ReactNode {
   const history = useClubSnapshot(classHistory, props.roll.session);
   const hasPlans = useClubSnapshot(hasFeePlans);
-  return history && hasPlans !== undefined && <WithRoster {...props} history={history} hasPlans={hasPlans} />;
+  const { isComplete } = useClub();
+  return (
+    history && hasPlans !== undefined && <WithRoster {...props} history={history} hasPlans={hasPlans && isComplete} />
+  );
 }
 
 function WithRoster(props: Omit<OpenRollProps, 'roster'>): ReactNode {

@@ -8,12 +8,13 @@ const STUDENTS_PER_READ = 25;
 
 /** Who is ready for promotion, from the top of the list down. A student is read again only when the roster is. */
 export function useReadyIds(students: readonly RollStudent[]): ReadonlySet<string> {
-  const { store } = useClub();
+  const { store, isComplete } = useClub();
   const attempt = useAttempt();
   const [known] = useState(() => new WeakSet<RollStudent>());
   const [readyIds, setReadyIds] = useState<ReadonlySet<string>>(new Set());
 
   useEffect(() => {
+    if (!isComplete) return;
     let unread = students.filter((student) => student.belt && !known.has(student));
     void attempt(async () => {
       while (unread.length > 0) {
@@ -26,7 +27,7 @@ export function useReadyIds(students: readonly RollStudent[]): ReadonlySet<strin
     return () => {
       unread = [];
     };
-  }, [store, attempt, known, students]);
+  }, [store, isComplete, attempt, known, students]);
 
   return readyIds;
 }

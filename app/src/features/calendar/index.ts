@@ -1,1 +1,2 @@
 export { CalendarScreen } from './calendar-screen';
+export { TodaysClasses } from './todays-classes';

@@ -10,6 +10,8 @@ interface CurrentClub {
   club: Club;
   userId: string;
   role: Role;
+  /** False while history is still arriving, when only today's rolls are open. */
+  isComplete: boolean;
   reach: Reach;
   /** By the club's clock, not the device's. */
   today: Day;

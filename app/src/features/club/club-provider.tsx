@@ -14,11 +14,11 @@ import { useStoreQuery } from './use-store-query';
 import { useToday } from './use-today';
 
 interface Props extends PropsWithChildren {
-  /** Stands in for the download's own screen, which leads to other clubs. */
+  /** Stands in for the download's own screen, which leads to other clubs, until the club is whole. */
   whileDownloading?: ReactNode;
 }
 
-/** Shows its screens once the open club is whole on this device. */
+/** Shows its screens once this device has enough of the open club to take a roll. */
 export function ClubProvider(props: Props): ReactNode {
   const { open } = useDeviceState();
   return open && <OpenClubProvider key={open.id} open={open} {...props} />;
@@ -42,9 +42,9 @@ function OpenClubProvider({ open, whileDownloading, children }: Props & { open: 
     () => standing && { ...standing, store, reach, userId: store.context.userId, today },
     [standing, store, reach, today],
   );
-  return current ? (
+  return current && (current.isComplete || !whileDownloading) ? (
     <ClubContext value={current}>{children}</ClubContext>
   ) : (
-    (whileDownloading ?? <DownloadScreen open={open} />)
+    (whileDownloading ?? <DownloadScreen />)
   );
 }

@@ -1,7 +1,8 @@
 import { catalogueOf } from '@rollbook/client/account/device-state';
 import type { OpenClub } from '@rollbook/client/account/open-club';
+import type { Href } from 'expo-router';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/buttons';
 import { Banner } from '../../ui/feedback/banner';
@@ -9,10 +10,22 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { ProgressBar } from '../../ui/feedback/progress-bar';
 import { useAttempt } from '../../ui/feedback/use-attempt';
 import { Screen } from '../../ui/layout/screen';
+import { Text } from '../../ui/text';
 import { useDevice, useDeviceState } from '../account';
 import { useSync } from '../sync';
 
-export function DownloadScreen({ open }: { open: OpenClub }): ReactElement {
+interface Props extends PropsWithChildren {
+  /** For a screen that stands in for one which needs the club's history. */
+  back?: Href;
+}
+
+/** The first download's progress. Its children are what can be done meanwhile. */
+export function DownloadScreen(props: Props): ReactElement | null {
+  const { open } = useDeviceState();
+  return open && <Download open={open} {...props} />;
+}
+
+function Download({ open, back, children }: Props & { open: OpenClub }): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
   const attempt = useAttempt();
@@ -32,13 +45,17 @@ export function DownloadScreen({ open }: { open: OpenClub }): ReactElement {
       <Button kind="quiet" label={t('club.switch')} onPress={() => attempt(() => device.clubs.close())} />
     </>
   );
+  const title = t('club.download.title', { name });
   return (
-    <Screen title={t('common.appName')} footer={footer}>
-      <EmptyState
-        icon={CloudDownload}
-        title={t('club.download.title', { name })}
-        message={t('club.download.message')}
-      />
+    <Screen title={children ? title : t('common.appName')} back={back} footer={footer}>
+      {children ? (
+        <>
+          <Text tone="muted">{t('club.download.headStart')}</Text>
+          {children}
+        </>
+      ) : (
+        <EmptyState icon={CloudDownload} title={title} message={t('club.download.message')} />
+      )}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ export { useClub } from './club-context';
 export { ClubPickerScreen } from './club-picker-screen';
 export { ClubProvider } from './club-provider';
 export { WithDeletionNotice } from './deletion-notice';
+export { DownloadScreen } from './download-screen';
 export { InviteScreen } from './invite-screen';
 export { JoinClubScreen } from './join-club-screen';
 export { OwnerOnly, OwnersRow } from './owner-only';

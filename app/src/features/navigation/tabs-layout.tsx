@@ -9,12 +9,14 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../ui/layout/use-is-wide';
-import { ReachStrip, useClub, WithDeletionNotice } from '../club';
+import { TodaysClasses } from '../calendar';
+import { DownloadScreen, ReachStrip, useClub, WithDeletionNotice } from '../club';
 import { NewVersionNotice, StorageNotice } from '../install';
 import { TabBar } from './tab-bar';
 import { HOME, isTabRoute, type Tab, tabOf } from './tabs';
 
 const SERVER_ROUTES = ['club/sync', 'club/instructors', 'club/account'];
+const ROLL_ROUTE = 'sessions/[id]/roll';
 
 interface FrameProps {
   state: NavigationState;
@@ -26,7 +28,8 @@ function Frame({ state, navigation, children }: FrameProps): ReactElement {
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const route = state.routes[state.index]?.name ?? HOME.route;
-  const hasBar = !isWide && isTabRoute(route);
+  const { isComplete } = useClub();
+  const hasBar = isComplete && !isWide && isTabRoute(route);
 
   // After a first download the tabs mount late. Until their state is recorded, the router takes the first step for a
   // replacement, and the browser's Back would leave the app.
@@ -43,7 +46,7 @@ function Frame({ state, navigation, children }: FrameProps): ReactElement {
 
   return (
     <View style={[styles.fill, isWide && styles.beside]}>
-      {isWide && <TabBar shape="rail" current={tabOf(route)} onOpen={open} />}
+      {isComplete && isWide && <TabBar shape="rail" current={tabOf(route)} onOpen={open} />}
       <SafeAreaInsetsContext value={{ ...insets, left: isWide ? 0 : insets.left, bottom: hasBar ? 0 : insets.bottom }}>
         <View role="main" style={styles.fill}>
           <WithDeletionNotice>{children}</WithDeletionNotice>
@@ -61,17 +64,32 @@ function Frame({ state, navigation, children }: FrameProps): ReactElement {
   );
 }
 
+/** Until its history has arrived, a club shows no figure and offers no action but today's rolls. */
+function WhileDownloading({ isHome }: { isHome: boolean }): ReactElement {
+  return isHome ? (
+    <DownloadScreen>
+      <TodaysClasses />
+    </DownloadScreen>
+  ) : (
+    <DownloadScreen back="/" />
+  );
+}
+
 /**
  * All of a club's screens are one stack. So the rail stays beside every screen, an editor gets a phone's whole
  * height, and changing tab asks about unsaved text just as Back does.
  */
 export function TabsLayout(): ReactElement {
-  const hasServer = useClub().reach === 'server';
+  const { reach, isComplete } = useClub();
+
+  function screenOf(route: string, screen: ReactElement): ReactElement {
+    if (!isComplete && route !== ROLL_ROUTE) return <WhileDownloading isHome={route === HOME.route} />;
+    return reach === 'server' || !SERVER_ROUTES.includes(route) ? screen : <Redirect href="/club" />;
+  }
+
   return (
     <Stack
-      screenLayout={({ route, children }) =>
-        hasServer || !SERVER_ROUTES.includes(route.name) ? children : <Redirect href="/club" />
-      }
+      screenLayout={({ route, children }) => screenOf(route.name, children)}
       layout={(props) => <Frame {...props} />}
       screenOptions={({ route }) => ({
         headerShown: false,
