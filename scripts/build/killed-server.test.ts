@@ -1,28 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
 import { systemClock } from '@rollbook/client/node/ports';
 import { createRequester, Unreachable } from '@rollbook/client/server/requests';
 import { TEST_CLUB } from '@rollbook/client/testing/test-store';
 import { createTestDatabase, DATABASES } from '@rollbook/server/testing/databases';
-import { runProgram } from '@rollbook/server/testing/program';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
-import { ROOT } from '../paths';
-import { buildServer } from './server';
+import { builtProgram } from '@rollbook/server/testing/program';
+import { expect, onTestFinished, test } from 'vitest';
 
 const KILLS = 20;
 const WRITERS = 4;
 const ROWS_A_PUSH = 25;
 
-let bundle;
-beforeAll(async () => {
-  // Inside the project, where the bundle finds better-sqlite3.
-  mkdirSync(join(ROOT, '.cache'), { recursive: true });
-  const folder = mkdtempSync(join(ROOT, '.cache', 'killed-server-'));
-  bundle = join(folder, 'rollbook.mjs');
-  await buildServer(bundle);
-  return () => rmSync(folder, { recursive: true });
-});
+const runProgram = builtProgram();
 
 function newPush() {
   const pushId = randomUUID();
@@ -41,7 +29,7 @@ test.for(DATABASES)(
     let server, request, token;
 
     async function start() {
-      server = runProgram([bundle, 'serve'], {
+      server = runProgram(['serve'], {
         PORT: '0',
         DATA_DIR: database.dataDir,
         DATABASE_URL: database.databaseUrl,

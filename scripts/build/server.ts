@@ -1,3 +1,4 @@
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { ROOT, SERVER_BUNDLE } from '../paths';
@@ -18,4 +19,13 @@ export async function buildServer(outfile = SERVER_BUNDLE): Promise<void> {
       js: "#!/usr/bin/env node\nimport { createRequire as bundleRequire } from 'node:module';\nconst require = bundleRequire(import.meta.url);",
     },
   });
+}
+
+/** For tests and the benchmark. It lies inside the project, where it finds better-sqlite3. */
+export async function buildTemporaryServer(): Promise<{ bundle: string; remove(): void }> {
+  mkdirSync(join(ROOT, '.cache'), { recursive: true });
+  const folder = mkdtempSync(join(ROOT, '.cache', 'server-'));
+  const bundle = join(folder, 'rollbook.mjs');
+  await buildServer(bundle);
+  return { bundle, remove: () => rmSync(folder, { recursive: true, force: true }) };
 }

@@ -3,6 +3,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import type { Knex } from 'knex';
 import { accountRoutes } from './auth/account-routes';
 import { authenticateByDefault, PUBLIC } from './auth/authenticate';
+import { LastSyncs } from './auth/last-syncs';
 import type { SendCode } from './auth/mail';
 import { passkeyRoutes } from './auth/passkey-routes';
 import { androidOrigins, type PhoneApps } from './auth/phone-apps';
@@ -21,6 +22,8 @@ import { syncRoutes } from './sync/routes';
 import { waitRoute } from './sync/wait';
 
 const REQUEST_TIMEOUT_MS = 120_000;
+/** More than a pull that brings nothing or one mark, which would take longer to compress than to answer. */
+const COMPRESSED_FROM_BYTES = 2048;
 
 /** What the server takes from the world outside it, and tests replace. */
 export interface Surroundings {
@@ -47,7 +50,7 @@ export async function buildServer({
   guards,
   phoneApps,
 }: ServerParts): Promise<FastifyInstance> {
-  const context = { db, now, guards, key: await loadSigningKey(db) };
+  const context = { db, now, guards, key: await loadSigningKey(db), lastSyncs: new LastSyncs(db) };
   // Fastify's request log stays off: invite codes and feed tokens travel in paths.
   const app = Fastify({
     ...EARLY_ERROR_HANDLERS,
@@ -56,10 +59,15 @@ export async function buildServer({
     return503OnClosing: false,
   });
 
+  app.addHook('onClose', () => context.lastSyncs.close());
   answerErrors(app, log);
   acceptOnlyJson(app);
-  await securityHeaders(app, publicUrl);
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  securityHeaders(app, publicUrl);
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    threshold: COMPRESSED_FROM_BYTES,
+    globalDecompression: false,
+  });
   authenticateByDefault(app, context);
   await limitRoutes(app, context);
 
@@ -73,7 +81,7 @@ export async function buildServer({
   accountRoutes(app, context);
   clubRoutes(app, context, publicUrl);
   feedRoutes(app, context, publicUrl);
-  syncRoutes(app, { db, now });
+  syncRoutes(app, context);
   await webApp(app, webDir);
   await waitRoute(app, db);
   return app;

@@ -1,5 +1,6 @@
 import type { KeyObject } from 'node:crypto';
 import type { Knex } from 'knex';
+import type { LastSyncs } from './auth/last-syncs';
 import type { GuardSettings } from './limits/guard-settings';
 
 /** What the account and club routes work with. */
@@ -9,4 +10,5 @@ export interface Context {
   key: KeyObject;
   now(): number;
   guards: GuardSettings;
+  lastSyncs: LastSyncs;
 }

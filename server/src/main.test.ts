@@ -2,14 +2,13 @@ import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import manifest from '../../package.json';
 import { createTestDatabase, DATABASES } from './testing/databases';
-import { runProgram } from './testing/program';
+import { builtProgram } from './testing/program';
 import { startTestServer } from './testing/test-server';
 
-const MAIN = fileURLToPath(new URL('main.ts', import.meta.url));
+const runProgram = builtProgram();
 
 async function settingsFor(kind = 'sqlite') {
   const database = await createTestDatabase(kind);
@@ -17,7 +16,7 @@ async function settingsFor(kind = 'sqlite') {
   return { PORT: '0', DATA_DIR: database.dataDir, DATABASE_URL: database.databaseUrl };
 }
 
-const run = (env, args = ['serve']) => runProgram(['--import', 'tsx', MAIN, ...args], env);
+const run = (env, args = ['serve']) => runProgram(args, env);
 
 const post = (url, body) =>
   fetch(url, { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) });

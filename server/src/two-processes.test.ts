@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { WAITS_PER_SIGN_IN } from './sync/waiting-room';
 import { createTestDatabase, DATABASES } from './testing/databases';
-import { runProgram } from './testing/program';
+import { builtProgram } from './testing/program';
 
-const MAIN = fileURLToPath(new URL('main.ts', import.meta.url));
+const runProgram = builtProgram();
 
 async function startProcess({ dataDir, databaseUrl }) {
-  const program = runProgram(['--import', 'tsx', MAIN, 'serve'], {
+  const program = runProgram(['serve'], {
     PORT: '0',
     DATA_DIR: dataDir,
     DATABASE_URL: databaseUrl,

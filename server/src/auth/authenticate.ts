@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { requireSignIn } from './sign-ins';
-import { readToken } from './tokens';
+import { tokenReader } from './tokens';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -25,10 +25,12 @@ export const CHECKS_OWN_SIGN_IN = { config: { checksOwnSignIn: true } };
 export function authenticateByDefault(app: FastifyInstance, context: Context): void {
   app.decorateRequest('userId', '');
   app.decorateRequest('signInId', '');
+  const readToken = tokenReader(context);
   app.addHook('onRequest', async (request) => {
-    if (request.is404 || request.routeOptions.config.isPublic) return;
-    const signIn = readToken(context, request.headers.authorization);
-    if (!request.routeOptions.config.checksOwnSignIn) await requireSignIn(context, signIn);
+    const { isPublic, checksOwnSignIn } = request.routeOptions.config;
+    if (request.is404 || isPublic) return;
+    const signIn = readToken(request.headers.authorization);
+    if (!checksOwnSignIn) await requireSignIn(context, signIn);
     request.userId = signIn.userId;
     request.signInId = signIn.id;
   });

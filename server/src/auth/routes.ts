@@ -9,13 +9,12 @@ import { PUBLIC } from './authenticate';
 import type { SendCode } from './mail';
 import { issueCode, redeemCode } from './sign-in-codes';
 import { endSignIn, renewSignIn, startSignIn } from './sign-ins';
-import { readToken, type SignIn } from './tokens';
+import { readTokenToRenew, type SignIn } from './tokens';
 import { userWith } from './users';
 
 export function authRoutes(app: FastifyInstance, context: Context, sendCode: SendCode): void {
   // A device that was offline for a while holds only an expired token.
-  const signInOf = (request: FastifyRequest): SignIn =>
-    readToken(context, request.headers.authorization, { ignoreExpiration: true });
+  const signInOf = (request: FastifyRequest): SignIn => readTokenToRenew(context, request.headers.authorization);
 
   app.post('/auth/code', PUBLIC, async (request, reply) => {
     const user = userWith(readFields(codeRequest, request.body).email);

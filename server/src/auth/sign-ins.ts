@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { DeviceListing } from '@rollbook/core/sync/devices';
 import { Refusal, type SignInAnswer, type User } from '@rollbook/core/sync/wire';
-import type { Knex } from 'knex';
 import type { Context } from '../context';
 import { type SignIn, signToken } from './tokens';
 import { rememberUser, requireUser } from './users';
 
 const LONGEST_IDLE_MS = 180 * 24 * 3_600_000;
-const SYNC_PRECISION_MS = 60_000;
 
 export const signedOut = (): Refusal => new Refusal('unauthorized', 'This device is signed out. Sign in again.');
 
@@ -33,18 +31,9 @@ export async function requireSignIn({ db }: Context, signIn: SignIn): Promise<vo
   if (!(await db('signIns').where(signIn).first('id'))) throw signedOut();
 }
 
-/** Writes at most once a minute, so that a run of pulls stays a run of reads. */
-export async function noteSync(db: Knex, id: string, syncedAt: number | null, now: number): Promise<void> {
-  if (syncedAt !== null && now - syncedAt <= SYNC_PRECISION_MS) return;
-  // A database that is full can still be read, and a pull is worth more than its note.
-  await db('signIns')
-    .where({ id })
-    .update({ syncedAt: now })
-    .catch(() => undefined);
-}
-
 /** The caller's own first, then the most recently active. */
-export async function listSignIns({ db, now }: Context, caller: SignIn): Promise<DeviceListing[]> {
+export async function listSignIns({ db, now, lastSyncs }: Context, caller: SignIn): Promise<DeviceListing[]> {
+  await lastSyncs.save();
   const signIns: Omit<DeviceListing, 'isCurrent'>[] = await db('signIns')
     .where({ userId: caller.userId })
     .where('usedAt', '>=', now() - LONGEST_IDLE_MS)

@@ -1,21 +1,20 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../database/open';
 import { STORED_TABLES } from '../database/stored-tables';
 import { createTestDatabase, DATABASES } from '../testing/databases';
 import { loadClub } from '../testing/load-club';
-import { runProgram } from '../testing/program';
+import { builtProgram } from '../testing/program';
 import { startTestServer } from '../testing/test-server';
 import { backUp } from './back-up';
 import { backUpToday } from './daily';
 import { checkBackup, restore } from './restore';
 
-const MAIN = fileURLToPath(new URL('../main.ts', import.meta.url));
+const runProgram = builtProgram();
 const run = ({ dataDir, databaseUrl }, ...args) =>
-  runProgram(['--import', 'tsx', MAIN, ...args], { DATA_DIR: dataDir, DATABASE_URL: databaseUrl }).ended;
+  runProgram(args, { DATA_DIR: dataDir, DATABASE_URL: databaseUrl }).ended;
 
 async function emptyPlace(kind = 'sqlite') {
   const place = await createTestDatabase(kind);

@@ -14,6 +14,7 @@ export interface DatabaseSettings {
 
 /** Shorter than the 15 seconds after which a device gives up, so that it hears why. */
 const CONNECT_TIMEOUT_MS = 10_000;
+const CHECKPOINT_PAGES = 16_000;
 
 const SHARED: Knex.Config = {
   acquireConnectionTimeout: CONNECT_TIMEOUT_MS,
@@ -44,11 +45,15 @@ function switchToWal(connection: Database): void {
   }
 }
 
-function makeDurable(connection: Database, done: (error?: unknown) => void): void {
+function setUpConnection(connection: Database, done: (error?: unknown) => void): void {
   try {
     switchToWal(connection);
     // In WAL mode anything less leaves a commit in the system's cache, where a power cut loses it.
     connection.pragma('synchronous = FULL');
+    // One full push changes more pages than the usual 1,000, and so would write them all twice.
+    connection.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+    // Otherwise a statement of many rows first copies each page that it changes to a temporary file.
+    connection.pragma('temp_store = MEMORY');
     done();
   } catch (error) {
     done(error);
@@ -65,7 +70,7 @@ function connectToEmbedded(dataDir: string): Knex {
     client: 'better-sqlite3',
     connection: { filename },
     useNullAsDefault: true,
-    pool: { min: 1, max: 1, afterCreate: makeDurable },
+    pool: { min: 1, max: 1, afterCreate: setUpConnection },
   });
 }
 

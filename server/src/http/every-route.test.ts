@@ -1,7 +1,9 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { Agent } from 'node:http';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { CALLERS, locate, ROUTE_TABLE, setScene } from '../testing/route-table';
+import { send } from '../testing/send';
 import { DATABASES, startTestServer, type TestServer } from '../testing/test-server';
 
 const ROUTES = Object.entries(ROUTE_TABLE).map(([route, [answers, callIn]]) => ({ route, answers, callIn }));
@@ -60,6 +62,7 @@ function malformedCalls(route, { address = {}, body }) {
 }
 
 describe.each(DATABASES)('on %s', { timeout: 60_000 }, (database) => {
+  const agent = new Agent({ keepAlive: true });
   let server: TestServer;
   beforeAll(async () => {
     server = await startTestServer({ database });
@@ -83,11 +86,10 @@ describe.each(DATABASES)('on %s', { timeout: 60_000 }, (database) => {
     const headers = { 'content-type': 'application/json', authorization: `Bearer ${scene.owner.token}` };
     await fc.assert(
       fc.asyncProperty(malformedCalls(route, call), async ({ method, path, text }) => {
-        const response = await fetch(server.url + path, { method, headers, body: text });
-        const answer = await response.text();
+        const response = await send(server.url + path, { method, headers, body: text, agent });
         expect(response.status, server.logged.at(-1)).toBeLessThan(500);
-        if (!response.ok)
-          expect(JSON.parse(answer)).toEqual({ error: expect.any(String), message: expect.any(String) });
+        if (response.status >= 300)
+          expect(JSON.parse(response.text)).toEqual({ error: expect.any(String), message: expect.any(String) });
       }),
       { seed: 4, numRuns: call.body?.changes ? 150 : 25 },
     );

@@ -7,9 +7,12 @@ const MOST_VALUES = 250_000;
 
 /** The index of the quote that ends the string which opens at `start`. */
 function endOfString(json: string, start: number): number {
-  let at = start + 1;
-  while (at < json.length && json[at] !== '"') at += json[at] === '\\' ? 2 : 1;
-  return at;
+  for (let at = json.indexOf('"', start + 1); at >= 0; at = json.indexOf('"', at + 1)) {
+    let backslashes = 0;
+    while (json[at - backslashes - 1] === '\\') backslashes++;
+    if (backslashes % 2 === 0) return at;
+  }
+  return json.length;
 }
 
 /** Looks at the text alone and builds nothing. Whether it is valid JSON is for the parser to say. */

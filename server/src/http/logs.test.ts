@@ -1,10 +1,9 @@
-import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../database/open';
 import { createTestDatabase, DATABASES } from '../testing/databases';
-import { runProgram } from '../testing/program';
+import { builtProgram } from '../testing/program';
 
-const MAIN = fileURLToPath(new URL('../main.ts', import.meta.url));
+const runProgram = builtProgram();
 const EMAIL = 'wilhelmina@example.org';
 const CLUB_ID = '7b0c5a52-3f0e-4a57-9d57-0f1f3c1b2a10';
 const CLUB = { id: CLUB_ID, name: 'Kestrel Dojo', sport: 'Judo', currency: 'EUR', timeZone: 'UTC' };
@@ -22,7 +21,7 @@ test.each(DATABASES)('all that a server on %s prints holds no secret', { timeout
   const db = await openDatabase(database);
   onTestFinished(() => db.destroy().then(database.drop));
   const env = { PORT: '0', DATA_DIR: database.dataDir, DATABASE_URL: database.databaseUrl };
-  const program = runProgram(['--import', 'tsx', MAIN, 'serve'], env);
+  const program = runProgram(['serve'], env);
   const url = await program.address();
   let token = '';
   async function post(path, body, status) {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { send } from '../testing/send';
 import { DATABASES, startTestServer } from '../testing/test-server';
 import { networkOf } from './networks';
 
@@ -25,10 +27,10 @@ async function start(database, env = {}) {
 }
 
 /** Sends them twenty at once, and counts the answers by status. */
-async function statusesOf(count, send) {
+async function statusesOf(count, sendOne) {
   const seen = {};
   for (let first = 0; first < count; first += 20) {
-    const wave = Array.from({ length: Math.min(20, count - first) }, (_, index) => send(first + index));
+    const wave = Array.from({ length: Math.min(20, count - first) }, (_, index) => sendOne(first + index));
     for (const status of await Promise.all(wave)) seen[status] = (seen[status] ?? 0) + 1;
   }
   return seen;
@@ -148,15 +150,16 @@ test("an account's 6,001st request in a minute is refused, and others go on", { 
   vi.setSystemTime(Date.now());
   onTestFinished(() => void vi.useRealTimers());
   const [ana, bo] = [await server.signIn(ANA), await server.signIn('bo@example.org')];
-  const poll = ({ token }) => fetch(`${server.url}/sync/pull`, { headers: { authorization: `Bearer ${token}` } });
-  const statusOf = (response) => response.text().then(() => response.status);
-  expect(await statusesOf(6000, () => poll(ana).then(statusOf))).toEqual({ 400: 6000 });
-  const refused = await poll(ana);
+  const [url, agent] = [`${server.url}/sync/pull`, new Agent({ keepAlive: true })];
+  const headersOf = ({ token }) => ({ authorization: `Bearer ${token}` });
+  const poll = async (account) => (await send(url, { agent, headers: headersOf(account) })).status;
+  expect(await statusesOf(6000, () => poll(ana))).toEqual({ 400: 6000 });
+  const refused = await fetch(url, { headers: headersOf(ana) });
   expect([refused.headers.get('retry-after'), await refused.json()]).toEqual([
     expect.stringMatching(/^\d+$/),
     { error: 'rate_limited', message: expect.any(String) },
   ]);
-  expect(await poll(bo).then(statusOf)).toBe(400);
+  expect(await poll(bo)).toBe(400);
 });
 
 test.each([

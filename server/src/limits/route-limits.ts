@@ -21,6 +21,8 @@ const HOURLY: Record<string, Shares> = {
 };
 
 const REQUESTS_A_MINUTE = 6000;
+/** More than one process serves, since a caller that is forgotten starts again from nought. */
+const COUNTED_CALLERS = 50_000;
 
 const routeOf = ({ method, routeOptions }: FastifyRequest): string => `${method} ${routeOptions.url}`;
 
@@ -34,14 +36,20 @@ export function limitRequest(context: Context, request: FastifyRequest, { accoun
 
 /** Runs once the caller is known, and before the body is read. */
 export async function limitRoutes(app: FastifyInstance, context: Context): Promise<void> {
-  app.addHook('onRequest', async (request) => {
-    const shares = HOURLY[routeOf(request)];
-    if (shares) await limitRequest(context, request, shares);
+  app.addHook('onRoute', (route) => {
+    const shares = HOURLY[`${route.method} ${route.url}`];
+    if (shares)
+      route.onRequest = [
+        route.onRequest ?? [],
+        (request: FastifyRequest): Promise<void> => limitRequest(context, request, shares),
+      ].flat();
   });
   // This one covers every route. It counts in memory, so that an idle poll costs no further query.
   await app.register(rateLimit, {
     max: REQUESTS_A_MINUTE * context.guards.rateLimitScale,
     timeWindow: 60_000,
+    cache: COUNTED_CALLERS,
+    addHeadersOnExceeding: { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false },
     keyGenerator: (request) => request.userId || networkOf(request.ip),
     errorResponseBuilder: (_request, { ttl }) => tooOften(ttl),
   });

@@ -1,7 +1,8 @@
 import { Refusal } from '@rollbook/core/sync/wire';
 import type { Role } from '@rollbook/core/tables/club';
 import type { Knex } from 'knex';
-import { noteSync, signedOut } from '../auth/sign-ins';
+import { signedOut } from '../auth/sign-ins';
+import { prepared, preparedLookup } from '../database/prepared';
 
 /** Where a club's history stands. */
 export interface ClubLog {
@@ -18,34 +19,36 @@ export interface Access extends ClubLog {
 }
 
 type Found = Access & { status: string | null; deletedAt: number | null };
-const FOUND = ['role', 'status', 'clubLogs.counter', 'stamp', 'history', 'deletedAt'];
+const FOUND = 'role, status, log.counter, stamp, history, "deletedAt"';
+
+const findMember = prepared<Found>(
+  'member',
+  `SELECT ${FOUND} FROM memberships member JOIN "clubLogs" log ON log."clubId" = member."clubId"
+   WHERE member."clubId" = ? AND member."userId" = ?`,
+);
+
+const findSignedInMember = preparedLookup<Found>(
+  'signedInMember',
+  `SELECT ${FOUND} FROM "signIns" device
+   LEFT JOIN memberships member ON member."userId" = device."userId" AND member."clubId" = ?
+   LEFT JOIN "clubLogs" log ON log."clubId" = member."clubId"
+   WHERE device.id = ? AND device."userId" = ?`,
+);
 
 export async function requireMember(db: Knex, clubId: string, userId: string): Promise<Access> {
-  return admit(
-    await db('memberships')
-      .join('clubLogs', 'clubLogs.clubId', 'memberships.clubId')
-      .where({ 'memberships.clubId': clubId, userId })
-      .first(FOUND),
-  );
+  const [found] = await findMember(db, [clubId, userId]);
+  return admit(found);
 }
 
-/** Checks the sign-in and the membership in one query, which is all that an idle pull has to read. */
+/** Checks the sign-in and the membership in one query, which is all that an idle pull or a wait has to read. */
 export async function requireSyncingMember(
   db: Knex,
-  { clubId, userId, now }: { clubId: string; userId: string; now: number },
+  { clubId, userId }: { clubId: string; userId: string },
   signInId: string,
 ): Promise<Access> {
-  const found: (Found & { syncedAt: number | null }) | undefined = await db('signIns')
-    .leftJoin('memberships', (join) =>
-      join.on('memberships.userId', 'signIns.userId').andOnVal('memberships.clubId', clubId),
-    )
-    .leftJoin('clubLogs', 'clubLogs.clubId', 'memberships.clubId')
-    .where({ 'signIns.id': signInId, 'signIns.userId': userId })
-    .first([...FOUND, 'syncedAt']);
+  const found = await findSignedInMember(db, [clubId, signInId, userId]);
   if (!found) throw signedOut();
-  const access = admit(found);
-  await noteSync(db, signInId, found.syncedAt, now);
-  return access;
+  return admit(found);
 }
 
 /** A stranger learns nothing, not even that the club exists. */

@@ -44,6 +44,22 @@ export async function selectRows(
   return rows.map((row) => fromColumns<StoredRow>(table, row));
 }
 
+/** The values that these rows have in one column, each once. */
+export async function selectValues(
+  db: Knex,
+  clubId: string,
+  table: TableName,
+  column: string,
+  ids: readonly string[],
+): Promise<string[]> {
+  if (ids.length === 0) return [];
+  return db(table)
+    .where({ clubId })
+    .where(among(db, 'id', ids))
+    .distinct()
+    .pluck(column);
+}
+
 export async function selectDeletions(
   db: Knex,
   clubId: string,
@@ -68,10 +84,14 @@ export async function insertRows(
 ): Promise<void> {
   if (rows.length === 0) return;
   const columns = Object.keys(rows[0] ?? {});
-  const source = isPostgres(db)
-    ? `${quoted(columns)} FROM json_populate_recordset(NULL::"${table}", ?)`
-    : `${columns.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?) WHERE true`;
-  await db.raw(`INSERT INTO "${table}" (${quoted(columns)}) SELECT ${source} ${onConflict}`, [JSON.stringify(rows)]);
+  // SQLite picks a value from a list of binary JSON without parsing the row again or searching it for a name.
+  const [source, sent] = isPostgres(db)
+    ? [`${quoted(columns)} FROM json_populate_recordset(NULL::"${table}", ?)`, rows]
+    : [
+        `${columns.map((_, index) => `jsonb_extract(value, '$[${index}]')`).join(', ')} FROM jsonb_each(?) WHERE true`,
+        rows.map((row) => columns.map((name) => row[name])),
+      ];
+  await db.raw(`INSERT INTO "${table}" (${quoted(columns)}) SELECT ${source} ${onConflict}`, [JSON.stringify(sent)]);
 }
 
 export function upsert(

@@ -5,13 +5,19 @@ import { toColumns } from '@rollbook/core/tables/columns';
 import type { AnyRow, Row, TableName } from '@rollbook/core/tables/tables';
 import type { Knex } from 'knex';
 import { type ClubLog, nextStamp } from './access';
-import { among, type Deletion, type StoredRow, selectDeletions, selectRows, upsert } from './club-rows';
+import { among, type Deletion, type StoredRow, selectDeletions, selectRows, selectValues, upsert } from './club-rows';
 import { wakeOnCommit } from './wake-ups';
 
 export interface Author {
   clubId: string;
   userId: string;
   now: number;
+}
+
+/** What the server holds under some ids. */
+interface Versions {
+  stored: Map<string, StoredRow>;
+  deletions: Map<string, Deletion>;
 }
 
 /** False if the id is taken. */
@@ -80,15 +86,22 @@ export class ClubWrite {
     return selectRows(this.trx, this.author.clubId, table, field, values);
   }
 
+  valuesOf(table: TableName, field: string, ids: readonly string[]): Promise<string[]> {
+    return selectValues(this.trx, this.author.clubId, table, field, ids);
+  }
+
+  async findVersions(table: TableName, ids: readonly string[]): Promise<Versions> {
+    return { stored: await this.find(table, ids), deletions: await this.findDeletions(table, ids) };
+  }
+
   async findDeletions(table: TableName, ids: readonly string[]): Promise<Map<string, Deletion>> {
     return byId(await selectDeletions(this.trx, this.author.clubId, table, ids));
   }
 
-  /** Creates or replaces whole, valid rows under this write's stamp. */
-  async save(table: TableName, rows: readonly AnyRow[]): Promise<void> {
+  /** Creates or replaces whole, valid rows under this write's stamp. A caller that has looked them up passes `versions`. */
+  async save(table: TableName, rows: readonly AnyRow[], versions?: Versions): Promise<void> {
     const ids = rows.map(({ id }) => id);
-    const stored = await this.find(table, ids);
-    const deletions = await this.findDeletions(table, ids);
+    const { stored, deletions } = versions ?? (await this.findVersions(table, ids));
     const write = { stamp: this.stamp, userId: this.author.userId };
     await this.put(
       table,

@@ -41,7 +41,7 @@ export function wholeRow({ context }: Incoming, table: TableName, given: AnyRow,
   try {
     return parseRow(
       table,
-      { ...stored, ...given, ...(stored && pickFields(stored, tableOf(table).setByServer)) },
+      stored ? { ...stored, ...given, ...pickFields(stored, tableOf(table).setByServer) } : given,
       context,
     );
   } catch (error) {
@@ -96,8 +96,8 @@ export async function buryWithChildren(
 
 /** A planned session with marks is held, whichever of the two arrived last. */
 export async function holdMarkedSessions({ write, batch }: Incoming): Promise<void> {
-  const marks = await write.find('attendance', [...(batch.tables.get('attendance')?.rows.keys() ?? [])]);
-  const ids = [...(batch.tables.get('sessions')?.rows.keys() ?? []), ...idsIn([...marks.values()], 'sessionId')];
+  const pushed = (table: TableName): string[] => [...(batch.tables.get(table)?.rows.keys() ?? [])];
+  const ids = [...pushed('sessions'), ...(await write.valuesOf('attendance', 'sessionId', pushed('attendance')))];
   const planned = [...(await write.find('sessions', ids)).values()].filter(({ status }) => status === 'planned');
   const marked = new Set(idsIn(await write.findBy('attendance', 'sessionId', idsIn(planned, 'id')), 'sessionId'));
   await write.put(

@@ -75,8 +75,7 @@ async function saveRows(incoming: Incoming, table: TableName, pushed?: TableBatc
   if (!pushed?.rows.size) return;
   const { write, batch, role } = incoming;
   const ids = [...pushed.rows.keys()];
-  const stored = await write.find(table, ids);
-  const deletions = await write.findDeletions(table, ids);
+  const { stored, deletions } = await write.findVersions(table, ids);
 
   const judge = (given: AnyRow): AnyRow | RuleError | null => {
     if (!mayWrite(role, table)) return new RuleError('ownerOnly');
@@ -92,13 +91,13 @@ async function saveRows(incoming: Incoming, table: TableName, pushed?: TableBatc
   }
 
   const orphans = await brokenLinks(table, valid, async (parent, parentIds) => {
-    const found = await write.find(parent, parentIds);
+    const found = new Set(await write.valuesOf(parent, 'id', parentIds));
     return parentIds.filter((id) => !found.has(id));
   });
   for (const [id, { field }] of orphans) batch.reject(table, id, new RuleError('gone', field).message);
   const accepted = valid.filter(({ id }) => !orphans.has(id));
-  await write.save(table, accepted);
-  const acceptedIds = new Set(idsIn(accepted, 'id'));
+  await write.save(table, accepted, { stored, deletions });
+  const acceptedIds = new Set(accepted.map(({ id }) => id));
   await sendAgain(
     write,
     table,

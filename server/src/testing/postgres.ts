@@ -16,6 +16,8 @@ function findPrograms(): string | undefined {
   return server && dirname(realpathSync(server));
 }
 
+export const hasPostgres = (): boolean => findPrograms() !== undefined;
+
 /** Postgres refuses to run as root. */
 function clusterOwner(): { uid: number; gid: number } | undefined {
   if (process.getuid?.() !== 0) return undefined;

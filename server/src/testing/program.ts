@@ -1,6 +1,7 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { onTestFinished } from 'vitest';
+import { beforeAll, onTestFinished } from 'vitest';
+import { buildTemporaryServer } from '../../../scripts/build/server';
 
 interface Ending {
   status: number | null;
@@ -17,7 +18,7 @@ export interface Program {
 }
 
 /** The server in a Node process of its own, which ends with the test. */
-export function runProgram(args: string[], env: NodeJS.ProcessEnv): Program {
+function runProgram(args: string[], env: NodeJS.ProcessEnv): Program {
   const child = spawn(process.execPath, args, { env });
   const output = { stdout: '', stderr: '' };
   for (const name of ['stdout', 'stderr'] as const) {
@@ -39,4 +40,15 @@ export function runProgram(args: string[], env: NodeJS.ProcessEnv): Program {
     }
   }
   return { child, ended, printed, address: () => printed(/running at (\S+)\n/) };
+}
+
+/** Builds the server once for a test file, since it starts several times as fast as its sources do. */
+export function builtProgram(): typeof runProgram {
+  let bundle: string;
+  beforeAll(async () => {
+    const built = await buildTemporaryServer();
+    bundle = built.bundle;
+    return built.remove;
+  });
+  return (args, env) => runProgram([bundle, ...args], env);
 }

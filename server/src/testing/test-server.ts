@@ -8,6 +8,7 @@ import type { DatabaseSettings } from '../database/open';
 import { type RunningServer, startServer } from '../start-server';
 import { backUpClub } from './club-backup';
 import { createTestDatabase, type DatabaseKind } from './databases';
+import { send } from './send';
 
 export { DATABASES } from './databases';
 
@@ -80,18 +81,16 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const { url } = running;
 
   async function request<Body>(method: string, path: string, call: Call = {}): Promise<{ status: number; body: Body }> {
-    const response = await fetch(url + path, {
+    const response = await send(url + path, {
       method,
-      // A kept connection would be stale after a restart.
       headers: {
-        connection: 'close',
         'content-type': 'application/json',
         ...(call.token && { authorization: `Bearer ${call.token}` }),
         ...call.headers,
       },
       body: JSON.stringify(call.body),
     });
-    return { status: response.status, body: JSON.parse((await response.text()) || 'null') };
+    return { status: response.status, body: JSON.parse(response.text || 'null') };
   }
 
   async function post<Body>(path: string, call: Call): Promise<Body> {
