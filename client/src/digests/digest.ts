@@ -52,13 +52,11 @@ export async function keepSlice(db: Reader, digest: AnyDigest, setting: unknown)
   return ids.length < STUDENTS_PER_SLICE;
 }
 
-/** One text costs far less to fetch than a row a student. */
 async function keptWhere<Value>(db: Reader, condition: string, params: string[]): Promise<Record<string, Value>> {
-  const text = await db.value<string>(
+  return db.json(
     `SELECT json_group_object(studentId, json(value)) FROM digests WHERE name = ? AND ${condition}`,
     params,
   );
-  return JSON.parse(text as string);
 }
 
 /**

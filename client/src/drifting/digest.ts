@@ -21,13 +21,12 @@ const rollDayBefore = (day: string): string => `(
 
 /** Steps back from day to day, which spares reading every class of each. */
 async function latestRollDays(db: Reader, most: number): Promise<Day[]> {
-  const text = await db.value<string>(
+  return db.json(
     `WITH RECURSIVE rolls (day) AS (
        SELECT ${rollDayBefore("'9999'")} UNION ALL SELECT ${rollDayBefore('day')} FROM rolls WHERE day IS NOT NULL LIMIT ?)
      SELECT json_group_array(day) FROM rolls WHERE day IS NOT NULL`,
     [most],
   );
-  return JSON.parse(text as string);
 }
 
 async function settingOf(db: Reader): Promise<Setting> {

@@ -20,14 +20,12 @@ const firstSteps = (programmes: readonly Programme[], ranks: readonly Rank[]): S
 
 type ActiveStudent = Pick<Student, 'id' | 'firstName' | 'lastName' | 'joinedOn'> & Pick<Candidate, 'groupIds'>;
 
-/** One text costs far less to fetch than a row a student. */
 async function activeStudents(db: Reader): Promise<ActiveStudent[]> {
-  const text = await db.value<string>(
+  return db.json(
     `SELECT json_group_array(json_object('id', id, 'firstName', firstName, 'lastName', lastName, 'joinedOn', joinedOn,
        'groupIds', (SELECT json_group_array(groupId) FROM studentGroups WHERE studentId = active.id)))
      FROM (SELECT * FROM students WHERE status = 'active' AND ${NOT_MERGED} ORDER BY id) AS active`,
   );
-  return JSON.parse(text as string);
 }
 
 /** Every active student who has a step left to take, due or not. */

@@ -65,7 +65,7 @@ CREATE TABLE promotions (
   id TEXT PRIMARY KEY, studentId TEXT, fromRankId TEXT, toRankId TEXT, stripes INTEGER, date TEXT, byUserId TEXT,
   note TEXT, isStart INTEGER, classesBefore INTEGER, priorSessionIds TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
-CREATE INDEX promotionsByStudent ON promotions (studentId);
+CREATE INDEX promotionsByStudent ON promotions (studentId, toRankId, stripes);
 CREATE TABLE enrolments (
   id TEXT PRIMARY KEY, studentId TEXT, fromMonth TEXT, planId TEXT, amountMinor INTEGER, currency TEXT, reason TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);

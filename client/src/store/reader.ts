@@ -33,6 +33,11 @@ export class Reader {
     return (row && Object.values(row)[0]) ?? null;
   }
 
+  /** The JSON that a statement makes of all its rows. One text costs far less to fetch than a row a student. */
+  async json<Value>(sql: string, params: readonly SqlValue[] = []): Promise<Value> {
+    return JSON.parse((await this.value<string>(sql, params)) ?? 'null');
+  }
+
   /** Whole rows, decoded. `clause` follows `FROM table`, so it may join, filter and order. */
   async rows<T extends TableName>(table: T, clause = '', params: readonly SqlValue[] = []): Promise<Row<T>[]> {
     const stored = await this.query<Record<string, unknown>>(`SELECT ${table}.* FROM ${table} ${clause}`, params);

@@ -6,13 +6,13 @@ import { sortByName } from '@rollbook/core/students/names';
 import type { Session, Student } from '@rollbook/core/tables/tables';
 import { listProgrammes } from '../belts/queries';
 import { paymentsOf } from '../payments/queries';
-import { byStudent, currentRanks } from '../promotions/current-ranks';
+import { currentRanks } from '../promotions/current-ranks';
 import { startingEntries } from '../promotions/starting-belts';
 import type { Reader } from '../store/reader';
 import { NOT_MERGED } from './merged';
 
 export type ListedStudent = Pick<Student, 'id' | 'firstName' | 'lastName' | 'birthDate' | 'joinedOn' | 'status'>;
-export type DirectoryEntry = ListedStudent & { groupIds: string[]; ranks: HeldRank[] };
+export type DirectoryEntry = Omit<ListedStudent, 'birthDate' | 'joinedOn'> & { groupIds: string[]; ranks: HeldRank[] };
 export type Visit = Pick<Session, 'id' | 'title' | 'kind' | 'startsAt'>;
 
 const VISITS = "FROM attendance JOIN sessions ON sessions.id = sessionId WHERE studentId = ? AND status = 'held'";
@@ -28,14 +28,12 @@ export async function listStudents(db: Reader, locale?: string): Promise<ListedS
 /** Everyone by name, with their groups and belts. */
 export async function studentDirectory(db: Reader, locale?: string): Promise<DirectoryEntry[]> {
   const ranks = await currentRanks(db);
-  const places = byStudent(
-    await db.query<{ studentId: string; groupId: string }>('SELECT studentId, groupId FROM studentGroups'),
+  const students = await db.json<Omit<DirectoryEntry, 'ranks'>[]>(
+    `SELECT json_group_array(json_object('id', id, 'firstName', firstName, 'lastName', lastName, 'status', status,
+       'groupIds', (SELECT json_group_array(groupId) FROM studentGroups WHERE studentId = listed.id)))
+     FROM (SELECT id, firstName, lastName, status FROM students WHERE ${NOT_MERGED} ORDER BY id) AS listed`,
   );
-  return (await listStudents(db, locale)).map((student) => ({
-    ...student,
-    groupIds: places.get(student.id)?.map(({ groupId }) => groupId) ?? [],
-    ranks: ranks[student.id] ?? [],
-  }));
+  return sortByName(students, locale).map((student) => Object.assign(student, { ranks: ranks[student.id] ?? [] }));
 }
 
 export const findStudent = (db: Reader, id: string): Promise<Student | null> => db.find('students', id);

@@ -27,7 +27,7 @@ import { CompactWeek } from './compact-week';
 import { DayAgenda } from './day-agenda';
 import type { Page } from './page';
 import { Pager } from './pager';
-import { TodaysClasses } from './todays-classes';
+import { TodaysList, useTodaysSessions } from './todays-classes';
 import { WideGrid } from './wide-grid';
 
 export function CalendarScreen(): ReactElement {
@@ -43,6 +43,8 @@ export function CalendarScreen(): ReactElement {
   const chosenDay = choice ?? today;
   const period = periodShown(view, chosenDay, club.weekStart);
   const classNow = useClassNow();
+  // Queries run in this order, and today's classes are what the app is opened for.
+  const classes = useTodaysSessions();
   const isStarted = useClubQuery(hasSessions);
   const hasTimetable = useClubQuery(hasSeries);
   const closures = useClubQuery(closuresIn, period) ?? [];
@@ -90,7 +92,7 @@ export function CalendarScreen(): ReactElement {
       {isStarted && (
         <ScrollView ref={scroller} contentContainerStyle={styles.content}>
           <View onLayout={({ nativeEvent }) => setTodayHeight(nativeEvent.layout.height)}>
-            <TodaysClasses />
+            <TodaysList classes={classes} />
           </View>
           <Column gap="sm">
             <Pager page={page} view={view} onView={setView} onChoose={choose} />

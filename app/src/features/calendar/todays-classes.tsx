@@ -2,7 +2,7 @@ import { type SessionSummary, sessionsIn } from '@rollbook/client/sessions/queri
 import { currentClass } from '@rollbook/core/sessions/current-class';
 import { useRouter } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
@@ -19,14 +19,20 @@ import { useClub, useClubQuery, useWallClock } from '../club';
 import { SessionRow } from './session-row';
 import { useSessionWords } from './use-session-words';
 
+export function useTodaysSessions(): SessionSummary[] | undefined {
+  const { today } = useClub();
+  return useClubQuery(sessionsIn, { from: today, to: today });
+}
+
+export const TodaysClasses = (): ReactElement => <TodaysList classes={useTodaysSessions()} />;
+
 /** Each is one tap from its roll. The current class comes first, so that a full day never hides it below the edge. */
-export function TodaysClasses(): ReactElement | null {
+export const TodaysList = memo(function TodaysList({ classes }: { classes?: SessionSummary[] }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { club, today } = useClub();
   const now = useWallClock(club.timeZone);
   const classNow = useClassNow();
-  const classes = useClubQuery(sessionsIn, { from: today, to: today });
   if (!classes) return null;
   const current = currentClass(classes, now);
   return (
@@ -41,7 +47,7 @@ export function TodaysClasses(): ReactElement | null {
       {classes.length === 0 && <ListRow tone="muted" title={t('attendance.noClassesToday')} />}
     </Section>
   );
-}
+});
 
 function TodaysClass({ session, turn }: { session: SessionSummary; turn?: 'now' | 'next' }): ReactElement {
   const { t } = useTranslation();
