@@ -4,8 +4,8 @@ import { RuleError } from '@rollbook/core/problems';
 import { stampCreation } from '@rollbook/core/sync/stamps';
 import { type AnyRow, linksFrom, TABLE_NAMES, type TableName } from '@rollbook/core/tables/tables';
 import { adoptClub, finishFilling } from '../club/fill-club';
+import { indexingLast } from '../store/bulk-load';
 import type { ClubStore } from '../store/club-store';
-import { IN_LIST, list } from '../store/reader';
 import type { Transaction } from '../store/transaction';
 import { keepMark, markNow } from './last-backup';
 import { hasParent } from './parents';
@@ -21,14 +21,21 @@ export function fillFromBackup(
   return store.maintain(async (tx) => {
     const { madeAt, madeBy, rows: total } = readHeader(file);
     const clubs: AnyRow[] = [];
+    const counts = new Map<TableName, number>();
     let done = 0;
-    for (const batch of readBatches(file, { userId, now: clock.now(), currency: '' })) {
-      if (batch.deleted) await bury(tx, batch);
-      else if (batch.table === 'clubs') clubs.push(...batch.rows.slice(0, 2 - clubs.length));
-      else await put(tx, batch.table, batch.table === 'memberships' ? asFormerMembers(tx, batch.rows) : batch.rows);
-      done += batch.rows.length;
-      onProgress(done / total);
-    }
+    await indexingLast(tx, [], async () => {
+      for (const batch of readBatches(file, { userId, now: clock.now(), currency: '' })) {
+        if (batch.deleted) await bury(tx, batch);
+        else if (batch.table === 'clubs') clubs.push(...batch.rows.slice(0, 2 - clubs.length));
+        else {
+          await put(tx, batch.table, batch.table === 'memberships' ? asFormerMembers(tx, batch.rows) : batch.rows);
+          counts.set(batch.table, (counts.get(batch.table) ?? 0) + batch.rows.length);
+        }
+        done += batch.rows.length;
+        onProgress(done / total);
+      }
+      await requireCounts(tx, counts);
+    });
     if (clubs.length !== 1) throw new RuleError('backupInconsistent');
     await adoptClub(tx, { ...(clubs[0] as AnyRow), name, updatedAt: null });
     await finishFilling(tx, madeBy);
@@ -47,9 +54,6 @@ const asFormerMembers = ({ context }: Transaction, members: readonly BackupRow[]
   }));
 
 async function put(tx: Transaction, table: TableName, rows: readonly BackupRow[]): Promise<void> {
-  const ids = new Set(rows.map(({ id }) => id));
-  if (ids.size < rows.length || (await tx.value(`SELECT id FROM ${table} WHERE id ${IN_LIST} LIMIT 1`, [list(ids)])))
-    throw new RuleError('backupInconsistent');
   const { userId, clock } = tx.context;
   const now = clock.now();
   // What was unsent stays the newest, and a server would refuse a stamp from the future.
@@ -71,6 +75,14 @@ async function bury(tx: Transaction, { table, rows }: Batch): Promise<void> {
     ...entry,
     grave: { row: null, stamp: now, removedAt: now, takenWith: null },
   }));
+}
+
+/** Fewer ids than rows means that the file has one twice. */
+async function requireCounts(tx: Transaction, counts: ReadonlyMap<TableName, number>): Promise<void> {
+  for (const [table, count] of counts) {
+    if ((await tx.value(`SELECT count(*) FROM (SELECT id FROM ${table} GROUP BY id)`)) !== count)
+      throw new RuleError('backupInconsistent');
+  }
 }
 
 async function requireParents(tx: Transaction): Promise<void> {

@@ -1,3 +1,4 @@
+import { markId } from '@rollbook/core/ids';
 import type { AttendanceRecord } from '@rollbook/core/import/records';
 import { RuleError } from '@rollbook/core/problems';
 import { foldText } from '@rollbook/core/students/names';
@@ -53,7 +54,10 @@ export async function draftAttendance(
 ): Promise<void> {
   if (records.length === 0) return;
   const titles = new Map<Day, Set<string>>();
-  await forEachOf(records, ({ date, title }) => remembered(titles, date, () => new Set()).add(foldText(title ?? '')));
+  const folded = new Map<string, string>();
+  await forEachOf(records, ({ date, title }) =>
+    remembered(titles, date, () => new Set()).add(remembered(folded, title ?? '', () => foldText(title ?? ''))),
+  );
   const sessions = await db.rows('sessions', 'ORDER BY startsAt, id');
   const timetable = new Timetable(draft, programmes, sessions, titles);
   // A session that an import made is in no series, and may since have been moved to any day.
@@ -86,7 +90,9 @@ export async function draftAttendance(
     remembered(rolls, session.id, () => new Set()).add(id);
     if (person) people.use(person, record.date);
     if (visitor) visitors.use(visitor);
-    const who = visitor ? { isVisitor: true, visitorId: id, visitorName: visitor.name } : { studentId: id };
+    const who = visitor
+      ? { id: markId(id, session.id), isVisitor: true, visitorId: id, visitorName: visitor.name }
+      : { studentId: id };
     draft.add('attendance', { sessionId: session.id, ...who });
     summary.adds.attendance++;
   });

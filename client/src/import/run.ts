@@ -1,5 +1,5 @@
-import { markId } from '@rollbook/core/ids';
-import { type Mark, TABLE_NAMES } from '@rollbook/core/tables/tables';
+import { TABLE_NAMES } from '@rollbook/core/tables/tables';
+import { indexingLast } from '../store/bulk-load';
 import type { ClubStore } from '../store/club-store';
 import type { Editor } from '../store/editor';
 import type { Undo } from '../store/undo';
@@ -29,11 +29,8 @@ export async function runImport(
   return { ...summary, undo };
 }
 
-// Deriving a mark's id is the dearest part of it, so the preview goes without.
-const withMarkId = (mark: Mark): Mark => ({
-  ...mark,
-  id: markId((mark.studentId ?? mark.visitorId) as string, mark.sessionId),
-});
+const areMostMarks = async (db: Editor, marks: number): Promise<boolean> =>
+  marks > Number(await db.value('SELECT count(*) FROM attendance'));
 
 async function write(db: Editor, { added, patches }: Draft, onProgress: (share: number) => void): Promise<void> {
   const sizes = [...[...added.values()].map(({ length }) => length), ...[...patches.values()].map(({ size }) => size)];
@@ -44,9 +41,11 @@ async function write(db: Editor, { added, patches }: Draft, onProgress: (share: 
     onProgress(done / total);
   };
   for (const table of TABLE_NAMES) {
-    await inBatches(added.get(table) ?? [], async (rows) =>
-      count(await db.createAll(table, table === 'attendance' ? (rows as Mark[]).map(withMarkId) : rows)),
-    );
+    const rows = added.get(table) ?? [];
+    const create = (): Promise<void> => inBatches(rows, async (batch) => count(await db.createAll(table, batch)));
+    if (table === 'attendance' && (await areMostMarks(db, rows.length)))
+      await indexingLast(db, ['attendanceById'], create);
+    else await create();
     await inBatches([...(patches.get(table)?.values() ?? [])], async (rows) => count(await db.updateAll(table, rows)));
   }
 }

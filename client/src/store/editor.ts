@@ -11,7 +11,7 @@ import { IN_LIST, list } from './reader';
 import { Transaction } from './transaction';
 import type { Step } from './undo';
 
-/** A field left out gets its default; a row left without an id gets a new one. */
+/** A field left out gets its default; a row left without an id gets its derived one, or else a new one. */
 export type NewRow<T extends TableName> = Partial<Row<T>>;
 export type Patch<T extends TableName> = Partial<Row<T>> & { id: string };
 
@@ -30,7 +30,7 @@ export class Editor extends Transaction {
   async createAll<T extends TableName>(table: T, inputs: readonly NewRow<T>[]): Promise<Row<T>[]> {
     if (inputs.length === 0) return [];
     const context = await this.contextFor(table);
-    const rows = inputs.map((input) => parseRow(table, { ...input, id: input.id ?? this.context.newId() }, context));
+    const rows = inputs.map((input) => parseRow(table, input, context, this.context.newId));
     await this.requireParents(table, rows);
     const byId = new Map<string, AnyRow>(rows.map((row) => [row.id, row]));
     await this.write(table, [...byId.keys()], (entry) => created(table, entry, byId.get(entry.id) as AnyRow));

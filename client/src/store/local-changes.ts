@@ -1,11 +1,13 @@
 import { changedFields, fieldsOf } from '@rollbook/core/tables/rows';
-import { type AnyRow, TABLES, type TableName, tableOf } from '@rollbook/core/tables/tables';
+import { type AnyRow, TABLE_NAMES, TABLES, type TableName, tableOf } from '@rollbook/core/tables/tables';
 import { type Entry, serverRow, stampOnly } from './entry';
 
 // What each of the user's changes does to one entry.
 
-const writableFields = (table: TableName): string[] =>
-  fieldsOf(table).filter((field) => !tableOf(table).setByServer.includes(field));
+const WRITABLE_FIELDS = new Map(
+  TABLE_NAMES.map((table) => [table, fieldsOf(table).filter((field) => !tableOf(table).setByServer.includes(field))]),
+);
+const writableFields = (table: TableName): readonly string[] => WRITABLE_FIELDS.get(table) ?? [];
 
 const isOccurrence = (table: TableName, row: AnyRow): boolean => table === 'sessions' && !!row.lineageId;
 
@@ -14,7 +16,7 @@ export function created(table: TableName, entry: Entry, row: AnyRow): Entry {
   const base = serverRow(entry);
   return {
     id: entry.id,
-    row: { ...base, ...row },
+    row: base ? { ...base, ...row } : row,
     pending: { base, changed: writableFields(table), isRestore: !!entry.grave?.stamp },
     grave: stampOnly(entry.grave),
   };

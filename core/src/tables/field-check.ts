@@ -1,5 +1,6 @@
 import type { Schema } from 'yup';
 import { check, RuleError } from '../problems';
+import type { Shortcut } from './fields';
 
 const REMEMBERED_VALUES = 2000;
 
@@ -7,12 +8,14 @@ const REMEMBERED_VALUES = 2000;
 export class FieldCheck {
   private readonly passed = new Set<unknown>();
   private readonly default: unknown;
+  private readonly shortcut: Shortcut;
 
   constructor(
     readonly name: string,
     private readonly schema: Schema,
   ) {
     this.default = schema.getDefault() ?? null;
+    this.shortcut = schema.meta() ?? {};
   }
 
   /** What the field holds when nothing is given. */
@@ -23,7 +26,7 @@ export class FieldCheck {
   check(value: unknown): unknown {
     if (this.passed.has(value)) return value;
     try {
-      check(this.schema, value);
+      if (!this.shortcut.isValid?.(value)) check(this.schema, value);
     } catch (error) {
       throw error instanceof RuleError ? new RuleError(error.problem, this.name) : error;
     }

@@ -53,7 +53,12 @@ export function textProblem(value: string, most: number): Problem | null {
 export const isId = (value: unknown): value is string =>
   typeof value === 'string' && isUuid(value) && value === value.toLowerCase();
 
-export const id = (): Text => shaped('badId', isId);
+/** For a field whose values seldom repeat: what passes `isValid` need not go through yup, which is slow. */
+export interface Shortcut {
+  isValid?(value: unknown): boolean;
+}
+
+export const id = (): Text => shaped('badId', isId).meta({ isValid: isId } satisfies Shortcut);
 export const day = (): Text => shaped('badDay', isDay);
 export const month = (): Text => shaped('badMonth', isMonth);
 export const time = (): Text => shaped('badTime', isTime);
@@ -74,7 +79,10 @@ export const integer = (least: number, most: number): NumberSchema<number> =>
     .min(least, withLimit('tooSmall', least))
     .max(most, withLimit('tooLarge', most));
 
-export const moment = (): NumberSchema<number> => integer(0, LATEST_MOMENT);
+const isMoment = (value: unknown): boolean =>
+  typeof value === 'number' && Number.isInteger(value) && value >= 0 && value <= LATEST_MOMENT;
+export const moment = (): NumberSchema<number> =>
+  integer(0, LATEST_MOMENT).meta({ isValid: isMoment } satisfies Shortcut);
 export const weekday = (): NumberSchema<number> => integer(1, 7);
 export const flag = (): BooleanSchema<boolean, object, boolean, 'd'> =>
   boolean().typeError('wrongType').required('required').default(false);

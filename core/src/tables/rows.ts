@@ -19,19 +19,29 @@ export const fieldsOf = (table: TableName): readonly string[] => FIELD_NAMES.get
 /**
  * Makes a whole, valid row of whatever a form or a push gave: trims text, fills in defaults and
  * drops unknown fields. Throws a `RuleError` for the first fault.
+ * With `newId`, a row that has no id gets its derived one, or else a new one.
  */
-export function parseRow<T extends TableName>(table: T, input: Record<string, unknown>, context: WriteContext): Row<T> {
+export function parseRow<T extends TableName>(
+  table: T,
+  input: Record<string, unknown>,
+  context: WriteContext,
+  newId?: () => string,
+): Row<T> {
   const { rules, defaults, idOf } = tableOf(table);
   const fallbacks: Record<string, unknown> = defaults(context);
-  const row: Record<string, unknown> = {};
+  const idSource = input.id ? undefined : newId;
+  const row: Record<string, unknown> = { id: null };
   for (const field of FIELD_CHECKS.get(table) ?? []) {
+    if (idSource && field.name === 'id') continue;
     const given = input[field.name];
     const value = typeof given === 'string' ? given.trim() || null : given;
     row[field.name] = field.check(value ?? fallbacks[field.name] ?? field.empty());
   }
   const broken = rules.find((rule) => !rule.holds(row as AnyRow));
   if (broken) throw new RuleError(broken.problem, broken.field);
-  if ((idOf?.(row as AnyRow) ?? row.id) !== row.id) throw new RuleError('notDerivedId', 'id');
+  const derivedId = idOf?.(row as AnyRow);
+  if (idSource) row.id = derivedId ?? idSource();
+  else if ((derivedId ?? row.id) !== row.id) throw new RuleError('notDerivedId', 'id');
   return row as Row<T>;
 }
 

@@ -7,6 +7,7 @@ import { TABLE_NAMES } from '@rollbook/core/tables/tables';
 import { type Day, dayOf } from '@rollbook/core/time/days';
 import { wallClockAt } from '@rollbook/core/time/zones';
 import jwt from 'jsonwebtoken';
+import { storeClub } from './store-club';
 
 interface LoadOptions {
   url: string;
@@ -16,6 +17,8 @@ interface LoadOptions {
   seed?: number;
   /** The club's present day, unless given. */
   today?: Day;
+  /** The server's own folder. With it, the rows are written there in place of being pushed. */
+  dataDir?: string;
   onProgress?: (sentRows: number, allRows: number) => void;
 }
 
@@ -39,7 +42,8 @@ export async function loadClub(options: LoadOptions): Promise<LoadedClub> {
     onProgress,
   } = options;
   const clubId = randomUUID();
-  const rows = generateClub({ size, seed, today, clubId, ownerId: String(jwt.decode(token)?.sub) });
+  const ownerId = String(jwt.decode(token)?.sub);
+  const rows = generateClub({ size, seed, today, clubId, ownerId });
 
   async function post<Answer>(path: string, body: unknown): Promise<Answer> {
     const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
@@ -49,6 +53,10 @@ export async function loadClub(options: LoadOptions): Promise<LoadedClub> {
   }
 
   await post('/clubs', { id: clubId, ...SAMPLE_CLUB, displayName: SAMPLE_OWNER_NAME });
+  if (options.dataDir) {
+    await storeClub(options.dataDir, { clubId, userId: ownerId, now: Date.now() }, rows, PUSHED_TABLES);
+    return { clubId, today, rows };
+  }
   const allRows = PUSHED_TABLES.reduce((sum, table) => sum + rows[table].length, 0);
   let sentRows = 0;
   for (const table of PUSHED_TABLES) {
