@@ -39,7 +39,7 @@ export function OpenRoll({ target, roll, roster, history, hasPlans }: OpenRollPr
   const [typed, setTyped] = useState('');
   const [isAddingVisitor, setAddingVisitor] = useState(false);
   const [addedMarkId, setAddedMarkId] = useState<string>();
-  const [paying, setPaying] = useState<Pick<Tap, 'studentId' | 'name'>>();
+  const [paying, setPaying] = useState<Tap>();
   const { session, visitors } = roll;
   const search = typed.trim();
   const day = dayOf(session.startsAt);
@@ -50,7 +50,7 @@ export function OpenRoll({ target, roll, roster, history, hasPlans }: OpenRollPr
     [lines],
   );
   const listedIds = useMemo(() => roster.students.map(({ id }) => id), [roster]);
-  const { ticked, saving, tick, failures } = useTicks(roll, target);
+  const { ticked, recent, toggle, failures } = useTicks(roll, target);
   const feeMarks = useFeeMarks(roll, students, hasPlans);
   const readyIds = useReadyIds(students);
   const dropIns = useClubQuery(dropInsAt, hasPlans && visitors.length > 0 ? session.id : null);
@@ -66,12 +66,12 @@ export function OpenRoll({ target, roll, roster, history, hasPlans }: OpenRollPr
         student={student}
         day={day}
         present={ticked.has(id)}
-        becoming={saving.find(({ studentId }) => studentId === id)?.present}
+        recent={recent}
         hasFailed={failures.some(({ studentId }) => studentId === id)}
         isReady={readyIds.has(id)}
         hasPlans={hasPlans}
         markedStanding={feeMarks.get(id)}
-        onTap={tick}
+        onTap={toggle}
         onFee={setPaying}
       />
     );

@@ -6,7 +6,7 @@ import type { Day } from '@rollbook/core/time/days';
 import Award from 'lucide-react-native/icons/award';
 import Cake from 'lucide-react-native/icons/cake';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
@@ -18,21 +18,22 @@ import { space, TARGET } from '../../ui/theme/tokens';
 import { FeeMarkButton } from '../dues';
 import { useRankName } from '../promotions';
 import { AlertButton } from './alert-button';
+import type { RecentTaps } from './recent-taps';
 import type { Tap } from './use-ticks';
 
 interface Props {
   student: RollStudent;
   day: Day;
+  /** As the roll last read it. */
   present: boolean;
-  /** What a tap still being written will make of `present`. The next tap undoes that. */
-  becoming?: boolean;
+  recent: RecentTaps;
   hasFailed: boolean;
   isReady: boolean;
   /** In a club with fee plans every row keeps room for a mark, so that one appearing moves nothing. */
   hasPlans: boolean;
   markedStanding?: Standing;
   onTap(tap: Tap): void;
-  onFee(student: Pick<Tap, 'studentId' | 'name'>): void;
+  onFee(student: Tap): void;
 }
 
 /** Takes only stable values, so that a tap draws one row again and not the list. */
@@ -40,7 +41,7 @@ export const StudentRow = memo(function StudentRow({
   student,
   day,
   present,
-  becoming,
+  recent,
   hasFailed,
   isReady,
   hasPlans,
@@ -53,7 +54,8 @@ export const StudentRow = memo(function StudentRow({
   const rankName = useRankName();
   const { id: studentId, belt, birthDate, alert } = student;
   const name = fullName(student);
-  const isSaving = becoming !== undefined;
+  const isChecked = useSyncExternalStore(recent.subscribe, () => recent.savedFor(studentId) ?? present);
+  const isSaving = useSyncExternalStore(recent.subscribe, () => recent.isSlow(studentId));
   const hasBirthday = !!birthDate && isBirthday(day, birthDate);
   const spoken = [
     belt && rankName(belt),
@@ -74,8 +76,8 @@ export const StudentRow = memo(function StudentRow({
         title={name}
         titleLines={4}
         signs={spoken.length > 0 ? { drawn, spoken: format.list(spoken) } : undefined}
-        checked={present}
-        onChange={() => onTap({ studentId, name, present: !(becoming ?? present) })}
+        checked={isChecked}
+        onChange={() => onTap({ studentId, name })}
         trailing={
           <>
             {hasFailed && <Tag label={t('attendance.rowNotSaved')} tone="caution" />}
