@@ -99,7 +99,7 @@ test('students check in at a kiosk, offline too, and only an instructor gets out
     await button(otherTab, 'Use here').click();
     await expectKiosk(otherTab);
     await otherTab.close();
-    await page.goto('/');
+    await button(page, 'Use here').click();
     await expectKiosk(page);
   });
 
