@@ -1,8 +1,8 @@
-import { EXTENSION, MIME_TYPE, type Section } from '@rollbook/core/backup/format';
+import { columnsIn, EXTENSION, MIME_TYPE, type Section } from '@rollbook/core/backup/format';
 import { BackupWriter } from '@rollbook/core/backup/write';
 import type { ExportedFile } from '@rollbook/core/export/formats';
-import { fromColumns } from '@rollbook/core/tables/columns';
-import { type AnyRow, linksFrom, TABLE_NAMES, type TableName } from '@rollbook/core/tables/tables';
+import { columnsOf } from '@rollbook/core/tables/columns';
+import { linksFrom, TABLE_NAMES, type TableName } from '@rollbook/core/tables/tables';
 import { ALL_TIME } from '@rollbook/core/time/days';
 import { listInstructors } from '../club/instructors';
 import { exportName } from '../export/file-name';
@@ -42,16 +42,31 @@ const DELETED_SESSIONS: Source = {
 
 const SOURCES = [...TABLE_NAMES.map(rowsOf), DELETED_SESSIONS];
 
-async function* batchesOf(db: Reader, { section, sql, firstPosition }: Source): AsyncGenerator<AnyRow[]> {
+function cellOf(table: TableName, name: string): string {
+  if (name === 'updatedAt') return 'iif(isUnsent, NULL, updatedAt)';
+  const kind = columnsOf(table).find((column) => column.name === name)?.kind;
+  if (kind === 'flag') return `json(CASE "${name}" WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;
+  return kind === 'json' ? `json("${name}")` : `"${name}"`;
+}
+
+interface Batch {
+  lines: string;
+  count: number;
+  last: number | string;
+}
+
+/** SQLite writes the lines, since making an object of each row was nearly half of the work. */
+async function* batchesOf(db: Reader, { section, sql, firstPosition }: Source): AsyncGenerator<Batch> {
+  const cells = columnsIn(section).map((name) => cellOf(section.table, name));
   for (let after = firstPosition; ; ) {
-    const rows = await db.query<AnyRow & { position: number | string }>(
-      `SELECT * FROM (${sql}) WHERE position > ? ORDER BY position LIMIT ${ROWS_AT_ONCE}`,
+    const [batch] = await db.query<Batch>(
+      `SELECT group_concat(json_array(${cells}), char(10)) AS lines, count(*) AS count, max(position) AS last
+       FROM (SELECT * FROM (${sql}) WHERE position > ? ORDER BY position LIMIT ${ROWS_AT_ONCE})`,
       [after],
     );
-    const last = rows.at(-1);
-    if (!last) return;
-    after = last.position;
-    yield rows.map((row) => fromColumns(section.table, row.isUnsent ? { ...row, updatedAt: null } : row));
+    if (!batch?.count) return;
+    after = batch.last;
+    yield batch;
   }
 }
 
@@ -66,9 +81,9 @@ export async function makeBackup(db: Reader, subject: string, onProgress: (fract
   let done = 0;
   for (const source of SOURCES) {
     writer.startSection(source.section);
-    for await (const rows of batchesOf(db, source)) {
-      writer.add(rows);
-      done += rows.length;
+    for await (const { lines, count } of batchesOf(db, source)) {
+      writer.add(lines);
+      done += count;
       onProgress(done / total);
     }
   }

@@ -15,9 +15,32 @@ export type Step = { table: TableName } & (
 /** After this many rows the screen gets a turn, since a whole import is taken back as one action. */
 const LONG_STEP = 500;
 
+const MARKS_AT_ONCE = 2500;
+
+/** Regroups each run of added marks by id, which is how graves are stored, so that a batch changes few pages. */
+function inOrderOfId(steps: readonly Step[]): Step[] {
+  const regrouped: Step[] = [];
+  let marks: string[][] = [];
+  function flush(): void {
+    const ids = marks.flat().sort();
+    for (let start = 0; start < ids.length; start += MARKS_AT_ONCE)
+      regrouped.push({ table: 'attendance', did: 'add', ids: ids.slice(start, start + MARKS_AT_ONCE) });
+    marks = [];
+  }
+  for (const step of steps) {
+    if (step.table === 'attendance' && step.did === 'add') marks.push(step.ids);
+    else if (step.did !== 'edit' || step.edits.length > 0) {
+      flush();
+      regrouped.push(step);
+    }
+  }
+  flush();
+  return regrouped;
+}
+
 /** Reverses an action's steps, last first. What anyone has done to the rows since then stands. */
 export async function reverse(db: Editor, steps: readonly Step[]): Promise<void> {
-  for (const step of [...steps].reverse()) {
+  for (const step of inOrderOfId(steps).reverse()) {
     if (step.did === 'edit') await reverseEdits(db, step.table, step.edits);
     else if (step.did === 'remove') await db.restore(step.table, step.ids);
     else await db.remove(step.table, await withoutHeld(db, step.table, step.ids));

@@ -1,7 +1,6 @@
 import { Gzip } from 'fflate';
 import { joinBytes } from '../export/sheet';
 import { RuleError, withLimit } from '../problems';
-import type { AnyRow } from '../tables/tables';
 import {
   columnsIn,
   FORMAT,
@@ -17,20 +16,21 @@ export class BackupWriter {
   private readonly pieces: Uint8Array[] = [];
   private readonly gzip = new Gzip({ level: 1, mtime: 0 }, (piece) => this.pieces.push(piece));
   private readonly encoder = new TextEncoder();
-  private columns: string[] = [];
   private unpacked = 0;
 
   constructor(header: Header) {
-    this.writeLines([{ format: FORMAT, version: VERSION, ...header }]);
+    this.add(JSON.stringify({ format: FORMAT, version: VERSION, ...header }));
   }
 
   startSection(section: Section): void {
-    this.columns = columnsIn(section);
-    this.writeLines([{ ...section, columns: this.columns }]);
+    this.add(JSON.stringify({ ...section, columns: columnsIn(section) }));
   }
 
-  add(rows: readonly AnyRow[]): void {
-    this.writeLines(rows.map((row) => this.columns.map((column) => row[column] ?? null)));
+  /** A row is a line, with a JSON list of its section's columns. */
+  add(lines: string): void {
+    const bytes = this.encoder.encode(`${lines}\n`);
+    this.unpacked += bytes.length;
+    this.gzip.push(bytes);
   }
 
   /** Refuses to hand out a file that could not be restored. */
@@ -40,11 +40,5 @@ export class BackupWriter {
     if (this.unpacked > MOST_UNPACKED_BYTES || bytes.length > MOST_FILE_MEGABYTES * 1e6)
       throw new RuleError(withLimit('clubTooLargeForBackup', MOST_FILE_MEGABYTES));
     return bytes;
-  }
-
-  private writeLines(values: readonly unknown[]): void {
-    const bytes = this.encoder.encode(values.map((value) => `${JSON.stringify(value)}\n`).join(''));
-    this.unpacked += bytes.length;
-    this.gzip.push(bytes);
   }
 }
