@@ -4,4 +4,10 @@ const config = getDefaultConfig(__dirname);
 // In browsers expo-sqlite is WebAssembly.
 config.resolver.assetExts.push('wasm');
 
+// In browsers a module runs when it is first used, so a launch pays only for its first screen.
+// One that must run at once is imported for its effect, in src/entry.web.ts.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 module.exports = config;

@@ -48,7 +48,8 @@ export function CalendarScreen(): ReactElement {
   const isStarted = useClubQuery(hasSessions);
   const hasTimetable = useClubQuery(hasSeries);
   const closures = useClubQuery(closuresIn, period) ?? [];
-  const days = byStartDay(useClubQuery(sessionsIn, period) ?? []);
+  const sessions = useClubQuery(sessionsIn, period);
+  const days = byStartDay(sessions ?? []);
 
   const onPlan = (day: Day): void => router.push({ pathname: '/sessions/new', params: { day } });
   const page: Page = { period, today, chosenDay, closures, sessionsOn: (day) => days.get(day) ?? [], onPlan };
@@ -94,27 +95,32 @@ export function CalendarScreen(): ReactElement {
           <View onLayout={({ nativeEvent }) => setTodayHeight(nativeEvent.layout.height)}>
             <TodaysList classes={classes} />
           </View>
-          <Column gap="sm">
-            <Pager page={page} view={view} onView={setView} onChoose={choose} />
-            {isWide && <WideGrid page={page} view={view} onShowWeek={showWeek} />}
-            {!isWide && view === 'month' && <CompactMonth page={page} onChoose={showDay} />}
-            {!isWide && view === 'week' && <CompactWeek page={page} />}
-          </Column>
-          {!isWide && view === 'month' && <DayAgenda page={page} />}
-          {closures.length > 0 && (
-            <Section>
-              {closures.map((closure) => (
-                <ClosureRow key={closure.id} closure={closure} />
-              ))}
-            </Section>
-          )}
-          {hasTimetable === false && (
-            <Button
-              kind="quiet"
-              label={t('timetable.close')}
-              icon={CalendarOff}
-              onPress={() => router.push('/timetable/closures/new')}
-            />
+          {/* Drawing an empty month first would hold up today's classes. */}
+          {sessions && (
+            <>
+              <Column gap="sm">
+                <Pager page={page} view={view} onView={setView} onChoose={choose} />
+                {isWide && <WideGrid page={page} view={view} onShowWeek={showWeek} />}
+                {!isWide && view === 'month' && <CompactMonth page={page} onChoose={showDay} />}
+                {!isWide && view === 'week' && <CompactWeek page={page} />}
+              </Column>
+              {!isWide && view === 'month' && <DayAgenda page={page} />}
+              {closures.length > 0 && (
+                <Section>
+                  {closures.map((closure) => (
+                    <ClosureRow key={closure.id} closure={closure} />
+                  ))}
+                </Section>
+              )}
+              {hasTimetable === false && (
+                <Button
+                  kind="quiet"
+                  label={t('timetable.close')}
+                  icon={CalendarOff}
+                  onPress={() => router.push('/timetable/closures/new')}
+                />
+              )}
+            </>
           )}
         </ScrollView>
       )}
