@@ -21,7 +21,7 @@ export class Disk implements SqlDatabase {
 
   async exec(script: string): Promise<void> {
     this.countStatement();
-    this.isInTransaction = script === 'BEGIN IMMEDIATE';
+    this.isInTransaction = script.endsWith('BEGIN IMMEDIATE');
     return this.sql.exec(script);
   }
 
