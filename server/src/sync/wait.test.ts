@@ -29,12 +29,16 @@ describe.each(DATABASES)('the long poll on %s', (database) => {
       /** Resolves once the server has looked and found nothing, so that only a wake-up can bring news. */
       async waiting(send = () => server.request('GET', path, ben)) {
         const looked = new Promise((resolve) => {
-          const check = (_rows, { sql, bindings }) => {
-            if (!sql.includes('clubLogs') || !bindings.includes(clubId)) return;
-            server.db.off('query-response', check);
-            resolve(null);
-          };
-          server.db.on('query-response', check);
+          const { client } = server.db;
+          const query = client.query.bind(client);
+          const spy = vi.spyOn(client, 'query').mockImplementation(async (connection, asked) => {
+            const result = await query(connection, asked);
+            if (asked.sql.includes('clubLogs') && String(asked.bindings).includes(clubId)) {
+              spy.mockRestore();
+              resolve(null);
+            }
+            return result;
+          });
         });
         const answer = send();
         await looked;
