@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 
 const RED = '#9B1C22';
@@ -15,6 +17,9 @@ function builtInServer(address: string | undefined): URL | null {
 const server = builtInServer(env.EXPO_PUBLIC_SERVER_URL);
 // Phones verify a domain only over HTTPS on its usual port.
 const domain = server?.protocol === 'https:' && !server.port ? server.hostname : null;
+
+// This file cannot import core's list, so it goes by the folders of words.
+const languages = readdirSync(join(__dirname, 'src/i18n')).filter((name) => /^[a-z]{2}(-[A-Z]{2})?$/.test(name));
 
 const config: ExpoConfig = {
   name: 'Rollbook',
@@ -62,7 +67,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: languages }],
     'expo-sqlite',
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -26,7 +26,7 @@ function problemText(problem: Problem): string {
 }
 
 const rowText = (fault: RowProblem): string =>
-  fill(fault.column ? words.cellProblem : words.rowProblem, { ...fault, problem: problemText(fault.problem) });
+  `Row ${fault.row}${fault.column ? `, ${fault.column} “${fault.value}”` : ''}: ${problemText(fault.problem)}`;
 
 const nameOf = ({ firstName, lastName = null }: Who): string => fullName({ firstName, lastName });
 

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { cpSync, existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { LANGUAGES } from '@rollbook/core/languages';
 import { INVITE_PATH } from '@rollbook/core/sync/invite-link';
 import { satisfies } from 'semver';
 import { APP, SCRATCH_DIR } from '../paths';
@@ -45,7 +46,7 @@ function checkVersions(): void {
 async function prebuild(): Promise<void> {
   rmSync(COPY, { recursive: true, force: true });
   mkdirSync(COPY, { recursive: true });
-  for (const name of ['app.config.ts', 'package.json', 'assets']) {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'src/i18n']) {
     cpSync(join(APP, name), join(COPY, name), { recursive: true });
   }
   const program = expo('prebuild', '--no-install');
@@ -64,6 +65,7 @@ function checkIos(): void {
     Object.keys(info).filter((key) => key.endsWith('UsageDescription')),
     ['NSLocalNetworkUsageDescription'],
   );
+  assert.deepEqual(new Set(info.CFBundleLocalizations), new Set(LANGUAGES));
   assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
   assert.deepEqual(
     { ...plist.parse(read('ios/Rollbook/Rollbook.entitlements')) },
@@ -95,6 +97,8 @@ async function checkAndroid(): Promise<void> {
     verified?.flatMap(({ data = [] }) => data.map(({ $ }) => ({ ...$ }))),
     [{ 'android:scheme': 'https', 'android:host': DOMAIN, 'android:path': INVITE_PATH }],
   );
+  for (const language of LANGUAGES)
+    assert(read('android/app/src/main/res/xml/locales_config.xml').includes(`"${language}"`));
   assert(AndroidConfig.Scheme.hasScheme('exp+rollbook', file));
   assert.match(read('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml'), /<monochrome/);
   assert.match(read('android/app/src/main/res/values/styles.xml'), /splashscreen_logo/);

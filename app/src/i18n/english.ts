@@ -24,6 +24,7 @@ import importing from './en/importing.json';
 import install from './en/install.json';
 import instructors from './en/instructors.json';
 import kiosk from './en/kiosk.json';
+import language from './en/language.json';
 import matching from './en/matching.json';
 import passkeys from './en/passkeys.json';
 import payments from './en/payments.json';
@@ -41,57 +42,54 @@ import students from './en/students.json';
 import sync from './en/sync.json';
 import timetable from './en/timetable.json';
 import visitors from './en/visitors.json';
+import { wordsOf } from './words';
 
 const subjects = {
-  feed,
-  visitors,
-  timetable,
-  grading,
-  kiosk,
-  drifting,
-  books,
-  families,
-  balance,
-  plans,
-  contact,
-  dues,
-  importing,
-  backup,
-  files,
-  deleted,
-  matching,
-  reading,
-  identity,
-  exporting,
-  server,
-  start,
-  install,
-  settings,
-  charts,
-  periods,
-  instructors,
-  passkeys,
-  documents,
-  reports,
-  promotions,
-  groups,
-  belts,
-  series,
-  payments,
   account,
   attendance,
+  backup,
+  balance,
+  belts,
+  books,
   calendar,
+  charts,
   club,
   common,
+  contact,
+  deleted,
+  documents,
+  drifting,
+  dues,
+  exporting,
+  families,
+  feed,
+  files,
+  grading,
+  groups,
+  identity,
+  importing,
+  install,
+  instructors,
+  kiosk,
+  language,
+  matching,
+  passkeys,
+  payments,
+  periods,
+  plans,
+  promotions,
+  reading,
+  reports,
+  series,
+  server,
   sessions,
+  settings,
+  start,
   students,
   sync,
+  timetable,
+  visitors,
 };
 
-/** A problem is thrown without its subject, so every subject's `problems` share one namespace. */
-const problems: Record<string, string> = Object.assign(
-  {},
-  ...Object.values(subjects).map((subject) => ('problems' in subject ? subject.problems : {})),
-);
-
-export const english = { translation: subjects, problems };
+/** Listed by hand, unlike the other languages, so that the compiler knows every key. */
+export const english = wordsOf(subjects);

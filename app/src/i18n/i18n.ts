@@ -13,6 +13,7 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: 'en',
+  fallbackLng: 'en',
   resources: { en: english },
   initAsync: false,
   // React shows every string as text already.

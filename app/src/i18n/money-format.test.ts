@@ -30,3 +30,9 @@ test.each(LOCALES)('%s shows amounts as Intl does, and reads its own numbers bac
     { seed: 3 },
   );
 });
+
+test('a currency is named in the language', () => {
+  expect(createMoneyFormat('de').currencyName('CHF')).toBe('Schweizer Franken');
+  expect(createMoneyFormat('pt-BR').currencyName('BRL')).toBe('Real brasileiro');
+  expect(createMoneyFormat('fr').currencyName('QQQ')).toBeNull();
+});

@@ -4,6 +4,8 @@ import { digitsOf } from '@rollbook/core/money/currencies';
 export interface MoneyFormat {
   /** With the decimals that ISO 4217 gives the currency. */
   money(amountMinor: number, currency: string): string;
+  /** Null for a currency that the locale has no name for. */
+  currencyName(currency: string): string | null;
   numberMarks: NumberMarks;
 }
 
@@ -29,7 +31,15 @@ export function createMoneyFormat(locale: string): MoneyFormat {
     return text.slice(0, start) + inLocalDigits(fraction) + text.slice(start + zeros.length);
   }
 
+  // Hermes has no DisplayNames, so the name is taken from "1 euro".
+  function currencyName(currency: string): string | null {
+    const whole = { currency, minimumFractionDigits: 0, maximumFractionDigits: 0 };
+    const one = new Intl.NumberFormat(locale, { style: 'currency', currencyDisplay: 'name', ...whole }).format(1);
+    const name = one.replace(numbers.format(1), '').trim();
+    return name === currency ? null : name;
+  }
+
   // Hermes has no formatToParts on iOS.
   const marks = numbers.format(1_111_111.1).split(numbers.format(1)).filter(Boolean);
-  return { money, numberMarks: { group: marks.at(-2) ?? '', decimal: marks.at(-1) ?? '.' } };
+  return { money, currencyName, numberMarks: { group: marks.at(-2) ?? '', decimal: marks.at(-1) ?? '.' } };
 }

@@ -1,7 +1,9 @@
+import { useSyncExternalStore } from 'react';
+import { createFact } from '../platform/fact';
 import { createFormat, type Format } from './format';
 import { i18n } from './i18n';
 
-const deviceFormat = createFormat(new Intl.DateTimeFormat().resolvedOptions().locale, i18n.t);
+export const currentFormat = createFact(createFormat(i18n.language, i18n.t));
 
-/** Days, times and numbers as the device's locale writes them. */
-export const useFormat = (): Format => deviceFormat;
+/** Days, times and numbers as the app's language writes them in the device's region. */
+export const useFormat = (): Format => useSyncExternalStore(currentFormat.subscribe, currentFormat.get);

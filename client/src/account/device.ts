@@ -1,3 +1,4 @@
+import type { Language } from '@rollbook/core/languages';
 import { RuleError } from '@rollbook/core/problems';
 import type { ClubListing, SignInAnswer } from '@rollbook/core/sync/wire';
 import type { ClubRows } from '../club/fill-club';
@@ -91,8 +92,8 @@ export class Device {
     this.server = await chooseServerUrl(this.ports, address);
   }
 
-  requestCode(email: string): Promise<void> {
-    return this.request<void>('POST', '/auth/code', { body: { email } }).catch(explain());
+  requestCode(email: string, language?: Language): Promise<void> {
+    return this.request<void>('POST', '/auth/code', { body: { email, language } }).catch(explain());
   }
 
   async verifyCode(email: string, code: string): Promise<void> {

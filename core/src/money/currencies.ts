@@ -2,10 +2,7 @@ import { data } from 'currency-codes';
 
 const DIGITS = new Map(data.map(({ code, digits }) => [code, digits]));
 
-export const CURRENCIES: readonly { code: string; name: string }[] = data.map(({ code, currency }) => ({
-  code,
-  name: currency,
-}));
+export const CURRENCIES: readonly string[] = [...DIGITS.keys()];
 
 export const isCurrency = (code: string): boolean => DIGITS.has(code);
 

@@ -34,10 +34,12 @@ function paced(template: TemplateKey, paces: readonly Pace[]): Belt[] {
   return paces.map((pace, order) => ({ ...(ranks[order] as RankDetails), ...pace }));
 }
 
+export const TEMPLATE_OF = { Adults: 'bjjAdults', Kids: 'bjjKids' } satisfies Record<ProgrammeName, TemplateKey>;
+
 export const BELTS: Record<ProgrammeName, readonly Belt[]> = {
-  Adults: paced('bjjAdults', ADULT_PACES),
+  Adults: paced(TEMPLATE_OF.Adults, ADULT_PACES),
   Kids: paced(
-    'bjjKids',
+    TEMPLATE_OF.Kids,
     KIDS_AGES.map((fromAge) => ({ classesPerStripe: 20, leastMonths: 0, fromAge })),
   ),
 };

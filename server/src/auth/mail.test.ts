@@ -45,6 +45,20 @@ test('the code in the mail signs in, and is printed nowhere', async () => {
 });
 
 test.each([
+  ['fr', 'de', 'fr', /Votre code de connexion/],
+  ['pt-BR', 'en', 'pt-BR', /de acesso ao Rollbook/],
+  [undefined, 'nl, es;q=0.5, de-CH;q=0.8', 'de', /Dein Anmeldecode/],
+  ['tlh', 'es-MX', 'es', /de acceso a Rollbook/],
+  [undefined, 'ja, de;q=0, ;;', 'en', /Your Rollbook sign-in code/],
+])('asked in %s by a browser that accepts %j, the mail is in %s', async (language, accepted, written, words) => {
+  const { server, letters } = await startWithMailServer();
+  const headers = { 'accept-language': accepted };
+  await server.request('POST', '/auth/code', { body: { email: 'ana@example.org', language }, headers });
+  expect(letters[0].content).toContain(`Content-Language: ${written}`);
+  expect(letters[0].content).toMatch(words);
+});
+
+test.each([
   ['an unknown recipient', 'gone', {}, /refused the recipient.*550 No user … at/],
   ['a wrong password', 'ana', { password: 'mis typed$' }, /user and password in SMTP_URL.*535 Bad login/],
   ['a refused sender', 'ana', { from: 'other' }, /MAIL_FROM.*550 Unverified/],

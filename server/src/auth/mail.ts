@@ -1,9 +1,11 @@
+import type { Language } from '@rollbook/core/languages';
 import { Refusal } from '@rollbook/core/sync/wire';
 import { createTransport } from 'nodemailer';
+import { LETTERS } from './letters';
 import { explainMailFailure } from './mail-failure';
 import { CODE_MINUTES } from './sign-in-codes';
 
-export type SendCode = (email: string, code: string) => Promise<void>;
+export type SendCode = (email: string, code: string, language: Language) => Promise<void>;
 
 export interface MailSettings {
   smtpUrl: string;
@@ -12,12 +14,6 @@ export interface MailSettings {
 
 /** nodemailer waits minutes by default, long after the person signing in has given up. */
 const SMTP_TIMEOUT_MS = 10_000;
-
-const letterWith = (code: string): string => `Your Rollbook sign-in code is ${code}
-
-It works once, for ${CODE_MINUTES} minutes.
-If you did not ask for it, you can ignore this message.
-`;
 
 /** Mails each code, or prints it where no mail server is set. */
 export function codeSender(mail: MailSettings | undefined, print: (line: string) => void): SendCode {
@@ -28,13 +24,13 @@ export function codeSender(mail: MailSettings | undefined, print: (line: string)
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
-  return async (email, code) => {
+  return async (email, code, language) => {
     try {
       await transport.sendMail({
         from: mail.from,
         to: { name: '', address: email },
-        subject: `${code} is your Rollbook sign-in code`,
-        text: letterWith(code),
+        ...LETTERS[language](code, CODE_MINUTES),
+        headers: { 'Content-Language': language },
       });
     } catch (error) {
       const refusal = new Refusal(

@@ -1,11 +1,12 @@
 import { namedDeviceRequest } from '@rollbook/core/sync/devices';
-import { codeRequest, verifyRequest } from '@rollbook/core/sync/requests';
+import { codeRequest, languageRequest, verifyRequest } from '@rollbook/core/sync/requests';
 import { Refusal } from '@rollbook/core/sync/wire';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { readFields } from '../http/bodies';
 import { limitSignIn, noteSignIn } from '../limits/sign-in-limits';
 import { PUBLIC } from './authenticate';
+import { letterLanguage } from './letters';
 import type { SendCode } from './mail';
 import { issueCode, redeemCode } from './sign-in-codes';
 import { endSignIn, renewSignIn, startSignIn } from './sign-ins';
@@ -18,8 +19,12 @@ export function authRoutes(app: FastifyInstance, context: Context, sendCode: Sen
 
   app.post('/auth/code', PUBLIC, async (request, reply) => {
     const user = userWith(readFields(codeRequest, request.body).email);
+    const language = letterLanguage(
+      readFields(languageRequest, request.body).language,
+      request.headers['accept-language'],
+    );
     await limitSignIn(context, 'ask', user.id, request.ip);
-    await sendCode(user.email, await issueCode(context, user.id));
+    await sendCode(user.email, await issueCode(context, user.id), language);
     return reply.code(204).send();
   });
 

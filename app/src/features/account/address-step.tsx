@@ -1,6 +1,7 @@
 import { codeRequest } from '@rollbook/core/sync/requests';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { currentLanguage } from '../../i18n/language';
 import { Button } from '../../ui/buttons';
 import { Form } from '../../ui/forms/form';
 import { TextField } from '../../ui/forms/text-field';
@@ -23,7 +24,7 @@ export function AddressStep({ email, isReturning, onSent }: Props): ReactElement
   const device = useDevice();
   const form = useSchemaForm(codeRequest, { email });
   const save = useSave(form, async (values) => {
-    await device.requestCode(values.email);
+    await device.requestCode(values.email, currentLanguage());
     onSent(values.email);
   });
   return (

@@ -2,6 +2,7 @@ import { SIGN_IN_CODE_DIGITS, verifyRequest } from '@rollbook/core/sync/requests
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { currentLanguage } from '../../i18n/language';
 import { Button } from '../../ui/buttons';
 import { useToast } from '../../ui/feedback/toast';
 import { useAttempt } from '../../ui/feedback/use-attempt';
@@ -22,7 +23,7 @@ export function CodeStep({ email, onChangeAddress }: { email: string; onChangeAd
   const save = useSave(form, ({ code }) => device.verifyCode(email, code));
 
   async function resend(): Promise<void> {
-    await device.requestCode(email);
+    await device.requestCode(email, currentLanguage());
     form.reset();
     toast(t('account.code.resent'));
   }

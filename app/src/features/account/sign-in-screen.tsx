@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CAN_CHANGE_SERVER } from '../../platform/server-url';
 import { Button } from '../../ui/buttons';
+import { LanguageButton } from '../language';
 import { AddressStep } from './address-step';
 import { CodeStep } from './code-step';
 import { Cover } from './cover';
@@ -50,6 +51,7 @@ export function SignInScreen(): ReactElement {
       {user && course !== 'connecting' && (
         <Button kind="secondary" label={t('account.signIn.continueOffline')} onPress={() => device.continueOffline()} />
       )}
+      {!isSent && <LanguageButton />}
     </Cover>
   );
 }

@@ -1,8 +1,10 @@
 import type { ClubRows } from '@rollbook/client/club/fill-club';
+import type { TFunction } from 'i18next';
 import Eye from 'lucide-react-native/icons/eye';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { templatePlan } from '../../i18n/belt-templates';
 import { clock } from '../../platform/clock';
 import { deviceRegion } from '../../platform/region';
 import { ProgressBar } from '../../ui/feedback/progress-bar';
@@ -12,9 +14,9 @@ import { ListRow } from '../../ui/lists/list-row';
 import { useDevice } from './device-context';
 import { RestoreRow } from './restore-row';
 
-async function loadDemoRows(): Promise<ClubRows> {
+async function loadDemoRows(t: TFunction): Promise<ClubRows> {
   const { demoRows } = await import('@rollbook/client/club/demo-club');
-  return demoRows(clock.now(), deviceRegion().timeZone);
+  return demoRows(clock.now(), deviceRegion().timeZone, (key) => templatePlan(t, key));
 }
 
 export function WaysToStart(): ReactElement {
@@ -26,7 +28,7 @@ export function WaysToStart(): ReactElement {
 
   async function openDemo(): Promise<void> {
     setProgress(0);
-    await attempt(() => device.openDemo(loadDemoRows, setProgress));
+    await attempt(() => device.openDemo(() => loadDemoRows(t), setProgress));
     setProgress(null);
   }
 

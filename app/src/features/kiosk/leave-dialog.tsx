@@ -2,6 +2,7 @@ import { RECOVERY_DIGITS } from '@rollbook/client/kiosk/lock';
 import { SIGN_IN_CODE_DIGITS } from '@rollbook/core/sync/requests';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { currentLanguage } from '../../i18n/language';
 import { useProblemText } from '../../i18n/use-problem-text';
 import { Button } from '../../ui/buttons';
 import { Banner } from '../../ui/feedback/banner';
@@ -18,7 +19,7 @@ export function LeaveDialog({ onClose }: { onClose(): void }): ReactElement {
   const [failure, setFailure] = useState<string>();
 
   function sendCode(address: string): void {
-    device.requestCode(address).then(
+    device.requestCode(address, currentLanguage()).then(
       () => setWay('mail'),
       (error: unknown) => setFailure(problemText(error)),
     );

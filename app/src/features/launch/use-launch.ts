@@ -1,5 +1,6 @@
 import { Device } from '@rollbook/client/account/device';
 import { useEffect, useState } from 'react';
+import { restoreLanguage } from '../../i18n/language';
 import { ports } from '../../platform/ports';
 import { keepAppOffline } from '../../platform/shell';
 import { claimStorage } from '../../platform/storage';
@@ -15,11 +16,14 @@ export function useLaunch(): Launch {
   const device = launch.status === 'running' ? launch.device : null;
 
   useEffect(() => {
+    // The words load beside the storage, and nothing shows before them.
+    const worded = restoreLanguage();
+    const show = (next: Launch): void => void worded.then(() => setLaunch(next));
     claimStorage((claim) => {
-      if (claim.status !== 'held') return setLaunch(claim);
+      if (claim.status !== 'held') return show(claim);
       Device.launch(ports).then(
-        (launched) => setLaunch({ status: 'running', device: launched }),
-        () => setLaunch({ status: 'unavailable', cause: 'blocked' }),
+        (launched) => show({ status: 'running', device: launched }),
+        () => show({ status: 'unavailable', cause: 'blocked' }),
       );
     });
   }, []);

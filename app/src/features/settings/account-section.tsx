@@ -8,6 +8,7 @@ import { ListRow } from '../../ui/lists/list-row';
 import { AccountRow, SignOutRow, useDevice } from '../account';
 import { useClub } from '../club';
 import { InstallRow } from '../install';
+import { LanguageRow } from '../language';
 import { SyncRow } from '../sync';
 
 export function AccountSection(): ReactElement {
@@ -32,6 +33,7 @@ export function AccountSection(): ReactElement {
           onPress={() => device.choose('connecting')}
         />
       )}
+      <LanguageRow />
       <InstallRow />
       {reach === 'server' && (
         <>

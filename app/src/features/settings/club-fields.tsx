@@ -1,7 +1,7 @@
 import { CURRENCIES } from '@rollbook/core/money/currencies';
 import { WEEKDAYS } from '@rollbook/core/time/days';
 import { timeZonesNames } from '@vvo/tzdb';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
@@ -14,10 +14,15 @@ export const zoneName = (zone: string): string => zone.replaceAll('_', ' ');
 
 export function CurrencyField<Values extends FieldValues>(field: Props<Values>): ReactElement {
   const { t } = useTranslation();
-  const options = CURRENCIES.map(({ code, name }) => ({
-    value: code,
-    label: t('club.create.currencyOption', { code, name }),
-  }));
+  const format = useFormat();
+  const options = useMemo(
+    () =>
+      CURRENCIES.map((code) => {
+        const name = format.currencyName(code);
+        return { value: code, label: name ? t('club.create.currencyOption', { code, name }) : code };
+      }),
+    [t, format],
+  );
   return <SelectField {...field} label={t('club.create.currency')} options={options} />;
 }
 

@@ -1,0 +1,1 @@
+export { LanguageButton, LanguageRow } from './language-choice';
