@@ -24,7 +24,7 @@ export async function printedBy(page: Page, act: () => Promise<unknown>) {
   const bytes = await sheet.pdf({ preferCSSPageSize: true });
   const name = await sheet.title();
   await sheet.close();
-  return { name, ...(await readPdf(bytes)) };
+  return { name, bytes, ...(await readPdf(bytes)) };
 }
 
 async function readPdf(bytes: Buffer) {

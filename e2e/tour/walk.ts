@@ -1,0 +1,82 @@
+import { expect, type Page, test, type ViewportSize } from '@playwright/test';
+import { printedBy } from '../steps/documents';
+import type { Mailbox } from '../world/mailbox';
+import type { Journey, Leg, Step, Stop } from './stops';
+
+export const PHONE = { width: 360, height: 740 };
+export const LAPTOP = { width: 1280, height: 800 };
+export type Theme = 'light' | 'dark';
+
+export interface Walk {
+  page: Page;
+  mailbox: Mailbox;
+  sizes: ViewportSize[];
+  themes: Theme[];
+  /** Whether a stop of this name is looked at. Legs that have none are left out. */
+  wants?(name: string): boolean;
+  /** Called at each screen and dialog, once for each size and theme. */
+  look(sight: { name: string; size: ViewportSize; theme: Theme }): Promise<unknown>;
+  /** Without it, nothing is printed. */
+  read?(name: string, pdf: Buffer): Promise<unknown>;
+}
+
+/** Waits until the page has stopped changing. */
+const settle = (page: Page) =>
+  page.evaluate(async () => {
+    await document.fonts.ready;
+    let quietFrames = 0;
+    const watcher = new MutationObserver(() => {
+      quietFrames = 0;
+    });
+    watcher.observe(document.body, { subtree: true, childList: true, attributeFilter: ['class'] });
+    while (quietFrames++ < 6) await new Promise(requestAnimationFrame);
+    watcher.disconnect();
+  });
+
+async function take(steps: Step[], { page, mailbox }: Walk) {
+  for (const step of steps) await step(page, mailbox);
+}
+
+async function visit({ name, kind, steps }: Stop, walk: Walk, isWanted: boolean) {
+  const { page, sizes, themes, look, read } = walk;
+  const overlay = page.locator('[aria-modal="true"]');
+  // The steps are written for a phone, where a row opens a screen of its own.
+  await page.setViewportSize(PHONE);
+  if (kind === 'screen') await take(steps, walk);
+  if (!isWanted) return;
+  if (kind === 'pdf') return read?.(name, (await printedBy(page, () => take(steps, walk))).bytes);
+
+  for (const size of sizes) {
+    await page.setViewportSize(size);
+    await settle(page);
+    // Opened anew at each size, since another layout may hold another button.
+    if (kind === 'dialog') {
+      await take(steps, walk);
+      await overlay.waitFor();
+    }
+    await page.mouse.move(0, 0);
+    for (const theme of themes) {
+      await page.emulateMedia({ colorScheme: theme });
+      await settle(page);
+      await look({ name, size, theme });
+    }
+    if (kind === 'dialog') {
+      await page.keyboard.press('Escape');
+      await expect(overlay).toHaveCount(0);
+    }
+  }
+}
+
+/** Walks a journey once, in one page, and switches size and theme in place at each stop. */
+export async function walkJourney({ start, legs }: Journey, walk: Walk) {
+  const isWanted = ({ name, kind }: Stop) => (kind !== 'pdf' || !!walk.read) && (walk.wants?.(name) ?? true);
+  const upToLastWanted = (leg: Leg) => leg.slice(0, leg.findLastIndex(isWanted) + 1);
+  const stops = legs.flatMap(upToLastWanted);
+  if (stops.length === 0) return;
+  await take(start, walk);
+  for (const stop of stops) {
+    // A stop that cannot be reached fails the test, and the others are still seen.
+    const failure = await test.step(stop.name, () => visit(stop, walk, isWanted(stop))).catch((error) => error);
+    expect.soft(failure?.message, `the way to ${stop.name}`).toBeUndefined();
+  }
+}
