@@ -50,7 +50,7 @@ function Frame({ state, navigation, children }: FrameProps): ReactElement {
       <SafeAreaInsetsContext value={{ ...insets, left: isWide ? 0 : insets.left, bottom: hasBar ? 0 : insets.bottom }}>
         <View role="main" style={styles.fill}>
           <WithDeletionNotice>{children}</WithDeletionNotice>
-          <ReachStrip isShown={isTabRoute(route)} />
+          <ReachStrip isShown={isComplete && isTabRoute(route)} />
           {route === HOME.route && (
             <>
               <StorageNotice />
