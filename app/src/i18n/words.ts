@@ -1,7 +1,7 @@
-export interface Words<Subjects = Record<string, object>> {
+export type Words<Subjects = Record<string, object>> = {
   translation: Subjects;
   problems: Record<string, string>;
-}
+};
 
 /** A problem is thrown without its subject, so every subject's `problems` share one namespace. */
 export function wordsOf<Subjects extends Record<string, object>>(subjects: Subjects): Words<Subjects> {
