@@ -39,11 +39,16 @@ export const markStudents = (store: ClubStore, target: RollTarget, studentIds: r
   });
 
 /** Someone who joins at the door: they are marked, in the class's groups, and a member from its day at the latest. */
-export const markNewStudent = (store: ClubStore, target: RollTarget, name: Named): Promise<Undo> =>
+export const markNewStudent = (
+  store: ClubStore,
+  target: RollTarget,
+  name: Named,
+  id: string = store.context.newId(),
+): Promise<Undo> =>
   withUndoOfMarks(store, target, async (db) => {
     await holdTarget(db, target);
     const { id: sessionId, startsAt, groupIds } = await db.get('sessions', idOfTarget(target));
-    const { id } = await db.create('students', { ...name, joinedOn: earlierOf(dayOf(startsAt), await db.today()) });
+    await db.create('students', { ...name, id, joinedOn: earlierOf(dayOf(startsAt), await db.today()) });
     await changeGroups(db, id, [], groupIds);
     await db.create('attendance', { id: markId(id, sessionId), studentId: id, sessionId });
   });

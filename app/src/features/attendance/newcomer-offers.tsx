@@ -19,8 +19,8 @@ interface Props {
   target: RollTarget;
   typed: string;
   present: readonly RollVisitor[];
-  /** With a visitor's mark. */
-  onAdded(markId?: string): void;
+  /** With the id of the new line: a student's own, or a visitor's mark. */
+  onAdded(lineId: string): void;
 }
 
 /** Under what a search finds: earlier visitors of that name, and the two ways to add someone new. */
@@ -49,8 +49,9 @@ export function NewcomerOffers({ target, typed, present, onAdded }: Props): Reac
 
   const markStudent = (): Promise<void> =>
     once(async () => {
-      offerUndo(t('attendance.studentAdded', { name }), await markNewStudent(store, target, splitName(name)));
-      onAdded();
+      const id = store.context.newId();
+      offerUndo(t('attendance.studentAdded', { name }), await markNewStudent(store, target, splitName(name), id));
+      onAdded(id);
     });
 
   return (

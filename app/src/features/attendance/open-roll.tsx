@@ -38,7 +38,7 @@ export function OpenRoll({ target, roll, roster, history, hasPlans }: OpenRollPr
   const format = useFormat();
   const [typed, setTyped] = useState('');
   const [isAddingVisitor, setAddingVisitor] = useState(false);
-  const [addedMarkId, setAddedMarkId] = useState<string>();
+  const [addedLineId, setAddedLineId] = useState<string>();
   const [paying, setPaying] = useState<Tap>();
   const { session, visitors } = roll;
   const search = typed.trim();
@@ -55,7 +55,7 @@ export function OpenRoll({ target, roll, roster, history, hasPlans }: OpenRollPr
   const readyIds = useReadyIds(students);
   const dropIns = useClubQuery(dropInsAt, hasPlans && visitors.length > 0 ? session.id : null);
   // Forgotten on a search, after which the list starts at its top again.
-  if (search && addedMarkId) setAddedMarkId(undefined);
+  if (search && addedLineId) setAddedLineId(undefined);
 
   function renderLine({ item: line }: { item: RollLine }): ReactElement {
     if (line.kind === 'heading') return <RollHeading title={t(`attendance.${line.id}`)} />;
@@ -77,8 +77,8 @@ export function OpenRoll({ target, roll, roster, history, hasPlans }: OpenRollPr
     );
   }
 
-  function finishAdding(markId?: string): void {
-    setAddedMarkId(markId);
+  function finishAdding(lineId: string): void {
+    setAddedLineId(lineId);
     setAddingVisitor(false);
     setTyped('');
   }
@@ -114,7 +114,7 @@ export function OpenRoll({ target, roll, roster, history, hasPlans }: OpenRollPr
         lines && (
           <List
             startsOverOn={search}
-            showsEndOn={lines.find(({ id }) => id === addedMarkId)?.id}
+            showsRow={lines.findIndex(({ id }) => id === addedLineId)}
             data={lines}
             ListHeaderComponent={!search && listedIds.length > 0 ? shortcuts : null}
             ListEmptyComponent={<Note text={t('attendance.noMatch')} />}

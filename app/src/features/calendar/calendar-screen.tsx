@@ -1,4 +1,5 @@
 import { closuresIn } from '@rollbook/client/closures/queries';
+import { firstSteps } from '@rollbook/client/club/first-steps';
 import { hasSessions, sessionsIn } from '@rollbook/client/sessions/queries';
 import { hasSeries } from '@rollbook/client/timetable/queries';
 import { byStartDay, type CalendarView, periodShown } from '@rollbook/core/sessions/calendar';
@@ -17,14 +18,15 @@ import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { Column } from '../../ui/layout/stack';
 import { useIsWide } from '../../ui/layout/use-is-wide';
-import { space } from '../../ui/theme/tokens';
+import { COLUMN_WIDTH, space } from '../../ui/theme/tokens';
 import { useClassNow } from '../attendance';
-import { useClub, useClubQuery } from '../club';
+import { useClub, useClubQuery, useDeviceQuery } from '../club';
 import { SyncBadge } from '../sync';
 import { ClosureRow } from '../timetable';
 import { CompactMonth } from './compact-month';
 import { CompactWeek } from './compact-week';
 import { DayAgenda } from './day-agenda';
+import { FirstSteps } from './first-steps';
 import type { Page } from './page';
 import { Pager } from './pager';
 import { TodaysList, useTodaysSessions } from './todays-classes';
@@ -34,7 +36,7 @@ export function CalendarScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const isWide = useIsWide();
-  const { club, today } = useClub();
+  const { club, role, today } = useClub();
   const [view, setView] = useState<CalendarView>('month');
   // Until a day is chosen the calendar follows today, also past midnight.
   const [choice, choose] = useState<Day | null>(null);
@@ -49,7 +51,9 @@ export function CalendarScreen(): ReactElement {
   const hasTimetable = useClubQuery(hasSeries);
   const closures = useClubQuery(closuresIn, period) ?? [];
   const sessions = useClubQuery(sessionsIn, period);
+  const steps = useDeviceQuery(firstSteps);
   const days = byStartDay(sessions ?? []);
+  const checklist = role === 'owner' && steps && <FirstSteps steps={steps} todaysClasses={classes} />;
 
   const onPlan = (day: Day): void => router.push({ pathname: '/sessions/new', params: { day } });
   const page: Page = { period, today, chosenDay, closures, sessionsOn: (day) => days.get(day) ?? [], onPlan };
@@ -81,19 +85,23 @@ export function CalendarScreen(): ReactElement {
         </>
       }
     >
-      {isStarted === false && (
-        <EmptyState
-          icon={CalendarPlus}
-          title={t('calendar.empty')}
-          message={t('calendar.emptyHint')}
-          action={plan}
-          otherAction={classNow}
-        />
+      {isStarted === false && steps !== undefined && (
+        <ScrollView contentContainerStyle={[styles.content, styles.start]}>
+          {checklist}
+          <EmptyState
+            icon={CalendarPlus}
+            title={t('calendar.empty')}
+            message={t('calendar.emptyHint')}
+            action={plan}
+            otherAction={classNow}
+          />
+        </ScrollView>
       )}
       {isStarted && (
         <ScrollView ref={scroller} contentContainerStyle={styles.content}>
-          <View onLayout={({ nativeEvent }) => setTodayHeight(nativeEvent.layout.height)}>
+          <View style={styles.today} onLayout={({ nativeEvent }) => setTodayHeight(nativeEvent.layout.height)}>
             <TodaysList classes={classes} />
+            {checklist}
           </View>
           {/* Drawing an empty month first would hold up today's classes. */}
           {sessions && (
@@ -129,5 +137,7 @@ export function CalendarScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  start: { flexGrow: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  today: { gap: space.lg },
   content: { paddingHorizontal: space.lg, paddingBottom: space.xl, gap: space.lg },
 });

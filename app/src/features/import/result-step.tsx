@@ -16,6 +16,7 @@ import { ListRow } from '../../ui/lists/list-row';
 import { BadRows } from './bad-rows';
 import { Progress } from './progress';
 import { Totals } from './totals';
+import { useStay } from './use-stay';
 
 interface Props {
   name: string;
@@ -37,6 +38,7 @@ export function ResultStep({ name, result, otherTabs, onTab, onUndone, onNextFil
   const attempt = useAttempt();
   const [isUndoing, setUndoing] = useState(false);
   const place = placeOf(result);
+  useStay(isUndoing, t('importing.progress.undoing'));
 
   async function undo(): Promise<void> {
     setUndoing(true);

@@ -1,3 +1,4 @@
+import { rememberImport } from '@rollbook/client/import/last-import';
 import type { ImportPlan } from '@rollbook/client/import/plan';
 import { type ImportResult, runImport } from '@rollbook/client/import/run';
 import { listStudents } from '@rollbook/client/students/queries';
@@ -25,6 +26,7 @@ import { ReadingQuestions } from './reading-questions';
 import { ResultStep } from './result-step';
 import { Totals } from './totals';
 import { type Preview, usePreview } from './use-preview';
+import { useStay } from './use-stay';
 
 interface Props extends SourceControls {
   sheet: Sheet;
@@ -52,12 +54,14 @@ export function SheetImport({ sheet, onImported, onStartOver, onNextFile, ...con
   const [run, setRun] = useState<{ share?: number; result?: ImportResult; error?: unknown; isUndone?: boolean }>({});
   const { source, onTab } = controls;
   const name = source.file?.name ?? t('importing.pasted');
+  const isRunning = run.share !== undefined;
+  useStay(isRunning, t('importing.progress.importing'));
 
   function start(plan: ImportPlan): void {
     setRun({ share: 0 });
     runImport(store, plan, (share) => setRun({ share })).then(
       (result) => {
-        setRun({ result });
+        setRun({ result: { ...result, undo: rememberImport(store, name, result.undo) } });
         onImported();
       },
       (error: unknown) => setRun({ error }),
@@ -77,7 +81,6 @@ export function SheetImport({ sheet, onImported, onStartOver, onNextFile, ...con
     );
   }
 
-  const isRunning = run.share !== undefined;
   const failure = error ?? run.error;
   const obstacle = preview && obstacleOf(preview);
   const isRead = obstacle !== 'columns' && obstacle !== 'questions';

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FileInput from 'lucide-react-native/icons/file-input';
@@ -16,6 +17,7 @@ import { Section } from '../../ui/layout/section';
 import { Column } from '../../ui/layout/stack';
 import { ListRow } from '../../ui/lists/list-row';
 import { Text } from '../../ui/text';
+import { LastImport } from './last-import';
 import { Progress } from './progress';
 import { openFile, openText, type Source } from './source';
 
@@ -35,6 +37,7 @@ interface Props {
 export function SourceStep({ text, onText, onSource }: Props): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
+  const { start } = useLocalSearchParams<{ start?: 'paste' }>();
   const [isOpening, setOpening] = useState(false);
   const [failure, setFailure] = useState<string>();
 
@@ -61,6 +64,7 @@ export function SourceStep({ text, onText, onSource }: Props): ReactElement {
         )
       }
     >
+      <LastImport />
       <Section>
         <EmptyState
           icon={FileInput}
@@ -75,6 +79,7 @@ export function SourceStep({ text, onText, onSource }: Props): ReactElement {
         </Text>
         <Input
           multiline
+          autoFocus={start === 'paste'}
           aria-label={t('importing.source.paste')}
           placeholder={t('importing.source.pasteHint')}
           autoCapitalize="words"

@@ -9,19 +9,19 @@ const CONTENT = { paddingBottom: END_CLEARANCE };
 interface Props<Item> extends FlashListProps<Item> {
   /** The list goes back to its top when this changes, as a search's text does. */
   startsOverOn?: string;
-  /** The list goes to its end when this changes, as it does for a row that the user has just added there. */
-  showsEndOn?: string;
+  /** The list goes to the row at this index, such as one that the user has just added. -1 is no row. */
+  showsRow?: number;
 }
 
 /** Draws only the rows in view, so that a thousand cost no more than thirty. */
-export function List<Item>({ startsOverOn, showsEndOn, ...props }: Props<Item>): ReactElement {
+export function List<Item>({ startsOverOn, showsRow = -1, ...props }: Props<Item>): ReactElement {
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     if (startsOverOn !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [startsOverOn]);
   useEffect(() => {
-    if (showsEndOn !== undefined) list.current?.scrollToEnd({ animated: false });
-  }, [showsEndOn]);
+    if (showsRow >= 0) void list.current?.scrollToIndex({ index: showsRow, viewPosition: 0.5, animated: false });
+  }, [showsRow]);
   return (
     <FlashList
       ref={list}
