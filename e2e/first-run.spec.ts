@@ -55,7 +55,7 @@ test('the checklist leads from first launch to a first roll of 15 pasted names w
     await openTab(page, 'Club');
     await button(page, /^Import/).click();
     await button(page, /^Undo the last import/).click();
-    await button(page.getByRole('dialog'), 'Undo').click();
+    await button(page.getByRole('dialog'), 'Undo import').click();
     await expect(shown(page, /^The import is undone/)).toBeVisible();
     await button(page, 'Back').click();
     await openTab(page, 'Students');

@@ -28,7 +28,7 @@ export function LastImport(): ReactNode {
     const isSure = await confirm({
       title: t('importing.last.undo'),
       message: t('importing.last.warning'),
-      confirmLabel: t('common.undo'),
+      confirmLabel: t('importing.last.confirm'),
       danger: true,
     });
     if (!isSure) return;
