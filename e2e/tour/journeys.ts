@@ -15,17 +15,17 @@ Tomás,Ortiz,soon,Blue,Adults`;
 const openDemo: Step[] = [(page) => page.clock.setSystemTime(NOW), tap('Look around a demo club'), expectCalendar];
 const openRoll: Step[] = [go('/'), tap(/^Take attendance: /)];
 const pin: Step[] = [...'4711'].map(answer).concat(answer('Next'));
-const tickNext = (count: number): Step[] =>
-  Array(count).fill((page) => page.getByRole('checkbox', { checked: false }).first().click());
+const tickFirst = (count: number): Step[] =>
+  Array.from({ length: count }, (_, index) => (page) => page.getByRole('checkbox').nth(index).click());
 
 const mat: Journey = {
   name: 'mat',
   start: openDemo,
   legs: [
-    [screen('calendar', go('/'), see('Coming up')), screen('calendar-week', view('Week'))],
+    [screen('calendar', go('/'), see('Class now')), screen('calendar-week', view('Week'))],
     [
       screen('roll-empty', ...openRoll),
-      screen('roll', ...tickNext(4)),
+      screen('roll', ...tickFirst(4)),
       dialog('roll-visitor', tap('Add visitor')),
       dialog('roll-fee', tap(/^Fee for /)),
       screen('roll-search', (page) => page.getByRole('searchbox').fill('Ann')),
@@ -47,7 +47,7 @@ const mat: Journey = {
       screen('closure-new', tap('Close the club')),
     ],
     [
-      screen('grading', go('/students/grading'), ...tickNext(3)),
+      screen('grading', go('/students/grading'), ...tickFirst(3)),
       dialog('grading-print', tap('Print')),
       pdf('grading-list', tap('Print'), answer(/^List, /)),
       dialog('grading-day', tap(/^Promote \d/)),
@@ -71,7 +71,7 @@ const people: Journey = {
   legs: [
     [
       screen('students', go('/students'), see('Drifting')),
-      screen('student', tap(/Blue.*Adults/)),
+      screen('student', tap(/Blue, \d stripe/)),
       dialog('student-menu', tap('More')),
       dialog('student-merge', tap('More'), item('Merge with a duplicate')),
       dialog('student-erase', tap('More'), item('Erase personal details')),
@@ -98,7 +98,7 @@ const people: Journey = {
       screen(
         'student-deleted',
         go('/students'),
-        tap(/White.*Adults/),
+        tap(/White, \d stripe/),
         tap('More'),
         item('Delete student'),
         answer('Delete'),

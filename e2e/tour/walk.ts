@@ -1,7 +1,7 @@
 import { expect, type Page, test, type ViewportSize } from '@playwright/test';
 import { printedBy } from '../steps/documents';
 import type { Mailbox } from '../world/mailbox';
-import type { Journey, Leg, Step, Stop } from './stops';
+import type { Journey, Step, Stop } from './stops';
 
 export const PHONE = { width: 360, height: 740 };
 export const LAPTOP = { width: 1280, height: 800 };
@@ -21,7 +21,7 @@ export interface Walk {
 }
 
 /** Waits until the page has stopped changing. */
-const settle = (page: Page) =>
+export const settle = (page: Page) =>
   page.evaluate(async () => {
     await document.fonts.ready;
     let quietFrames = 0;
@@ -41,7 +41,7 @@ async function visit({ name, kind, steps }: Stop, walk: Walk, isWanted: boolean)
   const { page, sizes, themes, look, read } = walk;
   const overlay = page.locator('[aria-modal="true"]');
   // The steps are written for a phone, where a row opens a screen of its own.
-  await page.setViewportSize(PHONE);
+  await page.setViewportSize(sizes.find(({ width }) => width <= PHONE.width) ?? PHONE);
   if (kind === 'screen') await take(steps, walk);
   if (!isWanted) return;
   if (kind === 'pdf') return read?.(name, (await printedBy(page, () => take(steps, walk))).bytes);
@@ -70,13 +70,15 @@ async function visit({ name, kind, steps }: Stop, walk: Walk, isWanted: boolean)
 /** Walks a journey once, in one page, and switches size and theme in place at each stop. */
 export async function walkJourney({ start, legs }: Journey, walk: Walk) {
   const isWanted = ({ name, kind }: Stop) => (kind !== 'pdf' || !!walk.read) && (walk.wants?.(name) ?? true);
-  const upToLastWanted = (leg: Leg) => leg.slice(0, leg.findLastIndex(isWanted) + 1);
-  const stops = legs.flatMap(upToLastWanted);
-  if (stops.length === 0) return;
+  const wantedLegs = legs.map((leg) => leg.slice(0, leg.findLastIndex(isWanted) + 1));
+  if (wantedLegs.flat().length === 0) return;
   await take(start, walk);
-  for (const stop of stops) {
-    // A stop that cannot be reached fails the test, and the others are still seen.
-    const failure = await test.step(stop.name, () => visit(stop, walk, isWanted(stop))).catch((error) => error);
-    expect.soft(failure?.message, `the way to ${stop.name}`).toBeUndefined();
+  for (const leg of wantedLegs) {
+    for (const stop of leg) {
+      // A stop that cannot be reached fails the test, and those that do not depend on it are still seen.
+      const failure = await test.step(stop.name, () => visit(stop, walk, isWanted(stop))).catch((error) => error);
+      expect.soft(failure?.message, `the way to ${stop.name}`).toBeUndefined();
+      if (failure && stop.kind === 'screen') break;
+    }
   }
 }
