@@ -1,10 +1,12 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { keyProps } from './key-props';
+import { keyProps } from './focus/key-props';
 import { useColors } from './theme/use-colors';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress(): void;
+  /** For a radio whose choice closes its dialog: the arrow keys then pass over it without choosing. */
+  isFinal?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
   ref?: Ref<View>;
@@ -15,6 +17,7 @@ export function Touchable({
   onPress,
   role = 'button',
   disabled,
+  isFinal,
   style,
   children,
   ...props
@@ -30,7 +33,7 @@ export function Touchable({
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
       style={[styles.touchable, style, disabled && styles.disabled]}
-      {...(!disabled && keyProps(role, onPress))}
+      {...(!disabled && keyProps(role, onPress, isFinal))}
       {...props}
     >
       {({ pressed }) => (
