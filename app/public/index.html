@@ -23,6 +23,17 @@
       #root {
         display: flex;
       }
+      :where([tabindex]:focus-visible, input:focus-visible) {
+        outline: 2px solid CanvasText;
+      }
+      h1[tabindex]:focus {
+        outline: none;
+      }
+      @media (prefers-reduced-motion: reduce) {
+        :is(#root, [aria-modal]) * {
+          animation: none;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #171412;

@@ -12,7 +12,11 @@ Ravi,Menon,02/06/1995,White,Adults
 Chloé,Bernard,30/01/2001,White,Adults
 Tomás,Ortiz,soon,Blue,Adults`;
 
-const openDemo: Step[] = [(page) => page.clock.setSystemTime(NOW), tap('Look around a demo club'), expectCalendar];
+export const openDemo: Step[] = [
+  (page) => page.clock.setSystemTime(NOW),
+  tap('Look around a demo club'),
+  expectCalendar,
+];
 const openRoll: Step[] = [go('/'), tap(/^Take attendance: /)];
 const pin: Step[] = [...'4711'].map(answer).concat(answer('Next'));
 const tickFirst = (count: number): Step[] =>

@@ -19,14 +19,15 @@ interface ChipProps extends Action {
   /** Left out, the chip is a plain button. */
   selected?: boolean;
   role?: 'checkbox' | 'radio';
+  isFinal?: boolean;
 }
 
-export function Chip({ label, icon, selected, role = 'checkbox', onPress }: ChipProps): ReactElement {
+export function Chip({ label, icon, selected, role = 'checkbox', isFinal, onPress }: ChipProps): ReactElement {
   const colors = useColors();
   const tone = selected ? 'accent' : 'ink';
   return (
     <Touchable
-      {...(selected !== undefined && { role, 'aria-checked': selected })}
+      {...(selected !== undefined && { role, 'aria-checked': selected, isFinal })}
       onPress={onPress}
       style={[
         styles.chip,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { scaledType, useFontScale } from './theme/font-scale';
 import { useLettering } from './theme/lettering';
 import type { Tone } from './theme/tokens';
 import { LETTERED, TYPE, type Variant } from './theme/type';
@@ -18,11 +19,16 @@ const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 export function Text({ variant = 'body', tone = 'ink', align, level, style, ...props }: Props): ReactElement {
   const color = useColors()[tone];
   const lettering = useLettering();
+  const { allowFontScaling = true, maxFontSizeMultiplier, numberOfLines } = props;
+  const scale = Math.min(useFontScale(), allowFontScaling ? (maxFontSizeMultiplier ?? Infinity) : 1);
+  const type = [TABULAR, TYPE[variant], LETTERED.includes(variant) && lettering, { color, textAlign: align }, style];
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[TABULAR, TYPE[variant], LETTERED.includes(variant) && lettering, { color, textAlign: align }, style]}
+      style={scaledType(type, scale)}
       {...props}
+      // Large text gets the lines that it needs to say as much.
+      numberOfLines={numberOfLines && !maxFontSizeMultiplier ? Math.ceil(numberOfLines * scale ** 2) : numberOfLines}
     />
   );
 }

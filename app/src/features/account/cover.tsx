@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCREEN_PROPS } from '../../ui/focus/focus';
 import { DocumentTitle } from '../../ui/layout/document-title';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { Text } from '../../ui/text';
@@ -43,6 +44,7 @@ export function Cover({ children }: PropsWithChildren): ReactElement {
         </View>
         <View
           role="main"
+          {...SCREEN_PROPS}
           style={[
             styles.leaf,
             isWide && styles.fill,

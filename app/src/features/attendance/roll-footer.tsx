@@ -52,7 +52,7 @@ export function RollFooter({ roll, students, back, ticked, failures, onAddVisito
         </Text>
       )}
       <Row wrap>
-        <View role="status" style={styles.count}>
+        <View style={styles.count}>
           <Text variant="figure">{t('sessions.present', { count })}</Text>
           <Text variant="small" tone="muted">
             {visitors.length > 0 ? t('attendance.visitors', { count: visitors.length }) : t('attendance.savedAtOnce')}

@@ -8,6 +8,7 @@ import { useFormat } from '../../i18n/use-format';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
 import { List } from '../../ui/lists/list';
+import { useFontScale } from '../../ui/theme/font-scale';
 import { space } from '../../ui/theme/tokens';
 import { useClub, useClubQuery, useTablesQuery, useWallClock } from '../club';
 import { AnswerBar } from './answer-bar';
@@ -43,7 +44,8 @@ interface NamesProps {
 function Names({ students, open, actions }: NamesProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { answer, enter } = useCheckIn();
   const [filter, setFilter] = useState(NO_FILTER);
   const [choosing, setChoosing] = useState<DoorStudent | null>(null);

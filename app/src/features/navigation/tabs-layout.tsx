@@ -9,9 +9,11 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../ui/layout/use-is-wide';
+import { useReducedMotion } from '../../ui/theme/use-reduced-motion';
 import { TodaysClasses } from '../calendar';
 import { DownloadScreen, ReachStrip, useClub, WithDeletionNotice } from '../club';
 import { NewVersionNotice, StorageNotice } from '../install';
+import { SyncAnnouncer } from '../sync';
 import { TabBar } from './tab-bar';
 import { HOME, isTabRoute, type Tab, tabOf } from './tabs';
 
@@ -50,6 +52,8 @@ function Frame({ state, navigation, children }: FrameProps): ReactElement {
       <SafeAreaInsetsContext value={{ ...insets, left: isWide ? 0 : insets.left, bottom: hasBar ? 0 : insets.bottom }}>
         <View role="main" style={styles.fill}>
           <WithDeletionNotice>{children}</WithDeletionNotice>
+          {/* That screen says it aloud by itself. */}
+          {route !== 'club/sync' && <SyncAnnouncer />}
           <ReachStrip isShown={isComplete && isTabRoute(route)} />
           {route === HOME.route && (
             <>
@@ -81,6 +85,7 @@ function WhileDownloading({ isHome }: { isHome: boolean }): ReactElement {
  */
 export function TabsLayout(): ReactElement {
   const { reach, isComplete } = useClub();
+  const isStill = useReducedMotion();
 
   function screenOf(route: string, screen: ReactElement): ReactElement {
     if (!isComplete && route !== ROLL_ROUTE) return <WhileDownloading isHome={route === HOME.route} />;
@@ -93,6 +98,7 @@ export function TabsLayout(): ReactElement {
       layout={(props) => <Frame {...props} />}
       screenOptions={({ route }) => ({
         headerShown: false,
+        ...(isStill && { animation: 'fade' }),
         ...(isTabRoute(route.name) && { animation: 'none', gestureEnabled: false }),
       })}
     />

@@ -1,4 +1,5 @@
 export { LOOKS, lookOf } from './looks';
+export { SyncAnnouncer } from './sync-announcer';
 export { SyncBadge } from './sync-badge';
 export { SyncRow } from './sync-row';
 export { useRowWords } from './use-row-words';

@@ -4,14 +4,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Tag } from '../../ui/chips';
-import { useAnnouncement } from '../../ui/feedback/use-announcement';
 import { RADIUS, TARGET } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useDeviceState } from '../account';
 import { LOOKS, lookOf } from './looks';
 import { useSync } from './use-sync';
 
-/** Only the focused screen's badge is there, so that a change is announced once. */
+/** Only the focused screen's badge is there, so that hidden screens do not follow every change. */
 export function SyncBadge(): ReactNode {
   const { open } = useDeviceState();
   return useIsFocused() && open?.reach === 'server' && <Badge syncer={open.syncer} />;
@@ -23,8 +22,6 @@ function Badge({ syncer }: { syncer: Syncer }): ReactElement {
   const router = useRouter();
   const look = lookOf(status, trouble);
   const count = look === 'setAside' ? status.setAside : status.pending;
-  // A phone speaks only of trouble, not of every tap on the roll.
-  useAnnouncement(trouble ? t(`sync.${trouble}`) : undefined);
 
   function open(): void {
     if (look === 'failed' || look === 'signIn') retry();
@@ -32,7 +29,7 @@ function Badge({ syncer }: { syncer: Syncer }): ReactElement {
   }
 
   return (
-    <View role="status" style={styles.badge}>
+    <View style={styles.badge}>
       <Touchable onPress={open} style={styles.button}>
         <Tag label={t(`sync.${look}`, { count })} {...LOOKS[look]} />
       </Touchable>

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../buttons';
 import { Text } from '../text';
+import { useFontScale } from '../theme/font-scale';
 import { space } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
 import type { Chart } from './chart';
@@ -40,7 +41,7 @@ function TableRow({ kind, name, cells, columns }: RowProps): ReactElement {
 /** A chart's figures, the latest first. */
 export function ChartTable({ chart }: { chart: Chart }): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [rowCount, setRowCount] = useState(FIRST_ROWS);
   const columns = chart.columns.map((heading, index) => ({
     heading,

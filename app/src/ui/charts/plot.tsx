@@ -1,8 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '../text';
+import { useFontScale } from '../theme/font-scale';
 import { space } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
 import type { Chart } from './chart';
@@ -24,7 +25,7 @@ export function Plot({ chart, chosen, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const textScale = Math.min(useWindowDimensions().fontScale, MOST_TEXT_SCALE);
+  const textScale = Math.min(useFontScale(), MOST_TEXT_SCALE);
   const layout = useMemo(() => layOut(chart, width, textScale), [chart, width, textScale]);
   const { x, y, left, step, xTicks, yTicks } = layout;
   const { points } = chart;

@@ -1,6 +1,17 @@
-import { createContext, type PropsWithChildren, type ReactElement, use, useCallback, useEffect, useState } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { movesStepByStep, onUndoKey } from '../../platform/assistance';
 import type { Action } from '../buttons';
 import { Text } from '../text';
 import { DARK, FLOATING_SHADOW, LIGHT, RADIUS, space, TARGET } from '../theme/tokens';
@@ -10,7 +21,7 @@ import { useAnnouncement } from './use-announcement';
 
 type ShowToast = (message: string, action?: Action) => void;
 
-const SHOWN_MS = { plain: 4000, withAction: 8000 };
+const SHOWN_MS = { plain: 4000, withAction: 8000, extension: 30_000 };
 /** Clears the tab bar or a screen's footer. */
 const LIFT = 84;
 
@@ -20,43 +31,73 @@ const ToastContext = createContext<ShowToast>(() => {
 
 export const useToast = (): ShowToast => use(ToastContext);
 
-export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+interface Shown {
+  /** Tells two toasts with the same words apart, so that the second is announced too. */
+  serial: number;
+  message: string;
+  action?: Action;
+}
+
+function Toast({ message, action, onDone }: Shown & { onDone(): void }): ReactElement {
   const inverse = useColors() === DARK ? LIGHT : DARK;
-  const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<{ message: string; action?: Action }>();
-  const show = useCallback<ShowToast>((message, action) => setToast({ message, action }), []);
-  useAnnouncement(toast?.message);
+  const [isFocused, setFocused] = useState(false);
+  const [isExtended, setExtended] = useState(false);
+  function act(): void {
+    onDone();
+    action?.onPress();
+  }
+  const actByKey = useEffectEvent(act);
+  const expire = useEffectEvent(async () => {
+    if (action && !isExtended && (await movesStepByStep())) setExtended(true);
+    else onDone();
+  });
+  const shownMs = action ? SHOWN_MS[isExtended ? 'extension' : 'withAction'] : SHOWN_MS.plain;
+
+  useAnnouncement(message);
+  useEffect(() => action && onUndoKey(actByKey), [action]);
   useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(() => setToast(undefined), toast.action ? SHOWN_MS.withAction : SHOWN_MS.plain);
+    if (isFocused) return;
+    const timer = setTimeout(expire, shownMs);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [isFocused, shownMs]);
+
+  return (
+    <View style={[styles.toast, !action && styles.tapThrough, { backgroundColor: inverse.surface }]}>
+      <Text variant="small" style={[styles.message, { color: inverse.ink }]}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          style={[styles.action, { outlineColor: inverse.ink }]}
+          onPress={act}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+        >
+          <Text variant="label" style={{ color: inverse.accent }}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const insets = useSafeAreaInsets();
+  const serials = useRef(0);
+  const [toast, setToast] = useState<Shown>();
+  const show = useCallback<ShowToast>(
+    (message, action) => setToast({ serial: ++serials.current, message, action }),
+    [],
+  );
+  const hide = (): void => setToast((latest) => (latest === toast ? undefined : latest));
 
   return (
     <ToastContext value={show}>
       {children}
       {/* Always mounted: a live region speaks only of changes. */}
       <View role="status" style={[styles.place, { bottom: insets.bottom + LIFT }]}>
-        {toast && (
-          <View style={[styles.toast, !toast.action && styles.tapThrough, { backgroundColor: inverse.surface }]}>
-            <Text variant="small" style={[styles.message, { color: inverse.ink }]}>
-              {toast.message}
-            </Text>
-            {toast.action && (
-              <Touchable
-                style={styles.action}
-                onPress={() => {
-                  setToast(undefined);
-                  toast.action?.onPress();
-                }}
-              >
-                <Text variant="label" style={{ color: inverse.accent }}>
-                  {toast.action.label}
-                </Text>
-              </Touchable>
-            )}
-          </View>
-        )}
+        {toast && <Toast key={toast.serial} {...toast} onDone={hide} />}
       </View>
     </ToastContext>
   );

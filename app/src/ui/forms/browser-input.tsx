@@ -1,6 +1,7 @@
 import { ALL_TIME } from '@rollbook/core/time/days';
 import type { FormEvent, ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
+import { useFontScale } from '../theme/font-scale';
 import { TYPE } from '../theme/type';
 import { useColors } from '../theme/use-colors';
 import { boxStyle } from './box-style';
@@ -24,6 +25,7 @@ export function BrowserInput({
   const colors = useColors();
   const scheme = useColorScheme();
   const submit = useSubmit();
+  const scale = useFontScale();
   function read({ currentTarget: input }: FormEvent<HTMLInputElement>): void {
     const entered = input.validity.badInput ? UNFINISHED : input.value || null;
     if (entered !== value) onChange(entered);
@@ -45,7 +47,7 @@ export function BrowserInput({
         width: '100%',
         appearance: 'none',
         fontFamily: PLATFORM_FACE,
-        fontSize: TYPE.body.fontSize,
+        fontSize: TYPE.body.fontSize * scale,
         color: value ? colors.ink : colors.muted,
         colorScheme: scheme === 'dark' ? 'dark' : 'light',
       }}

@@ -2,6 +2,7 @@ import { Children, createContext, type PropsWithChildren, type ReactElement, use
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../feedback/banner';
 import { Column } from '../layout/stack';
+import { useFontScale } from '../theme/font-scale';
 import { space } from '../theme/tokens';
 import type { Save } from './use-save';
 
@@ -22,16 +23,16 @@ export function Form({ save, children }: PropsWithChildren<{ save: Save }>): Rea
   );
 }
 
+const LEAST_FIELD_WIDTH = 150;
+
 /** Fields side by side, for as long as each has room. */
 export function FieldRow({ children }: PropsWithChildren): ReactElement {
+  const cell = { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_FIELD_WIDTH * useFontScale() };
   return (
-    <View style={styles.row}>
-      {Children.map(children, (field) => field && <View style={styles.cell}>{field}</View>)}
-    </View>
+    <View style={styles.row}>{Children.map(children, (field) => field && <View style={cell}>{field}</View>)}</View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.lg },
-  cell: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

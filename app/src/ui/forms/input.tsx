@@ -1,5 +1,6 @@
 import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { scaledType, useFontScale } from '../theme/font-scale';
 import { space } from '../theme/tokens';
 import { TYPE } from '../theme/type';
 import { useColors } from '../theme/use-colors';
@@ -15,6 +16,7 @@ interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 export function Input({ style, ...props }: Props): ReactElement {
   const colors = useColors();
   const submit = useSubmit();
+  const scale = useFontScale();
   const [isFocused, setFocused] = useState(false);
   const ring = props['aria-invalid'] ? colors.accent : colors.ink;
   return (
@@ -25,14 +27,17 @@ export function Input({ style, ...props }: Props): ReactElement {
       {...(!props.multiline && { onSubmitEditing: () => submit?.(), blurOnSubmit: false })}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
-      style={[
-        styles.input,
-        boxStyle(colors, props['aria-invalid']),
-        { color: colors.ink },
-        props.multiline && styles.multiline,
-        isFocused && [styles.focused, { outlineColor: ring }],
-        style,
-      ]}
+      style={scaledType(
+        [
+          styles.input,
+          boxStyle(colors, props['aria-invalid']),
+          { color: colors.ink },
+          props.multiline && styles.multiline,
+          isFocused && [styles.focused, { outlineColor: ring }],
+          style,
+        ],
+        scale,
+      )}
       {...props}
     />
   );

@@ -64,6 +64,7 @@ function MonthPicker({ id, title, value, near, optional, onPick, onClose }: Pick
           <View key={month} style={styles.month}>
             <Chip
               role="radio"
+              isFinal
               label={format.monthName(month, 'short')}
               selected={month === value}
               onPress={() => pick(month)}

@@ -2,6 +2,7 @@ import { RuleError } from '@rollbook/core/problems';
 import { useState } from 'react';
 import { type FieldValues, get, type Path, type UseFormReturn } from 'react-hook-form';
 import { useProblemText } from '../../i18n/use-problem-text';
+import { focusFirstError } from '../focus/focus';
 
 export interface Save {
   submit(): Promise<void>;
@@ -30,6 +31,7 @@ export function useSave<Values extends FieldValues>(
   function show(error: unknown): void {
     if (error instanceof RuleError && error.field && get(form.getValues(), error.field) !== undefined) {
       form.setError(error.field as Path<Values>, { message: error.problem }, { shouldFocus: true });
+      focusFirstError();
     } else {
       setFailure(problemText(error));
     }
@@ -46,7 +48,7 @@ export function useSave<Values extends FieldValues>(
     saving.add(form.control);
     setBusy(true);
     setFailure(undefined);
-    await form.handleSubmit(writeAndRemember)().catch(show);
+    await form.handleSubmit(writeAndRemember, focusFirstError)().catch(show);
     saving.delete(form.control);
     setBusy(false);
   }

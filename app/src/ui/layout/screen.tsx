@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCREEN_PROPS } from '../focus/focus';
 import { COLUMN_WIDTH, RADIUS, space } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
 import { DocumentTitle } from './document-title';
@@ -37,6 +38,7 @@ export function Screen({
   const column = width === 'column' && styles.column;
   return (
     <View
+      {...SCREEN_PROPS}
       style={[
         styles.fill,
         {

@@ -1,6 +1,7 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { END_CLEARANCE } from '../layout/screen';
+import { Recycler } from './recycler';
 
 // FlashList would otherwise follow the top row when a search or a sync puts others before it.
 const KEEP_OFFSET = { disabled: true };
@@ -23,7 +24,7 @@ export function List<Item>({ startsOverOn, showsRow = -1, ...props }: Props<Item
     if (showsRow >= 0) void list.current?.scrollToIndex({ index: showsRow, viewPosition: 0.5, animated: false });
   }, [showsRow]);
   return (
-    <FlashList
+    <Recycler
       ref={list}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_OFFSET}

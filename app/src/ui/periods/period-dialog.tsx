@@ -39,6 +39,7 @@ export function PeriodDialog({ period, usual, onChoose, onClose }: Props): React
           <Chip
             key={name}
             role="radio"
+            isFinal
             label={t(`periods.${name}`)}
             selected={isSamePeriod(period, usual[name])}
             onPress={() => choose(usual[name])}
