@@ -13,7 +13,6 @@ const ES_MODULES = [
   'internmap',
   'lucide-react-native',
   'p-limit',
-  'temporal-',
   'uuid',
   'yocto-queue',
 ];
@@ -23,7 +22,7 @@ function project({ watchPlugins, ...preset }) {
   return {
     ...preset,
     testMatch: ['<rootDir>/phone-tests/*.test.tsx'],
-    setupFilesAfterEnv: ['<rootDir>/phone-tests/native-modules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/phone-tests/hermes.ts', '<rootDir>/phone-tests/native-modules.ts'],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [packages.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`), ...others],
   };

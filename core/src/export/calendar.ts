@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
-import { Temporal } from 'temporal-polyfill';
 import type { Club, Session } from '../tables/tables';
-import { minutesBetween, type WallClock } from '../time/days';
+import { minutesBetween } from '../time/days';
+import { momentOf } from '../time/zones';
 
 /** All that a calendar tells of a session: no notes and no people. */
 export type CalendarSession = Pick<Session, 'id' | 'title' | 'startsAt' | 'endsAt' | 'location' | 'status'>;
@@ -11,6 +11,21 @@ type Property = [name: string, parameters: object, type: string, value: string];
 
 const MINUTE = 60_000;
 
+// A line holds 75 bytes, and ical.js does not count the space that starts a folded one.
+ICAL.foldLength = 74;
+
+/** A calendar must hold some component, so one without sessions holds this. */
+const UTC_ZONE = ICAL.parse(
+  `BEGIN:VTIMEZONE
+TZID:UTC
+BEGIN:STANDARD
+DTSTART:19700101T000000
+TZOFFSETFROM:+0000
+TZOFFSETTO:+0000
+END:STANDARD
+END:VTIMEZONE`,
+);
+
 const text = (name: string, value: string): Property => [name, {}, 'text', value.replace(/\p{Cc}+/gu, ' ')];
 
 const instant = (name: string, moment: number): Property => [
@@ -19,9 +34,6 @@ const instant = (name: string, moment: number): Property => [
   'date-time',
   `${new Date(moment).toISOString().slice(0, 19)}Z`,
 ];
-
-const momentOf = (clock: WallClock, timeZone: string): number =>
-  Temporal.PlainDateTime.from(clock).toZonedDateTime(timeZone).epochMilliseconds;
 
 function eventOf(session: CalendarSession, timeZone: string, now: number): unknown[] {
   const start = momentOf(session.startsAt, timeZone);
@@ -46,6 +58,13 @@ export function calendarText(
   sessions: readonly CalendarSession[],
   now: number,
 ): string {
-  const properties = [text('version', '2.0'), text('prodid', '-//Rollbook//Calendar//EN'), text('name', club.name)];
-  return ICAL.stringify(['vcalendar', properties, sessions.map((session) => eventOf(session, club.timeZone, now))]);
+  const properties = [
+    text('version', '2.0'),
+    text('prodid', '-//Rollbook//Calendar//EN'),
+    text('name', club.name),
+    // The common calendar apps know only this older form of NAME.
+    text('x-wr-calname', club.name),
+  ];
+  const events = sessions.map((session) => eventOf(session, club.timeZone, now));
+  return ICAL.stringify(['vcalendar', properties, events.length > 0 ? events : [UTC_ZONE]]);
 }
