@@ -9,7 +9,7 @@ jest.mock('expo-haptics', () => ({
   performAndroidHapticsAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove: () => undefined })) }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 // The text decoder takes a global Buffer as the sign of Node, and would then trust the phone's own to know UTF-16.

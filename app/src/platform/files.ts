@@ -6,7 +6,7 @@ import type { PickedFile } from './picked-file';
 /** Opens the share sheet with the file. */
 export async function saveFile(name: string, mimeType: string, bytes: Uint8Array): Promise<void> {
   const file = new File(Paths.cache, name);
-  await file.write(bytes);
+  file.write(bytes);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 

@@ -1,10 +1,21 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
+import isEqual from 'fast-deep-equal';
 import { AppState } from 'react-native';
+
+/** Android also reports each change in a network's strength or speed, which is no reason to sync. */
+function onNetworkChange(callback: () => void): { remove(): void } {
+  let last: NetworkState | undefined;
+  return addNetworkStateListener((state) => {
+    if (isEqual(state, last)) return;
+    last = state;
+    callback();
+  });
+}
 
 /** Calls back when the app comes to the foreground or the network comes or goes. The result unsubscribes. */
 export function onWake(callback: () => void): () => void {
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && callback());
-  const network = addNetworkStateListener(() => callback());
+  const network = onNetworkChange(callback);
   return () => {
     foreground.remove();
     network.remove();
@@ -19,7 +30,7 @@ export function whileInForeground(start: () => () => void): () => void {
     stop = AppState.currentState === 'background' ? undefined : start();
   };
   const foreground = AppState.addEventListener('change', restart);
-  const network = addNetworkStateListener(restart);
+  const network = onNetworkChange(restart);
   restart();
   return () => {
     foreground.remove();
