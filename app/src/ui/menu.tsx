@@ -1,8 +1,9 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type Action, IconButton } from './buttons';
+import { Overlay } from './feedback/overlay';
 import { Icon } from './icon';
 import { Text } from './text';
 import { FLOATING_SHADOW, RADIUS, space, TARGET } from './theme/tokens';
@@ -13,7 +14,7 @@ export interface MenuItem extends Action {
   danger?: boolean;
 }
 
-/** Rarer actions behind a "more" button. Unlike Paper's menu, a `Modal` keeps the keyboard's focus inside. */
+/** Rarer actions behind a "more" button. Unlike Paper's menu, an `Overlay` keeps the keyboard's focus inside. */
 export function Menu({ label, items }: { label: string; items: readonly MenuItem[] }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -33,7 +34,7 @@ export function Menu({ label, items }: { label: string; items: readonly MenuItem
     <View ref={anchor} collapsable={false}>
       <IconButton label={label} icon={EllipsisVertical} onPress={open} />
       {place && (
-        <Modal transparent statusBarTranslucent aria-label={label} onRequestClose={close}>
+        <Overlay aria-label={label} onRequestClose={close}>
           <ScrollView
             role="menu"
             style={[styles.menu, place, { backgroundColor: colors.surface, borderColor: colors.rule }]}
@@ -62,7 +63,7 @@ export function Menu({ label, items }: { label: string; items: readonly MenuItem
             style={StyleSheet.absoluteFill}
             onPress={close}
           />
-        </Modal>
+        </Overlay>
       )}
     </View>
   );

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from '../layout/stack';
 import { Text } from '../text';
 import { FLOATING_SHADOW, RADIUS, space } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
+import { Overlay } from './overlay';
 
 interface Props {
   id?: string;
@@ -22,7 +23,7 @@ export function Dialog({ id, title, onClose, actions, scroll = true, children }:
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
         <View id={id} style={[styles.stage, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <View
@@ -54,7 +55,7 @@ export function Dialog({ id, title, onClose, actions, scroll = true, children }:
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
