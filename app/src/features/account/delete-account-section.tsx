@@ -9,7 +9,7 @@ import { Button } from '../../ui/buttons';
 import { Banner } from '../../ui/feedback/banner';
 import { Dialog } from '../../ui/feedback/dialog';
 import { useToast } from '../../ui/feedback/toast';
-import { Form } from '../../ui/forms/form';
+import { FormDialog } from '../../ui/forms/form-dialog';
 import { TextField } from '../../ui/forms/text-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
@@ -67,26 +67,29 @@ function DeleteAccountDialog({ unsent, onClose }: { unsent: number; onClose(): v
     await device.deleteAccount();
     toast(t('account.delete.done'));
   });
-  const actions = (
+  const intro = (
     <>
-      <Button kind="secondary" label={t('common.cancel')} disabled={save.busy} onPress={onClose} />
-      <Button kind="danger" label={t('account.delete.label')} busy={save.busy} onPress={save.submit} />
+      <Text tone="muted">{t('account.delete.message')}</Text>
+      {unsent > 0 && <Banner tone="caution" message={t('account.delete.unsent', { count: unsent })} />}
     </>
   );
   return (
-    <Dialog title={t('account.delete.title')} onClose={onClose} actions={actions}>
-      <Text tone="muted">{t('account.delete.message')}</Text>
-      {unsent > 0 && <Banner tone="caution" message={t('account.delete.unsent', { count: unsent })} />}
-      <Form save={save}>
-        <TextField
-          control={form.control}
-          name="email"
-          label={t('account.delete.field')}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-      </Form>
-    </Dialog>
+    <FormDialog
+      title={t('account.delete.title')}
+      intro={intro}
+      save={save}
+      saveLabel={t('account.delete.label')}
+      danger
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('account.delete.field')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </FormDialog>
   );
 }

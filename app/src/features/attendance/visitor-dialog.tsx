@@ -1,20 +1,15 @@
 import { addVisitor } from '@rollbook/client/attendance/actions';
 import type { RollTarget } from '@rollbook/client/attendance/queries';
-import { visitors } from '@rollbook/core/tables/people';
+import { visitorForm } from '@rollbook/core/visitors/joining';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
-import { Button } from '../../ui/buttons';
-import { Dialog } from '../../ui/feedback/dialog';
-import { Form } from '../../ui/forms/form';
+import { FormDialog } from '../../ui/forms/form-dialog';
 import { TextField } from '../../ui/forms/text-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
 import { useClub } from '../club';
 import { ReturningVisitors } from './returning-visitors';
-
-const visitorForm = object(visitors.fields);
 
 interface Props {
   target: RollTarget;
@@ -31,26 +26,18 @@ export function VisitorDialog({ target, likelyName, onAdded, onClose }: Props): 
   const save = useSave(form, async (visitor) => {
     onAdded((await addVisitor(store, target, visitor)).id);
   });
-  const actions = (
-    <>
-      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
-      <Button label={t('common.add')} busy={save.busy} onPress={save.submit} />
-    </>
-  );
   return (
-    <Dialog title={t('attendance.addVisitor')} onClose={onClose} actions={actions}>
-      <Form save={save}>
-        <TextField
-          control={form.control}
-          name="name"
-          label={t('attendance.visitorName')}
-          autoFocus
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        <TextField control={form.control} name="contact" label={t('attendance.visitorContact')} optional />
-        <ReturningVisitors typed={typed} onChoose={({ name, contact }) => form.reset({ name, contact })} />
-      </Form>
-    </Dialog>
+    <FormDialog title={t('attendance.addVisitor')} save={save} saveLabel={t('common.add')} onClose={onClose}>
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('attendance.visitorName')}
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <TextField control={form.control} name="contact" label={t('attendance.visitorContact')} optional />
+      <ReturningVisitors typed={typed} onChoose={({ name, contact }) => form.reset({ name, contact })} />
+    </FormDialog>
   );
 }

@@ -7,7 +7,7 @@ import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/buttons';
 import { Dialog } from '../../ui/feedback/dialog';
 import { useUndoable, useUndoOffer } from '../../ui/feedback/use-undoable';
-import { Form } from '../../ui/forms/form';
+import { FormDialog } from '../../ui/forms/form-dialog';
 import { TextField } from '../../ui/forms/text-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
@@ -32,24 +32,24 @@ export function WaiveDialog({ studentId, month: { month, chargedMinor, paidMinor
     onClose();
     offerUndo(t('balance.waive.done', named), undo);
   });
-  const actions = (
-    <>
-      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
-      <Button label={t('balance.waive.action')} onPress={save.submit} />
-    </>
+  const intro = (
+    <Text>
+      {t(paidMinor > 0 ? 'balance.waive.messagePaid' : 'balance.waive.message', {
+        charged: format.money(chargedMinor, club.currency),
+        paid: format.money(paidMinor, club.currency),
+      })}
+    </Text>
   );
   return (
-    <Dialog title={t('balance.waive.title', named)} onClose={onClose} actions={actions}>
-      <Text>
-        {t(paidMinor > 0 ? 'balance.waive.messagePaid' : 'balance.waive.message', {
-          charged: format.money(chargedMinor, club.currency),
-          paid: format.money(paidMinor, club.currency),
-        })}
-      </Text>
-      <Form save={save}>
-        <TextField control={form.control} name="reason" label={t('balance.waive.reason')} optional />
-      </Form>
-    </Dialog>
+    <FormDialog
+      title={t('balance.waive.title', named)}
+      intro={intro}
+      save={save}
+      saveLabel={t('balance.waive.action')}
+      onClose={onClose}
+    >
+      <TextField control={form.control} name="reason" label={t('balance.waive.reason')} optional />
+    </FormDialog>
   );
 }
 

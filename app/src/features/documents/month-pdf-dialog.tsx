@@ -3,9 +3,7 @@ import type { Month } from '@rollbook/core/time/days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { Button } from '../../ui/buttons';
-import { Dialog } from '../../ui/feedback/dialog';
-import { Form } from '../../ui/forms/form';
+import { FormDialog } from '../../ui/forms/form-dialog';
 import { MonthField } from '../../ui/forms/month-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
@@ -31,18 +29,10 @@ export function MonthPdfDialog({ title, about, label, likelyMonth, onMake, onClo
     // Closing it sooner would take iOS's share sheet down with it.
     onClose();
   });
-  const actions = (
-    <>
-      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
-      <Button label={t('documents.monthly.make')} busy={save.busy} onPress={save.submit} />
-    </>
-  );
+  const intro = <Text tone="muted">{about}</Text>;
   return (
-    <Dialog title={title} onClose={onClose} actions={actions}>
-      <Text tone="muted">{about}</Text>
-      <Form save={save}>
-        <MonthField control={form.control} name="month" label={label} near={likelyMonth} />
-      </Form>
-    </Dialog>
+    <FormDialog title={title} intro={intro} save={save} saveLabel={t('documents.monthly.make')} onClose={onClose}>
+      <MonthField control={form.control} name="month" label={label} near={likelyMonth} />
+    </FormDialog>
   );
 }

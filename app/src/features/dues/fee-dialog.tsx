@@ -6,11 +6,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useFormat } from '../../i18n/use-format';
-import { Button } from '../../ui/buttons';
 import { Chip } from '../../ui/chips';
-import { Dialog } from '../../ui/feedback/dialog';
 import { useUndoOffer } from '../../ui/feedback/use-undoable';
-import { Form } from '../../ui/forms/form';
+import { FormDialog } from '../../ui/forms/form-dialog';
 import { MoneyField } from '../../ui/forms/money-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
@@ -46,30 +44,21 @@ export function FeeDialog({ title, name, fee, prices = [], onClose, children }: 
     offerUndo(t('dues.roll.recorded', { name, amount: money(amountMinor, currency) }), () => deletePayment(store, id));
     onClose();
   });
-  const actions = (
-    <>
-      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
-      <Button label={t('dues.paid')} busy={save.busy} onPress={save.submit} />
-    </>
-  );
   return (
-    <Dialog title={title} onClose={onClose} actions={actions}>
-      {children}
-      <Form save={save}>
-        {prices.length > 1 && (
-          <Row wrap>
-            {prices.map((price) => (
-              <Chip
-                key={price.name}
-                label={t('dues.roll.planPrice', { name: price.name, amount: money(price.amountMinor, currency) })}
-                onPress={() => form.setValue('amount', textOf(price.amountMinor), { shouldValidate: true })}
-              />
-            ))}
-          </Row>
-        )}
-        <MoneyField control={form.control} name="amount" label={t('payments.editor.amount')} currency={currency} />
-        <MethodField control={form.control} name="method" label={t('payments.editor.method')} />
-      </Form>
-    </Dialog>
+    <FormDialog title={title} intro={children} save={save} saveLabel={t('dues.paid')} onClose={onClose}>
+      {prices.length > 1 && (
+        <Row wrap>
+          {prices.map((price) => (
+            <Chip
+              key={price.name}
+              label={t('dues.roll.planPrice', { name: price.name, amount: money(price.amountMinor, currency) })}
+              onPress={() => form.setValue('amount', textOf(price.amountMinor), { shouldValidate: true })}
+            />
+          ))}
+        </Row>
+      )}
+      <MoneyField control={form.control} name="amount" label={t('payments.editor.amount')} currency={currency} />
+      <MethodField control={form.control} name="method" label={t('payments.editor.method')} />
+    </FormDialog>
   );
 }

@@ -1,9 +1,7 @@
 import { type FamilyDetails, familyForm } from '@rollbook/core/families/forms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/buttons';
-import { Dialog } from '../../ui/feedback/dialog';
-import { Form } from '../../ui/forms/form';
+import { FormDialog } from '../../ui/forms/form-dialog';
 import { TextField } from '../../ui/forms/text-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
@@ -19,30 +17,16 @@ export function FamilyDialog({ title, details: { payerName, contact }, onSave, o
   const { t } = useTranslation();
   const form = useSchemaForm(familyForm, { payerName, contact });
   const save = useSave(form, (values) => onSave(values).then(onClose));
-  const actions = (
-    <>
-      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
-      <Button label={t('common.save')} busy={save.busy} onPress={save.submit} />
-    </>
-  );
   return (
-    <Dialog title={title} onClose={onClose} actions={actions}>
-      <Form save={save}>
-        <TextField
-          control={form.control}
-          name="payerName"
-          label={t('families.payer')}
-          autoCapitalize="words"
-          autoFocus
-        />
-        <TextField
-          control={form.control}
-          name="contact"
-          label={t('families.contactField')}
-          autoCapitalize="none"
-          optional
-        />
-      </Form>
-    </Dialog>
+    <FormDialog title={title} save={save} onClose={onClose}>
+      <TextField control={form.control} name="payerName" label={t('families.payer')} autoCapitalize="words" autoFocus />
+      <TextField
+        control={form.control}
+        name="contact"
+        label={t('families.contactField')}
+        autoCapitalize="none"
+        optional
+      />
+    </FormDialog>
   );
 }

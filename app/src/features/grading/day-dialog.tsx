@@ -3,11 +3,9 @@ import type { Day } from '@rollbook/core/time/days';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/buttons';
 import { Banner } from '../../ui/feedback/banner';
-import { Dialog } from '../../ui/feedback/dialog';
 import { DayField } from '../../ui/forms/day-field';
-import { Form } from '../../ui/forms/form';
+import { FormDialog } from '../../ui/forms/form-dialog';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
 
@@ -28,18 +26,10 @@ export function DayDialog({ title, hint, likelyDay, warningFor, submitLabel, onS
   const save = useSave(form, ({ date }) => onSubmit(date).then(onClose));
   const typedDay = useWatch({ control: form.control, name: 'date' });
   const warning = typedDay && warningFor?.(typedDay);
-  const actions = (
-    <>
-      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
-      <Button label={submitLabel} busy={save.busy} onPress={save.submit} />
-    </>
-  );
   return (
-    <Dialog title={title} onClose={onClose} actions={actions}>
-      <Form save={save}>
-        <DayField control={form.control} name="date" label={t('promotions.fields.date')} hint={hint} />
-        {warning ? <Banner tone="caution" message={warning} /> : null}
-      </Form>
-    </Dialog>
+    <FormDialog title={title} save={save} saveLabel={submitLabel} onClose={onClose}>
+      <DayField control={form.control} name="date" label={t('promotions.fields.date')} hint={hint} />
+      {warning ? <Banner tone="caution" message={warning} /> : null}
+    </FormDialog>
   );
 }

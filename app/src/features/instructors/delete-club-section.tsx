@@ -5,10 +5,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { Button } from '../../ui/buttons';
-import { Dialog } from '../../ui/feedback/dialog';
 import { useToast } from '../../ui/feedback/toast';
-import { Form } from '../../ui/forms/form';
+import { FormDialog } from '../../ui/forms/form-dialog';
 import { TextField } from '../../ui/forms/text-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
@@ -51,18 +49,19 @@ function DeleteClubDialog({ onClose }: { onClose(): void }): ReactElement {
     await device.clubs.delete(id);
     toast(t('instructors.deleteClub.done', { name }));
   });
-  const actions = (
-    <>
-      <Button kind="secondary" label={t('common.cancel')} disabled={save.busy} onPress={onClose} />
-      <Button kind="danger" label={t('instructors.deleteClub.label')} busy={save.busy} onPress={save.submit} />
-    </>
+  const intro = (
+    <Text tone="muted">{t(reach === 'server' ? 'instructors.deleteClub.message' : 'start.delete.message')}</Text>
   );
   return (
-    <Dialog title={t('instructors.deleteClub.title', { name })} onClose={onClose} actions={actions}>
-      <Text tone="muted">{t(reach === 'server' ? 'instructors.deleteClub.message' : 'start.delete.message')}</Text>
-      <Form save={save}>
-        <TextField control={form.control} name="name" label={t('instructors.deleteClub.field')} autoCorrect={false} />
-      </Form>
-    </Dialog>
+    <FormDialog
+      title={t('instructors.deleteClub.title', { name })}
+      intro={intro}
+      save={save}
+      saveLabel={t('instructors.deleteClub.label')}
+      danger
+      onClose={onClose}
+    >
+      <TextField control={form.control} name="name" label={t('instructors.deleteClub.field')} autoCorrect={false} />
+    </FormDialog>
   );
 }

@@ -4,11 +4,9 @@ import Crown from 'lucide-react-native/icons/crown';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { Button } from '../../ui/buttons';
-import { Dialog } from '../../ui/feedback/dialog';
 import { useToast } from '../../ui/feedback/toast';
 import { ChoiceField } from '../../ui/forms/choice-field';
-import { Form } from '../../ui/forms/form';
+import { FormDialog } from '../../ui/forms/form-dialog';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
 import { Section } from '../../ui/layout/section';
@@ -49,23 +47,22 @@ function HandOverDialog({ heirs, onClose }: { heirs: NamedInstructor[]; onClose(
     toast(t('instructors.handOver.done', { name: heirs.find(({ userId }) => userId === heirId)?.name }));
     onClose();
   });
-  const actions = (
-    <>
-      <Button kind="secondary" label={t('common.cancel')} disabled={save.busy} onPress={onClose} />
-      <Button kind="danger" label={t('instructors.handOver.confirm')} busy={save.busy} onPress={save.submit} />
-    </>
-  );
+  const intro = <Text tone="muted">{t('instructors.handOver.message')}</Text>;
   return (
-    <Dialog title={t('instructors.handOver.title', { name: club.name })} onClose={onClose} actions={actions}>
-      <Text tone="muted">{t('instructors.handOver.message')}</Text>
-      <Form save={save}>
-        <ChoiceField
-          control={form.control}
-          name="heirId"
-          label={t('instructors.handOver.field')}
-          options={heirs.map(({ userId, name }) => ({ value: userId, label: name }))}
-        />
-      </Form>
-    </Dialog>
+    <FormDialog
+      title={t('instructors.handOver.title', { name: club.name })}
+      intro={intro}
+      save={save}
+      saveLabel={t('instructors.handOver.confirm')}
+      danger
+      onClose={onClose}
+    >
+      <ChoiceField
+        control={form.control}
+        name="heirId"
+        label={t('instructors.handOver.field')}
+        options={heirs.map(({ userId, name }) => ({ value: userId, label: name }))}
+      />
+    </FormDialog>
   );
 }

@@ -4,10 +4,10 @@ import type { Month } from '@rollbook/core/time/days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUndoOffer } from '../../ui/feedback/use-undoable';
+import { FormDialog } from '../../ui/forms/form-dialog';
 import { MonthField } from '../../ui/forms/month-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
-import { FormDialog } from './form-dialog';
 
 interface Props {
   subject: 'endPlan' | 'endPause';

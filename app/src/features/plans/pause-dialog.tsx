@@ -4,12 +4,12 @@ import { monthOf } from '@rollbook/core/time/days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUndoOffer } from '../../ui/feedback/use-undoable';
+import { FormDialog } from '../../ui/forms/form-dialog';
 import { MonthField } from '../../ui/forms/month-field';
 import { TextField } from '../../ui/forms/text-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
 import { useClub } from '../club';
-import { FormDialog } from './form-dialog';
 
 export function PauseDialog({ studentId, onClose }: { studentId: string; onClose(): void }): ReactElement {
   const { t } = useTranslation();

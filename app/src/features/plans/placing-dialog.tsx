@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Banner } from '../../ui/feedback/banner';
 import { useUndoOffer } from '../../ui/feedback/use-undoable';
+import { FormDialog } from '../../ui/forms/form-dialog';
 import { MoneyField } from '../../ui/forms/money-field';
 import { MonthField } from '../../ui/forms/month-field';
 import { SelectField } from '../../ui/forms/select-field';
@@ -16,7 +17,6 @@ import { TextField } from '../../ui/forms/text-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
 import { useClub } from '../club';
-import { FormDialog } from './form-dialog';
 import { usePricing, useTermsText } from './use-plan-words';
 
 interface Props {

@@ -7,12 +7,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { useUndoOffer } from '../../ui/feedback/use-undoable';
+import { FormDialog } from '../../ui/forms/form-dialog';
 import { MoneyField } from '../../ui/forms/money-field';
 import { MonthField } from '../../ui/forms/month-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
 import { useClub } from '../club';
-import { FormDialog } from './form-dialog';
 import { usePricing } from './use-plan-words';
 
 export function PriceDialog({ detail, onClose }: { detail: PlanDetail; onClose(): void }): ReactElement {

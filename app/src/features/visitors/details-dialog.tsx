@@ -3,9 +3,7 @@ import type { ListedVisitor } from '@rollbook/client/visitors/queries';
 import { visitorForm } from '@rollbook/core/visitors/joining';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/buttons';
-import { Dialog } from '../../ui/feedback/dialog';
-import { Form } from '../../ui/forms/form';
+import { FormDialog } from '../../ui/forms/form-dialog';
 import { TextField } from '../../ui/forms/text-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
@@ -17,24 +15,16 @@ export function DetailsDialog({ visitor, onClose }: { visitor: ListedVisitor; on
   const [opened] = useState(visitor);
   const form = useSchemaForm(visitorForm, { name: opened.name, contact: opened.contact });
   const save = useSave(form, (values) => editVisitor(store, opened, values).then(onClose));
-  const actions = (
-    <>
-      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
-      <Button label={t('common.save')} busy={save.busy} onPress={save.submit} />
-    </>
-  );
   return (
-    <Dialog title={t('visitors.correct')} onClose={onClose} actions={actions}>
-      <Form save={save}>
-        <TextField control={form.control} name="name" label={t('visitors.name')} autoCapitalize="words" autoFocus />
-        <TextField
-          control={form.control}
-          name="contact"
-          label={t('visitors.contactField')}
-          autoCapitalize="none"
-          optional
-        />
-      </Form>
-    </Dialog>
+    <FormDialog title={t('visitors.correct')} save={save} onClose={onClose}>
+      <TextField control={form.control} name="name" label={t('visitors.name')} autoCapitalize="words" autoFocus />
+      <TextField
+        control={form.control}
+        name="contact"
+        label={t('visitors.contactField')}
+        autoCapitalize="none"
+        optional
+      />
+    </FormDialog>
   );
 }
