@@ -1,12 +1,12 @@
 import type { Deleted } from '@rollbook/client/deleted/queries';
 import { restoreDeleted } from '@rollbook/client/deleted/restore';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/buttons';
 import { useToast } from '../../ui/feedback/toast';
-import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useBusyAttempt } from '../../ui/feedback/use-busy-attempt';
 import { useRowStyle } from '../../ui/lists/row-style';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
@@ -19,8 +19,7 @@ export function DeletedRow({ deleted, mayRestore }: { deleted: Deleted; mayResto
   const { store } = useClub();
   const { describeRow, describeEntry } = useRowWords();
   const toast = useToast();
-  const attempt = useAttempt();
-  const [busy, setBusy] = useState(false);
+  const [busy, attempt] = useBusyAttempt();
   const { along, waitsFor } = deleted;
   const row = describeRow(deleted);
   // A student's contact and notes have no place in a list.
@@ -30,12 +29,8 @@ export function DeletedRow({ deleted, mayRestore }: { deleted: Deleted; mayResto
   );
 
   async function restore(): Promise<void> {
-    setBusy(true);
-    await attempt(async () => {
-      await restoreDeleted(store, deleted.table, deleted.row.id);
-      toast(t('deleted.restored', { row }));
-    });
-    setBusy(false);
+    await restoreDeleted(store, deleted.table, deleted.row.id);
+    toast(t('deleted.restored', { row }));
   }
 
   return (
@@ -67,7 +62,7 @@ export function DeletedRow({ deleted, mayRestore }: { deleted: Deleted; mayResto
           label={t('deleted.restore')}
           aria-label={t('deleted.restoreRow', { row })}
           busy={busy}
-          onPress={restore}
+          onPress={() => attempt(restore)}
         />
       )}
     </View>

@@ -1,12 +1,9 @@
 import { classReport } from '@rollbook/client/documents/class-report';
 import { classDocument } from '@rollbook/core/documents/class-report';
-import FileText from 'lucide-react-native/icons/file-text';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Button } from '../../ui/buttons';
-import { useAttempt } from '../../ui/feedback/use-attempt';
-import { usePrint } from './use-print';
+import { PdfButton } from './pdf-button';
 
 interface Props {
   sessionId: string;
@@ -15,21 +12,10 @@ interface Props {
 
 export function ClassPdfButton({ sessionId, style }: Props): ReactElement {
   const { t } = useTranslation();
-  const print = usePrint();
-  const attempt = useAttempt();
-  const [busy, setBusy] = useState(false);
-  async function make(): Promise<void> {
-    setBusy(true);
-    await attempt(() => print((db) => classReport(db, sessionId), classDocument));
-    setBusy(false);
-  }
   return (
-    <Button
-      kind="secondary"
+    <PdfButton
       label={t('documents.class.button')}
-      icon={FileText}
-      busy={busy}
-      onPress={make}
+      make={(print) => print((db) => classReport(db, sessionId), classDocument)}
       style={style}
     />
   );

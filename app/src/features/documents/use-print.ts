@@ -6,7 +6,7 @@ import { devicePaper } from '../../platform/paper';
 import { print } from '../../platform/print';
 import { useClub } from '../club';
 
-type Print = <Report>(
+export type Print = <Report>(
   query: (db: Reader) => Promise<Report>,
   template: (report: Report, wording: DocumentWording) => Printable,
 ) => Promise<void>;

@@ -1,11 +1,11 @@
 import { removeInstructor } from '@rollbook/client/club/instructors';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/buttons';
 import { Tag } from '../../ui/chips';
 import { useConfirm } from '../../ui/feedback/confirm';
 import { useToast } from '../../ui/feedback/toast';
-import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useBusyAttempt } from '../../ui/feedback/use-busy-attempt';
 import { ListRow } from '../../ui/lists/list-row';
 import { Monogram } from '../../ui/lists/monogram';
 import { useClub } from '../club';
@@ -35,9 +35,8 @@ function RemoveButton({ instructor: { name, userId } }: { instructor: NamedInstr
   const { t } = useTranslation();
   const open = useOpenClub();
   const confirm = useConfirm();
-  const attempt = useAttempt();
   const toast = useToast();
-  const [busy, setBusy] = useState(false);
+  const [busy, attempt] = useBusyAttempt();
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
@@ -47,12 +46,10 @@ function RemoveButton({ instructor: { name, userId } }: { instructor: NamedInstr
       danger: true,
     });
     if (!isSure) return;
-    setBusy(true);
     await attempt(async () => {
       await removeInstructor(open, userId);
       toast(t('instructors.remove.done', { name }));
     });
-    setBusy(false);
   }
 
   return (

@@ -1,6 +1,6 @@
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { ProgressBar } from '../feedback/progress-bar';
-import { useAttempt } from '../feedback/use-attempt';
+import { useBusyAttempt } from '../feedback/use-busy-attempt';
 import { ListRow } from './list-row';
 
 interface Props extends Omit<ComponentProps<typeof ListRow>, 'onPress'> {
@@ -11,17 +11,10 @@ interface Props extends Omit<ComponentProps<typeof ListRow>, 'onPress'> {
 
 /** A row whose press waits for the server. It shows that it is busy, and a failure in a toast. */
 export function StepRow({ busyText, step, subtitle, ...row }: Props): ReactElement {
-  const attempt = useAttempt();
-  const [busy, setBusy] = useState(false);
-  async function press(): Promise<void> {
-    if (busy) return;
-    setBusy(true);
-    await attempt(step);
-    setBusy(false);
-  }
+  const [busy, attempt] = useBusyAttempt();
   return (
     <>
-      <ListRow {...row} subtitle={busy ? busyText : subtitle} onPress={press} />
+      <ListRow {...row} subtitle={busy ? busyText : subtitle} onPress={() => !busy && attempt(step)} />
       {busy && <ProgressBar label={busyText} />}
     </>
   );
