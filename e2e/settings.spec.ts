@@ -55,8 +55,8 @@ test('the owner sets a club up offline, and an instructor can only read it', asy
 
   await test.step('groups and details', async () => {
     await addGroups(page, ['Beginners', 'Advanced']);
-    await saveEditor(page, /^Name and sport/, { 'Club name': 'South Dojo' });
-    await openSetting(page, 'First day of the week');
+    await saveEditor(page, /^Club details/, { 'Club name': 'South Dojo' });
+    await openSetting(page, 'Club details');
     await field(page, 'First day of the week').click();
     await button(page.getByRole('dialog'), 'Sunday').click();
     await searchAndPick(page, 'Time zone', 'Asia/Tokyo');
@@ -86,9 +86,9 @@ test('the owner sets a club up offline, and an instructor can only read it', asy
   await signIn(coach, mailbox, 'coach@example.com');
   await joinClub(coach, code);
   await openTab(coach, 'Club');
-  for (const text of ['South Dojo · Judo', 'Asia/Tokyo', 'Sunday', 'EUR', 'Adult BJJ, Kids', 'Advanced, Beginners'])
+  for (const text of ['South Dojo', 'Judo', 'Asia/Tokyo, Sunday', 'EUR', 'Adult BJJ, Kids', 'Advanced, Beginners'])
     await expect(shown(coach, text)).toBeVisible();
-  await expect(button(coach, /^(Currency|Time zone)/)).toHaveCount(0);
+  await expect(button(coach, /^(Currency|Club details)/)).toHaveCount(0);
   await openSetting(coach, 'Belts');
   await expect(shown(coach, 'Up to 12 stripes')).toBeVisible();
   await expect(coach.getByRole('button')).toHaveCount(1);

@@ -2,8 +2,6 @@ import { expectCalendar, signIn } from '../steps/account';
 import { chooseFile } from '../steps/import';
 import { answer, dialog, drop, go, item, type Journey, pdf, type Step, screen, see, tap, type, view } from './stops';
 
-/** A Tuesday evening, so that a class is under way and every run shows the same club. */
-const NOW = '2026-03-17T18:40:00Z';
 const EMAIL = 'owner@example.com';
 const ROSTER = `First name,Last name,Date of birth,Belt,Group
 Mara,Lind,14/04/1990,Blue,Adults
@@ -12,11 +10,13 @@ Ravi,Menon,02/06/1995,White,Adults
 Chloé,Bernard,30/01/2001,White,Adults
 Tomás,Ortiz,soon,Blue,Adults`;
 
-export const openDemo: Step[] = [
-  (page) => page.clock.setSystemTime(NOW),
-  tap('Look around a demo club'),
-  expectCalendar,
-];
+/** On one Tuesday, so that every run shows the same club and the same classes. */
+const clockAt =
+  (time: string): Step =>
+  (page) =>
+    page.clock.setSystemTime(`2026-03-17T${time}:00Z`);
+
+export const openDemo: Step[] = [clockAt('18:40'), tap('Look around a demo club'), expectCalendar];
 const openRoll: Step[] = [go('/'), tap(/^Take attendance: /)];
 const pin: Step[] = [...'4711'].map(answer).concat(answer('Next'));
 const tickFirst = (count: number): Step[] =>
@@ -51,7 +51,7 @@ const mat: Journey = {
       screen('closure-new', tap('Close the club')),
     ],
     [
-      screen('grading', go('/students/grading'), ...tickFirst(3)),
+      screen('grading', go('/students/grading'), ...tickFirst(4).slice(1)),
       dialog('grading-print', tap('Print')),
       pdf('grading-list', tap('Print'), answer(/^List, /)),
       dialog('grading-day', tap(/^Promote \d/)),
@@ -63,8 +63,10 @@ const mat: Journey = {
       screen('kiosk-recovery', ...pin, ...pin),
       screen('kiosk', answer('Start kiosk'), see('Tap your name')),
       dialog('kiosk-leave', tap('Leave the kiosk')),
-      screen('kiosk-check-in', tap(/^A\S+ \S+$/)),
-      screen('kiosk-closed', (page) => page.clock.setSystemTime('2026-03-17T23:30:00Z'), go('/')),
+      screen('kiosk-check-in', tap(/^A.+ stripe/), see('is checked in')),
+      screen('kiosk-two-classes', clockAt('19:10'), go('/')),
+      dialog('kiosk-class-choice', tap(/^A.+ stripe/)),
+      screen('kiosk-closed', clockAt('23:30'), go('/')),
     ],
   ],
 };
@@ -96,7 +98,7 @@ const people: Journey = {
       screen('visitors', go('/students/visitors')),
       screen('visitor', tap(/\d+ visits? · /)),
       dialog('visitor-is-student', tap('Is already a student')),
-      dialog('visitor-details', tap('Correct details')),
+      dialog('visitor-details', tap('More'), item('Correct details')),
     ],
     [
       screen(
@@ -117,7 +119,7 @@ const books: Journey = {
   start: openDemo,
   legs: [
     [
-      screen('dues', go('/payments'), see('Total owed')),
+      screen('dues', go('/payments'), see('Owed by')),
       dialog('dues-remind', tap(/^Remind /)),
       screen('family', tap(/Pays for \d/)),
       dialog('family-edit', tap('Edit family')),
@@ -183,15 +185,24 @@ const newClub: Journey = {
       screen('empty-payments', go('/payments')),
       screen('empty-reports', go('/reports')),
       screen('empty-timetable', go('/timetable')),
+      screen('calendar-feed', tap('Publish a feed'), see('Copy address')),
       screen('empty-plans', go('/club/plans')),
       screen('empty-deleted', go('/club/deleted')),
       screen('club-shared', go('/club')),
       dialog('invite', tap('Invite an instructor')),
       dialog('club-delete', tap(/^Delete club/)),
-      screen('instructors', go('/club/instructors')),
+      screen('instructors', go('/club/instructors'), see('Withdraw')),
       screen('sync', go('/club/sync')),
       screen('account', go('/club/account')),
       dialog('account-delete', tap(/^Delete account/)),
+      screen(
+        'calendar-shared',
+        go('/sessions/new?repeat=weekly'),
+        type({ Title: 'Randori' }),
+        tap('Save'),
+        see('Take attendance'),
+        go('/'),
+      ),
       screen('clubs', go('/club'), tap('Switch club')),
     ],
   ],

@@ -4,7 +4,7 @@ import { LIGHT } from '../../app/src/ui/theme/tokens';
 import { ROOT } from '../../scripts/paths';
 import { test } from '../world/fixtures';
 import { JOURNEYS } from './journeys';
-import { LAPTOP, PHONE, walkJourney } from './walk';
+import { LAPTOP, PHONE, settle, walkJourney } from './walk';
 
 const PHONE_PICTURES = ['calendar', 'roll', 'dues', 'grading', 'student', 'import-preview', 'timetable', 'reports'];
 
@@ -33,6 +33,11 @@ test('pictures for the docs', async ({ newDevice, mailbox }) => {
       themes: ['light'],
       wants,
       async look({ name, size }) {
+        // The pictures show what a real club sees.
+        await page.getByText('Demo club', { exact: true }).evaluateAll((marks) => {
+          for (const mark of marks) mark.parentElement.style.display = 'none';
+        });
+        await settle(page);
         shots.set(`${name}-${size.width}`, await page.screenshot());
         if (size === PHONE) await save(page, name);
       },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Icon, type IconType } from './icon';
 import { Text } from './text';
-import { FLOATING_SHADOW, RADIUS, ROW_HEIGHT, space, TARGET, type Tone } from './theme/tokens';
+import { RADIUS, space, TARGET, type Tone } from './theme/tokens';
 import { useColors } from './theme/use-colors';
 import { Touchable } from './touchable';
 
@@ -81,11 +81,6 @@ export function IconButton({ label, icon, tone, filled, ...props }: IconButtonPr
   );
 }
 
-/** A screen's main action, for `Screen`'s `fab`. */
-export function Fab(action: Required<Action>): ReactElement {
-  return <Button {...action} style={styles.fab} />;
-}
-
 const styles = StyleSheet.create({
   button: {
     minHeight: TARGET,
@@ -101,5 +96,4 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   iconButton: { width: TARGET, height: TARGET, borderRadius: RADIUS, alignItems: 'center', justifyContent: 'center' },
-  fab: { minHeight: ROW_HEIGHT, paddingRight: 20, boxShadow: FLOATING_SHADOW },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Action } from './buttons';
 import { Icon, type IconType } from './icon';
+import { useIsWide } from './layout/use-is-wide';
 import { Text } from './text';
 import { RADIUS, space, TARGET, type Tone } from './theme/tokens';
 import { useColors } from './theme/use-colors';
@@ -24,6 +25,7 @@ interface ChipProps extends Action {
 
 export function Chip({ label, icon, selected, role = 'checkbox', isFinal, onPress }: ChipProps): ReactElement {
   const colors = useColors();
+  const isWide = useIsWide();
   const tone = selected ? 'accent' : 'ink';
   return (
     <Touchable
@@ -31,6 +33,7 @@ export function Chip({ label, icon, selected, role = 'checkbox', isFinal, onPres
       onPress={onPress}
       style={[
         styles.chip,
+        !isWide && styles.filling,
         selected
           ? {
               backgroundColor: colors.soft.accent,
@@ -73,6 +76,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
+  // On a phone each line of chips is filled, so that wrapping leaves no ragged edge.
+  filling: { flexGrow: 1 },
   tag: {
     maxWidth: '100%',
     paddingHorizontal: space.sm,

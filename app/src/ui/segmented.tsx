@@ -36,7 +36,7 @@ export function Segmented<Value extends string>({ label, value, options, onChang
                 style={[styles.track, { backgroundColor: colors.surface, borderColor: colors.outline, borderWidth: 1 }]}
               />
             )}
-            <Text variant="label" tone={isChosen ? 'ink' : 'muted'} align="center">
+            <Text variant="tab" tone={isChosen ? 'ink' : 'muted'} align="center">
               {option.label}
             </Text>
           </Touchable>

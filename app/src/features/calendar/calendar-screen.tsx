@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../ui/buttons';
 import { EmptyState } from '../../ui/feedback/empty-state';
-import { Screen } from '../../ui/layout/screen';
+import { END_CLEARANCE, Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
 import { Column } from '../../ui/layout/stack';
 import { useIsWide } from '../../ui/layout/use-is-wide';
@@ -80,7 +80,7 @@ export function CalendarScreen(): ReactElement {
       actions={
         <>
           <SyncBadge />
-          {hasTimetable && (isWide ? <Button kind="secondary" {...timetable} /> : <IconButton {...timetable} />)}
+          {hasTimetable && isWide && <Button kind="secondary" {...timetable} />}
           {isStarted && (isWide ? <Button {...plan} /> : <IconButton {...plan} filled />)}
         </>
       }
@@ -107,7 +107,9 @@ export function CalendarScreen(): ReactElement {
           {sessions && (
             <>
               <Column gap="sm">
-                <Pager page={page} view={view} onView={setView} onChoose={choose} />
+                <Pager page={page} view={view} onView={setView} onChoose={choose}>
+                  {hasTimetable && !isWide && <Button kind="quiet" {...timetable} icon={undefined} />}
+                </Pager>
                 {isWide && <WideGrid page={page} view={view} onShowWeek={showWeek} />}
                 {!isWide && view === 'month' && <CompactMonth page={page} onChoose={showDay} />}
                 {!isWide && view === 'week' && <CompactWeek page={page} />}
@@ -139,5 +141,5 @@ export function CalendarScreen(): ReactElement {
 const styles = StyleSheet.create({
   start: { flexGrow: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   today: { gap: space.lg },
-  content: { paddingHorizontal: space.lg, paddingBottom: space.xl, gap: space.lg },
+  content: { paddingHorizontal: space.lg, paddingBottom: END_CLEARANCE, gap: space.lg },
 });

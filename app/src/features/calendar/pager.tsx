@@ -2,7 +2,7 @@ import { CALENDAR_VIEWS, type CalendarView, turnPage } from '@rollbook/core/sess
 import { type Day, monthOf } from '@rollbook/core/time/days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
@@ -19,9 +19,11 @@ interface Props {
   onView(view: CalendarView): void;
   /** Null goes back to today. */
   onChoose(day: Day | null): void;
+  /** Stands after the views. */
+  children?: ReactNode;
 }
 
-export function Pager({ page: { period, chosenDay }, view, onView, onChoose }: Props): ReactElement {
+export function Pager({ page: { period, chosenDay }, view, onView, onChoose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const views = CALENDAR_VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }));
@@ -44,6 +46,7 @@ export function Pager({ page: { period, chosenDay }, view, onView, onChoose }: P
       </Row>
       <Row wrap style={styles.views}>
         <Segmented label={t('calendar.view')} value={view} options={views} onChange={onView} />
+        {children}
         <Button
           kind="quiet"
           label={t('calendar.today')}
@@ -59,6 +62,6 @@ const styles = StyleSheet.create({
   pager: { rowGap: 0, columnGap: space.lg },
   // On one line the title takes all the spare room; on two, each line is filled.
   turning: { flexGrow: 1000, flexBasis: 280 },
-  views: { flexGrow: 1, justifyContent: 'space-between' },
+  views: { flexGrow: 1, columnGap: 0, justifyContent: 'space-between' },
   title: { flex: 1 },
 });

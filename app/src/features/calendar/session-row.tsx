@@ -6,15 +6,13 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout/stack';
 import { useRowStyle } from '../../ui/lists/row-style';
 import { Text } from '../../ui/text';
-import { RADIUS, space } from '../../ui/theme/tokens';
-import { useColors } from '../../ui/theme/use-colors';
+import { space } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/touchable';
 import { KIND_ICONS, StandingTag } from '../sessions';
 import { useSessionWords } from './use-session-words';
 
 export function SessionRow({ session, label }: { session: SessionSummary; label?: string }): ReactElement {
   const router = useRouter();
-  const colors = useColors();
   const { state, timeAndPlace, spoken } = useSessionWords(session);
   const { title, kind, standing } = session;
   return (
@@ -23,14 +21,14 @@ export function SessionRow({ session, label }: { session: SessionSummary; label?
       onPress={() => router.push(`/sessions/${session.id}`)}
       style={[useRowStyle(), styles.row]}
     >
-      <View style={[styles.kind, { backgroundColor: colors.soft[kind] }]}>
-        <Icon icon={KIND_ICONS[kind]} tone={kind} />
-      </View>
       <View style={styles.words}>
         <Row wrap style={styles.titleLine}>
-          <Text variant="strong" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
+          <Row style={styles.title}>
+            <Icon icon={KIND_ICONS[kind]} tone={kind} size={16} />
+            <Text variant="strong" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+          </Row>
           {standing !== 'planned' && <StandingTag standing={standing} label={state} />}
         </Row>
         <Text variant="small" tone="muted" numberOfLines={2}>
@@ -43,8 +41,7 @@ export function SessionRow({ session, label }: { session: SessionSummary; label?
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md, paddingVertical: space.sm },
-  kind: { padding: space.sm, borderRadius: RADIUS },
-  words: { flex: 1 },
+  words: { flex: 1, gap: 2 },
   titleLine: { rowGap: 0 },
   title: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import type { Deleted } from '@rollbook/client/deleted/queries';
 import { restoreDeleted } from '@rollbook/client/deleted/restore';
+import type { Payment } from '@rollbook/core/tables/tables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,13 +18,13 @@ export function DeletedRow({ deleted, mayRestore }: { deleted: Deleted; mayResto
   const { t } = useTranslation();
   const format = useFormat();
   const { store } = useClub();
-  const { describeRow, describeEntry } = useRowWords();
+  const { describeRow } = useRowWords();
   const toast = useToast();
   const [busy, attempt] = useBusyAttempt();
   const { along, waitsFor } = deleted;
   const row = describeRow(deleted);
-  // A student's contact and notes have no place in a list.
-  const details = deleted.table === 'students' ? '' : describeEntry({ ...deleted, change: 'delete' }).details;
+  // Only their day tells one student's monthly payments apart.
+  const paidOn = deleted.table === 'payments' && format.day((deleted.row as Payment).paidOn);
   const history = format.list(
     (['visits', 'payments'] as const).flatMap((key) => (along[key] ? t(`deleted.${key}`, { count: along[key] }) : [])),
   );
@@ -37,11 +38,7 @@ export function DeletedRow({ deleted, mayRestore }: { deleted: Deleted; mayResto
     <View role="group" aria-label={row} style={[useRowStyle(), styles.row]}>
       <View style={styles.words}>
         <Text variant="strong">{row}</Text>
-        {details !== '' && (
-          <Text variant="small" numberOfLines={2}>
-            {details}
-          </Text>
-        )}
+        {paidOn && <Text variant="small">{paidOn}</Text>}
         <Text variant="small" tone="muted">
           {t('deleted.when', { moment: format.moment(deleted.removedAt) })}
         </Text>

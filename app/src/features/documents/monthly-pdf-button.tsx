@@ -4,7 +4,8 @@ import { type Month, monthOf } from '@rollbook/core/time/days';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Fab } from '../../ui/buttons';
+import { Button, IconButton } from '../../ui/buttons';
+import { useIsWide } from '../../ui/layout/use-is-wide';
 import { useClub } from '../club';
 import { MonthPdfDialog } from './month-pdf-dialog';
 import { usePrint } from './use-print';
@@ -12,18 +13,18 @@ import { usePrint } from './use-print';
 interface Props {
   /** The month that it proposes, if not the present one. */
   month?: Month | null;
-  isFloating?: boolean;
 }
 
-export function MonthlyPdfButton({ month, isFloating }: Props): ReactElement {
+export function MonthlyPdfButton({ month }: Props): ReactElement {
   const { t } = useTranslation();
   const { today } = useClub();
+  const isWide = useIsWide();
   const print = usePrint();
   const [isOpen, setOpen] = useState(false);
-  const Opener = isFloating ? Fab : Button;
+  const open = { label: t('documents.monthly.button'), icon: FileText, onPress: () => setOpen(true) };
   return (
     <>
-      <Opener label={t('documents.monthly.button')} icon={FileText} onPress={() => setOpen(true)} />
+      {isWide ? <Button {...open} /> : <IconButton {...open} filled />}
       {isOpen && (
         <MonthPdfDialog
           title={t('documents.monthly.button')}

@@ -53,9 +53,9 @@ export function CandidateRow({ candidate, isTicked, onTick, onChangeStep }: Prop
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  tick: { flex: 1 },
+  tick: { flex: 1, paddingRight: space.xs },
   step: {
-    width: 128,
+    width: 132,
     paddingLeft: 0,
     flexDirection: 'column',
     alignItems: 'flex-end',

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Fab } from '../../ui/buttons';
+import { Button } from '../../ui/buttons';
 import { Tag } from '../../ui/chips';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Swatch } from '../../ui/forms/color-field';
@@ -24,7 +24,7 @@ export function GroupsScreen(): ReactElement {
   const namesakes = sharingAName(groups ?? []);
   const add = { icon: Plus, label: t('groups.add'), onPress: () => router.push('/club/groups/new') };
   return (
-    <Screen title={t('groups.title')} back="/club" fab={isOwner && !!groups?.length && <Fab {...add} />}>
+    <Screen title={t('groups.title')} back="/club" footer={isOwner && !!groups?.length && <Button {...add} />}>
       {groups?.length === 0 && (
         <EmptyState
           icon={Users}

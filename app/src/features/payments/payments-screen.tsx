@@ -8,7 +8,7 @@ import Search from 'lucide-react-native/icons/search';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Fab } from '../../ui/buttons';
+import { Button } from '../../ui/buttons';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
 import { useIsWide } from '../../ui/layout/use-is-wide';
@@ -78,7 +78,7 @@ export function PaymentsScreen({ switcher }: { switcher?: ReactElement }): React
         </>
       }
       actions={isWide && <Button {...record} />}
-      fab={!isWide && <Fab {...record} />}
+      footer={!isWide && <Button {...record} />}
     >
       <List
         data={found}

@@ -7,7 +7,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
-import { Button, Fab, IconButton } from '../../ui/buttons';
+import { Button, IconButton } from '../../ui/buttons';
 import { Tag } from '../../ui/chips';
 import { Banner } from '../../ui/feedback/banner';
 import { useUndoable } from '../../ui/feedback/use-undoable';
@@ -78,15 +78,20 @@ function Plan(detail: PlanDetail): ReactElement {
   const termsText = useTermsText();
   const { role } = useClub();
   const { plan, members } = detail;
-  const fab = !plan.retired && (
-    <Fab
+  const footer = !plan.retired && (
+    <Button
       icon={UserPlus}
       label={t('plans.picker.title')}
       onPress={() => router.push(`/club/plans/${plan.id}/students`)}
     />
   );
   return (
-    <Screen title={plan.name} back={PLAN_LIST} actions={role === 'owner' && <OwnersActions {...detail} />} fab={fab}>
+    <Screen
+      title={plan.name}
+      back={PLAN_LIST}
+      actions={role === 'owner' && <OwnersActions {...detail} />}
+      footer={footer}
+    >
       {plan.retired && <Banner message={t('plans.retire.note')} />}
       <Section note={t(`plans.kinds.${plan.kind}.hint`)}>
         <Fact label={t('plans.price.label')} value={termsText(plan, plan.priceMinor)} />

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Fab } from '../../ui/buttons';
+import { Button } from '../../ui/buttons';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
 import { Section } from '../../ui/layout/section';
@@ -41,7 +41,7 @@ export function PlansScreen(): ReactElement {
       ));
   const [offered, retired] = [rows(false), rows(true)];
   return (
-    <Screen title={t('plans.title')} back="/club" fab={isOwner && !!plans?.length && <Fab {...add} />}>
+    <Screen title={t('plans.title')} back="/club" footer={isOwner && !!plans?.length && <Button {...add} />}>
       {plans?.length === 0 && (
         <EmptyState
           icon={Ticket}

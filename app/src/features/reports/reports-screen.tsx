@@ -54,11 +54,10 @@ export function ReportsScreen(): ReactElement {
     );
   }
 
-  const pdf = <MonthlyPdfButton month={wholeMonthOf(period)} isFloating={!isWide} />;
   const actions = (
     <>
       {keepsBooks && <YearSummaryButton likelyYear={yearOf(period.from < recorded.from ? today : period.from)} />}
-      {isWide && pdf}
+      <MonthlyPdfButton month={wholeMonthOf(period)} />
     </>
   );
   // A club that has recorded something but held no session has recorded a payment.
@@ -91,7 +90,7 @@ export function ReportsScreen(): ReactElement {
     </View>
   );
   return (
-    <Screen title={title} width="full" toolbar={toolbar} actions={actions} fab={!isWide && pdf}>
+    <Screen title={title} width="full" toolbar={toolbar} actions={actions}>
       {!isWide && grains && <View style={styles.aboveCharts}>{grains}</View>}
       <Report range={{ period, grain, today, weekStart: club.weekStart }} />
     </Screen>

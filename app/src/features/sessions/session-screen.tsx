@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../ui/buttons';
 import { Screen } from '../../ui/layout/screen';
+import { SideBySide } from '../../ui/layout/side-by-side';
 import { Column, Row } from '../../ui/layout/stack';
 import { Menu } from '../../ui/menu';
 import { Text } from '../../ui/text';
@@ -52,7 +53,7 @@ function OpenSession({ detail }: { detail: SessionDetail }): ReactElement {
   );
 
   return (
-    <Screen title={session.title} back="/" actions={actions} footer={footer}>
+    <Screen title={session.title} back="/" width="spread" actions={actions} footer={footer}>
       <Column gap="md">
         <Row wrap>
           <KindTag kind={session.kind} />
@@ -64,8 +65,7 @@ function OpenSession({ detail }: { detail: SessionDetail }): ReactElement {
         <StatusOffer session={session} count={detail.count} />
         <SessionButtons session={session} />
       </Column>
-      <SessionFacts detail={detail} />
-      <Attendees detail={detail} />
+      <SideBySide first={<SessionFacts detail={detail} />} second={<Attendees detail={detail} />} />
       {dialog}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../ui/layout/screen';
+import { SideBySide } from '../../ui/layout/side-by-side';
 import { MissedRanksBanner } from '../belts';
 import { useClub } from '../club';
 import { DeleteClubSection, InstructorsSection, LeaveClubSection } from '../instructors';
@@ -12,15 +13,26 @@ import { TrainingSection } from './training-section';
 export function ClubScreen(): ReactElement {
   const { club, reach } = useClub();
   return (
-    <Screen title={club.name} subtitle={club.sport} actions={<SyncBadge />}>
+    <Screen title={club.name} subtitle={club.sport} width="spread" actions={<SyncBadge />}>
       <MissedRanksBanner />
-      <TrainingSection />
-      {reach === 'server' && <InstructorsSection />}
-      <DetailsSection />
-      <DataSection />
-      <AccountSection />
-      <LeaveClubSection />
-      {reach !== 'demo' && <DeleteClubSection />}
+      <SideBySide
+        first={
+          <>
+            <TrainingSection />
+            {reach === 'server' && <InstructorsSection />}
+            <DetailsSection />
+          </>
+        }
+        second={
+          <>
+            {' '}
+            <DataSection />
+            <AccountSection />
+            <LeaveClubSection />
+            {reach !== 'demo' && <DeleteClubSection />}
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { Button, IconButton } from '../../ui/buttons';
 import { Screen } from '../../ui/layout/screen';
 import { Column, Row } from '../../ui/layout/stack';
 import { Segmented } from '../../ui/segmented';
+import { space } from '../../ui/theme/tokens';
 import { StudentLedger } from '../balance';
 import { useClubQuery } from '../club';
 import { StudentFamily } from '../families';
@@ -93,4 +94,4 @@ export function StudentDetail({ id, back, onDeleted }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, paddingHorizontal: space.sm } });

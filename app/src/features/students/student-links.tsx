@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
-import { useIsWide } from '../../ui/layout/use-is-wide';
 import { Text } from '../../ui/text';
 import { RADIUS, space, TARGET } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
@@ -17,8 +16,7 @@ export function StudentLinks(): ReactElement | null {
   const { t } = useTranslation();
   const { number } = useFormat();
   const router = useRouter();
-  const isWide = useIsWide();
-  const { rule } = useColors();
+  const { surface, rule } = useColors();
   const lists = [
     { name: 'grading', count: useGradingCount() },
     { name: 'drifting', count: useDriftingCount() },
@@ -30,16 +28,16 @@ export function StudentLinks(): ReactElement | null {
   );
   if (links.length === 0 || lists.some(({ count }) => count === undefined)) return null;
   return (
-    <View style={isWide ? [styles.foot, { borderColor: rule }] : styles.head}>
+    <View style={styles.links}>
       {links.map(({ name, count }) => (
         <Touchable
           key={name}
           aria-label={t(`students.links.${name}Named`, { count })}
           onPress={() => router.push(`/students/${name}`)}
-          style={[styles.link, isWide && styles.shared]}
+          style={[styles.link, { backgroundColor: surface, borderColor: rule }]}
         >
           <Text variant="figure">{number(count)}</Text>
-          <Text variant="label" tone="accent" numberOfLines={1}>
+          <Text variant="tab" tone="accent" numberOfLines={1}>
             {t(`students.links.${name}`)}
           </Text>
         </Touchable>
@@ -49,16 +47,15 @@ export function StudentLinks(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  // A second line of links would push the list down.
-  head: { flexDirection: 'row', flexShrink: 1, marginRight: -space.sm },
-  foot: { flexDirection: 'row', flexWrap: 'wrap', padding: space.sm, borderTopWidth: 1 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   link: {
-    width: 68,
-    flexShrink: 1,
+    flexGrow: 1,
+    minWidth: 68,
     minHeight: TARGET,
+    paddingHorizontal: space.xs,
+    borderWidth: 1,
     borderRadius: RADIUS,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  shared: { flexGrow: 1 },
 });

@@ -7,12 +7,15 @@ import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Fab } from '../../ui/buttons';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../ui/buttons';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
+import { Row } from '../../ui/layout/stack';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { List } from '../../ui/lists/list';
 import { SearchBar } from '../../ui/search-bar';
+import { TARGET } from '../../ui/theme/tokens';
 import { useClub } from '../club';
 import { type FilterProps, StudentFilters } from './student-filters';
 import { StudentLinks } from './student-links';
@@ -94,8 +97,13 @@ export function StudentList({ students, found, groups, filter, onFilter, selecte
           <StudentFilters groups={groups} filter={filter} onFilter={onFilter} />
         </>
       }
-      actions={isWide ? <Button {...add} /> : links}
-      fab={!isWide && <Fab {...add} />}
+      actions={isWide && <Button {...add} />}
+      footer={
+        <Row>
+          <View style={styles.links}>{links}</View>
+          {!isWide && <IconButton {...add} filled />}
+        </Row>
+      }
     >
       <List
         data={found}
@@ -112,7 +120,8 @@ export function StudentList({ students, found, groups, filter, onFilter, selecte
         )}
         ListEmptyComponent={<NoMatch students={students} filter={filter} onFilter={onFilter} />}
       />
-      {isWide && links}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ links: { flex: 1, minHeight: TARGET } });

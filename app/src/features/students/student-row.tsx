@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Belt } from '../../ui/belt';
 import { Column } from '../../ui/layout/stack';
+import { useIsWide } from '../../ui/layout/use-is-wide';
 import { ListRow } from '../../ui/lists/list-row';
 import { Monogram } from '../../ui/lists/monogram';
 import { useRankName } from '../promotions';
@@ -19,6 +20,7 @@ interface Props {
 export function StudentRow({ student, groups, ...row }: Props): ReactElement {
   const { t } = useTranslation();
   const rankName = useRankName();
+  const isWide = useIsWide();
   const about = [
     ...(student.status === 'archived' ? [t('students.filters.archived')] : []),
     ...student.ranks.map(rankName),
@@ -29,7 +31,7 @@ export function StudentRow({ student, groups, ...row }: Props): ReactElement {
       {...row}
       title={fullName(student)}
       subtitle={about.join(' · ')}
-      leading={<Monogram name={fullName(student)} />}
+      leading={isWide && <Monogram name={fullName(student)} />}
       trailing={
         <Column gap="xs" aria-hidden>
           {student.ranks.map(({ rank, stripes }) => (

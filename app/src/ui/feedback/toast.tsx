@@ -22,14 +22,26 @@ import { useAnnouncement } from './use-announcement';
 type ShowToast = (message: string, action?: Action) => void;
 
 const SHOWN_MS = { plain: 4000, withAction: 8000, extension: 30_000 };
-/** Clears the tab bar or a screen's footer. */
-const LIFT = 84;
+/** Clears the tab bar. */
+const LEAST_LIFT = 76;
 
 const ToastContext = createContext<ShowToast>(() => {
   throw new Error('useToast needs a UiProvider');
 });
 
 export const useToast = (): ShowToast => use(ToastContext);
+
+const FloorContext = createContext<(height: number) => void>(() => {});
+
+/** Keeps toasts off the lowest `height` of the window. */
+export function useToastsAbove(height: number): void {
+  const setFloor = use(FloorContext);
+  useEffect(() => {
+    if (height === 0) return;
+    setFloor(height);
+    return () => setFloor(0);
+  }, [height, setFloor]);
+}
 
 interface Shown {
   /** Tells two toasts with the same words apart, so that the second is announced too. */
@@ -85,6 +97,7 @@ function Toast({ message, action, onDone }: Shown & { onDone(): void }): ReactEl
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const serials = useRef(0);
+  const [floor, setFloor] = useState(0);
   const [toast, setToast] = useState<Shown>();
   const show = useCallback<ShowToast>(
     (message, action) => setToast({ serial: ++serials.current, message, action }),
@@ -94,9 +107,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ToastContext value={show}>
-      {children}
+      <FloorContext value={setFloor}>{children}</FloorContext>
       {/* Always mounted: a live region speaks only of changes. */}
-      <View role="status" style={[styles.place, { bottom: insets.bottom + LIFT }]}>
+      <View role="status" style={[styles.place, { bottom: Math.max(insets.bottom + LEAST_LIFT, floor + space.sm) }]}>
         {toast && <Toast key={toast.serial} {...toast} onDone={hide} />}
       </View>
     </ToastContext>

@@ -1,7 +1,7 @@
 import { ALL_TIME } from '@rollbook/core/time/days';
 import type { FormEvent, ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
 import { useFontScale } from '../theme/font-scale';
+import { DARK } from '../theme/tokens';
 import { TYPE } from '../theme/type';
 import { useColors } from '../theme/use-colors';
 import { boxStyle } from './box-style';
@@ -23,7 +23,7 @@ export function BrowserInput({
   aria,
 }: Binding<string> & { type: 'date' | 'time' }): ReactElement {
   const colors = useColors();
-  const scheme = useColorScheme();
+  const scheme = useColors() === DARK ? 'dark' : 'light';
   const submit = useSubmit();
   const scale = useFontScale();
   function read({ currentTarget: input }: FormEvent<HTMLInputElement>): void {
@@ -49,7 +49,7 @@ export function BrowserInput({
         fontFamily: PLATFORM_FACE,
         fontSize: TYPE.body.fontSize * scale,
         color: value ? colors.ink : colors.muted,
-        colorScheme: scheme === 'dark' ? 'dark' : 'light',
+        colorScheme: scheme,
       }}
     />
   );

@@ -2,40 +2,33 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PROPS } from '../focus/focus';
-import { COLUMN_WIDTH, RADIUS, space } from '../theme/tokens';
+import { COLUMN_WIDTH, RADIUS, SPREAD_WIDTH, space } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
 import { DocumentTitle } from './document-title';
+import { Footer } from './footer';
 import { Header, type HeaderProps } from './header';
 import { useIsWide } from './use-is-wide';
 
-/** Room at the end of whatever scrolls, so that its last line can clear a floating button or a toast. */
-export const END_CLEARANCE = 88;
+/** Room at the end of whatever scrolls, so that its last line can clear a toast. */
+export const END_CLEARANCE = 80;
 
 interface Props extends HeaderProps {
   /** Stays under the header while the content scrolls. */
   toolbar?: ReactNode;
   /** Stays at the bottom, above the keyboard: the place for the main action. */
   footer?: ReactNode;
-  fab?: ReactNode;
   /** False for content that scrolls by itself, such as a `List`. */
   scroll?: boolean;
-  width?: 'column' | 'full';
+  /** A spread has room for two columns. */
+  width?: 'column' | 'spread' | 'full';
   children?: ReactNode;
 }
 
-export function Screen({
-  toolbar,
-  footer,
-  fab,
-  scroll = true,
-  width = 'column',
-  children,
-  ...header
-}: Props): ReactElement {
+export function Screen({ toolbar, footer, scroll = true, width = 'column', children, ...header }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const column = width === 'column' && styles.column;
+  const column = width !== 'full' && styles[width];
   return (
     <View
       {...SCREEN_PROPS}
@@ -58,10 +51,7 @@ export function Screen({
         </View>
         <View style={styles.fill}>
           {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, column, !!fab && { paddingBottom: END_CLEARANCE }]}
-            >
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, column]}>
               {children}
             </ScrollView>
           ) : (
@@ -77,12 +67,11 @@ export function Screen({
               </View>
             </View>
           )}
-          {fab && <View style={styles.fab}>{fab}</View>}
         </View>
         {footer && (
-          <View style={[styles.footerRule, { borderColor: colors.rule }]}>
+          <Footer>
             <View style={[styles.footer, column]}>{footer}</View>
-          </View>
+          </Footer>
         )}
       </KeyboardAvoidingView>
     </View>
@@ -92,8 +81,9 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  spread: { width: '100%', maxWidth: SPREAD_WIDTH, alignSelf: 'center' },
   toolbar: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.sm },
-  content: { flexGrow: 1, padding: space.lg, paddingTop: space.sm, paddingBottom: space.xl, gap: space.xl },
+  content: { flexGrow: 1, padding: space.lg, paddingTop: space.sm, paddingBottom: END_CLEARANCE, gap: space.xl },
   ruled: { borderTopWidth: 1 },
   sheet: {
     marginHorizontal: space.lg,
@@ -103,7 +93,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS,
     overflow: 'hidden',
   },
-  fab: { position: 'absolute', right: space.lg, bottom: space.lg },
-  footerRule: { borderTopWidth: 1 },
   footer: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
 });

@@ -4,6 +4,7 @@ export const RADIUS = 6;
 export const TARGET = 48;
 export const ROW_HEIGHT = 56;
 export const COLUMN_WIDTH = 680;
+export const SPREAD_WIDTH = 1040;
 export const WIDE_FROM = 768;
 
 type Hue = 'ink' | 'muted' | 'accent' | 'good' | 'caution' | 'training' | 'seminar' | 'competition' | 'other';
@@ -46,7 +47,8 @@ export const LIGHT: Colors = {
     onAccent: '#9B1C22',
     good: '#DFEBDD',
     caution: '#F6E7C3',
-    training: '#F7E3DE',
+    // Nearly every session is a training, and a month of them in red would shout.
+    training: '#F2EBDD',
     seminar: '#E3E4F4',
     competition: '#F6E7C3',
     other: '#E2E6E7',
@@ -77,7 +79,7 @@ export const DARK: Colors = {
     onAccent: '#F08A80',
     good: '#203327',
     caution: '#392E17',
-    training: '#3F2421',
+    training: '#2F2924',
     seminar: '#282A43',
     competition: '#392E17',
     other: '#292F33',

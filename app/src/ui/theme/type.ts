@@ -9,6 +9,7 @@ export const TYPE = {
   title: { fontSize: 28, lineHeight: 34 },
   heading: { fontSize: 20, lineHeight: 26 },
   figure: { fontSize: 20, lineHeight: 24 },
+  tab: { fontSize: 16, lineHeight: 20 },
   body: { fontSize: 16, lineHeight: 22 },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   small: { fontSize: 14, lineHeight: 20 },
@@ -16,4 +17,4 @@ export const TYPE = {
 } satisfies Record<string, TextStyle>;
 
 export type Variant = keyof typeof TYPE;
-export const LETTERED: readonly Variant[] = ['display', 'title', 'heading', 'figure'];
+export const LETTERED: readonly Variant[] = ['display', 'title', 'heading', 'figure', 'tab'];
