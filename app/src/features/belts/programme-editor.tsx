@@ -12,8 +12,7 @@ import { FormScreen } from '../../ui/forms/form-screen';
 import { TextField } from '../../ui/forms/text-field';
 import { useClosingStep } from '../../ui/forms/use-closing-step';
 import { useSchemaForm } from '../../ui/forms/use-form';
-import { useSave } from '../../ui/forms/use-save';
-import { useGoBack } from '../../ui/layout/use-go-back';
+import { useSaveAndLeave } from '../../ui/forms/use-save-and-leave';
 import { OwnerOnly, OwnersRow, useClub } from '../club';
 import { TemplateField, templateChoice } from './template-choice';
 
@@ -24,11 +23,9 @@ const newProgrammeForm = programmeForm.shape({ template: templateChoice });
 export function NewProgrammeScreen(): ReactElement {
   const { t } = useTranslation();
   const { store } = useClub();
-  const goBack = useGoBack(LIST);
   const form = useSchemaForm(newProgrammeForm, { name: '', template: null });
-  const save = useSave(form, async ({ name, template }) => {
+  const save = useSaveAndLeave(form, LIST, async ({ name, template }) => {
     await addProgramme(store, { name, ranks: template ? templatePlan(t, template).ranks : [] });
-    goBack();
   });
 
   function nameAfter(template: TemplateKey): void {
@@ -56,12 +53,10 @@ export function NewProgrammeScreen(): ReactElement {
 function EditProgramme({ opened: { id, name } }: { opened: Programme }): ReactElement {
   const { t } = useTranslation();
   const { store } = useClub();
-  const goBack = useGoBack(LIST);
   const form = useSchemaForm(programmeForm, { name });
   const closeWith = useClosingStep(form, LIST);
-  const save = useSave(form, async (values) => {
+  const save = useSaveAndLeave(form, LIST, async (values) => {
     if (values.name !== name) await renameProgramme(store, id, values.name);
-    goBack();
   });
   const remove = (
     <IconButton

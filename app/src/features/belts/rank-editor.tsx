@@ -1,7 +1,7 @@
 import { isAnyRankUsed } from '@rollbook/client/belts/queries';
 import { addRank, editRank, reinstateRank, removeRank } from '@rollbook/client/belts/ranks';
 import { BELT_COLORS } from '@rollbook/core/belts/colors';
-import { NO_REQUIREMENTS, type RankValues, rankForm } from '@rollbook/core/belts/details';
+import { type RankValues, rankForm } from '@rollbook/core/belts/details';
 import type { Rank } from '@rollbook/core/tables/tables';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -13,8 +13,8 @@ import { FormScreen } from '../../ui/forms/form-screen';
 import { useClosingStep } from '../../ui/forms/use-closing-step';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
+import { useSaveAndLeave } from '../../ui/forms/use-save-and-leave';
 import { Column } from '../../ui/layout/stack';
-import { useGoBack } from '../../ui/layout/use-go-back';
 import { Text } from '../../ui/text';
 import { OwnerOnly, OwnersRow, useClub, useClubQuery } from '../club';
 import { RankFields, useColorFollowsName } from './rank-fields';
@@ -27,10 +27,9 @@ export function NewRankScreen(): ReactElement {
   const { programmeId } = useLocalSearchParams<{ programmeId?: string }>();
   const { store } = useClub();
   const toast = useToast();
-  const goBack = useGoBack(LIST);
   const form = useSchemaForm(rankForm, BLANK);
   useColorFollowsName(form);
-  const save = useSave(form, (details) => addRank(store, details, programmeId).then(goBack));
+  const save = useSaveAndLeave(form, LIST, (details) => addRank(store, details, programmeId));
   const saveAndAdd = useSave(form, async (details) => {
     await addRank(store, details, programmeId);
     toast(t('belts.rank.added', { name: details.name }));
@@ -55,12 +54,11 @@ export function NewRankScreen(): ReactElement {
 function EditRank({ opened }: { opened: Rank }): ReactElement {
   const { t } = useTranslation();
   const { store } = useClub();
-  const goBack = useGoBack(LIST);
   const { id, name, retired } = opened;
   const isUsed = useClubQuery(isAnyRankUsed, [id]);
   const form = useSchemaForm(rankForm, rankForm.cast(opened, { stripUnknown: true }));
   const closeWith = useClosingStep(form, LIST);
-  const save = useSave(form, (details) => editRank(store, opened, details).then(goBack));
+  const save = useSaveAndLeave(form, LIST, (details) => editRank(store, opened, details));
   const reinstate = {
     label: t('belts.rank.reinstate'),
     onPress: () => closeWith(() => reinstateRank(store, id), t('belts.rank.reinstated', { name })),

@@ -3,10 +3,11 @@ import type { Row, TableName } from '@rollbook/core/tables/tables';
 import { type Href, useLocalSearchParams } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { GoneScreen } from '../../ui/feedback/gone-screen';
+import { useFirstFound } from '../../ui/forms/use-first-found';
 import { Screen } from '../../ui/layout/screen';
 import { useClub } from './club-context';
 import { useClubQuery } from './use-club-query';
@@ -36,9 +37,7 @@ export function OwnersRow<T extends TableName>({
   ...place
 }: Place & { table: T; children(opened: Row<T>): ReactNode }): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const row = useClubQuery(findRow<T>, table, id);
-  const [opened, setOpened] = useState(row);
-  if (row && !opened) setOpened(row);
+  const opened = useFirstFound(useClubQuery(findRow<T>, table, id));
   if (opened) return <OwnerOnly {...place}>{children(opened)}</OwnerOnly>;
-  return row === null && <GoneScreen title={place.title} subject="settings" icon={Landmark} home={place.back} />;
+  return opened === null && <GoneScreen title={place.title} subject="settings" icon={Landmark} home={place.back} />;
 }

@@ -14,8 +14,9 @@ import { FormScreen } from '../../ui/forms/form-screen';
 import { MoneyField } from '../../ui/forms/money-field';
 import { TextField } from '../../ui/forms/text-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
+import { useSaveAndLeave } from '../../ui/forms/use-save-and-leave';
 import { useClub } from '../club';
-import { MethodField, useSaveAndLeave } from '../payments';
+import { MethodField } from '../payments';
 import { SplitPreview } from './split-preview';
 import { WithFamily } from './with-family';
 
@@ -33,7 +34,7 @@ function FamilyPayment({ family: { id, payerName, members, lastMethod } }: { fam
     note: null,
     studentIds: likelySharers(members),
   });
-  const save = useSaveAndLeave(form, async ({ amount, ...details }) => {
+  const save = useSaveAndLeave(form, '/payments', async ({ amount, ...details }) => {
     const amountMinor = amountOf(amount, currency, numberMarks);
     const undo = await recordFamilyPayment(store, { ...details, familyId: id, amountMinor });
     offerUndo(t('payments.editor.recorded', { amount: money(amountMinor, currency) }), undo);

@@ -12,8 +12,7 @@ import { FormScreen } from '../../ui/forms/form-screen';
 import { TextField } from '../../ui/forms/text-field';
 import { useClosingStep } from '../../ui/forms/use-closing-step';
 import { useSchemaForm } from '../../ui/forms/use-form';
-import { useSave } from '../../ui/forms/use-save';
-import { useGoBack } from '../../ui/layout/use-go-back';
+import { useSaveAndLeave } from '../../ui/forms/use-save-and-leave';
 import { OwnerOnly, OwnersRow, useClub, useClubQuery } from '../club';
 
 const LIST = '/club/groups';
@@ -22,13 +21,11 @@ const groupForm = groups.schema.omit(['id']);
 function GroupEditor({ opened, color }: { opened?: Group; color: string }): ReactElement {
   const { t } = useTranslation();
   const { store } = useClub();
-  const goBack = useGoBack(LIST);
   const form = useSchemaForm(groupForm, { name: opened?.name ?? '', color });
   const closeWith = useClosingStep(form, LIST);
-  const save = useSave(form, async (details) => {
-    await (opened ? editGroup(store, opened, details) : addGroup(store, details));
-    goBack();
-  });
+  const save = useSaveAndLeave(form, LIST, (details) =>
+    opened ? editGroup(store, opened, details) : addGroup(store, details),
+  );
   const remove = opened && (
     <IconButton
       label={t('groups.delete')}

@@ -1,5 +1,5 @@
 import { correctPayment } from '@rollbook/client/payments/actions';
-import { listPayers, type Payer } from '@rollbook/client/payments/queries';
+import { findPayment, listPayers, type Payer } from '@rollbook/client/payments/queries';
 import { paymentForm, paymentValuesOf } from '@rollbook/core/payments/form';
 import type { Payment } from '@rollbook/core/tables/tables';
 import { useLocalSearchParams } from 'expo-router';
@@ -8,6 +8,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { IconButton } from '../../ui/buttons';
+import { useFirstFound } from '../../ui/forms/use-first-found';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useClub, useClubQuery } from '../club';
 import { DoubtNotice } from './doubt-notice';
@@ -16,7 +17,6 @@ import { MissingPayment } from './missing-payment';
 import { PaymentActions } from './payment-actions';
 import { PaymentEditor } from './payment-editor';
 import { useDeletePayment } from './use-delete-payment';
-import { useOpenedPayment } from './use-opened-payment';
 
 function EditPayment({ opened, payers }: { opened: Payment; payers: readonly Payer[] }): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ function EditPayment({ opened, payers }: { opened: Payment; payers: readonly Pay
 
 export function EditPaymentScreen(): ReactNode {
   const { t } = useTranslation();
-  const opened = useOpenedPayment(useLocalSearchParams<{ id: string }>().id);
+  const opened = useFirstFound(useClubQuery(findPayment, useLocalSearchParams<{ id: string }>().id));
   const payers = useClubQuery(listPayers, useFormat().locale);
   if (opened === null) return <MissingPayment title={t('payments.editor.editTitle')} />;
   if (opened?.refundOf) return <EditRefund opened={opened} paymentId={opened.refundOf} />;

@@ -5,4 +5,3 @@ export { NewPaymentScreen } from './new-payment-screen';
 export { NewRefundScreen } from './new-refund-screen';
 export { PaymentsScreen } from './payments-screen';
 export { StudentPayments } from './student-payments';
-export { useSaveAndLeave } from './use-save-and-leave';

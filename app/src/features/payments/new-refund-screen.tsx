@@ -1,3 +1,4 @@
+import { findPayment } from '@rollbook/client/payments/queries';
 import { recordRefund, refundsOf } from '@rollbook/client/payments/refunds';
 import { leftOf, type RefundInput, refundForm, refundValuesOf } from '@rollbook/core/payments/refunds';
 import type { Payment } from '@rollbook/core/tables/tables';
@@ -6,11 +7,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { useToast } from '../../ui/feedback/toast';
+import { useFirstFound } from '../../ui/forms/use-first-found';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useClub, useClubQuery } from '../club';
 import { MissingPayment } from './missing-payment';
 import { RefundEditor } from './refund-editor';
-import { useOpenedPayment } from './use-opened-payment';
 
 function NewRefund({ payment, leftMinor }: { payment: Payment; leftMinor: number }): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +42,7 @@ function NewRefund({ payment, leftMinor }: { payment: Payment; leftMinor: number
 export function NewRefundScreen(): ReactNode {
   const { t } = useTranslation();
   const { paymentId = '' } = useLocalSearchParams<{ paymentId?: string }>();
-  const payment = useOpenedPayment(paymentId);
+  const payment = useFirstFound(useClubQuery(findPayment, paymentId));
   const refunds = useClubQuery(refundsOf, paymentId);
   if (payment === null) return <MissingPayment title={t('payments.refund.record')} />;
   return payment && refunds && <NewRefund payment={payment} leftMinor={Math.max(0, leftOf(payment, refunds))} />;

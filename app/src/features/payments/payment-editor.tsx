@@ -15,9 +15,9 @@ import { MonthField } from '../../ui/forms/month-field';
 import { NumberField } from '../../ui/forms/number-field';
 import { SelectField } from '../../ui/forms/select-field';
 import { TextField } from '../../ui/forms/text-field';
+import { useSaveAndLeave } from '../../ui/forms/use-save-and-leave';
 import { useClub, useClubQuery } from '../club';
 import { MethodField } from './method-field';
-import { useSaveAndLeave } from './use-save-and-leave';
 
 interface Props {
   title: string;
@@ -41,7 +41,7 @@ export function PaymentEditor({ form, currency, payers, children, onSave, ...hea
   const { t } = useTranslation();
   const { numberMarks } = useFormat();
   const { today } = useClub();
-  const save = useSaveAndLeave(form, (values) => onSave(paymentInputOf(values, currency, numberMarks)));
+  const save = useSaveAndLeave(form, '/payments', (values) => onSave(paymentInputOf(values, currency, numberMarks)));
   const payerOptions = useMemo(
     () => payers.map(({ id, name, kind }) => ({ value: id, label: t(`payments.payer.${kind}`, { name }) })),
     [payers, t],

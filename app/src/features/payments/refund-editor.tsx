@@ -9,11 +9,11 @@ import { FieldRow } from '../../ui/forms/form';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { MoneyField } from '../../ui/forms/money-field';
 import { TextField } from '../../ui/forms/text-field';
+import { useSaveAndLeave } from '../../ui/forms/use-save-and-leave';
 import { Section } from '../../ui/layout/section';
 import { useClubQuery } from '../club';
 import { MethodField } from './method-field';
 import { PaymentRow } from './payment-row';
-import { useSaveAndLeave } from './use-save-and-leave';
 
 interface Props {
   title: string;
@@ -32,7 +32,7 @@ export function RefundEditor({ form, paymentId, currency, note, children, onSave
   const { t } = useTranslation();
   const { numberMarks } = useFormat();
   const payment = useClubQuery(listedPayment, paymentId);
-  const save = useSaveAndLeave(form, (values) => onSave(refundInputOf(values, currency, numberMarks)));
+  const save = useSaveAndLeave(form, '/payments', (values) => onSave(refundInputOf(values, currency, numberMarks)));
   const { control } = form;
   return (
     <FormScreen {...header} back="/payments" form={form} save={save}>

@@ -16,6 +16,7 @@ import { NumberField } from '../../ui/forms/number-field';
 import { TextField } from '../../ui/forms/text-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
+import { useSaveAndLeave } from '../../ui/forms/use-save-and-leave';
 import { useGoBack } from '../../ui/layout/use-go-back';
 import { OwnerOnly, useClub } from '../club';
 import { usePricing } from './use-plan-words';
@@ -79,12 +80,8 @@ function PlanEditor({ plan }: { plan?: PricedPlan }): ReactElement {
 function NameEditor({ plan }: { plan: PricedPlan }): ReactElement {
   const { t } = useTranslation();
   const { store } = useClub();
-  const goBack = useGoBack(PLAN_LIST);
   const form = useSchemaForm(planNameForm, { name: plan.name });
-  const save = useSave(form, async (details) => {
-    await editPlan(store, plan, details);
-    goBack();
-  });
+  const save = useSaveAndLeave(form, PLAN_LIST, (details) => editPlan(store, plan, details));
   return (
     <FormScreen title={t('plans.edit')} back={PLAN_LIST} form={form} save={save}>
       <TextField control={form.control} name="name" label={t('plans.name')} />

@@ -7,38 +7,26 @@ import type { Promotion } from '@rollbook/core/tables/tables';
 import { useLocalSearchParams } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../ui/buttons';
 import { GoneScreen } from '../../ui/feedback/gone-screen';
 import { useUndoOffer } from '../../ui/feedback/use-undoable';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { useClosingStep } from '../../ui/forms/use-closing-step';
+import { useFirstFound } from '../../ui/forms/use-first-found';
 import { useSchemaForm } from '../../ui/forms/use-form';
-import { useSave } from '../../ui/forms/use-save';
+import { useSaveAndLeave } from '../../ui/forms/use-save-and-leave';
 import { Screen } from '../../ui/layout/screen';
-import { useGoBack } from '../../ui/layout/use-go-back';
 import { useClub, useClubQuery } from '../club';
 import { NoRanks } from './no-ranks';
 import { PromotionFields } from './promotion-fields';
 import { useRankName } from './use-rank-name';
 
-/** Leaves the editor, saying what was done and offering to take it back. */
-function useFinish(studentId: string): (message: string, undo: Undo) => void {
-  const offerUndo = useUndoOffer();
-  const goBack = useGoBack(`/students/${studentId}`);
-  return (message, undo) => {
-    offerUndo(message, undo);
-    goBack();
-  };
-}
-
-/** The record as first read, so that no sync changes or closes the form under the typist. */
+/** Without ranks there is no form yet, so the record is read on until the club has some. */
 function useOpenedRecord(): RankRecord | null | undefined {
   const record = useClubQuery(findRankRecord, useLocalSearchParams<{ id: string }>().id);
-  const [opened, setOpened] = useState(record);
-  if (record?.ranks.length && !opened) setOpened(record);
-  return opened ?? record;
+  return useFirstFound(record?.ranks.length ? record : undefined) ?? record;
 }
 
 function Missing(): ReactElement {
@@ -51,25 +39,20 @@ function Promote({ record, programmeId }: { record: RankRecord; programmeId: str
   const { store, today } = useClub();
   const rankName = useRankName();
   const { student, ranks, held } = record;
-  const finish = useFinish(student.id);
+  const back = `/students/${student.id}` as const;
+  const offerUndo = useUndoOffer();
   const step = likelyStep(held, ranks, programmeId);
   const form = useSchemaForm(promotionForm, { ...step, programmeId, date: today, note: null });
-  const save = useSave(form, async ({ toRankId, stripes, date, note }) => {
+  const save = useSaveAndLeave(form, back, async ({ toRankId, stripes, date, note }) => {
     const undo = await promote(store, [{ studentId: student.id, toRankId, stripes, date, note }]);
     const rank = ranks.find(({ id }) => id === toRankId);
-    finish(
+    offerUndo(
       t('promotions.editor.promoted', { name: fullName(student), rank: rankName(rank && { rank, stripes }) }),
       undo,
     );
   });
   return (
-    <FormScreen
-      title={t('promotions.promote')}
-      subtitle={fullName(student)}
-      back={`/students/${student.id}`}
-      form={form}
-      save={save}
-    >
+    <FormScreen title={t('promotions.promote')} subtitle={fullName(student)} back={back} form={form} save={save}>
       <PromotionFields form={form} record={record} />
     </FormScreen>
   );
@@ -79,7 +62,8 @@ function Correct({ record, opened }: { record: RankRecord; opened: Promotion }):
   const { t } = useTranslation();
   const { store } = useClub();
   const { student, ranks, held } = record;
-  const finish = useFinish(student.id);
+  const back = `/students/${student.id}` as const;
+  const offerUndo = useUndoOffer();
   const form = useSchemaForm(promotionForm, {
     programmeId: ranks.find(({ id }) => id === opened.toRankId)?.programmeId ?? likelyProgrammeId(held, ranks),
     toRankId: opened.toRankId,
@@ -87,15 +71,18 @@ function Correct({ record, opened }: { record: RankRecord; opened: Promotion }):
     date: opened.date,
     note: opened.note,
   });
-  const save = useSave(form, async ({ toRankId, stripes, date, note }) => {
-    finish(t('promotions.editor.corrected'), await correctPromotion(store, opened, { toRankId, stripes, date, note }));
+  const save = useSaveAndLeave(form, back, async ({ toRankId, stripes, date, note }) => {
+    offerUndo(
+      t('promotions.editor.corrected'),
+      await correctPromotion(store, opened, { toRankId, stripes, date, note }),
+    );
   });
-  const closeWith = useClosingStep(form, `/students/${student.id}`);
+  const closeWith = useClosingStep(form, back);
   return (
     <FormScreen
       title={t('promotions.editor.correctTitle')}
       subtitle={fullName(student)}
-      back={`/students/${student.id}`}
+      back={back}
       form={form}
       save={save}
       actions={

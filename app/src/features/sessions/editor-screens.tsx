@@ -1,13 +1,14 @@
 import { planSeries, repeatSession } from '@rollbook/client/series/actions';
 import { editFollowing } from '@rollbook/client/series/edit-following';
-import { type SessionInSeries, sessionInSeries } from '@rollbook/client/series/queries';
+import { sessionInSeries } from '@rollbook/client/series/queries';
 import { editSession, planSession } from '@rollbook/client/sessions/actions';
 import { likelySession } from '@rollbook/client/sessions/queries';
 import { changesTo } from '@rollbook/core/sessions/form';
 import { isDay } from '@rollbook/core/time/days';
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFirstFound } from '../../ui/forms/use-first-found';
 import { useGoBack } from '../../ui/layout/use-go-back';
 import { useClub, useClubQuery } from '../club';
 import { type Plan, SessionEditor } from './session-editor';
@@ -44,11 +45,8 @@ export function EditSessionScreen(): ReactElement | null {
   const isClass = givenScope === 'following';
   const back = isClass ? '/timetable' : (`/sessions/${id}` as const);
   const goBack = useGoBack(back);
-  const found = useClubQuery(sessionInSeries, id);
-  // Changes are measured from the session as it was opened, whatever a sync brings meanwhile.
-  const [opened, setOpened] = useState<SessionInSeries>();
-  if (found && !opened) setOpened(found);
-  if (!opened) return found === null ? <SessionGone /> : null;
+  const opened = useFirstFound(useClubQuery(sessionInSeries, id));
+  if (!opened) return opened === null ? <SessionGone /> : null;
   const { session, recurrence } = opened;
 
   async function edit({ input, repeat, scope }: Plan): Promise<void> {

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { TextField } from '../../ui/forms/text-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
-import { useSave } from '../../ui/forms/use-save';
-import { useGoBack } from '../../ui/layout/use-go-back';
+import { useSaveAndLeave } from '../../ui/forms/use-save-and-leave';
 import { OwnerOnly, useClub } from '../club';
 import { TimeZoneField, WeekStartField } from './club-fields';
 
@@ -15,11 +14,10 @@ const detailsForm = clubs.schema.pick(['name', 'sport', 'timeZone', 'weekStart']
 export function ClubDetailsScreen(): ReactElement {
   const { t } = useTranslation();
   const { store, club } = useClub();
-  const goBack = useGoBack('/club');
   const [opened] = useState(club);
   const { name, sport, timeZone, weekStart } = opened;
   const form = useSchemaForm(detailsForm, { name, sport, timeZone, weekStart });
-  const save = useSave(form, (details) => editClub(store, opened, details).then(goBack));
+  const save = useSaveAndLeave(form, '/club', (details) => editClub(store, opened, details));
   const { control } = form;
   const place = { title: t('settings.detailsTitle'), back: '/club' };
   return (

@@ -2,12 +2,12 @@ import { editStudent } from '@rollbook/client/students/actions';
 import { findStudentDetails } from '@rollbook/client/students/queries';
 import { type StudentDetails, studentDetails } from '@rollbook/core/students/details';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../ui/forms/form-screen';
+import { useFirstFound } from '../../ui/forms/use-first-found';
 import { useSchemaForm } from '../../ui/forms/use-form';
-import { useSave } from '../../ui/forms/use-save';
-import { useGoBack } from '../../ui/layout/use-go-back';
+import { useSaveAndLeave } from '../../ui/forms/use-save-and-leave';
 import { useClub, useClubQuery } from '../club';
 import { MissingStudent } from './missing-student';
 import { StudentFields } from './student-fields';
@@ -16,12 +16,8 @@ function StudentEditor({ id, opened }: { id: string; opened: StudentDetails }): 
   const { t } = useTranslation();
   const { store } = useClub();
   const back = `/students/${id}` as const;
-  const goBack = useGoBack(back);
   const form = useSchemaForm(studentDetails, opened);
-  const save = useSave(form, async (details) => {
-    await editStudent(store, { ...opened, id }, details);
-    goBack();
-  });
+  const save = useSaveAndLeave(form, back, (details) => editStudent(store, { ...opened, id }, details));
   return (
     <FormScreen title={t('students.editor.editTitle')} back={back} form={form} save={save}>
       <StudentFields form={form} id={id} />
@@ -31,10 +27,7 @@ function StudentEditor({ id, opened }: { id: string; opened: StudentDetails }): 
 
 export function EditStudentScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const details = useClubQuery(findStudentDetails, id);
-  // The form keeps the student as first read, so that no sync changes or closes it under the typist.
-  const [opened, setOpened] = useState(details);
-  if (details && !opened) setOpened(details);
+  const opened = useFirstFound(useClubQuery(findStudentDetails, id));
   if (opened) return <StudentEditor id={id} opened={opened} />;
-  return details === null && <MissingStudent />;
+  return opened === null && <MissingStudent />;
 }

@@ -10,7 +10,7 @@ import { useToast } from '../../ui/feedback/toast';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { useSchemaForm } from '../../ui/forms/use-form';
 import { useSave } from '../../ui/forms/use-save';
-import { useGoBack } from '../../ui/layout/use-go-back';
+import { useSaveAndLeave } from '../../ui/forms/use-save-and-leave';
 import { useClub, useClubQuery } from '../club';
 import { StudentFields } from './student-fields';
 
@@ -36,17 +36,13 @@ function NewStudent({ programmes }: { programmes: readonly Programme[] }): React
   const { t } = useTranslation();
   const { store, today } = useClub();
   const toast = useToast();
-  const goBack = useGoBack('/students');
   const [addedCount, setAddedCount] = useState(0);
   const form = useSchemaForm(studentDetails, blank(programmes, { joinedOn: today }));
 
   async function add(details: StudentDetails): Promise<void> {
     toast(t('students.editor.added', { name: fullName(await addStudent(store, details)) }));
   }
-  const save = useSave(form, async (details) => {
-    await add(details);
-    goBack();
-  });
+  const save = useSaveAndLeave(form, '/students', add);
   const saveAndAdd = useSave(form, async (details) => {
     await add(details);
     // Students entered together mostly joined together, train together and pay alike.

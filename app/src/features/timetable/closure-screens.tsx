@@ -7,18 +7,18 @@ import type { Closure } from '@rollbook/core/tables/tables';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/buttons';
 import { GoneScreen } from '../../ui/feedback/gone-screen';
-import { useAttempt } from '../../ui/feedback/use-attempt';
 import { useUndoOffer } from '../../ui/feedback/use-undoable';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { SuggestedField } from '../../ui/forms/suggested-field';
+import { useClosingStep } from '../../ui/forms/use-closing-step';
+import { useFirstFound } from '../../ui/forms/use-first-found';
 import { useSchemaForm } from '../../ui/forms/use-form';
-import { useSave } from '../../ui/forms/use-save';
-import { useGoBack } from '../../ui/layout/use-go-back';
+import { useSaveAndLeave } from '../../ui/forms/use-save-and-leave';
 import { useClub, useClubQuery } from '../club';
 import { ClosureDays, ClosurePreview } from './closure-days';
 
@@ -29,12 +29,9 @@ export const NewClosureScreen = (): ReactElement => <ClosureEditor />;
 export function EditClosureScreen(): ReactElement | null {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const found = useClubQuery(findClosure, id);
-  // Changes are measured from the closure as it was opened, whatever a sync brings meanwhile.
-  const [opened, setOpened] = useState<Closure>();
-  if (found && !opened) setOpened(found);
+  const opened = useFirstFound(useClubQuery(findClosure, id));
   if (opened) return <ClosureEditor closure={opened} />;
-  if (found !== null) return null;
+  if (opened !== null) return null;
   return <GoneScreen title={t('timetable.closure.title')} subject="timetable" icon={CalendarOff} home="/timetable" />;
 }
 
@@ -42,22 +39,14 @@ function ClosureEditor({ closure }: { closure?: Closure }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { store, today } = useClub();
-  const goBack = useGoBack('/timetable');
   const offerUndo = useUndoOffer();
-  const attempt = useAttempt();
   const { startDate = today, endDate = today, reason = null } = closure ?? {};
   const form = useSchemaForm(closureForm, { startDate, endDate, reason });
-  const save = useSave(form, async (values) => {
+  const save = useSaveAndLeave(form, '/timetable', async (values) => {
     const undo = await (closure ? changeClosure(store, patchSince(closure, values)) : closeClub(store, values));
-    goBack();
     offerUndo(t('timetable.closure.done', { period: format.period(periodOf(values)) }), undo);
   });
-
-  async function lift(id: string): Promise<void> {
-    const undo = await liftClosure(store, id);
-    goBack();
-    offerUndo(t('timetable.closure.lifted'), undo);
-  }
+  const closeWith = useClosingStep(form, '/timetable');
 
   const title = t(closure ? 'timetable.closure.title' : 'timetable.close');
   return (
@@ -76,7 +65,7 @@ function ClosureEditor({ closure }: { closure?: Closure }): ReactElement {
           kind="secondary"
           icon={CalendarCheck}
           label={t('timetable.closure.lift')}
-          onPress={() => attempt(() => lift(closure.id))}
+          onPress={() => closeWith(() => liftClosure(store, closure.id), t('timetable.closure.lifted'))}
         />
       )}
     </FormScreen>
