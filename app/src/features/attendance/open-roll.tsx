@@ -1,5 +1,6 @@
 import type { ClassHistory } from '@rollbook/client/attendance/class-history';
 import type { Roll, RollTarget } from '@rollbook/client/attendance/queries';
+import type { RollLine } from '@rollbook/client/attendance/roll-lines';
 import type { Roster } from '@rollbook/client/attendance/roster';
 import { dropInsAt } from '@rollbook/client/dues/roll';
 import { dayOf } from '@rollbook/core/time/days';
@@ -20,7 +21,7 @@ import { RollHeading } from './roll-heading';
 import { RollShortcuts } from './roll-shortcuts';
 import { StudentRow } from './student-row';
 import { useReadyIds } from './use-ready-ids';
-import { type RollLine, useRollLines } from './use-roll-lines';
+import { useRollLines } from './use-roll-lines';
 import { type Tap, useTicks } from './use-ticks';
 import { VisitorDialog } from './visitor-dialog';
 import { VisitorRow } from './visitor-row';
