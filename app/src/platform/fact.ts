@@ -1,4 +1,6 @@
-/** Something the platform knows and may change its mind about, in the shape that `useSyncExternalStore` takes. */
+import { useSyncExternalStore } from 'react';
+
+/** Something the platform knows and may change its mind about. */
 export interface Fact<Value> {
   get(): Value;
   set(value: Value): void;
@@ -20,3 +22,5 @@ export function createFact<Value>(first: Value): Fact<Value> {
     },
   };
 }
+
+export const useFact = <Value>(fact: Fact<Value>): Value => useSyncExternalStore(fact.subscribe, fact.get);

@@ -1,12 +1,12 @@
 import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFact } from '../../platform/fact';
 import { installing } from '../../platform/shell';
 import { Button } from '../../ui/buttons';
 import { Dialog } from '../../ui/feedback/dialog';
 import { ListRow } from '../../ui/lists/list-row';
 import { InstallRemedy } from './remedy';
-import { useFact } from './use-fact';
 
 export function InstallRow(): ReactNode {
   const { t } = useTranslation();

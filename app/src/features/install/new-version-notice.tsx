@@ -1,10 +1,10 @@
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFact } from '../../platform/fact';
 import { newVersion } from '../../platform/shell';
 import { Banner } from '../../ui/feedback/banner';
 import { NoticeStrip } from '../../ui/feedback/notice-strip';
-import { useFact } from './use-fact';
 
 /** Updating reloads the page, so this belongs only on a screen that no form can be open under or over. */
 export function NewVersionNotice(): ReactNode {

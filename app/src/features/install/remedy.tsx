@@ -1,12 +1,12 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFact } from '../../platform/fact';
 import { installing } from '../../platform/shell';
 import { type Action, Button } from '../../ui/buttons';
 import { Icon, type IconType } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout/stack';
 import { Text } from '../../ui/text';
-import { useFact } from './use-fact';
 
 /** One thing that keeps entries safe, with the button that does it if the app can. */
 export function Remedy({ icon, text, action }: { icon: IconType; text: string; action?: Action }): ReactElement {

@@ -4,6 +4,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Save from 'lucide-react-native/icons/save';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFact } from '../../platform/fact';
 import { isStorageKept } from '../../platform/storage';
 import { type Action, Button } from '../../ui/buttons';
 import { Banner } from '../../ui/feedback/banner';
@@ -15,7 +16,6 @@ import { useDevice, useDeviceState } from '../account';
 import { BackupReminder, useBackup } from '../backup';
 import { useSync } from '../sync';
 import { InstallRemedy, Remedy } from './remedy';
-import { useFact } from './use-fact';
 
 /** Speaks up while entries exist only on this device: loudly if a browser has not promised to keep them. */
 export function StorageNotice(): ReactNode {

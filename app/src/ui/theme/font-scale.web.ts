@@ -1,6 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
-import { createFact } from '../../platform/fact';
+import { createFact, useFact } from '../../platform/fact';
 
 const USUAL_REM = 16;
 
@@ -11,7 +10,7 @@ const measure = (): number => rem.getBoundingClientRect().width / USUAL_REM;
 const fontScale = createFact(measure());
 new ResizeObserver(() => fontScale.set(measure())).observe(rem);
 
-export const useFontScale = (): number => useSyncExternalStore(fontScale.subscribe, fontScale.get);
+export const useFontScale = (): number => useFact(fontScale);
 
 /** React Native for Web sizes text in pixels, which the browser's setting leaves alone. */
 export function scaledType(style: StyleProp<TextStyle>, scale: number): StyleProp<TextStyle> {
