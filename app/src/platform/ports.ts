@@ -1,7 +1,8 @@
 import type { DevicePorts } from '@rollbook/client/account/device-ports';
+import { BUILD } from './build';
 import { clock } from './clock';
 import { databases } from './databases';
-import { DEVICE_NAME } from './device-name';
+import { deviceName } from './device-name';
 import { newId } from './ids';
 import { SERVER_URL } from './server-url';
 import { MOST_DATABASES, secrets, settings } from './storage';
@@ -9,7 +10,11 @@ import { MOST_DATABASES, secrets, settings } from './storage';
 export const ports: DevicePorts = {
   serverUrl: SERVER_URL,
   fetch: (url, init) => fetch(url, init),
-  deviceName: DEVICE_NAME,
+  // Only signing in needs it, and working it out would slow a browser's launch.
+  get deviceName(): string | null {
+    return deviceName();
+  },
+  build: BUILD,
   databases,
   mostDatabases: MOST_DATABASES,
   settings,

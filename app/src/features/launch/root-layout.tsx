@@ -8,10 +8,12 @@ import { DeviceContext, SignInScreen, useDevice, useDeviceState } from '../accou
 import { Kiosk } from '../kiosk';
 import { NoticeScreen } from './notice-screens';
 import { RootStack } from './root-stack';
-import { type Launch, useLaunch } from './use-launch';
+import type { Launch } from './start-launch';
+import { useLaunch } from './use-launch';
 
-export function RootLayout(): ReactElement {
+export function RootLayout(): ReactNode {
   const launch = useLaunch();
+  if (launch.status === 'starting') return null;
   return launch.status === 'running' ? (
     <DeviceContext value={launch.device}>
       <KioskGate />
@@ -23,11 +25,9 @@ export function RootLayout(): ReactElement {
   );
 }
 
-function LaunchNotice({ launch }: { launch: Exclude<Launch, { status: 'running' }> }): ReactNode {
+function LaunchNotice({ launch }: { launch: Exclude<Launch, { status: 'starting' | 'running' }> }): ReactElement {
   const { t } = useTranslation();
   switch (launch.status) {
-    case 'starting':
-      return null;
     case 'elsewhere':
       return (
         <NoticeScreen
