@@ -1,12 +1,13 @@
 import { detailsIn, PERSONAL_TABLES, subjectFieldOf, withoutDetails } from '@rollbook/core/students/erasure';
 import type { PullAnswer } from '@rollbook/core/sync/wire';
-import { type TableName, tableOf } from '@rollbook/core/tables/tables';
+import { type Mark, type TableName, tableOf } from '@rollbook/core/tables/tables';
 import type { ClubStore } from '../store/club-store';
 import type { Editor } from '../store/editor';
 import type { Entry } from '../store/entry';
 import { IN_LIST, list, type Reader } from '../store/reader';
 import type { Transaction } from '../store/transaction';
 import { listNotices } from '../sync/notices';
+import { unsigned, visitorIdOf } from '../visitors/nameless';
 import { NOT_MERGED, withMergedIds } from './merged';
 
 export const isErased = async (db: Reader, studentId: string): Promise<boolean> =>
@@ -52,6 +53,7 @@ export async function erasedIn(db: Reader, { changes }: PullAnswer): Promise<str
 export async function forgetDetails(tx: Transaction, erasedIds: readonly string[]): Promise<void> {
   if (erasedIds.length === 0) return;
   const erased = list(erasedIds);
+  const theirIds = new Set(erasedIds);
   for (const table of PERSONAL_TABLES) {
     const field = subjectFieldOf(table);
     const found = await tx.query<{ id: string }>(
@@ -59,19 +61,28 @@ export async function forgetDetails(tx: Transaction, erasedIds: readonly string[
        UNION SELECT id FROM graves WHERE tableName = ? AND row ->> '${field}' ${IN_LIST}`,
       [erased, table, erased],
     );
+    if (table === 'visitors') for (const { id } of found) theirIds.add(id);
     const entries = await tx.entries(
       table,
       found.map(({ id }) => id),
     );
     await tx.change(table, entries, (entry) => blanked(table, entry));
   }
+  await forgetInNotices(tx, theirIds);
+}
+
+/** A notice may be older than a visitor's joining, and then names them only as that visitor. */
+async function forgetInNotices(tx: Transaction, theirIds: ReadonlySet<unknown>): Promise<void> {
   for (const { id, ...notice } of await listNotices(tx)) {
     const { table, row } = notice;
-    if (!erasedIds.includes(row[subjectFieldOf(table)] as string) || detailsIn(table, row).length === 0) continue;
-    if (table === 'students') await tx.query('DELETE FROM notices WHERE id = ?', [id]);
+    const visitorId = table === 'attendance' && row.isVisitor ? visitorIdOf(tx, row as Mark) : row.visitorId;
+    if (![row.id, row.studentId, visitorId].some((subject) => theirIds.has(subject))) continue;
+    const isOfPerson = table === 'students' || table === 'visitors';
+    if (isOfPerson && detailsIn(table, row).length > 0) await tx.query('DELETE FROM notices WHERE id = ?', [id]);
     else {
-      const cleared = JSON.stringify({ ...notice, row: withoutDetails(table, row) });
-      await tx.query('UPDATE notices SET notice = ? WHERE id = ?', [cleared, id]);
+      const cleared =
+        table === 'attendance' && visitorId ? unsigned(row, visitorId as string) : withoutDetails(table, row);
+      await tx.query('UPDATE notices SET notice = ? WHERE id = ?', [JSON.stringify({ ...notice, row: cleared }), id]);
     }
   }
 }

@@ -5,8 +5,8 @@ import { deriveOccurrences } from '../series/derive';
 import type { ClubStore } from '../store/club-store';
 import type { Editor } from '../store/editor';
 import type { Undo } from '../store/undo';
-import { dismissNotices, type Notice } from './notices';
-import { findLost, findNotices, isDeletion, missingParents, noticesOf, wantedRow } from './set-aside';
+import { dismissNotices, findNotices, type Notice } from './notices';
+import { findLost, isDeletion, missingParents, noticesOf, wantedRow } from './set-aside';
 
 // A notice goes only in the transaction that saves its change, so a fix that fails loses nothing.
 

@@ -28,10 +28,12 @@ export async function addNotices(tx: Transaction, notices: readonly NoticeDetail
   ]);
 }
 
-export async function listNotices(db: Reader): Promise<Notice[]> {
-  const stored = await db.query<{ id: number; notice: string }>('SELECT id, notice FROM notices ORDER BY id');
+export async function findNotices(db: Reader, clause: string, params: (string | number)[] = []): Promise<Notice[]> {
+  const stored = await db.query<{ id: number; notice: string }>(`SELECT id, notice FROM notices ${clause}`, params);
   return stored.map(({ id, notice }) => ({ ...JSON.parse(notice), id }));
 }
+
+export const listNotices = (db: Reader): Promise<Notice[]> => findNotices(db, 'ORDER BY id');
 
 export async function listDeletionNotices(db: Reader): Promise<(Notice & NamedRow)[]> {
   return withNames(

@@ -3,7 +3,7 @@ import { fieldsOf, parseRow, pickFields } from '@rollbook/core/tables/rows';
 import { type AnyRow, linksFrom, mayWrite, roleIn, type TableName } from '@rollbook/core/tables/tables';
 import type { Reader } from '../store/reader';
 import { type NamedRow, withNames } from './named-rows';
-import type { Notice } from './notices';
+import { findNotices, type Notice } from './notices';
 
 const TEXT_FIELDS = [
   'firstName',
@@ -43,11 +43,6 @@ export const countSetAside = async (db: Reader): Promise<number> =>
 
 export const countNotices = async (db: Reader): Promise<number> =>
   (await db.value<number>('SELECT count(*) FROM notices')) ?? 0;
-
-export async function findNotices(db: Reader, clause: string, params: (string | number)[]): Promise<Notice[]> {
-  const stored = await db.query<{ id: number; notice: string }>(`SELECT id, notice FROM notices ${clause}`, params);
-  return stored.map(({ id, notice }) => ({ ...JSON.parse(notice), id }));
-}
 
 /** The oldest notices, each with what can be done about it as the club stands now. */
 export async function listReviews(db: Reader, most: number): Promise<Review[]> {

@@ -15,6 +15,14 @@ type Signed = Pick<Mark, 'id' | 'visitorId' | 'visitorName' | 'visitorContact'>;
 export const visitorIdOf = (db: Reader, { visitorId, visitorName, visitorContact }: Omit<Signed, 'id'>): string =>
   visitorId ?? namedVisitorId(foldText(visitorName ?? ''), foldText(visitorContact ?? ''), db.context.clubId);
 
+/** A mark that says whose it is by their id alone. */
+export const unsigned = <Row extends AnyRow>(mark: Row, visitorId: string): Row => ({
+  ...mark,
+  visitorId,
+  visitorName: null,
+  visitorContact: null,
+});
+
 export async function forgetVisitorsOf(db: Editor, studentIds: readonly string[]): Promise<void> {
   const named = await db.rows('visitors', `WHERE studentId ${IN_LIST}`, [list(studentIds)]);
   await db.updateAll(
@@ -42,10 +50,8 @@ export async function findSignedGraves(db: Reader): Promise<Map<string, string>>
 export async function unsignGraves(db: Editor): Promise<void> {
   const signed = await findSignedGraves(db);
   if (signed.size === 0) return;
-  const unsigned = <Row extends AnyRow>(row: Row | null): Row | null =>
-    row && { ...row, visitorId: signed.get(row.id), visitorName: null, visitorContact: null };
-  await db.change('attendance', await db.entries('attendance', [...signed.keys()]), (entry) => ({
+  await db.change('attendance', await db.entries('attendance', [...signed.keys()]), ({ grave, ...entry }) => ({
     ...entry,
-    grave: entry.grave && { ...entry.grave, row: unsigned(entry.grave.row) },
+    grave: grave && { ...grave, row: grave.row && unsigned(grave.row, signed.get(entry.id) as string) },
   }));
 }

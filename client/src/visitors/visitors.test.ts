@@ -7,6 +7,7 @@ import { ledgersOf } from '../dues/accounts';
 import { deleteStudent } from '../students/actions';
 import { eraseStudent } from '../students/erase';
 import { mergeStudents } from '../students/merge';
+import { addNotices, listNotices } from '../sync/notices';
 import { startTestClub } from '../testing/test-club';
 import { deleteVisitor, editVisitor, makeStudent } from './actions';
 import { countRecentVisitors, listVisitors } from './queries';
@@ -155,6 +156,32 @@ describe.each(DATABASES)('on %s', (database) => {
     }
     for (const table of ['visitors', 'attendance']) stored.push(await server.db(table).where({ clubId: a.clubId }));
     expect(JSON.stringify(stored)).not.toMatch(/Zyl|ivo@/);
+  });
+
+  test('erasing the student leaves no name in a notice from their time as a visitor, on any device', async () => {
+    const mark = (sessionId, visitorName) => a.create('attendance', { sessionId, isVisitor: true, visitorName });
+    await mark(sessions[2].id, IVO.name);
+    const [nameOnly] = await listed(a);
+    await mark(sessions[2].id, 'Una Other');
+    await a.create('payments', { visitorId, amountMinor: 900, method: 'cash', paidOn: '2027-03-03', note: 'Mr Zyl' });
+    await club.everywhere();
+    for (const device of [a, b]) {
+      for (const table of ['visitors', 'attendance', 'payments']) {
+        const notices = (await device.all(table)).map((row) => ({ kind: 'overruled', table, row, fields: [] }));
+        await device.store.maintain((tx) => addNotices(tx, notices));
+      }
+    }
+    await makeStudent(a.store, visitorId);
+    await makeStudent(a.store, nameOnly.id, studentId);
+    await club.everywhere();
+    await eraseStudent(b.store, studentId);
+    await club.everywhere();
+    for (const device of [a, b]) {
+      const notices = await device.store.read(listNotices);
+      expect(JSON.stringify(notices)).not.toMatch(/Zyl|ivo@/);
+      expect(JSON.stringify(notices)).toContain('Una Other');
+      expect(notices.filter(({ table }) => table === 'payments')).toHaveLength(2);
+    }
   });
 
   test.each([
