@@ -1,7 +1,9 @@
+import { COLUMNS } from '@rollbook/core/export/columns';
 import { guessLayout } from '@rollbook/core/import/guess-layout';
 import { readRecords } from '@rollbook/core/import/read-records';
 import { expect, test } from 'vitest';
 import { ledgersOf } from '../dues/accounts';
+import { SOURCES } from '../export/lines';
 import { doubtsAmong } from '../payments/doubts';
 import { addPlan } from '../plans/plans';
 import { testStore } from '../testing/test-store';
@@ -73,4 +75,28 @@ test('a refund needs its payment and is never more than that, and equal rows are
   const [paid, refund] = await all(store, 'payments', 'ORDER BY paidOn');
   expect(refund).toMatchObject({ amountMinor: -3000, refundOf: paid.id });
   expect((await store.read((db) => doubtsAmong(db, ['true']))).size).toBe(0);
+});
+
+test('what a student paid as a visitor is still no part of their dues after an export and an import', async () => {
+  const [from, to] = [await testStore(), await testStore()];
+  await from.write(async (db) => {
+    const { id: studentId } = await db.create('students', { firstName: 'Ana', joinedOn: '2027-03-01' });
+    const paid = { studentId, method: 'cash', paidOn: '2027-03-02' };
+    await db.create('payments', { ...paid, amountMinor: 1500, paidAsVisitor: true });
+    await db.create('payments', { ...paid, amountMinor: 2000 });
+  });
+  const ids = (await all(from, 'payments')).map(({ id }) => id);
+  const lines = await from.read((db) => SOURCES.payments.lines(db, ids));
+  const columns = COLUMNS.payments.filter(([title]) =>
+    ['paidOn', 'firstName', 'amount', 'paidAsVisitor'].includes(title),
+  );
+  await addPlan(to, { name: 'Adults', kind: 'recurring', amountMinor: 5000 });
+  await importing(to, 'Name|Joined|Fee plan', 'Ana|2027-03-01|Adults');
+  await importing(
+    to,
+    'Paid on|First name|Amount|Paid as a visitor',
+    ...lines.map((line) => columns.map(([, , cell]) => cell(line, () => 'Yes') ?? '').join('|')),
+  );
+  expect(await all(to, 'payments')).toHaveLength(2);
+  expect([...(await to.read(ledgersOf)).values()]).toMatchObject([{ owedMinor: 3000 }]);
 });

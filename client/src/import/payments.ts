@@ -100,6 +100,7 @@ export async function draftPayments(
       // A refund's payment is only looked for if the refund is new.
       refundOf: refunded ? id : null,
       method: method ?? 'other',
+      paidAsVisitor: record.paidAsVisitor,
       note: person?.isErased ? null : record.note,
     });
     repeats.set(key, repeat + 1);

@@ -134,6 +134,7 @@ const DECLARED = {
     ['months', 'number', (line) => (line.periodMonth ? String(line.months) : null)],
     ['refundedOn', 'day', (line) => line.refundedOn],
     ['refundedAmount', 'number', (line) => figure(line.refundedMinor, line.currency)],
+    ['paidAsVisitor', 'text', (line, t) => (line.paidAsVisitor ? t('exporting.cells.yes') : null)],
     ['note', 'text', (line) => line.note],
     ...WHO,
   ],

@@ -56,6 +56,7 @@ export const FIELDS_OF = {
     'months',
     'refundedOn',
     'refundedAmount',
+    'paidAsVisitor',
     'paymentStatus',
     'notes',
   ],

@@ -93,6 +93,7 @@ export function readPayment(reader: RowReader): void {
     note: notesIn(reader),
     ...purposeIn(reader),
     ...(refunded && { refunded }),
+    ...(reader.says('paidAsVisitor', readFlag) === 'yes' && { paidAsVisitor: true }),
   };
   reader.keep(reader.reading.records.payments, money && paidOn ? Object.assign(who, money, rest, { paidOn }) : null);
 }

@@ -71,6 +71,7 @@ export interface PaymentRecord extends Who {
   months?: number | null;
   /** The payment that a refund gives money back from. A refund's own amount is below zero. */
   refunded?: { paidOn: Day; amountMinor: number } | null;
+  paidAsVisitor?: boolean;
   note?: string | null;
 }
 
