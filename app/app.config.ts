@@ -80,7 +80,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: env.EAS_PROJECT_ID ? { eas: { projectId: env.EAS_PROJECT_ID } } : undefined,
+  extra: { builtAt: Date.now(), eas: env.EAS_PROJECT_ID ? { projectId: env.EAS_PROJECT_ID } : undefined },
 };
 
 export default config;

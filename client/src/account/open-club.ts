@@ -18,13 +18,13 @@ export interface OpenClub {
 }
 
 export async function openClubFile(
-  { databases, clock, newId }: DevicePorts,
+  { databases, clock, newId, build }: DevicePorts,
   file: string,
   { clubId, userId, call }: { clubId: string; userId: string; call: Call },
 ): Promise<OpenClub> {
   const sql = await databases.open(file);
   try {
-    const store = await ClubStore.open(sql, { clubId, userId, clock, newId });
+    const store = await ClubStore.open(sql, { clubId, userId, clock, newId, build });
     const reach = reachOf(userId, clubId);
     if (reach === 'server') await replaceLocalAuthor(store);
     return {

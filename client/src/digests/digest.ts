@@ -15,16 +15,15 @@ export interface Digest<Setting, Value> {
 
 export type AnyDigest = Digest<unknown, unknown>;
 
-/** Raise this with any change to what a digest holds, or to a rule behind it. */
-const RULES_VERSION = 1;
 /** The store has one queue, so this is the most that a save waits behind. */
 const STUDENTS_PER_SLICE = 50;
 
 const basisKey = ({ name }: AnyDigest): string => `digest ${name}`;
-const basisOf = (setting: unknown): string => JSON.stringify([RULES_VERSION, setting]);
+/** Another build may have other rules, so it trusts nothing that this one has kept. */
+const basisOf = (db: Reader, setting: unknown): string => JSON.stringify([db.context.build, setting]);
 
 const isKeptFor = async (db: Reader, digest: AnyDigest, setting: unknown): Promise<boolean> =>
-  !!(await db.value('SELECT 1 FROM meta WHERE key = ? AND value = ?', [basisKey(digest), basisOf(setting)]));
+  !!(await db.value('SELECT 1 FROM meta WHERE key = ? AND value = ?', [basisKey(digest), basisOf(db, setting)]));
 
 const covered = ({ coversArchived }: AnyDigest): string =>
   `SELECT id FROM students WHERE ${coversArchived ? 'TRUE' : "status = 'active'"}`;
@@ -36,7 +35,7 @@ export const coveredIds = async (db: Reader, digest: AnyDigest): Promise<string[
 export async function keepSlice(db: Reader, digest: AnyDigest, setting: unknown): Promise<boolean> {
   if (!(await isKeptFor(db, digest, setting))) {
     await db.query('DELETE FROM digests WHERE name = ?', [digest.name]);
-    await db.query('INSERT OR REPLACE INTO meta (key, value) VALUES (?, ?)', [basisKey(digest), basisOf(setting)]);
+    await db.query('INSERT OR REPLACE INTO meta (key, value) VALUES (?, ?)', [basisKey(digest), basisOf(db, setting)]);
   }
   const missing = await db.query<{ id: string }>(
     `${covered(digest)} AND NOT EXISTS (SELECT 1 FROM digests WHERE studentId = students.id AND name = ?) LIMIT ?`,

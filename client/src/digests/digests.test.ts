@@ -88,6 +88,17 @@ test('a payment has one student worked out again, and a new day everyone', async
   expect((await store.read(duesList)).households).toHaveLength(3);
 });
 
+test('another build of the app works them all out again', async () => {
+  const { store, ids } = await clubOwing(3);
+  await store.read(duesList);
+  const workOut = vi.spyOn(DUES, 'workOut');
+  await store.read(duesList);
+  expect(workOut).not.toHaveBeenCalled();
+  store.context.build = 'next';
+  await store.read(duesList);
+  expect(workOut.mock.calls[0][1].toSorted()).toEqual(ids.toSorted());
+});
+
 test('a save goes ahead of a list that has many students to work out, and the list shows it', async () => {
   const { store, ids } = await clubOwing(120);
   const [{ households }] = await Promise.all([store.read(duesList), deleteStudent(store, ids[0])]);

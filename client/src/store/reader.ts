@@ -10,6 +10,8 @@ export interface StoreContext {
   userId: string;
   clock: Clock;
   newId: NewId;
+  /** Differs from one build of the app to the next. A file that only one build ever opens needs none. */
+  build?: string;
 }
 
 /** Matches a column against one parameter that holds any number of values: `id ${IN_LIST}` with `list(ids)`. */
