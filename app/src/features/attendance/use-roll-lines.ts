@@ -1,4 +1,4 @@
-import type { Roll, RollVisitor } from '@rollbook/client/attendance/queries';
+import type { Roll } from '@rollbook/client/attendance/queries';
 import { type RollLine, type RollPeople, rollLinesOf } from '@rollbook/client/attendance/roll-lines';
 import { activeStudents, ROSTER_TABLES, type RollStudent, rollStudents } from '@rollbook/client/attendance/roster';
 import type { Reader } from '@rollbook/client/store/reader';

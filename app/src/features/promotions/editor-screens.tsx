@@ -1,6 +1,5 @@
 import { correctPromotion, promote, removePromotion } from '@rollbook/client/promotions/actions';
 import { findRankRecord, type RankRecord } from '@rollbook/client/promotions/queries';
-import type { Undo } from '@rollbook/client/store/undo';
 import { likelyProgrammeId, likelyStep, promotionForm } from '@rollbook/core/promotions/details';
 import { fullName } from '@rollbook/core/students/names';
 import type { Promotion } from '@rollbook/core/tables/tables';
