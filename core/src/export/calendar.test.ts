@@ -44,3 +44,11 @@ test('text stays text, and notes stay out', () => {
   expect(events.map(({ summary, location }) => [summary, location])).toEqual([[title, 'Hall END:VEVENT BEGIN:VEVENT']]);
   expect(String(events[0])).not.toContain('Ana');
 });
+
+test('no line is longer than 75 bytes, and a calendar without sessions is named and not empty', () => {
+  const text = calendarText({ name: 'North Dojo '.repeat(20), timeZone: 'Europe/Berlin' }, [], 0);
+  expect(Math.max(...text.split('\r\n').map((line) => Buffer.byteLength(line)))).toBe(75);
+  const calendar = new ICAL.Component(ICAL.parse(text));
+  expect(calendar.getFirstPropertyValue('x-wr-calname')).toBe('North Dojo '.repeat(20));
+  expect(calendar.getAllSubcomponents()).toHaveLength(1);
+});

@@ -13,6 +13,7 @@ import { isOutage } from '../database/outages';
 import { hashCode } from './signing-key';
 import { requireUser } from './users';
 
+/** Also how long the browser's prompt stays. The library's one minute is short for a passkey on another device. */
 const CHALLENGE_MS = 5 * 60_000;
 const MOST_PASSKEYS = 20;
 /** Stands for the user in a challenge to sign in, when nobody is known yet. */
@@ -87,6 +88,9 @@ export async function startAddingPasskey(
     rpName: 'Rollbook',
     rpID: party.id,
     userName: user.email,
+    // Some authenticators list a passkey by this alone, and the library leaves it empty.
+    userDisplayName: user.email,
+    timeout: CHALLENGE_MS,
     userID: new TextEncoder().encode(user.id),
     excludeCredentials: passkeys.map(({ id }) => ({ id })),
     // A passkey that names its own account lets Sign-in work without telling anyone which addresses have one.
@@ -124,7 +128,11 @@ export async function addPasskey(
 }
 
 export const startPasskeySignIn = async (context: Context, party: RelyingParty): Promise<PasskeyOptions> =>
-  remember(context, ANYONE, await generateAuthenticationOptions({ rpID: party.id, userVerification: 'required' }));
+  remember(
+    context,
+    ANYONE,
+    await generateAuthenticationOptions({ rpID: party.id, userVerification: 'required', timeout: CHALLENGE_MS }),
+  );
 
 export async function userOfPasskey(context: Context, party: RelyingParty, response: PasskeyResponse): Promise<User> {
   const { db, now } = context;

@@ -3,6 +3,7 @@ import { calendarText } from '@rollbook/core/export/calendar';
 import type { Club } from '@rollbook/core/tables/tables';
 import { type Day, dayOf } from '@rollbook/core/time/days';
 import { wallClockAt } from '@rollbook/core/time/zones';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import { feedPeriod, feedSessions } from './sessions';
 
@@ -17,7 +18,7 @@ const MOST_KEPT = 50;
 
 /** The calendars that were asked for last. Until a club is written to or its day ends, a poll costs one query. */
 export class Calendars {
-  private readonly kept = new Map<string, { version: string; calendar: Promise<Calendar> }>();
+  private readonly kept = new LRUCache<string, { version: string; calendar: Promise<Calendar> }>({ max: MOST_KEPT });
 
   constructor(private readonly context: Pick<Context, 'db' | 'now'>) {}
 
@@ -33,10 +34,7 @@ export class Calendars {
     const version = `${club.history} ${today}`;
     const before = this.kept.get(club.id);
     const calendar = before?.version === version ? before.calendar : this.make(club, today, before?.calendar);
-    this.kept.delete(club.id);
     this.kept.set(club.id, { version, calendar });
-    const [oldest] = this.kept.keys();
-    if (oldest && this.kept.size > MOST_KEPT) this.kept.delete(oldest);
     return calendar.catch((error: unknown) => {
       this.kept.delete(club.id);
       throw error;
