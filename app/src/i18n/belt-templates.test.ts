@@ -1,17 +1,25 @@
 import { rankForm } from '@rollbook/core/belts/details';
 import { TEMPLATE_KEYS, type TemplateKey } from '@rollbook/core/belts/templates';
+import { LANGUAGES } from '@rollbook/core/languages';
 import { expect, test } from 'vitest';
 import { templatePlan } from './belt-templates';
 import { i18n } from './i18n';
+import { translator } from './testing/translations';
 
-const names = (key: TemplateKey) => templatePlan(i18n.t, key).ranks.map(({ name }) => name);
+const names = (key: TemplateKey, t = i18n.t) => templatePlan(t, key).ranks.map(({ name }) => name);
 
-test.each(TEMPLATE_KEYS)('%s has valid ranks, each with words and a name of its own', (key) => {
-  const plan = templatePlan(i18n.t, key);
-  for (const rank of plan.ranks) rankForm.validateSync(rank, { strict: true });
-  expect([plan.name, ...names(key)].join()).not.toMatch(/belts\.|\{\{/);
-  expect(new Set(names(key)).size).toBe(plan.ranks.length);
-});
+test.each(LANGUAGES)(
+  'in %s every template has valid ranks, each with words and a name of its own',
+  async (language) => {
+    const t = await translator(language);
+    for (const key of TEMPLATE_KEYS) {
+      const plan = templatePlan(t, key);
+      for (const rank of plan.ranks) rankForm.validateSync(rank, { strict: true });
+      expect([plan.name, ...names(key, t)].join()).not.toMatch(/belts\.|\{\{/);
+      expect(new Set(names(key, t)).size, key).toBe(plan.ranks.length);
+    }
+  },
+);
 
 test('names follow each art', () => {
   expect(names('bjjAdults').join()).toBe('White,Blue,Purple,Brown,Black,Red and black,Red and white,Red');
@@ -20,6 +28,16 @@ test('names follow each art', () => {
   expect(names('kyokushin').slice(0, 3).join()).toBe('White,Orange (10th kyu),Orange striped (9th kyu)');
   expect(names('taekwondoItf').slice(8, 10).join()).toBe('Red (2nd gup),Black tag (1st gup)');
   expect(names('aikido').slice(0, 2).join()).toBe('White,5th kyu');
+});
+
+test.each([
+  ['de', 'Grau-Weiß', 'Schwarzer Streifen (1. Kup)'],
+  ['es', 'Gris-blanco', 'Punta negra (1.er gup)'],
+  ['fr', 'Grise-blanche', 'Barrette noire (1er gup)'],
+  ['pt-BR', 'Cinza e branca', 'Ponta preta (1º gup)'],
+] as const)('in %s, colours and ordinals agree with their nouns', async (language, twoColors, tagged) => {
+  const t = await translator(language);
+  expect([names('bjjKids', t)[1], names('taekwondoItf', t)[9]]).toEqual([twoColors, tagged]);
 });
 
 test.each([

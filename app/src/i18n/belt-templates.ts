@@ -2,11 +2,11 @@ import type { ProgrammePlan } from '@rollbook/core/belts/details';
 import { type TemplateKey, type TemplateRank, templateRanks } from '@rollbook/core/belts/templates';
 import type { TFunction } from 'i18next';
 
-function beltName(t: TFunction, { naming, color, secondColor }: TemplateRank): string {
+function beltName(t: TFunction, { naming, color, secondColor, tag }: TemplateRank): string {
   const first = t(`belts.colors.${color}`);
   if (naming === 'poom') return t('belts.names.poom');
   if (!secondColor) return first;
-  if (naming === 'tag') return t('belts.names.tag', { color: t(`belts.colors.${secondColor}`) });
+  if (tag) return t(`belts.names.tags.${tag}`);
   if (naming === 'striped') return t('belts.names.striped', { color: first });
   return t('belts.names.twoColors', { first, second: t(`belts.names.second.${secondColor}`) });
 }

@@ -6,12 +6,16 @@ interface Grade {
   number: number;
 }
 
+type TagColor = 'yellow' | 'green' | 'blue' | 'red' | 'black';
+
 /** A rank in no language yet: the app words it from its colours, its `naming` and its grade. */
 export interface TemplateRank {
   color: BeltColor;
   secondColor?: BeltColor;
-  /** What the name goes by: "Grey and white", "Yellow tag", "Blue striped", "Poom" or only "2nd dan". */
-  naming: 'colors' | 'tag' | 'striped' | 'poom' | 'grade';
+  /** What the name goes by: "Grey and white", "Blue striped", "Poom" or only "2nd dan". */
+  naming: 'colors' | 'striped' | 'poom' | 'grade';
+  /** Such a belt goes by its tag alone: "Yellow tag". */
+  tag?: TagColor;
   grade?: Grade;
   maxStripes: number;
 }
@@ -23,7 +27,7 @@ const belt = (color: BeltColor, secondColor?: BeltColor): TemplateRank => ({
   maxStripes: 0,
 });
 const belts = (...colors: BeltColor[]): TemplateRank[] => colors.map((color) => belt(color));
-const tag = (color: BeltColor, next: BeltColor): TemplateRank => ({ ...belt(color, next), naming: 'tag' });
+const tag = (color: BeltColor, next: TagColor): TemplateRank => ({ ...belt(color, next), tag: next });
 const byGrade = (rank: TemplateRank): TemplateRank => ({ ...rank, naming: 'grade' });
 const repeated = (times: number, rank: TemplateRank): TemplateRank[] => Array.from({ length: times }, () => rank);
 
