@@ -21,14 +21,18 @@ test('the checklist leads from first launch to a first roll of 15 pasted names w
   await button(page, 'Start on this device').click();
   await createClub(page, 'North Dojo');
 
+  const storageWarning = shown(page, 'This club exists only in this browser, which may clear it.');
+  await expect(shown(page, 'First steps')).toBeVisible();
+  await expect(storageWarning).toBeHidden();
+
   await button(page, /^Add your students/).click();
   await expect(field(page, 'Or paste a list')).toBeFocused();
   await page.keyboard.insertText(NAMES.join('\n'));
   await button(page, 'Preview').click();
   await button(page, 'Import').click();
-  await button(page, 'See students').click();
-  await openTab(page, 'Calendar');
+  await button(page, 'Next step').click();
   await expect(shown(page, 'Students added')).toBeVisible();
+  await expect(storageWarning).toBeVisible();
 
   await button(page, /^Set up your timetable/).click();
   await fill(page, { Title: 'Judo' });

@@ -12,11 +12,11 @@ test('a two-week closure takes at most 8 taps, and one Undo', { tag: '@mat' }, a
   const nextWeek = () => button(page, 'Next week').click();
   async function closeForTwoWeeks() {
     await button(page, 'Timetable').click();
-    await button(page, 'Close the club').click();
+    await button(page, 'Add a closure').click();
     await page.getByRole('checkbox', { name: /^Next / }).click();
     await page.getByRole('checkbox', { name: 'Two weeks' }).click();
     await button(page, 'Holidays').click();
-    await button(page, 'Close the club').click();
+    await button(page, 'Add a closure').click();
     await expect(button(page, /^Closed: Holidays/)).toBeVisible();
   }
 

@@ -48,7 +48,7 @@ const mat: Journey = {
       screen('timetable', go('/timetable')),
       pdf('timetable', tap('Timetable PDF')),
       dialog('timetable-class', tap(/, Monday, /)),
-      screen('closure-new', tap('Close the club')),
+      screen('closure-new', tap('Add a closure')),
     ],
     [
       screen('grading', go('/students/grading'), ...tickFirst(4).slice(1)),

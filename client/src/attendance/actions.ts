@@ -10,7 +10,7 @@ import type { ClubStore } from '../store/club-store';
 import type { Editor, NewRow } from '../store/editor';
 import { IN_LIST, list } from '../store/reader';
 import { reverse, type Undo } from '../store/undo';
-import { changeGroups } from '../students/actions';
+import { changeGroups, changeStatus } from '../students/actions';
 import { moveJoinDate } from '../students/join-date';
 import { idOfTarget, knownVisitors, type RollTarget } from './queries';
 
@@ -51,6 +51,13 @@ export const markNewStudent = (
     await db.create('students', { ...name, id, joinedOn: earlierOf(dayOf(startsAt), await db.today()) });
     await changeGroups(db, id, [], groupIds);
     await db.create('attendance', { id: markId(id, sessionId), studentId: id, sessionId });
+  });
+
+/** An archived student who is back at the door: they are active again, and marked. */
+export const markFormerStudent = (store: ClubStore, target: RollTarget, studentId: string): Promise<Undo> =>
+  withUndoOfMarks(store, target, async (db) => {
+    await changeStatus(db, studentId, 'active');
+    await addMark(db, target, { id: markId(studentId, idOfTarget(target)), studentId });
   });
 
 export const addVisitor = (store: ClubStore, target: RollTarget, input: NewVisitor): Promise<Mark> =>

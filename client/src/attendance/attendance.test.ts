@@ -4,11 +4,14 @@ import { likelyStart, unplannedClass } from '@rollbook/core/sessions/class-now';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { editSession, planSession } from '../sessions/actions';
-import { addStudent } from '../students/actions';
+import { addStudent, setStudentStatus } from '../students/actions';
+import { eraseStudent } from '../students/erase';
+import { formerStudents } from '../students/queries';
 import { testStore } from '../testing/test-store';
 import {
   addVisitor,
   joinBySession,
+  markFormerStudent,
   markNewStudent,
   markStudent,
   markStudents,
@@ -180,6 +183,23 @@ test("a student added at the door is marked and in the class's groups, until tha
   expect(await listed()).toEqual(new Set((await roll()).presentIds));
   await undo();
   expect(await store.read((db) => db.rows('students'))).toMatchObject([{ firstName: 'Ana' }]);
+});
+
+test('a former student who is back is made active and marked in one step, until that is undone', async () => {
+  const { store, id, ana, roll } = await onTheMat();
+  const offered = async () => (await store.read(formerStudents)).map((student) => student.id);
+  await setStudentStatus(store, ana, 'archived');
+  expect(await offered()).toEqual([ana]);
+  const undo = await markFormerStudent(store, id, ana);
+  expect([await offered(), (await roll()).presentIds]).toEqual([[], [ana]]);
+  await undo();
+  expect([await offered(), (await roll()).presentIds]).toEqual([[ana], []]);
+
+  await markStudent(store, id, ana);
+  await (await markFormerStudent(store, id, ana))();
+  expect((await roll()).presentIds).toEqual([ana]);
+  await eraseStudent(store, ana);
+  expect(await offered()).toEqual([]);
 });
 
 test('a visitor who has become a student is no longer offered', async () => {

@@ -17,6 +17,12 @@ export interface StepState {
   isDone: boolean;
 }
 
+/** Until then, a club holds nothing that would be missed. */
+export const hasEntries = async (db: Reader): Promise<boolean> =>
+  (await db.value(
+    'SELECT 1 FROM students UNION ALL SELECT 1 FROM sessions UNION ALL SELECT 1 FROM payments LIMIT 1',
+  )) !== null;
+
 /** A new club's checklist. Null once all of it is done, or it was hidden on this device. */
 export async function firstSteps(db: Reader): Promise<StepState[] | null> {
   if (await db.meta<boolean>(HIDDEN_KEY)) return null;

@@ -46,13 +46,15 @@ export const editStudent = (
     return student;
   });
 
-/** Dues stop after the month of archiving, and start again in the month of coming back. */
 export const setStudentStatus = (store: ClubStore, id: string, status: Student['status']): Promise<Undo> =>
-  store.writeWithUndo(async (db) => {
-    if ((await db.get('students', id)).status === status) return;
-    if (status === 'active') await pauseTimeAway(db, id);
-    await db.update('students', { id, status, leftOn: status === 'active' ? null : await db.today() });
-  });
+  store.writeWithUndo((db) => changeStatus(db, id, status));
+
+/** Dues stop after the month of archiving, and start again in the month of coming back. */
+export async function changeStatus(db: Editor, id: string, status: Student['status']): Promise<void> {
+  if ((await db.get('students', id)).status === status) return;
+  if (status === 'active') await pauseTimeAway(db, id);
+  await db.update('students', { id, status, leftOn: status === 'active' ? null : await db.today() });
+}
 
 /** Their marks, payments, promotions and places in groups go too. */
 export const deleteStudent = (store: ClubStore, id: string): Promise<Undo> =>

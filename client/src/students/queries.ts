@@ -13,6 +13,7 @@ import { NOT_MERGED } from './merged';
 
 export type ListedStudent = Pick<Student, 'id' | 'firstName' | 'lastName' | 'birthDate' | 'joinedOn' | 'status'>;
 export type DirectoryEntry = Omit<ListedStudent, 'birthDate' | 'joinedOn'> & { groupIds: string[]; ranks: HeldRank[] };
+export type FormerStudent = Pick<Student, 'id' | 'firstName' | 'lastName'>;
 export type Visit = Pick<Session, 'id' | 'title' | 'kind' | 'startsAt'>;
 
 const VISITS = "FROM attendance JOIN sessions ON sessions.id = sessionId WHERE studentId = ? AND status = 'held'";
@@ -24,6 +25,13 @@ export async function listStudents(db: Reader, locale?: string): Promise<ListedS
   );
   return sortByName(students, locale);
 }
+
+/** Archived students who may come back, the latest to leave first. */
+export const formerStudents = (db: Reader): Promise<FormerStudent[]> =>
+  db.query(
+    `SELECT id, firstName, lastName FROM students
+     WHERE status = 'archived' AND ${NOT_MERGED} AND id NOT IN (SELECT id FROM erasures) ORDER BY leftOn DESC, id`,
+  );
 
 /** Everyone by name, with their groups and belts. */
 export async function studentDirectory(db: Reader, locale?: string): Promise<DirectoryEntry[]> {

@@ -1,8 +1,10 @@
-import { addVisitor, markNewStudent, type NewVisitor } from '@rollbook/client/attendance/actions';
+import { addVisitor, markFormerStudent, markNewStudent, type NewVisitor } from '@rollbook/client/attendance/actions';
 import { idOfTarget, type RollTarget, type RollVisitor } from '@rollbook/client/attendance/queries';
+import type { FormerStudent } from '@rollbook/client/students/queries';
 import { markId } from '@rollbook/core/ids';
 import { splitName } from '@rollbook/core/import/cells/people';
-import { capitalised } from '@rollbook/core/students/names';
+import { capitalised, fullName } from '@rollbook/core/students/names';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import History from 'lucide-react-native/icons/history';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -13,6 +15,7 @@ import { useAttempt } from '../../ui/feedback/use-attempt';
 import { useUndoOffer } from '../../ui/feedback/use-undoable';
 import { ListRow } from '../../ui/lists/list-row';
 import { useClub } from '../club';
+import { useFormerStudents } from './use-former-students';
 import { useReturningVisitors } from './use-returning-visitors';
 
 interface Props {
@@ -23,7 +26,7 @@ interface Props {
   onAdded(lineId: string): void;
 }
 
-/** Under what a search finds: earlier visitors of that name, and the two ways to add someone new. */
+/** Under what a search finds: former students and earlier visitors of that name, and the two ways to add someone new. */
 export function NewcomerOffers({ target, typed, present, onAdded }: Props): ReactElement {
   const { t } = useTranslation();
   const { store } = useClub();
@@ -31,6 +34,7 @@ export function NewcomerOffers({ target, typed, present, onAdded }: Props): Reac
   const offerUndo = useUndoOffer();
   const isAdding = useRef(false);
   const name = capitalised(typed);
+  const former = useFormerStudents(typed);
   const returning = useReturningVisitors(typed, ({ id }) =>
     present.every((visitor) => visitor.markId !== markId(id, idOfTarget(target))),
   );
@@ -54,8 +58,24 @@ export function NewcomerOffers({ target, typed, present, onAdded }: Props): Reac
       onAdded(id);
     });
 
+  const welcomeBack = (student: FormerStudent): Promise<void> =>
+    once(async () => {
+      const undo = await markFormerStudent(store, target, student.id);
+      offerUndo(t('students.archive.undone', { name: fullName(student) }), undo);
+      onAdded(student.id);
+    });
+
   return (
     <>
+      {former.map((student) => (
+        <ListRow
+          key={student.id}
+          icon={ArchiveRestore}
+          title={fullName(student)}
+          subtitle={t('attendance.former')}
+          onPress={() => welcomeBack(student)}
+        />
+      ))}
       {returning.map((visitor) => (
         <ListRow
           key={visitor.id}

@@ -9,7 +9,7 @@ import { useAttempt } from '../../ui/feedback/use-attempt';
 import { useClub } from '../club';
 
 /** `progressBar` is null except while the file is being made. */
-export function useBackup(): { make(): Promise<void>; progressBar: ReactNode } {
+export function useBackup(onMade?: () => void): { make(): Promise<void>; progressBar: ReactNode } {
   const { t } = useTranslation();
   const { store } = useClub();
   const attempt = useAttempt();
@@ -26,6 +26,7 @@ export function useBackup(): { make(): Promise<void>; progressBar: ReactNode } {
       await saveFile(name, mimeType, bytes);
       await noteBackup(store, mark);
       toast(t('backup.made'));
+      onMade?.();
     });
     setProgress(null);
   }

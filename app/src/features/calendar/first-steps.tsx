@@ -28,7 +28,7 @@ export function FirstSteps({ steps, todaysClasses = [] }: Props): ReactElement {
   const classNow = useClassNow();
   const current = currentClass(todaysClasses, useWallClock(club.timeZone));
   const open: Record<FirstStep, () => void> = {
-    students: () => router.push('/club/import?start=paste'),
+    students: () => router.push('/club/import?from=checklist'),
     timetable: () => router.push('/sessions/new?repeat=weekly'),
     roll: current ? () => router.push(`/sessions/${current.id}/roll`) : classNow.onPress,
   };

@@ -21,11 +21,13 @@ interface Props {
   /** Free text, which may hold several numbers and addresses. */
   contact: string | null;
   message: Message;
+  /** Opens the form that holds their contact. */
+  onAddContact(): void;
   onClose(): void;
 }
 
 /** Writes to someone or calls them, through the device's own apps. */
-export function ContactDialog({ title, name, contact, message, onClose }: Props): ReactElement {
+export function ContactDialog({ title, name, contact, message, onAddContact, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { ground } = useColors();
   const problemText = useProblemText();
@@ -33,6 +35,10 @@ export function ContactDialog({ title, name, contact, message, onClose }: Props)
   const [isShared, setShared] = useState(false);
   const [hasFailed, setFailed] = useState(false);
   const fail = (): void => setFailed(true);
+  function addContact(): void {
+    onClose();
+    onAddContact();
+  }
   const actions = (
     <>
       <Button kind="quiet" label={t('common.close')} onPress={onClose} />
@@ -62,7 +68,10 @@ export function ContactDialog({ title, name, contact, message, onClose }: Props)
         />
       ))}
       {addresses?.length === 0 && (
-        <Text tone="muted">{contact ? t('contact.noAddress', { contact }) : t('contact.noContact', { name })}</Text>
+        <>
+          <Text tone="muted">{contact ? t('contact.noAddress', { contact }) : t('contact.noContact', { name })}</Text>
+          <Button kind="secondary" label={t('contact.add')} onPress={addContact} />
+        </>
       )}
       {error !== undefined && <Banner tone="accent" message={problemText(error)} />}
       {hasFailed && <Banner tone="accent" message={t('contact.noApp')} />}

@@ -1,4 +1,5 @@
 import type { Drifter } from '@rollbook/client/drifting/queries';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClub } from '../club';
@@ -6,6 +7,7 @@ import { ContactDialog } from '../contact';
 
 export function MissYouDialog({ student, onClose }: { student: Drifter; onClose(): void }): ReactElement {
   const { t } = useTranslation();
+  const router = useRouter();
   const { firstName, payerName, contact } = student;
   const name = payerName ?? firstName;
   const words = { name, student: firstName, club: useClub().club.name };
@@ -19,6 +21,7 @@ export function MissYouDialog({ student, onClose }: { student: Drifter; onClose(
       name={name}
       contact={contact}
       message={message}
+      onAddContact={() => router.push(`/students/${student.id}/edit`)}
       onClose={onClose}
     />
   );

@@ -1,4 +1,5 @@
 import { type Debt, type Household, sinceOf, totalOf } from '@rollbook/core/dues/households';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
@@ -6,7 +7,7 @@ import { useClub } from '../club';
 import { ContactDialog } from '../contact';
 
 export function RemindDialog({
-  household: { payerName, contact, debts },
+  household: { id, payerName, contact, debts },
   onClose,
 }: {
   household: Household;
@@ -15,7 +16,9 @@ export function RemindDialog({
   const { t } = useTranslation();
   const format = useFormat();
   const { club } = useClub();
-  const name = payerName ?? (debts[0] as Debt).firstName;
+  const router = useRouter();
+  const first = debts[0] as Debt;
+  const name = payerName ?? first.firstName;
   const words = {
     name,
     club: club.name,
@@ -28,6 +31,13 @@ export function RemindDialog({
     text: t(payerName ? 'dues.reminder.family' : 'dues.reminder.own', words),
   };
   return (
-    <ContactDialog title={t('dues.remind', words)} name={name} contact={contact} message={message} onClose={onClose} />
+    <ContactDialog
+      title={t('dues.remind', words)}
+      name={name}
+      contact={contact}
+      message={message}
+      onAddContact={() => router.push(id === first.id ? `/students/${id}/edit` : `/students/families/${id}`)}
+      onClose={onClose}
+    />
   );
 }

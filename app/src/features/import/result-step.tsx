@@ -1,6 +1,6 @@
 import type { ImportResult } from '@rollbook/client/import/run';
 import type { Sheet } from '@rollbook/core/import/sheet';
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Table from 'lucide-react-native/icons/table';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -14,6 +14,7 @@ import { Section } from '../../ui/layout/section';
 import { Row } from '../../ui/layout/stack';
 import { ListRow } from '../../ui/lists/list-row';
 import { BadRows } from './bad-rows';
+import type { ImportParams } from './params';
 import { Progress } from './progress';
 import { Totals } from './totals';
 import { useStay } from './use-stay';
@@ -37,7 +38,12 @@ export function ResultStep({ name, result, otherTabs, onTab, onUndone, onNextFil
   const router = useRouter();
   const attempt = useAttempt();
   const [isUndoing, setUndoing] = useState(false);
+  const { from } = useLocalSearchParams<ImportParams>();
   const place = placeOf(result);
+  const onward =
+    from === 'checklist'
+      ? { label: t('importing.result.nextStep'), onPress: () => router.dismissTo('/') }
+      : { label: t(`importing.result.see.${place}`), onPress: () => router.dismissTo(`/${place}`) };
   useStay(isUndoing, t('importing.progress.undoing'));
 
   async function undo(): Promise<void> {
@@ -57,11 +63,7 @@ export function ResultStep({ name, result, otherTabs, onTab, onUndone, onNextFil
         ) : (
           <Row wrap>
             <Button kind="secondary" icon={Undo} label={t('common.undo')} onPress={undo} />
-            <Button
-              label={t(`importing.result.see.${place}`)}
-              onPress={() => router.dismissTo(`/${place}`)}
-              style={{ flexGrow: 1 }}
-            />
+            <Button {...onward} style={{ flexGrow: 1 }} />
           </Row>
         )
       }

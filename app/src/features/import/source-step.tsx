@@ -18,6 +18,7 @@ import { Column } from '../../ui/layout/stack';
 import { ListRow } from '../../ui/lists/list-row';
 import { Text } from '../../ui/text';
 import { LastImport } from './last-import';
+import type { ImportParams } from './params';
 import { Progress } from './progress';
 import { openFile, openText, type Source } from './source';
 
@@ -37,7 +38,7 @@ interface Props {
 export function SourceStep({ text, onText, onSource }: Props): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
-  const { start } = useLocalSearchParams<{ start?: 'paste' }>();
+  const { from } = useLocalSearchParams<ImportParams>();
   const [isOpening, setOpening] = useState(false);
   const [failure, setFailure] = useState<string>();
 
@@ -79,7 +80,7 @@ export function SourceStep({ text, onText, onSource }: Props): ReactElement {
         </Text>
         <Input
           multiline
-          autoFocus={start === 'paste'}
+          autoFocus={from === 'checklist'}
           aria-label={t('importing.source.paste')}
           placeholder={t('importing.source.pasteHint')}
           autoCapitalize="words"

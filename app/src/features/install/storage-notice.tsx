@@ -1,3 +1,4 @@
+import { hasEntries } from '@rollbook/client/club/first-steps';
 import type { Syncer } from '@rollbook/client/sync/syncer';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
@@ -14,6 +15,7 @@ import { useReminder } from '../../ui/feedback/use-reminder';
 import { Text } from '../../ui/text';
 import { useDevice, useDeviceState } from '../account';
 import { BackupReminder, useBackup } from '../backup';
+import { useClubQuery } from '../club';
 import { useSync } from '../sync';
 import { InstallRemedy, Remedy } from './remedy';
 
@@ -27,9 +29,10 @@ export function StorageNotice(): ReactNode {
   return open.reach === 'server' && <PendingWarning syncer={open.syncer} />;
 }
 
-function ClubWarning({ clubId }: { clubId: string }): ReactElement {
+function ClubWarning({ clubId }: { clubId: string }): ReactNode {
   const { t } = useTranslation();
   const device = useDevice();
+  if (!useClubQuery(hasEntries)) return null;
   return (
     <Warning
       subject={clubId}
@@ -40,9 +43,9 @@ function ClubWarning({ clubId }: { clubId: string }): ReactElement {
   );
 }
 
-function BackupRemedy(): ReactElement {
+function BackupRemedy({ onMade }: { onMade(): void }): ReactElement {
   const { t } = useTranslation();
-  const { make, progressBar } = useBackup();
+  const { make, progressBar } = useBackup(onMade);
   return (
     <>
       <Remedy icon={Save} text={t('backup.remedy')} action={{ label: t('backup.make'), onPress: make }} />
@@ -103,7 +106,7 @@ function Warning({ subject, message, advice, action }: WarningProps): ReactEleme
         <Dialog title={t('install.risk.title')} onClose={close} actions={actions}>
           <Text tone="muted">{t('install.risk.why')}</Text>
           <Remedy icon={CloudUpload} text={advice} action={{ ...action, onPress: act }} />
-          <BackupRemedy />
+          <BackupRemedy onMade={reminder.putOff} />
           <InstallRemedy />
         </Dialog>
       )}

@@ -25,7 +25,7 @@ export function PaymentsScreen({ switcher }: { switcher?: ReactElement }): React
   const { t } = useTranslation();
   const router = useRouter();
   const isWide = useIsWide();
-  const { today, club } = useClub();
+  const { today, club, role } = useClub();
   const [chosen, setChosen] = useState<Period>();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
@@ -40,6 +40,8 @@ export function PaymentsScreen({ switcher }: { switcher?: ReactElement }): React
   const title = t('payments.title');
   const record = { label: t('payments.record'), icon: Plus, onPress: () => router.push('/payments/new') };
 
+  const setPrices = { label: t('plans.none'), onPress: () => router.push('/club/plans/new') };
+
   if (!payments || !hasAny) {
     return (
       <Screen title={title} toolbar={switcher}>
@@ -49,6 +51,7 @@ export function PaymentsScreen({ switcher }: { switcher?: ReactElement }): React
             title={t('payments.empty.title')}
             message={t('payments.empty.message')}
             action={record}
+            otherAction={role === 'owner' && !switcher ? setPrices : undefined}
           />
         )}
       </Screen>

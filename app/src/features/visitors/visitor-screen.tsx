@@ -78,7 +78,12 @@ function VisitorDetail({ visitor }: { visitor: ListedVisitor }): ReactElement {
       </Section>
       <VisitorHistory visitor={visitor} />
       {dialog === 'contact' && (
-        <ContactDialog title={t('visitors.contactTitle', { name })} {...{ name, contact, message }} onClose={close} />
+        <ContactDialog
+          title={t('visitors.contactTitle', { name })}
+          {...{ name, contact, message }}
+          onAddContact={() => setDialog('details')}
+          onClose={close}
+        />
       )}
       {dialog === 'details' && <DetailsDialog visitor={visitor} onClose={close} />}
       {dialog === 'student' && <WhichStudentDialog visitor={visitor} onChoose={moveTo} onClose={close} />}
