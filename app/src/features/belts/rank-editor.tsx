@@ -1,7 +1,7 @@
 import { isAnyRankUsed } from '@rollbook/client/belts/queries';
 import { addRank, editRank, reinstateRank, removeRank } from '@rollbook/client/belts/ranks';
 import { BELT_COLORS } from '@rollbook/core/belts/colors';
-import { type RankValues, rankForm } from '@rollbook/core/belts/details';
+import { NO_REQUIREMENTS, type RankValues, rankForm } from '@rollbook/core/belts/details';
 import type { Rank } from '@rollbook/core/tables/tables';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
