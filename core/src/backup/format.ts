@@ -5,7 +5,7 @@ import { fieldsOf } from '../tables/rows';
 import type { TableName } from '../tables/tables';
 
 // A backup is gzipped JSON lines: the header, then each section's heading with its rows after it.
-// docs/guide/export.md describes it for other programs.
+// docs/file-formats.md describes it for other programs.
 
 export const FORMAT = 'rollbook-club';
 /** A new table or field needs no new version, since sections name their columns. A changed meaning does. */
