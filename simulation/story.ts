@@ -1,3 +1,4 @@
+import { sumOf } from '@rollbook/core/lists';
 import { Random } from '@rollbook/core/sample/random';
 import { type Actions, User } from './actions/action';
 import { notices } from './actions/notices';
@@ -57,7 +58,7 @@ function draw(random: Random, sets: readonly Happenings[]): string {
   const weights = sets.flatMap((set) => Object.entries(set)).map(([name, [weight]]) => ({ name, weight }));
   let left = random.between(
     0,
-    weights.reduce((sum, { weight }) => sum + weight, 0),
+    sumOf(weights, ({ weight }) => weight),
   );
   for (const { name, weight } of weights) {
     left -= weight;

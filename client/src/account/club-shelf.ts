@@ -1,4 +1,5 @@
 import { derivedId } from '@rollbook/core/ids';
+import { sumOf } from '@rollbook/core/lists';
 import { RuleError, withLimit } from '@rollbook/core/problems';
 import type { ClubListing } from '@rollbook/core/sync/wire';
 import type { Club } from '@rollbook/core/tables/tables';
@@ -119,7 +120,7 @@ export class ClubShelf {
     return this.inTurn(async () => {
       let unsent = 0;
       for (const club of this.held()) unsent += await this.send(club);
-      return this.catalogue.lost.reduce((sum, club) => sum + club.unsent.length, unsent);
+      return unsent + sumOf(this.catalogue.lost, (club) => club.unsent.length);
     });
   }
 

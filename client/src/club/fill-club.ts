@@ -1,3 +1,4 @@
+import { chunksOf, sumOf } from '@rollbook/core/lists';
 import { stampCreation } from '@rollbook/core/sync/stamps';
 import { type AnyRow, type Row, TABLE_NAMES, type TableName } from '@rollbook/core/tables/tables';
 import { deriveOccurrences } from '../series/derive';
@@ -16,14 +17,13 @@ const PLAIN_TABLES = TABLE_NAMES.filter((table) => table !== 'clubs' && table !=
 export function fillClub(store: ClubStore, rows: ClubRows, onProgress: (fraction: number) => void): Promise<void> {
   const { userId, clock } = store.context;
   const write = { stamp: clock.now(), userId };
-  const total = PLAIN_TABLES.reduce((sum, table) => sum + rows[table].length, 0);
+  const total = sumOf(PLAIN_TABLES, (table) => rows[table].length);
   const displayName = rows.memberships.find(({ role }) => role === 'owner')?.displayName ?? null;
   return store.maintain(async (tx) => {
     await adoptClub(tx, rows.clubs[0] as AnyRow);
     let done = 0;
     for (const table of PLAIN_TABLES) {
-      for (let start = 0; start < rows[table].length; start += ROWS_AT_ONCE) {
-        const part: AnyRow[] = rows[table].slice(start, start + ROWS_AT_ONCE);
+      for (const part of chunksOf<AnyRow>(rows[table], ROWS_AT_ONCE)) {
         await tx.putRows(
           table,
           part.map((row) => stampCreation(table, row, write, false)),

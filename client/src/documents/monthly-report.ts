@@ -1,4 +1,5 @@
 import type { MonthlyReport, PersonsMonth } from '@rollbook/core/documents/monthly-report';
+import { addTo } from '@rollbook/core/lists';
 import { foldText } from '@rollbook/core/students/names';
 import type { Payment, Student } from '@rollbook/core/tables/tables';
 import { type Month, monthPeriod, type Period } from '@rollbook/core/time/days';
@@ -17,7 +18,7 @@ async function paymentsByPayer(db: Reader, { from, to }: Period): Promise<Paymen
     [from, to],
   );
   const byPayer: PaymentsByPayer = new Map();
-  for (const { payerId, ...payment } of payments) byPayer.set(payerId, [...(byPayer.get(payerId) ?? []), payment]);
+  for (const { payerId, ...payment } of payments) addTo(byPayer, payerId, payment);
   return byPayer;
 }
 

@@ -1,9 +1,9 @@
 import { type Drift, driftOf } from '@rollbook/core/drifting/drift';
 import { type ComparedDays, comparedDays, isFullSpan } from '@rollbook/core/drifting/weeks';
+import { byStudent } from '@rollbook/core/lists';
 import type { Student } from '@rollbook/core/tables/tables';
 import { clockRange, type Day, type Period } from '@rollbook/core/time/days';
 import type { Digest } from '../digests/digest';
-import { byStudent } from '../promotions/current-ranks';
 import { IN_LIST, list, type Reader } from '../store/reader';
 import { lastVisits } from '../students/last-visits';
 

@@ -1,6 +1,7 @@
 import type { Account, Paid } from '@rollbook/core/dues/account';
 import { type Ledger, ledgerOf } from '@rollbook/core/dues/ledger';
 import type { Tariff } from '@rollbook/core/dues/terms';
+import { byStudent } from '@rollbook/core/lists';
 import type { Student } from '@rollbook/core/tables/tables';
 import type { Day, Month } from '@rollbook/core/time/days';
 import { IN_LIST, list, type Reader } from '../store/reader';
@@ -10,16 +11,6 @@ export const tariffOf = async (db: Reader): Promise<Tariff> => ({
   plans: await db.rows('feePlans'),
   prices: await db.rows('planPrices'),
 });
-
-function byStudent<Row extends { studentId: string }>(rows: readonly Row[]): (studentId: string) => Row[] {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.studentId);
-    if (group) group.push(row);
-    else groups.set(row.studentId, [row]);
-  }
-  return (studentId) => groups.get(studentId) ?? [];
-}
 
 /** One row a student costs far less to fetch than one a payment or a visit. */
 async function packedLists<Item>(db: Reader, sql: string, params: string[]): Promise<(studentId: string) => Item[]> {
@@ -74,9 +65,9 @@ export async function accountsOf(db: Reader, studentIds?: readonly string[]): Pr
       {
         status,
         leftOn,
-        enrolments: enrolments(id),
-        pauses: pauses(id),
-        waivedMonths: waivers(id).map(({ month }) => month),
+        enrolments: enrolments.get(id) ?? [],
+        pauses: pauses.get(id) ?? [],
+        waivedMonths: waivers.get(id)?.map(({ month }) => month) ?? [],
         payments: payments(id).map(toPaid),
         visits: visits(id),
       },

@@ -1,11 +1,11 @@
 import { isPausedIn, standingIn } from '@rollbook/core/dues/terms';
 import type { FeeDetails, Lines, SheetName } from '@rollbook/core/export/columns';
+import { byStudent } from '@rollbook/core/lists';
 import { ranksFromHistory } from '@rollbook/core/promotions/history';
 import { sortByName } from '@rollbook/core/students/names';
 import type { Student } from '@rollbook/core/tables/tables';
 import { clockRange, monthOf, type Period } from '@rollbook/core/time/days';
 import { listProgrammes, listRanks } from '../belts/queries';
-import { byStudent } from '../promotions/current-ranks';
 import { historiesOf } from '../promotions/queries';
 import { IN_LIST, list, type Reader } from '../store/reader';
 import { NOT_MERGED } from '../students/merged';

@@ -1,9 +1,9 @@
 import { progressToward, type StepProgress, stepFrom } from '@rollbook/core/grading/readiness';
+import { byStudent } from '@rollbook/core/lists';
 import { ranksFromHistory } from '@rollbook/core/promotions/history';
 import type { Rank, Student } from '@rollbook/core/tables/tables';
 import type { Day } from '@rollbook/core/time/days';
 import { listRanks } from '../belts/queries';
-import { byStudent } from '../promotions/current-ranks';
 import { historiesOf } from '../promotions/queries';
 import { countSessions } from '../promotions/session-counts';
 import { IN_LIST, list, type Reader } from '../store/reader';

@@ -1,5 +1,6 @@
 import { markId } from '@rollbook/core/ids';
 import type { AttendanceRecord } from '@rollbook/core/import/records';
+import { remembered } from '@rollbook/core/lists';
 import { RuleError } from '@rollbook/core/problems';
 import { foldText } from '@rollbook/core/students/names';
 import type { Session } from '@rollbook/core/tables/tables';
@@ -7,7 +8,6 @@ import { type Day, dayOf } from '@rollbook/core/time/days';
 import { IN_LIST, list, type Reader } from '../store/reader';
 import { forEachOf, inBatches } from './batches';
 import type { Draft } from './draft';
-import { remembered } from './maps';
 import type { Matchers } from './matchers';
 import { Timetable } from './timetable';
 

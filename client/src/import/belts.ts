@@ -1,13 +1,13 @@
 import { isDerivedId } from '@rollbook/core/ids';
 import { dyesOf, meaningOf, meaningOfRank, meanTheSame, withNewRanks } from '@rollbook/core/import/matching/belt-names';
 import { CREATE, LEAVE_OUT } from '@rollbook/core/import/matching/questions';
+import { remembered } from '@rollbook/core/lists';
 import { RuleError, withLimit } from '@rollbook/core/problems';
 import { foldText } from '@rollbook/core/students/names';
 import { MOST_STRIPES } from '@rollbook/core/tables/club';
 import type { Programme, Rank } from '@rollbook/core/tables/tables';
 import { firstProgrammeOf } from '../belts/programmes';
 import type { Draft } from './draft';
-import { remembered } from './maps';
 import { type NamedRows, requireFewWords } from './named-rows';
 
 const USUAL_STRIPES = 4;

@@ -1,6 +1,7 @@
 import { derivedId } from '@rollbook/core/ids';
 import { type Choices, Questions } from '@rollbook/core/import/matching/questions';
 import type { Who } from '@rollbook/core/import/records';
+import { addTo, remembered } from '@rollbook/core/lists';
 import { RuleError } from '@rollbook/core/problems';
 import { fullName } from '@rollbook/core/students/names';
 import { parseRow } from '@rollbook/core/tables/rows';
@@ -9,7 +10,6 @@ import type { Club, Row, TableName } from '@rollbook/core/tables/tables';
 import type { Day } from '@rollbook/core/time/days';
 import type { NewRow, Patch } from '../store/editor';
 import { inBatches } from './batches';
-import { addTo, remembered } from './maps';
 import { emptySummary } from './summary';
 
 export const nameIn = ({ firstName, lastName = null }: Who): string => fullName({ firstName, lastName });

@@ -2,7 +2,7 @@ import { enrolmentId } from '@rollbook/core/ids';
 import type { StudentRecord } from '@rollbook/core/import/records';
 import { foldText } from '@rollbook/core/students/names';
 import type { Enrolment, FeePlan, Student } from '@rollbook/core/tables/tables';
-import { monthOf } from '@rollbook/core/time/days';
+import { laterOf, monthOf } from '@rollbook/core/time/days';
 import type { Reader } from '../store/reader';
 import type { Draft } from './draft';
 
@@ -39,7 +39,7 @@ export class FeePlans {
       draft.summary.defaults.planLeftOut++;
       return null;
     }
-    const fromMonth = monthOf(joinedOn > draft.today ? joinedOn : draft.today);
+    const fromMonth = monthOf(laterOf(joinedOn, draft.today));
     const id = enrolmentId(studentId, fromMonth);
     return draft.checked('enrolments', { id, studentId, fromMonth, planId: plan.id, ...ownPrice, reason });
   }

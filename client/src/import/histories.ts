@@ -1,12 +1,12 @@
 import { isDerivedId } from '@rollbook/core/ids';
 import type { PromotionRecord } from '@rollbook/core/import/records';
+import { addTo, compare } from '@rollbook/core/lists';
 import { RuleError } from '@rollbook/core/problems';
 import { compareRanks, type HeldRank } from '@rollbook/core/promotions/history';
 import type { Promotion, Rank } from '@rollbook/core/tables/tables';
 import type { Day } from '@rollbook/core/time/days';
 import type { Belts } from './belts';
 import type { Draft } from './draft';
-import { addTo } from './maps';
 import type { People, Person } from './people';
 
 const stepOf = ({ studentId, toRankId, stripes }: Promotion): string => `${studentId}|${toRankId}|${stripes}`;
@@ -99,7 +99,7 @@ export class Histories {
       const rank = this.belts.rank(entry.toRankId);
       return rank ? { entry, rank, stripes: entry.stripes } : [];
     });
-    steps.sort((a, b) => (a.entry.date === b.entry.date ? compareRanks(a, b) : a.entry.date < b.entry.date ? -1 : 1));
+    steps.sort((a, b) => compare(a.entry.date, b.entry.date) || compareRanks(a, b));
     const highest = new Map<string, HeldRank>();
     for (const { entry, ...step } of steps) {
       const held = highest.get(step.rank.programmeId);

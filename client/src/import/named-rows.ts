@@ -1,11 +1,11 @@
 import { CREATE, LEAVE_OUT } from '@rollbook/core/import/matching/questions';
 import { isShortFor, wordsOf } from '@rollbook/core/import/matching/words';
+import { remembered } from '@rollbook/core/lists';
 import { RuleError, withLimit } from '@rollbook/core/problems';
 import { foldText } from '@rollbook/core/students/names';
 import type { Row } from '@rollbook/core/tables/tables';
 import type { NewRow } from '../store/editor';
 import type { Draft } from './draft';
-import { remembered } from './maps';
 
 /** More new belts, groups or programmes than this mean that a column was misread. */
 const MOST_NEW_WORDS = 200;

@@ -1,10 +1,10 @@
 import type { PaymentRecord } from '@rollbook/core/import/records';
+import { addTo } from '@rollbook/core/lists';
 import type { Payment, Visitor } from '@rollbook/core/tables/tables';
 import { firstDayOf } from '@rollbook/core/time/days';
 import type { Reader } from '../store/reader';
 import { forEachOf } from './batches';
 import type { Draft } from './draft';
-import { addTo } from './maps';
 import type { Matchers } from './matchers';
 import type { Person } from './people';
 import { type Paid, Refundable } from './refundable';

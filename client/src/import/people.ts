@@ -3,13 +3,13 @@ import { couldBe, pairNamesakes, shareContact, type Traits } from '@rollbook/cor
 import { CREATE, LEAVE_OUT, type Question } from '@rollbook/core/import/matching/questions';
 import { hasSameWords, isMistyped, isShortFor } from '@rollbook/core/import/matching/words';
 import type { Records, StudentRecord, Who } from '@rollbook/core/import/records';
+import { addTo, remembered } from '@rollbook/core/lists';
 import { RuleError } from '@rollbook/core/problems';
 import { foldText, fullName } from '@rollbook/core/students/names';
 import type { Student } from '@rollbook/core/tables/tables';
 import type { Day } from '@rollbook/core/time/days';
 import { forEachOf } from './batches';
 import { type Draft, nameIn } from './draft';
-import { addTo, remembered } from './maps';
 import { nameKey, type Roster } from './roster';
 
 const MOST_OPTIONS = 20;

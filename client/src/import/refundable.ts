@@ -1,8 +1,8 @@
 import type { PaymentRecord } from '@rollbook/core/import/records';
+import { addTo } from '@rollbook/core/lists';
 import { checkRefund, leftOf } from '@rollbook/core/payments/refunds';
 import { RuleError } from '@rollbook/core/problems';
 import type { Payment } from '@rollbook/core/tables/tables';
-import { addTo } from './maps';
 
 export type Paid = Pick<
   Payment,

@@ -1,11 +1,11 @@
 import { couldBe, shareContact, type Traits } from '@rollbook/core/import/matching/namesakes';
 import { wordsOf } from '@rollbook/core/import/matching/words';
+import { addTo } from '@rollbook/core/lists';
 import { survivorOf } from '@rollbook/core/students/merge';
 import { fullName } from '@rollbook/core/students/names';
 import type { Student } from '@rollbook/core/tables/tables';
 import type { Reader } from '../store/reader';
 import { forEachOf } from './batches';
-import { addTo } from './maps';
 
 /** A word that more students bear than this says nothing about who is meant. */
 const MOST_SHARING_A_WORD = 200;

@@ -1,3 +1,4 @@
+import { sum } from '@rollbook/core/lists';
 import { TABLE_NAMES } from '@rollbook/core/tables/tables';
 import { indexingLast } from '../store/bulk-load';
 import type { ClubStore } from '../store/club-store';
@@ -34,7 +35,7 @@ const areMostMarks = async (db: Editor, marks: number): Promise<boolean> =>
 
 async function write(db: Editor, { added, patches }: Draft, onProgress: (share: number) => void): Promise<void> {
   const sizes = [...[...added.values()].map(({ length }) => length), ...[...patches.values()].map(({ size }) => size)];
-  const total = sizes.reduce((sum, size) => sum + size, 0);
+  const total = sum(sizes);
   let done = 0;
   const count = ({ length }: readonly unknown[]): void => {
     done += length;

@@ -1,12 +1,12 @@
 import { sessionsFitting } from '@rollbook/core/import/matching/sessions';
 import type { AttendanceRecord } from '@rollbook/core/import/records';
+import { addTo, remembered } from '@rollbook/core/lists';
 import { RuleError, withLimit } from '@rollbook/core/problems';
 import { likelySpan, moveSpan, type Span } from '@rollbook/core/sessions/times';
 import { foldText } from '@rollbook/core/students/names';
 import type { Programme, Session } from '@rollbook/core/tables/tables';
 import { addDays, at, type Day, dayOf } from '@rollbook/core/time/days';
 import type { Draft } from './draft';
-import { addTo, remembered } from './maps';
 import type { NamedRows } from './named-rows';
 
 /** More than this on one day means that the column of titles was misread. */

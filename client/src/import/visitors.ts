@@ -1,9 +1,9 @@
 import type { Who } from '@rollbook/core/import/records';
+import { addTo, remembered } from '@rollbook/core/lists';
 import { findReturningVisitor } from '@rollbook/core/sessions/visitors';
 import { foldText } from '@rollbook/core/students/names';
 import type { Visitor } from '@rollbook/core/tables/tables';
 import { type Draft, nameIn } from './draft';
-import { addTo, remembered } from './maps';
 import type { People } from './people';
 
 /** Gives each visitor one identity across a file and the club. */

@@ -1,8 +1,8 @@
 import { priceIn, type Terms, termsIn } from '@rollbook/core/dues/terms';
+import { byStudent } from '@rollbook/core/lists';
 import type { FeePlan, Pause, PlanPrice } from '@rollbook/core/tables/tables';
 import { laterOf, type Month, monthOf } from '@rollbook/core/time/days';
 import { tariffOf } from '../dues/accounts';
-import { byStudent } from '../promotions/current-ranks';
 import type { Reader } from '../store/reader';
 import { type ListedStudent, listStudents } from '../students/queries';
 

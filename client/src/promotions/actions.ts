@@ -1,3 +1,4 @@
+import { byStudent } from '@rollbook/core/lists';
 import { RuleError } from '@rollbook/core/problems';
 import { checkPromotionDate, checkStripes, type PromotionDetails } from '@rollbook/core/promotions/details';
 import { inProgramme, ranksFromHistory } from '@rollbook/core/promotions/history';
@@ -7,7 +8,6 @@ import type { ClubStore } from '../store/club-store';
 import { patchSince } from '../store/patch';
 import { IN_LIST, list, type Reader } from '../store/reader';
 import type { Undo } from '../store/undo';
-import { byStudent } from './current-ranks';
 import { historiesOf } from './queries';
 
 export type NewPromotion = Pick<Promotion, 'studentId' | 'toRankId' | 'date'> & Partial<PromotionDetails>;

@@ -4,16 +4,6 @@ import { ALL_TIME } from '@rollbook/core/time/days';
 import { listRanks } from '../belts/queries';
 import { IN_LIST, list, type Reader } from '../store/reader';
 
-export function byStudent<Item extends { studentId: string }>(items: readonly Item[]): Map<string, Item[]> {
-  const grouped = new Map<string, Item[]>();
-  for (const item of items) {
-    const own = grouped.get(item.studentId);
-    if (own) own.push(item);
-    else grouped.set(item.studentId, [item]);
-  }
-  return grouped;
-}
-
 /** Some students' ranks, or else everyone's, in each of their programmes and by their id. Someone with no belt is left out. */
 export async function currentRanks(db: Reader, studentIds?: readonly string[]): Promise<Record<string, HeldRank[]>> {
   const ranks = await listRanks(db);

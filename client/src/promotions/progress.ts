@@ -1,9 +1,9 @@
+import { byStudent } from '@rollbook/core/lists';
 import { type HeldRank, ranksFromHistory } from '@rollbook/core/promotions/history';
 import type { Promotion } from '@rollbook/core/tables/tables';
 import type { Day } from '@rollbook/core/time/days';
 import { listRanks } from '../belts/queries';
 import { IN_LIST, list, type Reader } from '../store/reader';
-import { byStudent } from './current-ranks';
 import { historiesOf } from './queries';
 import { countSessions, type Start } from './session-counts';
 

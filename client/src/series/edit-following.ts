@@ -12,7 +12,7 @@ import {
 } from '@rollbook/core/series/lineage';
 import { moveWeekdays, type Repeat, recurringDays } from '@rollbook/core/series/recurrence';
 import type { Series } from '@rollbook/core/tables/tables';
-import { addDays, type Day, dayOf } from '@rollbook/core/time/days';
+import { addDays, type Day, dayOf, laterOf } from '@rollbook/core/time/days';
 import type { SessionChanges } from '../sessions/actions';
 import type { ClubStore } from '../store/club-store';
 import type { Editor } from '../store/editor';
@@ -91,10 +91,7 @@ async function split(db: Editor, place: Place, change: TemplateChange, startDate
 /** Sessions that were edited, cancelled or marked take the change too, but attendance pins a session's times. */
 async function carryAlong(db: Editor, lineageId: string, from: Day, { details, times }: TemplateChange): Promise<void> {
   const touched = await touchedFrom(db, lineageId, from);
-  const upTo = touched.reduce(
-    (last, { session: { plannedFor } }) => (plannedFor && plannedFor > last ? plannedFor : last),
-    from,
-  );
+  const upTo = touched.flatMap(({ session }) => session.plannedFor ?? []).reduce(laterOf, from);
   const turns = new Map(turnsOf(await lineageOf(db, lineageId), upTo).map((turn) => [turn.day, turn]));
   const dropped: string[] = [];
   const patches = touched.flatMap(({ session, hasMarks }) => {

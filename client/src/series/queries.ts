@@ -1,3 +1,4 @@
+import { groupBy } from '@rollbook/core/lists';
 import { type Lineage, repeatFrom, turnOn } from '@rollbook/core/series/lineage';
 import type { Recurrence } from '@rollbook/core/series/recurrence';
 import type { Session } from '@rollbook/core/tables/tables';
@@ -6,15 +7,11 @@ import type { Reader } from '../store/reader';
 /** Every lineage, by its id. */
 export async function listLineages(db: Reader): Promise<Map<string, Lineage>> {
   const all = await db.rows('series');
-  const lineages = new Map<string, Lineage>();
-  if (all.length === 0) return lineages;
+  if (all.length === 0) return new Map();
   const pending = await db.query<{ id: string }>("SELECT id FROM pending WHERE tableName = 'series'");
   const unsent = new Set(pending.map(({ id }) => id));
-  for (const series of all) {
-    const known = lineages.get(series.lineageId) ?? [];
-    lineages.set(series.lineageId, [...known, unsent.has(series.id) ? { ...series, updatedAt: null } : series]);
-  }
-  return lineages;
+  const known = all.map((series) => (unsent.has(series.id) ? { ...series, updatedAt: null } : series));
+  return groupBy(known, ({ lineageId }) => lineageId);
 }
 
 export const lineageOf = async (db: Reader, lineageId: string): Promise<Lineage> =>

@@ -1,4 +1,5 @@
 import { pause } from '@rollbook/core/import/files/pause';
+import { chunksOf } from '@rollbook/core/lists';
 import { changedFields, pickFields } from '@rollbook/core/tables/rows';
 import { type AnyRow, linksTo, type TableName } from '@rollbook/core/tables/tables';
 import type { Editor } from './editor';
@@ -22,9 +23,8 @@ function inOrderOfId(steps: readonly Step[]): Step[] {
   const regrouped: Step[] = [];
   let marks: string[][] = [];
   function flush(): void {
-    const ids = marks.flat().sort();
-    for (let start = 0; start < ids.length; start += MARKS_AT_ONCE)
-      regrouped.push({ table: 'attendance', did: 'add', ids: ids.slice(start, start + MARKS_AT_ONCE) });
+    for (const ids of chunksOf(marks.flat().sort(), MARKS_AT_ONCE))
+      regrouped.push({ table: 'attendance', did: 'add', ids });
     marks = [];
   }
   for (const step of steps) {

@@ -1,3 +1,4 @@
+import { sumOf } from '@rollbook/core/lists';
 import { type AnyRow, TABLE_NAMES, type TableName } from '@rollbook/core/tables/tables';
 import type { Reader } from '../store/reader';
 import { readOutbox } from './state';
@@ -17,7 +18,7 @@ export interface UnsentEntry {
 export async function listUnsent(db: Reader, most = Number.MAX_SAFE_INTEGER): Promise<UnsentEntry[]> {
   const unsent: UnsentEntry[][] = [];
   for (const table of TABLE_NAMES) {
-    if (unsent.reduce((sum, { length }) => sum + length, 0) >= most) break;
+    if (sumOf(unsent, ({ length }) => length) >= most) break;
     const joined = 'JOIN pending USING (id) WHERE tableName = ? AND base';
     const created = await db.rows(table, `${joined} IS NULL LIMIT ?`, [table, most]);
     const updated = await db.rows(table, `${joined} IS NOT NULL LIMIT ?`, [table, most]);

@@ -1,3 +1,4 @@
+import { compare } from '../lists';
 import type { Closure, Session } from '../tables/tables';
 import { type Day, dayOf, isWithin, type Period } from '../time/days';
 
@@ -8,7 +9,7 @@ export const periodOf = ({ startDate, endDate }: ClosedDays): Period => ({ from:
 
 /** Where closures overlap, every device names the same one. */
 export const closureOn = (closures: readonly Closure[], day: Day): Closure | undefined =>
-  closures.filter((closure) => isWithin(day, periodOf(closure))).sort((a, b) => (a.id < b.id ? -1 : 1))[0];
+  closures.filter((closure) => isWithin(day, periodOf(closure))).sort((a, b) => compare(a.id, b.id))[0];
 
 export const isCancelledByClosure = ({ status, closureId }: Omit<Closable, 'startsAt'>): boolean =>
   status === 'cancelled' && !!closureId;

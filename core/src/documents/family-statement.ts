@@ -1,4 +1,5 @@
 import type { Entry, Statement } from '../families/statement';
+import { sumOf } from '../lists';
 import type { Family } from '../tables/tables';
 import { monthOf, type Period } from '../time/days';
 import { fileNameOf } from './file-name';
@@ -27,8 +28,6 @@ type Line = Statement['lines'][number] | null;
 
 const chargedOf = (line: Entry): number => (line.kind === 'charge' ? line.amountMinor : 0);
 const paidOf = (line: Entry): number => chargedOf(line) - line.amountMinor;
-const sum = <Item>(items: readonly Item[], amountOf: (item: Item) => number): number =>
-  items.reduce((total, item) => total + amountOf(item), 0);
 
 export function statementDocument(
   { letterhead, family, period, members }: FamilyStatement,
@@ -56,7 +55,7 @@ export function statementDocument(
             heading: t(`families.statement.${column}`),
             isFigure: true,
             cell: (line: Line) => !!line && amountOf(line) !== 0 && money(amountOf(line)),
-            total: money(sum(lines, amountOf)),
+            total: money(sumOf(lines, amountOf)),
           };
         }),
         {
@@ -78,10 +77,10 @@ export function statementDocument(
       [t('families.contact'), family.contact && typed(family.contact)],
     ]),
     figures([
-      [t('families.statement.opening'), money(sum(members, ({ openingMinor }) => openingMinor))],
-      [t('families.statement.charged'), money(sum(lines, chargedOf))],
-      [t('families.statement.paid'), money(sum(lines, paidOf))],
-      [t('families.statement.closing'), money(sum(members, ({ closingMinor }) => closingMinor))],
+      [t('families.statement.opening'), money(sumOf(members, ({ openingMinor }) => openingMinor))],
+      [t('families.statement.charged'), money(sumOf(lines, chargedOf))],
+      [t('families.statement.paid'), money(sumOf(lines, paidOf))],
+      [t('families.statement.closing'), money(sumOf(members, ({ closingMinor }) => closingMinor))],
     ]),
     note(t('families.statement.basis')),
     members.map((member) => section(typed(member.name), dense(memberTable(member)))),

@@ -1,6 +1,7 @@
 import { html } from 'hono/html';
 import { beltsToBuy, type Candidate, type GradingList, inSections } from '../grading/candidates';
 import { type RequirementWord, requirementText } from '../grading/requirement-text';
+import { sumOf } from '../lists';
 import { fullName } from '../students/names';
 import { type BeltWord, belt } from './belt';
 import { fileNameOf } from './file-name';
@@ -21,7 +22,7 @@ type ListWording = Wording<
 function shoppingList({ candidates, programmes, ranks }: GradingList, wording: ListWording): Markup[] {
   const { t, format } = wording;
   const belts = beltsToBuy(candidates, ranks);
-  const total = format.number(belts.reduce((sum, { count }) => sum + count, 0));
+  const total = format.number(sumOf(belts, ({ count }) => count));
   const programmeOf = (id: string): string | undefined =>
     programmes.length > 1 ? programmes.find((programme) => programme.id === id)?.name : undefined;
   const columns: Column<(typeof belts)[number]>[] = [

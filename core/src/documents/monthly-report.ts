@@ -1,4 +1,5 @@
 import { html } from 'hono/html';
+import { sumOf } from '../lists';
 import { type Money, totalsByCurrency } from '../money/totals';
 import { type DayAttendance, sumAttendance } from '../reports/attendance';
 import { fullName, type Named, sortByName } from '../students/names';
@@ -107,7 +108,7 @@ function peopleTable(people: readonly PersonsMonth[], { t, format }: MonthlyWord
         heading: t('documents.monthly.visits'),
         isFigure: true,
         cell: ({ visits }) => format.number(visits),
-        total: format.number(people.reduce((sum, { visits }) => sum + visits, 0)),
+        total: format.number(sumOf(people, ({ visits }) => visits)),
       },
       {
         heading: t('documents.monthly.payments'),

@@ -1,3 +1,4 @@
+import { groupBy } from '../lists';
 import { ALL_TIME, addDays, addMonths, addMonthsToDay, type Day, type Month, monthOf } from '../time/days';
 import type { Account } from './account';
 import { lastMonthOf } from './fees';
@@ -35,16 +36,6 @@ interface PaidPeriod {
   monthsLeft: number;
 }
 
-function visitsByMonth(visits: readonly Day[]): Map<Month, Day[]> {
-  const byMonth = new Map<Month, Day[]>();
-  for (const day of [...visits].sort()) {
-    const days = byMonth.get(monthOf(day));
-    if (days) days.push(day);
-    else byMonth.set(monthOf(day), [day]);
-  }
-  return byMonth;
-}
-
 export const isUsable = (card: Card | null, planId: string, day: Day): card is Card =>
   card?.planId === planId && card.classesLeft > 0 && (!card.expiresOn || day <= card.expiresOn);
 
@@ -74,7 +65,7 @@ export function lastChargedMonth({ status, leftOn, payments }: Account): Month |
 /** Every month from the first enrolment on, without end. A pause stops the clock of a recurring plan. */
 export function* chargedMonths(first: Month, account: Account, tariff: Tariff): Generator<LedgerMonth, never> {
   const last = lastChargedMonth(account);
-  const visits = visitsByMonth(account.visits);
+  const visits = groupBy([...account.visits].sort(), monthOf);
   const changes = new Set([...account.enrolments, ...tariff.prices].map(({ fromMonth }) => fromMonth));
   let terms: Terms | null = null;
   let period: PaidPeriod | undefined;

@@ -1,3 +1,4 @@
+import { sumOf } from '../lists';
 import { keepOrder } from '../sessions/roll-order';
 import { fullName, searchByName } from '../students/names';
 import type { PaymentMethod } from '../tables/payments';
@@ -24,7 +25,7 @@ export interface Household {
   debts: readonly Debt[];
 }
 
-export const totalOf = (debts: readonly Debt[]): number => debts.reduce((sum, debt) => sum + debt.amountMinor, 0);
+export const totalOf = (debts: readonly Debt[]): number => sumOf(debts, (debt) => debt.amountMinor);
 
 export const sinceOf = (debts: readonly Debt[]): Month =>
   debts.map(({ periodMonth }) => periodMonth).sort()[0] as Month;

@@ -1,3 +1,4 @@
+import { sumOf } from '../lists';
 import { type Day, type Month, monthOf, monthsBetween } from '../time/days';
 import type { Account, Paid } from './account';
 import { chargedMonths, type LedgerMonth } from './charges';
@@ -106,7 +107,7 @@ export function ledgerOf(account: Account, tariff: Tariff, today: Day): Ledger {
     })
     .sort((a, b) => monthsBetween(b.last, a.last) || a.months - b.months);
   const prepaidCards = honourPrepaidCards(book.between(first, now), fees);
-  let creditMinor = fees.reduce((sum, fee) => sum + payNamedMonths(book, fee), 0);
+  let creditMinor = sumOf(fees, (fee) => payNamedMonths(book, fee));
 
   let owedMinor = 0;
   for (let index = 0; index < book.length; index++) {

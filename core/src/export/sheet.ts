@@ -1,3 +1,5 @@
+import { sumOf } from '../lists';
+
 /**
  * How a column's cells are stored. `text` is what users typed, a `code` is written by Rollbook (a time, an id),
  * and a `number` has a point before its decimals.
@@ -19,7 +21,7 @@ export interface SheetWriter {
 }
 
 export function joinBytes(pieces: readonly Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(pieces.reduce((length, piece) => length + piece.length, 0));
+  const whole = new Uint8Array(sumOf(pieces, ({ length }) => length));
   let offset = 0;
   for (const piece of pieces) {
     whole.set(piece, offset);

@@ -1,5 +1,6 @@
 import { type Ledger, unpaidOf } from '../dues/ledger';
 import { nextPaymentOf } from '../dues/next-payment';
+import { compare, sum } from '../lists';
 import { RuleError } from '../problems';
 import { MOST_MONTHS_COVERED } from '../tables/payments';
 import type { Payment } from '../tables/tables';
@@ -15,7 +16,6 @@ export interface Member {
 /** One member's part of a family's payment. */
 export type Part = { studentId: string } & Pick<Payment, 'amountMinor' | 'periodMonth' | 'months'>;
 
-const sum = (amounts: readonly number[]): number => amounts.reduce((total, amount) => total + amount, 0);
 const unpaidMonths = ({ ledger }: Member): Ledger['months'] =>
   ledger?.months.filter((month) => unpaidOf(month) > 0) ?? [];
 
@@ -64,7 +64,7 @@ export function splitPayment(amountMinor: number, members: readonly Member[], to
   const debts = members
     .flatMap((member) => unpaidMonths(member).map((month) => ({ member, month: month.month, owed: unpaidOf(month) })))
     .filter(({ month }) => month <= now)
-    .sort((a, b) => Number(a.month > b.month) - Number(a.month < b.month));
+    .sort((a, b) => compare(a.month, b.month));
   const settled = new Map<Member, number>();
   let left = amountMinor;
   for (const { member, owed } of debts) {

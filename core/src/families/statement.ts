@@ -2,6 +2,7 @@ import type { Account, Paid } from '../dues/account';
 import { lastChargedMonth } from '../dues/charges';
 import { ledgerOf } from '../dues/ledger';
 import type { Tariff } from '../dues/terms';
+import { compare, sumOf } from '../lists';
 import { type Day, firstDayOf, isWithin, monthOf, type Period } from '../time/days';
 
 /** Its amount is what it adds to the debt, so a payment's is below zero. A charge is dated the first of its month. */
@@ -17,7 +18,7 @@ export interface Statement {
   closingMinor: number;
 }
 
-const byDay = (a: { day: Day }, b: { day: Day }): number => Number(a.day > b.day) - Number(a.day < b.day);
+const byDay = (a: { day: Day }, b: { day: Day }): number => compare(a.day, b.day);
 
 /** One student's charges and fees. The ledger says how much of each payment counts, so the two always agree. */
 export function statementOf(account: Account, tariff: Tariff, period: Period, today: Day): Statement {
@@ -26,7 +27,7 @@ export function statementOf(account: Account, tariff: Tariff, period: Period, to
   const leftOn = lastMonth && firstDayOf(lastMonth);
   function counted(payments: readonly Paid[]): number {
     const { months, creditMinor } = ledgerOf({ ...account, leftOn, payments }, tariff, today);
-    return months.reduce((sum, { paidMinor }) => sum + paidMinor, creditMinor);
+    return creditMinor + sumOf(months, ({ paidMinor }) => paidMinor);
   }
   const charges = ledgerOf(account, tariff, today).months.flatMap(
     ({ month, terms, chargedMinor, isWaived }): Entry[] =>
@@ -44,8 +45,7 @@ export function statementOf(account: Account, tariff: Tariff, period: Period, to
   const entries = charges.filter(({ day }) => isWithin(day, period));
   const taken = account.payments.filter(({ paidOn }) => paidOn < period.from);
   let paidMinor = counted(taken);
-  const openingMinor =
-    charges.reduce((sum, { day, amountMinor }) => sum + (day < period.from ? amountMinor : 0), 0) - paidMinor;
+  const openingMinor = sumOf(charges, ({ day, amountMinor }) => (day < period.from ? amountMinor : 0)) - paidMinor;
 
   const payments = account.payments
     .map((payment) => ({ ...payment, day: payment.paidOn }))

@@ -1,3 +1,5 @@
+import { compare } from '../lists';
+
 export interface Money {
   amountMinor: number;
   currency: string;
@@ -11,6 +13,6 @@ export function totalsByCurrency(amounts: Iterable<Money>): Money[] {
     totals.set(currency, { amountMinor: total.amountMinor + amountMinor, count: total.count + 1 });
   }
   return [...totals]
-    .sort(([codeA, a], [codeB, b]) => b.count - a.count || (codeA < codeB ? -1 : 1))
+    .sort(([codeA, a], [codeB, b]) => b.count - a.count || compare(codeA, codeB))
     .map(([currency, { amountMinor }]) => ({ amountMinor, currency }));
 }

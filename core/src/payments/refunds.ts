@@ -1,4 +1,5 @@
 import { type AnyObject, type ObjectSchema, object } from 'yup';
+import { sumOf } from '../lists';
 import { amountText, type NumberMarks } from '../money/amounts';
 import { RuleError } from '../problems';
 import { payments } from '../tables/payments';
@@ -17,7 +18,7 @@ export const CARRIED_TO_REFUNDS = ['studentId', 'visitorId', 'category', 'curren
 export const leftOf = (
   payment: Pick<Payment, 'amountMinor'>,
   refunds: readonly Pick<Payment, 'amountMinor'>[],
-): number => refunds.reduce((left, { amountMinor }) => left + amountMinor, payment.amountMinor);
+): number => payment.amountMinor + sumOf(refunds, ({ amountMinor }) => amountMinor);
 
 export function checkRefund(refund: Entry, payment: Entry, otherRefunds: readonly Entry[]): void {
   if (leftOf(payment, [...otherRefunds, refund]) < 0) throw new RuleError('refundTooLarge', 'amount');

@@ -1,3 +1,4 @@
+import { compare } from '../lists';
 import type { Promotion, Rank } from '../tables/tables';
 
 export type HistoryEntry = Pick<Promotion, 'toRankId' | 'stripes' | 'date' | 'isStart'>;
@@ -16,11 +17,11 @@ export interface RankStanding<Entry> extends HeldRank {
 
 /** Above zero if `a` is the higher. Two ranks that share a place are told apart by id, as on every device. */
 export const compareRanks = (a: HeldRank, b: HeldRank): number =>
-  a.rank.order - b.rank.order || (a.rank.id === b.rank.id ? a.stripes - b.stripes : a.rank.id < b.rank.id ? -1 : 1);
+  a.rank.order - b.rank.order || compare(a.rank.id, b.rank.id) || a.stripes - b.stripes;
 
 /** Oldest first. Within a day, the starting entry and then the fewest stripes. */
 const compareEntries = (a: HistoryEntry, b: HistoryEntry): number =>
-  a.date === b.date ? Number(b.isStart) - Number(a.isStart) || a.stripes - b.stripes : a.date < b.date ? -1 : 1;
+  compare(a.date, b.date) || Number(b.isStart) - Number(a.isStart) || a.stripes - b.stripes;
 
 /**
  * One student's rank in each programme that they follow, in the order of `ranks`. The highest entry decides, not the

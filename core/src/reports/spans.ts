@@ -3,8 +3,10 @@ import {
   addDays,
   type Day,
   daysBetween,
+  earlierOf,
   firstDayOf,
   lastDayOf,
+  laterOf,
   type Month,
   monthOf,
   monthPeriod,
@@ -29,8 +31,6 @@ export interface Span extends Period {
   isPartial: boolean;
 }
 
-const earlier = (a: Day, b: Day): Day => (a < b ? a : b);
-const later = (a: Day, b: Day): Day => (a > b ? a : b);
 const HALF_A_YEAR = 183;
 
 export const suitedGrain = ({ from, to }: Period): Grain => (daysBetween(from, to) > HALF_A_YEAR ? 'month' : 'week');
@@ -42,11 +42,11 @@ export const suitedGrain = ({ from, to }: Period): Grain => (daysBetween(from, t
 export function spansOf({ period, grain, weekStart, today }: ReportRange, recorded: Period | null): Span[] {
   const wholeAround = (day: Day): Period => (grain === 'week' ? weekPeriod(day, weekStart) : monthPeriod(monthOf(day)));
   const first = isSamePeriod(period, ALL_TIME) ? wholeAround(recorded?.from ?? today).from : period.from;
-  const last = earlier(period.to, later(first, later(today, recorded?.to ?? today)));
+  const last = earlierOf(period.to, laterOf(first, laterOf(today, recorded?.to ?? today)));
   const spans: Span[] = [];
   for (let from = first; from <= last; ) {
     const whole = wholeAround(from);
-    const span = { from, to: earlier(whole.to, period.to) };
+    const span = { from, to: earlierOf(whole.to, period.to) };
     spans.push({ ...span, isPartial: !isSamePeriod(span, whole) || whole.to >= today });
     from = addDays(whole.to, 1);
   }
@@ -55,8 +55,8 @@ export function spansOf({ period, grain, weekStart, today }: ReportRange, record
 
 /** The whole months that a report's period touches, from `first` up to this one. */
 export function monthsSince(first: Month, range: ReportRange): Span[] {
-  const from = firstDayOf(later(monthOf(range.period.from), first));
-  const to = lastDayOf(monthOf(earlier(range.period.to, range.today)));
+  const from = firstDayOf(laterOf(monthOf(range.period.from), first));
+  const to = lastDayOf(monthOf(earlierOf(range.period.to, range.today)));
   return from > to ? [] : spansOf({ ...range, period: { from, to }, grain: 'month' }, null);
 }
 

@@ -1,4 +1,5 @@
 import { markId } from '../ids';
+import { sumOf } from '../lists';
 import type { Mark, Session, Visitor } from '../tables/tables';
 import { dayOf, isWithin, WEEKDAYS } from '../time/days';
 import { byStart, type Calendar, type Slot } from './calendar';
@@ -97,7 +98,7 @@ export function thinVisits<Person>({ random }: Setting, visits: Visits<Person>[]
 }
 
 export const countVisits = (visits: readonly Visits<unknown>[]): number =>
-  visits.reduce((sum, { sessions }) => sum + sessions.length, 0);
+  sumOf(visits, ({ sessions }) => sessions.length);
 
 /** The rolls, in the order that they were taken. */
 export function marksOf(

@@ -1,4 +1,5 @@
 import { derivedId, occurrenceId } from '../ids';
+import { compare } from '../lists';
 import type { Span } from '../sessions/times';
 import { MOST_SESSIONS_IN_SERIES } from '../tables/sessions';
 import type { Series, Session } from '../tables/tables';
@@ -20,7 +21,6 @@ export interface Turn {
 export const MONTHS_AHEAD = 12;
 export const horizonOf = (today: Day): Day => addMonthsToDay(today, MONTHS_AHEAD);
 
-const compare = <Value extends string | number>(a: Value, b: Value): number => Number(a > b) - Number(a < b);
 const stampOf = ({ updatedAt }: Lineage[number]): number => updatedAt ?? Number.POSITIVE_INFINITY;
 
 /** Earliest first. Of several that start on one day, as when two devices split there, only the newest counts. */

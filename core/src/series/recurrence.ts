@@ -1,5 +1,5 @@
 import type { Series } from '../tables/tables';
-import { ALL_TIME, addDays, type Day, startOfWeek, WEEKDAYS, type Weekday, weekdayOf } from '../time/days';
+import { ALL_TIME, addDays, type Day, earlierOf, startOfWeek, WEEKDAYS, type Weekday, weekdayOf } from '../time/days';
 
 /** How often a session repeats, and until when. A count means sessions, and an end date is included. */
 export type Repeat = Pick<Series, 'rule' | 'weekdays' | 'interval' | 'endDate' | 'count'>;
@@ -9,7 +9,7 @@ export type Recurrence = Repeat & Pick<Series, 'startDate' | 'weekStart'>;
 export function* recurringDays(recurrence: Recurrence, upTo: Day = ALL_TIME.to): Generator<Day, void> {
   const { rule, weekdays, interval, weekStart, startDate, endDate, count } = recurrence;
   const isWeekly = rule === 'weekly';
-  const last = endDate && endDate < upTo ? endDate : upTo;
+  const last = earlierOf(endDate ?? upTo, upTo);
   const offsets = isWeekly ? [...new Set(weekdays)].map((weekday) => (weekday - weekStart + 7) % 7).sort() : [0];
   const step = isWeekly ? interval * 7 : interval;
   let left = count ?? Number.POSITIVE_INFINITY;

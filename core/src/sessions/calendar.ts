@@ -1,3 +1,4 @@
+import { groupBy } from '../lists';
 import {
   addDays,
   addMonthsToDay,
@@ -31,11 +32,5 @@ export const turnPage = (view: CalendarView, day: Day, pages: number): Day =>
   view === 'week' ? addDays(day, pages * 7) : addMonthsToDay(day, pages);
 
 /** A session counts on the day that it starts. */
-export function byStartDay<T extends { startsAt: WallClock }>(sessions: readonly T[]): Map<Day, T[]> {
-  const days = new Map<Day, T[]>();
-  for (const session of sessions) {
-    const day = dayOf(session.startsAt);
-    days.set(day, [...(days.get(day) ?? []), session]);
-  }
-  return days;
-}
+export const byStartDay = <T extends { startsAt: WallClock }>(sessions: readonly T[]): Map<Day, T[]> =>
+  groupBy(sessions, ({ startsAt }) => dayOf(startsAt));

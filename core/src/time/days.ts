@@ -59,8 +59,8 @@ export function addMonths(month: Month, months: number): Month {
   return `${Math.floor(number / 12)}-${String((number % 12) + 1).padStart(2, '0')}`;
 }
 
-export const laterOf = (a: Month, b: Month): Month => [a, b].sort()[1] as Month;
-export const earlierOf = (a: Day, b: Day): Day => [a, b].sort()[0] as Day;
+export const laterOf = <When extends Day | Month>(a: When, b: When): When => (a > b ? a : b);
+export const earlierOf = <When extends Day | Month>(a: When, b: When): When => (a < b ? a : b);
 export const firstDayOf = (month: Month): Day => `${month}-01`;
 export const lastDayOf = (month: Month): Day => addDays(firstDayOf(addMonths(month, 1)), -1);
 export const monthPeriod = (month: Month): Period => ({ from: firstDayOf(month), to: lastDayOf(month) });
@@ -70,7 +70,7 @@ export function addMonthsToDay(day: Day, months: number): Day {
   const month = addMonths(monthOf(day), months);
   const sameDay = `${month}${day.slice(7)}`;
   const lastDay = lastDayOf(month);
-  return sameDay < lastDay ? sameDay : lastDay;
+  return earlierOf(sameDay, lastDay);
 }
 
 export const daysOf = ({ from, to }: Period): Day[] =>

@@ -1,5 +1,6 @@
 import { underClosures } from '@rollbook/core/closures/rule';
 import type { CalendarSession } from '@rollbook/core/export/calendar';
+import { compare, groupBy } from '@rollbook/core/lists';
 import { horizonOf, occurrenceOf, turnsOf } from '@rollbook/core/series/lineage';
 import { fromColumns } from '@rollbook/core/tables/columns';
 import type { Row, Session, TableName } from '@rollbook/core/tables/tables';
@@ -20,8 +21,7 @@ async function allRows<T extends TableName>(db: Knex, clubId: string, table: T):
 /** Devices never send these, so they are derived here as they are there. */
 async function untouchedOccurrences(db: Knex, clubId: string, { from, to }: Period): Promise<Session[]> {
   const series = await allRows(db, clubId, 'series');
-  const lineages = new Map<string, Row<'series'>[]>();
-  for (const each of series) lineages.set(each.lineageId, [...(lineages.get(each.lineageId) ?? []), each]);
+  const lineages = groupBy(series, ({ lineageId }) => lineageId);
   const occurrences = [...lineages.values()]
     .flatMap((lineage) => turnsOf(lineage, to).filter(({ day }) => day >= from))
     .map(occurrenceOf);
@@ -53,5 +53,5 @@ export async function feedSessions(db: Knex, clubId: string, period: Period): Pr
         status: status === 'cancelled' ? status : 'planned',
       }),
     )
-    .sort((a, b) => (a.startsAt + a.id < b.startsAt + b.id ? -1 : 1));
+    .sort((a, b) => compare(a.startsAt, b.startsAt) || compare(a.id, b.id));
 }

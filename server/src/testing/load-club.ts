@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { chunksOf, sumOf } from '@rollbook/core/lists';
 import { generateClub, type SampleClub } from '@rollbook/core/sample/generate-club';
 import { SAMPLE_CLUB, SAMPLE_OWNER_NAME } from '@rollbook/core/sample/setting';
 import type { ClubSize } from '@rollbook/core/sample/sizes';
@@ -57,11 +58,10 @@ export async function loadClub(options: LoadOptions): Promise<LoadedClub> {
     await storeClub(options.dataDir, { clubId, userId: ownerId, now: Date.now() }, rows, PUSHED_TABLES);
     return { clubId, today, rows };
   }
-  const allRows = PUSHED_TABLES.reduce((sum, table) => sum + rows[table].length, 0);
+  const allRows = sumOf(PUSHED_TABLES, (table) => rows[table].length);
   let sentRows = 0;
   for (const table of PUSHED_TABLES) {
-    for (let start = 0; start < rows[table].length; start += PUSH_BATCH_ROWS) {
-      const created = rows[table].slice(start, start + PUSH_BATCH_ROWS);
+    for (const created of chunksOf<object>(rows[table], PUSH_BATCH_ROWS)) {
       const { rejected } = await post<PushAnswer>(`/sync/push?clubId=${clubId}`, { changes: { [table]: { created } } });
       if (rejected.length > 0)
         throw new Error(`The server rejected ${rejected.length} rows, first ${JSON.stringify(rejected[0])}`);

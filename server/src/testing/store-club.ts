@@ -1,3 +1,4 @@
+import { chunksOf } from '@rollbook/core/lists';
 import type { SampleClub } from '@rollbook/core/sample/generate-club';
 import { stampCreation } from '@rollbook/core/sync/stamps';
 import type { AnyRow, TableName } from '@rollbook/core/tables/tables';
@@ -21,8 +22,7 @@ export async function storeClub(
       writeToClub(trx, author, async (write) => {
         const stamp = { stamp: write.stamp, userId: author.userId };
         for (const table of tables) {
-          for (let start = 0; start < club[table].length; start += ROWS_AT_ONCE) {
-            const rows: AnyRow[] = club[table].slice(start, start + ROWS_AT_ONCE);
+          for (const rows of chunksOf<AnyRow>(club[table], ROWS_AT_ONCE)) {
             await write.put(
               table,
               rows.map((row) => stampCreation(table, row, stamp, false)),

@@ -1,3 +1,4 @@
+import { sumOf } from '../../lists';
 import { RuleError, withLimit } from '../../problems';
 
 const MEGABYTE = 1024 * 1024;
@@ -23,7 +24,7 @@ export function checkUnpackedSize(bytes: number): void {
 
 /** Empty cells inside an extent count, since they take memory too. */
 export function checkExtents(extents: readonly Extent[]): void {
-  const total = (count: (extent: Extent) => number): number => extents.reduce((sum, each) => sum + count(each), 0);
+  const total = (count: (extent: Extent) => number): number => sumOf(extents, count);
   if (extents.some(({ columns }) => columns > LIMITS.columns)) {
     throw new RuleError(withLimit('fileTooWide', LIMITS.columns));
   }

@@ -1,4 +1,5 @@
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
+import { sumOf } from '../../lists';
 import { RuleError } from '../../problems';
 import { checkUnpackedSize } from './limits';
 import { pause } from './pause';
@@ -38,7 +39,7 @@ export async function unpackWorkbook(zip: Uint8Array): Promise<Parts> {
   const sizes = statedSizes(zip);
   checkIsWorkbook([...sizes.keys()]);
   const awaited = new Map([...sizes].filter(([path]) => NEEDED.test(path) && path !== 'xl/calcChain.xml'));
-  checkUnpackedSize([...awaited.values()].reduce((sum, size) => sum + Math.max(size, SMALLEST_PART), 0));
+  checkUnpackedSize(sumOf([...awaited.values()], (size) => Math.max(size, SMALLEST_PART)));
 
   const parts: Parts = {};
   const partCount = awaited.size;
