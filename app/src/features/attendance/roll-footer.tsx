@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   buttons: { flexGrow: 1, flexBasis: 280 },
-  button: { flexGrow: 1, flexBasis: 136 },
+  button: { flexGrow: 1, minWidth: 136 },
 });

@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   pager: { rowGap: 0, columnGap: space.lg },
   // On one line the title takes all the spare room; on two, each line is filled.
   turning: { flexGrow: 1000, flexBasis: 280 },
-  views: { flexGrow: 1, columnGap: 0, justifyContent: 'space-between' },
+  views: { flexGrow: 1, flexShrink: 1, columnGap: 0, justifyContent: 'space-between' },
   title: { flex: 1 },
 });

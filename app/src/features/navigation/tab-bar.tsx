@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
@@ -22,6 +22,8 @@ export function TabBar({ shape, current, onOpen }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isRail = shape === 'rail';
+  // Five names side by side grow only as far as they stay whole.
+  const mostScale = Math.min(1.3, Math.max(1, useWindowDimensions().width / 340));
   const place = isRail
     ? [styles.rail, { width: RAIL_WIDTH + insets.left, paddingLeft: insets.left, paddingTop: insets.top }]
     : [styles.bar, { paddingBottom: insets.bottom }];
@@ -54,7 +56,13 @@ export function TabBar({ shape, current, onOpen }: Props): ReactElement {
             >
               {!isRail && isCurrent && <View style={[styles.marker, { backgroundColor: colors.accent }]} />}
               <Icon icon={tab.icon} tone={tone} size={22} />
-              <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
+              <Text
+                variant="label"
+                tone={tone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={mostScale}
+                style={styles.label}
+              >
                 {t(`common.tabs.${tab.name}`)}
               </Text>
             </Touchable>

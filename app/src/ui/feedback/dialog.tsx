@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCROLLER_PROPS } from '../focus/focus';
+import { Page } from '../layout/page';
 import { Row } from '../layout/stack';
+import { useIsCramped } from '../layout/use-is-cramped';
 import { Text } from '../text';
 import { FLOATING_SHADOW, RADIUS, space } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
@@ -22,6 +25,7 @@ interface Props {
 export function Dialog({ id, title, onClose, actions, scroll = true, children }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isCramped = useIsCramped();
   return (
     <Overlay aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
@@ -33,25 +37,28 @@ export function Dialog({ id, title, onClose, actions, scroll = true, children }:
               { backgroundColor: colors.surface, borderColor: colors.rule },
             ]}
           >
-            <Text variant="heading" level={2} style={styles.title}>
-              {title}
-            </Text>
-            {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                style={styles.scroll}
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={styles.fill}>{children}</View>
-            )}
-            {actions && (
-              <Row wrap style={styles.actions}>
-                {actions}
-              </Row>
-            )}
+            <Page>
+              <Text variant="heading" level={2} style={styles.title}>
+                {title}
+              </Text>
+              {scroll ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  {...SCROLLER_PROPS}
+                  style={[styles.scroll, isCramped && styles.whole]}
+                  contentContainerStyle={styles.content}
+                >
+                  {children}
+                </ScrollView>
+              ) : (
+                <View style={isCramped ? styles.crampedList : styles.fill}>{children}</View>
+              )}
+              {actions && (
+                <Row wrap style={styles.actions}>
+                  {actions}
+                </Row>
+              )}
+            </Page>
           </View>
         </View>
       </KeyboardAvoidingView>
@@ -73,6 +80,8 @@ const styles = StyleSheet.create({
   tall: { height: 600 },
   title: { padding: space.lg, paddingBottom: space.md },
   scroll: { flexGrow: 0 },
+  whole: { flexShrink: 0 },
+  crampedList: { flexGrow: 1, height: 320 },
   content: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.lg },
   actions: { padding: space.lg, justifyContent: 'flex-end' },
 });

@@ -1,9 +1,10 @@
 export const SCREEN_PROPS = { dataSet: { screen: '' } };
+export const SCROLLER_PROPS = { dataSet: { scroller: '' } };
 
 const DIALOG = '[aria-modal="true"]';
 const SCREEN = '[data-screen]';
 // Fields are left out, since their focus would raise a phone's keyboard.
-const CONTROL = '[tabindex="0"]:not(input, textarea)';
+const CONTROL = '[tabindex="0"]:not(input, textarea, [data-scroller])';
 
 interface Place {
   element: HTMLElement;
@@ -84,11 +85,20 @@ export function focusFirstError(): void {
   );
 }
 
+/** The arrow keys scroll whatever holds the focus, so a scroller without a control takes it itself. */
+function openScrollers(): void {
+  for (const scroller of document.querySelectorAll('[data-scroller]')) {
+    if (scroller.querySelector('[tabindex="0"], input, textarea')) scroller.removeAttribute('tabindex');
+    else scroller.setAttribute('tabindex', '0');
+  }
+}
+
 // A control is measured again when it is pressed, since the page may have scrolled.
 for (const event of ['focusin', 'keydown', 'click']) document.addEventListener(event, remember, true);
 
-// A browser drops the focus when its element goes: a row that is deleted, a dialog that closes, a toast.
 new MutationObserver(() => {
+  openScrollers();
+  // A browser drops the focus when its element goes: a row that is deleted, a dialog that closes, a toast.
   if (!focused || focused.isConnected) return;
   focused = undefined;
   requestAnimationFrame(() => isLost() && returnFocus());

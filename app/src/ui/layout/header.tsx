@@ -8,6 +8,7 @@ import { Text } from '../text';
 import { space } from '../theme/tokens';
 import { Row } from './stack';
 import { useGoBack } from './use-go-back';
+import { useIsLargeText } from './use-is-cramped';
 import { useIsWide } from './use-is-wide';
 
 export interface HeaderProps {
@@ -29,10 +30,12 @@ function BackButton({ fallback }: { fallback: Href }): ReactElement {
 
 export function Header({ title, subtitle, back, actions }: HeaderProps): ReactElement {
   const isWide = useIsWide();
+  // Beside the actions, a large title would break in the middle of its words.
+  const isStacked = useIsLargeText() && !isWide;
   return (
-    <Row style={[styles.header, isWide && styles.wide]}>
+    <Row wrap={isStacked} style={[styles.header, isWide && styles.wide]}>
       {back && <BackButton fallback={back} />}
-      <View style={styles.titles}>
+      <View style={[styles.titles, isStacked && styles.stackedTitles]}>
         <Text variant={back && !isWide ? 'heading' : 'title'} level={1} numberOfLines={2}>
           {title}
         </Text>
@@ -43,7 +46,7 @@ export function Header({ title, subtitle, back, actions }: HeaderProps): ReactEl
         ) : null}
       </View>
       {actions && (
-        <Row wrap style={styles.actions}>
+        <Row wrap style={isStacked ? styles.stackedActions : styles.actions}>
           {actions}
         </Row>
       )}
@@ -56,5 +59,7 @@ const styles = StyleSheet.create({
   wide: { minHeight: 96, paddingTop: space.lg, paddingBottom: space.md },
   back: { marginLeft: -space.md, marginRight: -space.xs },
   titles: { flex: 1 },
+  stackedTitles: { minWidth: '80%' },
+  stackedActions: { maxWidth: '100%' },
   actions: { maxWidth: '60%', justifyContent: 'flex-end' },
 });

@@ -1,7 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconType } from '../icon';
+import { useIsLargeText } from '../layout/use-is-cramped';
 import { Touchable } from '../touchable';
 import { useRowStyle } from './row-style';
 import { RowText, type RowTextProps } from './row-text';
@@ -16,11 +17,13 @@ interface Props extends RowTextProps {
 }
 
 export function ListRow({ icon, leading, trailing, onPress, selected, chevron, ...text }: Props): ReactElement {
-  const style = useRowStyle(selected);
+  // Large text leaves no room beside it, so what trails the words moves under them.
+  const isStacked = useIsLargeText() && !!trailing;
+  const style = [useRowStyle(selected), isStacked && styles.stacked];
   const content = (
     <>
       {icon ? <Icon icon={icon} tone={text.tone ?? 'muted'} /> : leading}
-      <RowText {...text} />
+      <RowText {...text} style={isStacked && styles.stackedText} />
       {trailing}
       {chevron && <Icon icon={ChevronRight} tone="muted" size={18} />}
     </>
@@ -32,3 +35,8 @@ export function ListRow({ icon, leading, trailing, onPress, selected, chevron, .
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  stacked: { flexWrap: 'wrap', rowGap: 0, alignContent: 'center' },
+  stackedText: { minWidth: '55%' },
+});

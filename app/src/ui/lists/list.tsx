@@ -1,5 +1,6 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
+import { SCROLLER_PROPS } from '../focus/focus';
 import { END_CLEARANCE } from '../layout/screen';
 import { Recycler } from './recycler';
 
@@ -26,6 +27,8 @@ export function List<Item>({ startsOverOn, showsRow = -1, ...props }: Props<Item
   return (
     <Recycler
       ref={list}
+      nestedScrollEnabled
+      {...SCROLLER_PROPS}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_OFFSET}
       contentContainerStyle={CONTENT}

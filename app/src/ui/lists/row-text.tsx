@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Text } from '../text';
 import type { Tone } from '../theme/tokens';
 
@@ -15,10 +15,11 @@ export function RowText({
   titleLines = 2,
   subtitle,
   tone,
+  style,
   children,
-}: PropsWithChildren<RowTextProps>): ReactElement {
+}: PropsWithChildren<RowTextProps & { style?: StyleProp<ViewStyle> }>): ReactElement {
   return (
-    <View style={{ flex: 1 }}>
+    <View style={[{ flex: 1 }, style]}>
       <Text tone={tone} numberOfLines={titleLines} style={{ fontWeight: '500' }}>
         {title}
       </Text>
