@@ -1,5 +1,6 @@
 import { type ChildProcess, type SpawnOptions, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { APP, ROOT } from './paths';
@@ -11,11 +12,18 @@ export interface Program {
   env?: NodeJS.ProcessEnv;
 }
 
+/** Not by `require.resolve`, since a package need not export its manifest. */
+export function installedManifest(packageName: string, from: string): string {
+  const folders = createRequire(join(from, 'package.json')).resolve.paths(packageName) ?? [];
+  const manifest = folders.map((folder) => join(folder, packageName, 'package.json')).find(existsSync);
+  if (!manifest) throw new Error(`${packageName} is not installed.`);
+  return manifest;
+}
+
 /** A package's command, run by this Node with no shell between, so that signals reach it on every system. */
 export function tool(packageName: string, command: string, args: string[], cwd = ROOT): Program {
-  const require = createRequire(join(cwd, 'package.json'));
-  const manifest = require.resolve(`${packageName}/package.json`);
-  const { bin } = require(manifest) as { bin: string | Record<string, string> };
+  const manifest = installedManifest(packageName, cwd);
+  const { bin } = JSON.parse(readFileSync(manifest, 'utf8')) as { bin: string | Record<string, string> };
   const script = typeof bin === 'string' ? bin : bin[command];
   if (!script) throw new Error(`${packageName} has no command ${command}.`);
   return { args: [join(dirname(manifest), script), ...args], cwd };

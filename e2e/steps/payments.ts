@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { button, field, fill, openTab } from './controls';
 
-export async function choosePayer(page: Page, name: string) {
+async function choosePayer(page: Page, name: string) {
   await field(page, 'Student or visitor').click();
   const dialog = page.getByRole('dialog');
   await expect(dialog).toBeVisible();

@@ -3,7 +3,7 @@ import type { Mailbox } from '../world/mailbox';
 import { createClub, expectCalendar, signIn } from './account';
 import { button, fill, shown } from './controls';
 
-export const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
+const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 
 /** The calendar's chips for a class, earliest first. */
 export const chipsOf = (page: Page, title: string) => button(page, new RegExp(`^${title}, Training`));

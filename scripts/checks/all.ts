@@ -12,6 +12,7 @@ const phones = ['--platform', 'ios', '--platform', 'android', '--output-dir', jo
 const waiting: [name: string, program: Program][] = [
   ['Browser tests', tool('tsx', 'tsx', ['scripts/checks/e2e.ts'])],
   ['Lint', tool('@biomejs/biome', 'biome', ['check', '--error-on-warnings'])],
+  ['Unused files, exports and packages', tool('knip', 'knip', [])],
   ['Types of core, client and server', tool('typescript', 'tsc', [])],
   ['Types of the stopwatch', tool('typescript', 'tsc', ['-p', 'bench/browser/in-page'])],
   ['Types of the app', tool('typescript', 'tsc', [], APP)],

@@ -1,13 +1,13 @@
 // What can be known of the phone builds without Apple's or Google's tools.
 import assert from 'node:assert/strict';
-import { cpSync, existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { LANGUAGES } from '@rollbook/core/languages';
 import { INVITE_PATH } from '@rollbook/core/sync/invite-link';
 import { satisfies } from 'semver';
 import { APP, SCRATCH_DIR } from '../paths';
-import { capture, expo } from '../programs';
+import { capture, expo, installedManifest } from '../programs';
 
 const DOMAIN = 'club.example.org';
 const SETTINGS = {
@@ -23,19 +23,11 @@ const plist: typeof import('@expo/plist').default = require('@expo/plist').defau
 const { AndroidConfig }: typeof import('expo/config-plugins') = require('expo/config-plugins');
 const read = (path: string): string => readFileSync(join(COPY, path), 'utf8');
 
-function installedManifest(name: string): string {
-  const found = require.resolve
-    .paths(name)
-    ?.map((folder) => join(folder, name, 'package.json'))
-    .find(existsSync);
-  return found ?? assert.fail(`${name} is not installed.`);
-}
-
 function checkVersions(): void {
   const wanted: Record<string, string> = require('expo/bundledNativeModules.json');
   const { dependencies, devDependencies } = require('./package.json');
   const misfits = Object.keys({ ...dependencies, ...devDependencies }).flatMap((name) => {
-    const { version } = require(installedManifest(name));
+    const { version } = require(installedManifest(name, APP));
     const range = wanted[name];
     return range && !satisfies(version, range) ? [`${name} is ${version}, and Expo wants ${range}`] : [];
   });

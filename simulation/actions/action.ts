@@ -5,7 +5,7 @@ import type { Random } from '@rollbook/core/sample/random';
 import type { Row, TableName } from '@rollbook/core/tables/tables';
 import { addDays, addMonths, type Day, type Month, monthOf } from '@rollbook/core/time/days';
 
-export const FIRST_DAY = '2027-03-15';
+const FIRST_DAY = '2027-03-15';
 
 /** An instructor at one device, who chooses at random among what it shows. */
 export class User {

@@ -13,7 +13,10 @@ export const settings: KeyValueStore = {
   remove: (key) => del(key),
 };
 
-/** A browser has nothing safer than the site's own storage. */
+/**
+ * A browser has nothing safer than the site's own storage.
+ * @alias
+ */
 export const secrets = settings;
 
 /** Whether the browser has promised not to clear the site's storage. Nothing is said until it has answered. */

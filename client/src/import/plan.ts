@@ -11,7 +11,7 @@ import { draftPayments } from './payments';
 import { draftStudents, finishStudent } from './students';
 import type { ImportSummary } from './summary';
 
-export type { ImportSummary, RecordKind } from './summary';
+export type { ImportSummary } from './summary';
 
 export interface ImportPlan extends ImportSummary {
   questions: Question[];

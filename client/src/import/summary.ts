@@ -1,7 +1,7 @@
 import type { RowProblem } from '@rollbook/core/import/records';
 
 type Counts<Key extends string> = Record<Key, number>;
-export type RecordKind = 'students' | 'attendance' | 'promotions' | 'payments';
+type RecordKind = 'students' | 'attendance' | 'promotions' | 'payments';
 
 export interface ImportSummary {
   /** `promotions` includes starting belts from a file of promotions, but not those that come with a student. */

@@ -15,7 +15,7 @@ import {
 import { table } from './table';
 
 export const MOST_STRIPES = 12;
-export const ROLES = ['owner', 'instructor'] as const;
+const ROLES = ['owner', 'instructor'] as const;
 export type Role = (typeof ROLES)[number];
 
 const position = integer(0, 100_000).default(0);

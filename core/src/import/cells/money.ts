@@ -58,7 +58,7 @@ export function readCurrency(sign: string, clubCurrency: string): string | null 
 const LONGEST_AMOUNT = 40;
 const AMOUNT = /^([^\d.,]*(?:[a-z]\.\s*)?)([.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,][-–]{0,2})?(\D*)$/i;
 
-export const otherMark = (mark: string): DecimalMark => (mark === '.' ? ',' : '.');
+const otherMark = (mark: string): DecimalMark => (mark === '.' ? ',' : '.');
 
 function decimalMarkOf(figure: string): DecimalMark | null {
   const marks = (figure.match(/[.,]/g) ?? []) as DecimalMark[];

@@ -37,7 +37,7 @@ export async function sheetsOfText(text: string): Promise<Sheet[]> {
   return filled([await (isVCard(body) ? readVCards(body) : (readTypedList(body) ?? readCsv(body)))]);
 }
 
-export const isWorkbook = (bytes: Uint8Array): boolean => startsWith(bytes, ZIP);
+const isWorkbook = (bytes: Uint8Array): boolean => startsWith(bytes, ZIP);
 
 /** A file is known by its contents, never by its name. Throws a `RuleError` that names the cause and the way out. */
 export async function readSheets(bytes: Uint8Array, { encoding, onProgress }: FileOptions = {}): Promise<Sheet[]> {
