@@ -25,7 +25,6 @@ export function ClubScreen(): ReactElement {
         }
         second={
           <>
-            {' '}
             <DataSection />
             <AccountSection />
             <LeaveClubSection />
