@@ -1,3 +1,4 @@
+import { demoRows } from '@rollbook/client/club/demo-club';
 import { expectCalendar, signIn } from '../steps/account';
 import { chooseFile } from '../steps/import';
 import { answer, dialog, drop, go, item, type Journey, pdf, type Step, screen, see, tap, type, view } from './stops';
@@ -10,13 +11,18 @@ Ravi,Menon,02/06/1995,White,Adults
 Chloé,Bernard,30/01/2001,White,Adults
 Tomás,Ortiz,soon,Blue,Adults`;
 
-/** On one Tuesday, so that every run shows the same club and the same classes. */
+/** Fixed, so that every run shows the same club and the same classes. */
+const TODAY = '2026-03-17';
 const clockAt =
   (time: string): Step =>
   (page) =>
-    page.clock.setSystemTime(`2026-03-17T${time}:00Z`);
+    page.clock.setSystemTime(`${TODAY}T${time}:00Z`);
 
 export const openDemo: Step[] = [clockAt('18:40'), tap('Look around a demo club'), expectCalendar];
+const openFamily: Step = (page, mailbox) => {
+  const [family] = demoRows(Date.parse(`${TODAY}T12:00:00Z`), 'Europe/London').families;
+  return go(`/students/families/${family.id}`)(page, mailbox);
+};
 const openRoll: Step[] = [go('/'), tap(/^Take attendance: /)];
 const pin: Step[] = [...'4711'].map(answer).concat(answer('Next'));
 const tickFirst = (count: number): Step[] =>
@@ -108,6 +114,7 @@ const people: Journey = {
         tap('More'),
         item('Delete student'),
         answer('Delete'),
+        see('Undo'),
       ),
       screen('deleted', go('/club/deleted')),
     ],
@@ -121,7 +128,7 @@ const books: Journey = {
     [
       screen('dues', go('/payments'), see('Owed by')),
       dialog('dues-remind', tap(/^Remind /)),
-      screen('family', tap(/Pays for \d/)),
+      screen('family', openFamily),
       dialog('family-edit', tap('Edit family')),
       dialog('family-add', tap('Add member')),
       pdf('statement', tap('Statement PDF')),
@@ -200,7 +207,7 @@ const newClub: Journey = {
         go('/sessions/new?repeat=weekly'),
         type({ Title: 'Randori' }),
         tap('Save'),
-        see('Take attendance'),
+        see('Randori'),
         go('/'),
       ),
       screen('clubs', go('/club'), tap('Switch club')),

@@ -2,7 +2,11 @@ import type { Page } from '@playwright/test';
 import { fill } from '../steps/controls';
 import type { Mailbox } from '../world/mailbox';
 
-export type Step = (page: Page, mailbox: Mailbox) => Promise<unknown>;
+export interface Step {
+  (page: Page, mailbox: Mailbox): Promise<unknown>;
+  /** Set on a step that only opens this address. */
+  path?: string;
+}
 
 export interface Stop {
   name: string;
@@ -60,9 +64,10 @@ export const see =
   (page) =>
     page.getByText(text).filter({ visible: true }).first().waitFor();
 
-export const go =
-  (path: string): Step =>
-  async (page) => {
+export function go(path: string): Step {
+  async function open(page: Page) {
     await page.goto(path);
     await page.getByRole('heading').first().waitFor();
-  };
+  }
+  return Object.assign(open, { path });
+}

@@ -16,6 +16,8 @@ export interface Walk {
   wants?(name: string): boolean;
   /** Called at each screen and dialog, once for each size and theme. */
   look(sight: { name: string; size: ViewportSize; theme: Theme }): Promise<unknown>;
+  /** Follows an address inside the running app where it can, which is much cheaper than a launch. */
+  avoidsReloads?: boolean;
   /** Without it, nothing is printed. */
   read?(name: string, pdf: Buffer): Promise<unknown>;
 }
@@ -33,8 +35,27 @@ export const settle = (page: Page) =>
     watcher.disconnect();
   });
 
-async function take(steps: Step[], { page, mailbox }: Walk) {
-  for (const step of steps) await step(page, mailbox);
+/** False where only a launch will do: on the same address, or with unsaved text or an Undo left over. */
+async function followInApp(page: Page, path: string) {
+  const left = await page.evaluateHandle((path) => {
+    const isGuarded = !dispatchEvent(new Event('beforeunload', { cancelable: true }));
+    if (isGuarded || path === location.pathname || document.querySelector('[role="status"] button')) return null;
+    const heading = [...document.querySelectorAll('h1')].find((h1) => h1.checkVisibility());
+    history.pushState(null, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+    return heading;
+  }, path);
+  if (!left.asElement()) return false;
+  await left.asElement().waitForElementState('hidden');
+  await page.getByRole('heading').first().waitFor();
+  return true;
+}
+
+async function take(steps: Step[], { page, mailbox, avoidsReloads }: Walk) {
+  for (const step of steps) {
+    if (avoidsReloads && step.path && (await followInApp(page, step.path))) continue;
+    await step(page, mailbox);
+  }
 }
 
 async function visit({ name, kind, steps }: Stop, walk: Walk, isWanted: boolean) {

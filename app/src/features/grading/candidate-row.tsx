@@ -43,7 +43,7 @@ export function CandidateRow({ candidate, isTicked, onTick, onChangeStep }: Prop
         style={[useRowStyle(isTicked), styles.step, useIsWide() && styles.wideStep]}
       >
         <Belt rank={next.rank} stripes={next.stripes} />
-        <Text variant="small" tone="accent" align="right">
+        <Text variant="tab" tone="accent" align="right">
           {rankName(next)}
         </Text>
       </Touchable>
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   tick: { flex: 1, paddingRight: space.xs },
   step: {
-    width: 132,
+    width: 126,
     paddingLeft: 0,
     flexDirection: 'column',
     alignItems: 'flex-end',

@@ -7,11 +7,13 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Column } from '../../ui/layout/stack';
+import { useIsWide } from '../../ui/layout/use-is-wide';
 import { Text } from '../../ui/text';
 import { useClub } from '../club';
 
 export function NextClass({ session }: { session: DoorClass | null }): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const format = useFormat();
   const { today } = useClub();
   if (!session)
@@ -26,7 +28,7 @@ export function NextClass({ session }: { session: DoorClass | null }): ReactElem
       <Text variant="display" level={2} align="center">
         {session.title}
       </Text>
-      <Text variant="title" align="center">
+      <Text variant={isWide ? 'title' : 'heading'} align="center">
         {t(day === today ? 'kiosk.next.today' : 'kiosk.next.later', when)}
       </Text>
       <Text tone="muted" align="center">

@@ -8,7 +8,7 @@ import Search from 'lucide-react-native/icons/search';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/buttons';
+import { Button, IconButton } from '../../ui/buttons';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
 import { useIsWide } from '../../ui/layout/use-is-wide';
@@ -80,8 +80,7 @@ export function PaymentsScreen({ switcher }: { switcher?: ReactElement }): React
           <SearchBar label={t('payments.search')} value={typed} onChange={setTyped} />
         </>
       }
-      actions={isWide && <Button {...record} />}
-      footer={!isWide && <Button {...record} />}
+      actions={isWide ? <Button {...record} /> : <IconButton {...record} filled />}
     >
       <List
         data={found}

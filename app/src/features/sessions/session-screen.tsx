@@ -10,6 +10,7 @@ import { Button, IconButton } from '../../ui/buttons';
 import { Screen } from '../../ui/layout/screen';
 import { SideBySide } from '../../ui/layout/side-by-side';
 import { Column, Row } from '../../ui/layout/stack';
+import { useIsWide } from '../../ui/layout/use-is-wide';
 import { Menu } from '../../ui/menu';
 import { Text } from '../../ui/text';
 import { useClubQuery } from '../club';
@@ -31,6 +32,7 @@ export function SessionScreen(): ReactElement | null {
 function OpenSession({ detail }: { detail: SessionDetail }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const isWide = useIsWide();
   const { session, standing } = detail;
   const { id } = session;
   const { remove, dialog } = useDeleteSession(session);
@@ -48,27 +50,35 @@ function OpenSession({ detail }: { detail: SessionDetail }): ReactElement {
     <Button
       label={t('sessions.takeAttendance')}
       icon={ListChecks}
+      style={isWide && styles.wideAction}
       onPress={() => router.push(`/sessions/${id}/roll`)}
     />
   );
 
   return (
     <Screen title={session.title} back="/" width="spread" actions={actions} footer={footer}>
-      <Column gap="md">
-        <Row wrap>
-          <KindTag kind={session.kind} />
-          <StandingTag standing={standing} />
-          <Text variant="figure" style={styles.count}>
-            {t('sessions.present', { count: detail.count })}
-          </Text>
-        </Row>
-        <StatusOffer session={session} count={detail.count} />
-        <SessionButtons session={session} />
-      </Column>
-      <SideBySide first={<SessionFacts detail={detail} />} second={<Attendees detail={detail} />} />
+      <SideBySide
+        first={
+          <>
+            <Column gap="md">
+              <Row wrap>
+                <KindTag kind={session.kind} />
+                <StandingTag standing={standing} />
+                <Text variant="figure" style={styles.count}>
+                  {t('sessions.present', { count: detail.count })}
+                </Text>
+              </Row>
+              <StatusOffer session={session} count={detail.count} />
+              <SessionButtons session={session} />
+            </Column>
+            <SessionFacts detail={detail} />
+          </>
+        }
+        second={<Attendees detail={detail} />}
+      />
       {dialog}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ count: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({ count: { marginLeft: 'auto' }, wideAction: { alignSelf: 'flex-end' } });
