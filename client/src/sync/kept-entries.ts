@@ -24,6 +24,8 @@ export const DETAIL_FIELDS = [
   'location',
   'contact',
   'visitorContact',
+  'taughtBy',
+  'alert',
   'note',
   'notes',
 ] as const;

@@ -83,6 +83,8 @@ export function createRowWords(t: TFunction, format: Format): RowWords {
     location: String,
     contact: String,
     visitorContact: String,
+    taughtBy: String,
+    alert: String,
     note: String,
     notes: String,
   };
