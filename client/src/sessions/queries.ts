@@ -32,10 +32,11 @@ export interface SessionDetail {
 /** The sessions that start in a period, earliest first. */
 export async function sessionsIn(db: Reader, period: Period): Promise<SessionSummary[]> {
   const now = await db.clubTime();
-  const sessions = await db.query<Omit<SessionSummary, 'standing' | 'closedFor'> & Pick<Session, 'closureId'>>(
-    `SELECT id, title, kind, startsAt, endsAt, location, status, closureId,
-       (SELECT count(*) FROM attendance WHERE sessionId = sessions.id) AS count
-     FROM sessions WHERE startsAt BETWEEN ? AND ? ORDER BY startsAt, title, id`,
+  const sessions = await db.json<(Omit<SessionSummary, 'standing' | 'closedFor'> & Pick<Session, 'closureId'>)[]>(
+    `SELECT json_group_array(json_object('id', id, 'title', title, 'kind', kind, 'startsAt', startsAt, 'endsAt', endsAt,
+       'location', location, 'status', status, 'closureId', closureId,
+       'count', (SELECT count(*) FROM attendance WHERE sessionId = listed.id)))
+     FROM (SELECT * FROM sessions WHERE startsAt BETWEEN ? AND ? ORDER BY startsAt, title, id) AS listed`,
     clockRange(period),
   );
   const closures = await closuresIn(db, period);
