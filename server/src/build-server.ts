@@ -66,6 +66,8 @@ export async function buildServer({
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     threshold: COMPRESSED_FROM_BYTES,
+    // A page of rows is mostly random ids. The usual level takes nearly twice as long to save another 5%.
+    zlibOptions: { level: 3 },
     globalDecompression: false,
   });
   authenticateByDefault(app, context);

@@ -1,11 +1,12 @@
 import type { KeyValueStore } from '@rollbook/client/ports';
+import { FILE_FORMAT } from '@rollbook/client/store/file-format';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import Storage from 'expo-sqlite/kv-store';
 import { createFact } from './fact';
 import type { StorageClaim } from './storage-claim';
 
 export const MOST_DATABASES = Number.POSITIVE_INFINITY;
-export const PRAGMAS = 'PRAGMA journal_mode = WAL;';
+export const PRAGMAS = FILE_FORMAT;
 
 export const settings: KeyValueStore = {
   get: (key) => Storage.getItem(key),

@@ -2,15 +2,17 @@ import { mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import type { Clock, DatabaseFiles, KeyValueStore, SqlDatabase, SqlValue } from '../ports';
+import { FILE_FORMAT } from '../store/file-format';
 
 // The ports in Node, for tests, the benchmark and commands.
 
-// better-sqlite3 binds every number as REAL, where expo-sqlite binds whole numbers as INTEGER.
+// Whole numbers are bound as INTEGER, as expo-sqlite binds them on Android. On iOS it binds every number as REAL,
+// so SQL must not lean on a parameter being an integer, as `/ ?` would.
 const bind = (value: SqlValue): SqlValue | bigint => (Number.isInteger(value) ? BigInt(value as number) : value);
 
 export function openDatabase(path = ':memory:'): SqlDatabase {
   const database = new Database(path);
-  database.pragma('journal_mode = WAL');
+  database.exec(FILE_FORMAT);
   const statements = new Map<string, Database.Statement>();
   return {
     exec: async (script) => void database.exec(script),

@@ -62,9 +62,10 @@ CREATE TABLE studentGroups (
 CREATE INDEX studentGroupsByStudent ON studentGroups (studentId);
 CREATE INDEX studentGroupsByGroup ON studentGroups (groupId, studentId);
 CREATE TABLE promotions (
-  id TEXT PRIMARY KEY, studentId TEXT, fromRankId TEXT, toRankId TEXT, stripes INTEGER, date TEXT, byUserId TEXT,
+  id TEXT, studentId TEXT, fromRankId TEXT, toRankId TEXT, stripes INTEGER, date TEXT, byUserId TEXT,
   note TEXT, isStart INTEGER, classesBefore INTEGER, priorSessionIds TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE UNIQUE INDEX promotionsById ON promotions (id);
 CREATE INDEX promotionsByStudent ON promotions (studentId, toRankId, stripes);
 CREATE TABLE enrolments (
   id TEXT PRIMARY KEY, studentId TEXT, fromMonth TEXT, planId TEXT, amountMinor INTEGER, currency TEXT, reason TEXT,
@@ -87,9 +88,10 @@ CREATE TABLE closures (
   id TEXT PRIMARY KEY, startDate TEXT, endDate TEXT, reason TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
 CREATE TABLE sessions (
-  id TEXT PRIMARY KEY, seriesId TEXT, lineageId TEXT, plannedFor TEXT, startsAt TEXT, endsAt TEXT, status TEXT,
+  id TEXT, seriesId TEXT, lineageId TEXT, plannedFor TEXT, startsAt TEXT, endsAt TEXT, status TEXT,
   closureId TEXT, title TEXT, kind TEXT, location TEXT, groupIds TEXT, programmeId TEXT, taughtBy TEXT, notes TEXT,
   updatedAt INTEGER, updatedBy TEXT, revivedAt INTEGER, editedAt TEXT);
+CREATE UNIQUE INDEX sessionsById ON sessions (id);
 CREATE INDEX sessionsByStart ON sessions (startsAt, status, kind, id);
 CREATE INDEX sessionsByLineage ON sessions (lineageId, plannedFor) WHERE lineageId IS NOT NULL;
 CREATE TABLE attendance (

@@ -18,7 +18,9 @@ const copyOf = (table: TableName): string => `${table}Arriving`;
 export async function storePackedRows(tx: Transaction, page: PullAnswer): Promise<void> {
   await tx.query(DOWNLOAD_CACHE);
   const downloadUpTo = (await readSyncState(tx)).downloadUpTo ?? (await startDownload(tx, page.latest));
-  for (const table of PACKED_TABLES) await gather(tx, table, page.packed?.[table] as PackedRows);
+  for (const table of PACKED_TABLES) {
+    for (const packed of page.packed?.[table] ?? []) await gather(tx, table, packed);
+  }
   if (page.timestamp >= downloadUpTo) await finishDownload(tx);
 }
 
@@ -28,12 +30,16 @@ async function startDownload(tx: Transaction, downloadUpTo: number): Promise<num
   return downloadUpTo;
 }
 
-async function gather(tx: Transaction, table: TableName, { columns, rows }: PackedRows): Promise<void> {
-  const known = columnsOf(table).filter(({ name }) => columns.includes(name));
+async function gather(tx: Transaction, table: TableName, { shared, columns, rows }: PackedRows): Promise<void> {
+  const known = columnsOf(table).map(({ name }) => name);
+  const [common, own] = [known.filter((name) => name in shared), known.filter((name) => columns.includes(name))];
+  const values = [
+    ...common.map(() => '?'),
+    ...own.map((name) => `jsonb_extract(value, '$[${columns.indexOf(name)}]')`),
+  ];
   await tx.query(
-    `INSERT INTO ${copyOf(table)} (${known.map(({ name }) => `"${name}"`)})
-     SELECT ${known.map(({ name }) => `value ->> '$[${columns.indexOf(name)}]'`)} FROM ${EACH_ROW}`,
-    [rows],
+    `INSERT INTO ${copyOf(table)} (${[...common, ...own].map((name) => `"${name}"`)}) SELECT ${values} FROM ${EACH_ROW}`,
+    [...common.map((name) => shared[name] ?? null), rows],
   );
 }
 
@@ -63,9 +69,10 @@ async function swapInCopies(tx: Transaction): Promise<void> {
   await changeSyncState(tx, { downloadUpTo: null });
 }
 
-/** The few rows that meet something done on this device meanwhile are merged like any pulled row. */
+/** The few rows that meet a grave, or something done on this device meanwhile, are merged like any pulled row. */
 async function takeOutRowsChangedHere(tx: Transaction, table: TableName): Promise<StampedRow[]> {
-  const changedIds = `SELECT id FROM pending WHERE tableName = '${table}'`;
+  const changedIds = `SELECT id FROM pending WHERE tableName = '${table}'
+    UNION SELECT id FROM graves WHERE tableName = '${table}'`;
   const deletedParents = "SELECT id FROM pending WHERE kind = 'delete'";
   if (!(await tx.value(`${changedIds} UNION ${deletedParents} LIMIT 1`))) return [];
   const conditions = [

@@ -103,6 +103,18 @@ describe.each(DATABASES)("A new device's head start, on %s", (kind) => {
     await expectSameEverywhere();
   });
 
+  test('a class that is restored after the head start arrives, and leaves no grave', async () => {
+    await a.remove('sessions', classOn(0));
+    await a.sync();
+    fresh.meddle('headStartAt', (send) => send());
+    fresh.meddle('/sync/pull', loseAnswer);
+    await expect(fresh.sync()).rejects.toThrow();
+    await a.restore('sessions', classOn(0));
+    await expectSameEverywhere();
+    const [entry] = await fresh.store.maintain((tx) => tx.entries('sessions', [classOn(0)]));
+    expect(entry).toMatchObject({ row: { title: 'Basics' }, grave: null });
+  });
+
   test('a roster of more than a page opens only once all of it is there', async () => {
     const names = Array.from({ length: PULL_PAGE_ROWS }, (_, index) => ({ name: `Visitor ${index}` }));
     await a.store.write((db) => db.createAll('visitors', names));

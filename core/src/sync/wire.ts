@@ -1,4 +1,5 @@
 import type { Role } from '../tables/club';
+import type { ColumnValue } from '../tables/columns';
 import type { AnyRow, TableName } from '../tables/tables';
 import type { StampedRow } from './stamps';
 
@@ -47,20 +48,23 @@ export type ByTable<T> = Partial<Record<TableName, T>>;
 /** When each deleted row was deleted, by id. */
 export type DeletionStamps = ByTable<Record<string, number>>;
 
-/** The tables that grow with the years. A first download asks for them packed. */
-export const PACKED_TABLES = ['attendance', 'payments'] as const satisfies TableName[];
+/** The tables that grow with the years. A first download asks for them packed. Parents come first. */
+export const PACKED_TABLES = ['promotions', 'sessions', 'attendance', 'payments'] as const satisfies TableName[];
 
 /** Rows that go from the server's database to the device's without being taken apart on the way. */
 export interface PackedRows {
+  /** The stored values that all of these rows have, by column. */
+  shared: Record<string, ColumnValue>;
+  /** The other columns. */
   columns: string[];
-  /** JSON text: a list of rows, each a list of stored values. */
+  /** JSON text: a list of rows, each a list of those columns' stored values. */
   rows: string;
 }
 
 export interface PullAnswer {
   /** The page holds only what a roll needs, and its `timestamp` is a cursor for the head start alone. */
   isHeadStart?: true;
-  packed?: ByTable<PackedRows>;
+  packed?: ByTable<PackedRows[]>;
   changes: ByTable<TableChanges<StampedRow>>;
   deletionStamps: DeletionStamps;
   /** The cursor for the next pull: a counter, not a clock. */

@@ -1,7 +1,7 @@
 import { HEAD_START_TABLES } from '@rollbook/core/sync/head-start';
 import type { StampedRow } from '@rollbook/core/sync/stamps';
 import { PACKED_TABLES, PULL_PAGE_ROWS, type PullAnswer, type TableChanges } from '@rollbook/core/sync/wire';
-import { fromColumns } from '@rollbook/core/tables/columns';
+import { type ColumnValue, fromColumns } from '@rollbook/core/tables/columns';
 import { TABLE_NAMES, type TableName } from '@rollbook/core/tables/tables';
 import type { Knex } from 'knex';
 import { nextStamp, requireKnownHistory, requireSyncingMember } from './access';
@@ -10,8 +10,6 @@ import { asJsonLists, columnNames } from './club-rows';
 import type { Author } from './club-write';
 import { headStartPage, type Unread } from './head-start';
 import type { SyncQuery } from './requests';
-
-const UNPACKED_TABLES = TABLE_NAMES.filter((table) => !PACKED_TABLES.some((packed) => packed === table));
 
 export async function pull(db: Knex, author: Author, query: SyncQuery, signInId: string): Promise<PullAnswer> {
   const { clubId, now } = author;
@@ -42,9 +40,11 @@ async function readNext(db: Knex, clubId: string, packUpTo = 0, { cursor, latest
     db(table)
       .where({ clubId })
       .whereBetween('counter', [cursor + 1, timestamp]);
-  if (isPacked) return { ...(await readPage(inPage, UNPACKED_TABLES)), packed: await packPage(db, inPage), timestamp };
-  if (timestamp === cursor) return { changes: noChanges(), deletionStamps: {}, timestamp };
-  return { ...(await readPage(inPage, await tablesChangedSince(db, clubId, cursor))), timestamp };
+  if (!isPacked && timestamp === cursor) return { changes: noChanges(), deletionStamps: {}, timestamp };
+  const changed = await tablesChangedSince(db, clubId, cursor);
+  if (!isPacked) return { ...(await readPage(inPage, changed)), timestamp };
+  const unpacked = changed.filter((table) => !PACKED_TABLES.some((packed) => packed === table));
+  return { ...(await readPage(inPage, unpacked)), packed: await packPage(db, inPage), timestamp };
 }
 
 async function readHeadStart(db: Knex, clubId: string, moment: number, unread: Unread): Promise<Rows> {
@@ -62,12 +62,23 @@ function noChanges(): AllChanges {
 
 type InPage = (table: string) => Knex.QueryBuilder;
 
+/** Columns that have few different values in a page. Sending each once spares a third of its text. */
+const SHARED_COLUMNS: Record<(typeof PACKED_TABLES)[number], string[]> = {
+  promotions: ['byUserId', 'updatedBy'],
+  sessions: ['status', 'kind', 'updatedBy'],
+  attendance: ['isVisitor', 'markedBy', 'updatedBy'],
+  payments: ['currency', 'recordedBy', 'updatedBy'],
+};
+
 async function packPage(db: Knex, inPage: InPage): Promise<PullAnswer['packed']> {
   const packed: PullAnswer['packed'] = {};
   for (const table of PACKED_TABLES) {
-    const columns = columnNames(table);
-    const { rows } = await inPage(table).first({ rows: asJsonLists(db, columns) });
-    packed[table] = { columns, rows };
+    const sharing = SHARED_COLUMNS[table];
+    const columns = columnNames(table).filter((name) => !sharing.includes(name));
+    const groups: Record<string, ColumnValue>[] = await inPage(table)
+      .select(...sharing, { rows: asJsonLists(db, columns) })
+      .groupBy(sharing);
+    packed[table] = groups.map(({ rows, ...shared }) => ({ shared, columns, rows: rows as string }));
   }
   return packed;
 }
