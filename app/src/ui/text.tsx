@@ -14,12 +14,14 @@ interface Props extends TextProps {
   level?: 1 | 2 | 3;
 }
 
+/** Already larger than doubled body text, and a sum of money cannot wrap. */
+const MOST_SCALE: Partial<Record<Variant, number>> = { display: 1.3 };
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export function Text({ variant = 'body', tone = 'ink', align, level, style, ...props }: Props): ReactElement {
   const color = useColors()[tone];
   const lettering = useLettering();
-  const { allowFontScaling = true, maxFontSizeMultiplier, numberOfLines } = props;
+  const { allowFontScaling = true, maxFontSizeMultiplier = MOST_SCALE[variant], numberOfLines } = props;
   const scale = Math.min(useFontScale(), allowFontScaling ? (maxFontSizeMultiplier ?? Infinity) : 1);
   const type = [TABULAR, TYPE[variant], LETTERED.includes(variant) && lettering, { color, textAlign: align }, style];
   return (
@@ -27,6 +29,7 @@ export function Text({ variant = 'body', tone = 'ink', align, level, style, ...p
       {...(level && { role: 'heading', 'aria-level': level })}
       style={scaledType(type, scale)}
       {...props}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       // Large text gets the lines that it needs to say as much.
       numberOfLines={numberOfLines && !maxFontSizeMultiplier ? Math.ceil(numberOfLines * scale ** 2) : numberOfLines}
     />
