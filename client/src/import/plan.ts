@@ -11,8 +11,6 @@ import { draftPayments } from './payments';
 import { draftStudents, finishStudent } from './students';
 import type { ImportSummary } from './summary';
 
-export type { ImportSummary } from './summary';
-
 export interface ImportPlan extends ImportSummary {
   questions: Question[];
   /** False when importing would change nothing. */

@@ -1,7 +1,7 @@
 import { lastChargedMonth } from '@rollbook/core/dues/charges';
 import { firstMonthOf } from '@rollbook/core/dues/terms';
 import type { Pause } from '@rollbook/core/tables/tables';
-import { addMonths, type Month, monthOf } from '@rollbook/core/time/days';
+import { addMonths, laterOf, type Month, monthOf } from '@rollbook/core/time/days';
 import { accountsOf } from '../dues/accounts';
 import type { ClubStore } from '../store/club-store';
 import type { Editor } from '../store/editor';
@@ -26,7 +26,7 @@ export async function pauseTimeAway(db: Editor, studentId: string): Promise<void
   const first = account && firstMonthOf(account.enrolments);
   const last = account ? lastChargedMonth(account) : null;
   if (!first || last === null) return;
-  const fromMonth = last < first ? first : addMonths(last, 1);
+  const fromMonth = laterOf(first, addMonths(last, 1));
   const toMonth = addMonths(monthOf(await db.today()), -1);
   if (fromMonth <= toMonth) await db.create('pauses', { studentId, fromMonth, toMonth });
 }

@@ -1,5 +1,6 @@
 import { derivedId, occurrenceId } from '../ids';
 import { compare } from '../lists';
+import { detailsOf } from '../sessions/details';
 import type { Span } from '../sessions/times';
 import { MOST_SESSIONS_IN_SERIES } from '../tables/sessions';
 import type { Series, Session } from '../tables/tables';
@@ -66,7 +67,7 @@ export const timesOf = ({ startsAt, endsAt }: Span): SeriesTimes => ({
 
 /** The session of a turn, as it is until someone edits, marks or deletes it. */
 export function occurrenceOf(turn: Turn): Session {
-  const { lineageId, title, kind, location, groupIds, programmeId, taughtBy, notes } = turn.series;
+  const { lineageId } = turn.series;
   return {
     id: occurrenceId(turn.day, lineageId),
     seriesId: seriesIdOf(turn),
@@ -75,13 +76,7 @@ export function occurrenceOf(turn: Turn): Session {
     ...spanOn(turn.day, turn.series),
     status: 'planned',
     closureId: null,
-    title,
-    kind,
-    location,
-    groupIds,
-    programmeId,
-    taughtBy,
-    notes,
+    ...detailsOf(turn.series),
   };
 }
 

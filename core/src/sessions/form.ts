@@ -5,6 +5,7 @@ import { changedFields, pickFields } from '../tables/rows';
 import { sessionDetails } from '../tables/sessions';
 import type { Session } from '../tables/tables';
 import { at, dayOf, timeOf } from '../time/days';
+import { type Details, detailsOf } from './details';
 import { endsOnLaterDay, type Span } from './times';
 
 /** A session as it is entered: days and times apart, and a second day only when it is needed. */
@@ -22,7 +23,6 @@ export const plannerForm = sessionForm.shape(repeatFields);
 
 export type PlannerValues = InferType<typeof plannerForm>;
 export type SessionValues = InferType<typeof sessionForm>;
-type Details = Pick<Session, keyof typeof sessionDetails>;
 export type SessionInput = Details & Span;
 type TimeValues = Pick<SessionValues, 'day' | 'startTime' | 'endTime' | 'endsLater' | 'endDay'>;
 
@@ -37,16 +37,6 @@ export const timeValuesOf = (span: Span): TimeValues => ({
 export const spanOf = (values: TimeValues): Span => ({
   startsAt: at(values.day, values.startTime),
   endsAt: at(values.endsLater ? values.endDay : values.day, values.endTime),
-});
-
-const detailsOf = ({ title, kind, location, groupIds, programmeId, taughtBy, notes }: Details): Details => ({
-  title,
-  kind,
-  location,
-  groupIds,
-  programmeId,
-  taughtBy,
-  notes,
 });
 
 /** The choice that stands for no programme in particular. The form reads it back as null. */

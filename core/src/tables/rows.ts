@@ -57,5 +57,5 @@ export function changedFields(table: TableName, before: AnyRow, after: AnyRow): 
 export const mergesWith = (table: TableName, field: string): readonly string[] =>
   tableOf(table).together.find((group) => group.includes(field)) ?? [field];
 
-export const pickFields = (row: AnyRow, fields: readonly string[]): Record<string, unknown> =>
+export const pickFields = (row: Record<string, unknown>, fields: readonly string[]): Record<string, unknown> =>
   Object.fromEntries(fields.map((field) => [field, row[field] ?? null]));

@@ -1,4 +1,4 @@
-import type { ImportSummary } from '@rollbook/client/import/plan';
+import type { ImportSummary } from '@rollbook/client/import/summary';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
