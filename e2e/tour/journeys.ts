@@ -198,7 +198,9 @@ const newClub: Journey = {
       screen('club-shared', go('/club')),
       dialog('invite', tap('Invite an instructor')),
       dialog('club-delete', tap(/^Delete club/)),
-      screen('instructors', go('/club/instructors'), see('Withdraw')),
+      screen('instructors', go('/club/instructors'), (page) =>
+        page.getByRole('progressbar').waitFor({ state: 'hidden' }),
+      ),
       screen('sync', go('/club/sync')),
       screen('account', go('/club/account')),
       dialog('account-delete', tap(/^Delete account/)),

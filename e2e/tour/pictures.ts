@@ -1,6 +1,5 @@
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { LIGHT } from '../../app/src/ui/theme/tokens';
 import { ROOT } from '../../scripts/paths';
 import { test } from '../world/fixtures';
 import { JOURNEYS } from './journeys';
@@ -12,10 +11,10 @@ const save = (page: Page, name: string) =>
   page.screenshot({ path: join(ROOT, 'docs/pictures', `${name}.webp`), quality: 80 });
 
 function hero(laptop: Buffer, phone: Buffer) {
-  const frame = `position: absolute; border: 8px solid ${LIGHT.ink}; box-shadow: 0 12px 32px ${LIGHT.scrim}`;
+  const frame = `position: absolute; border: 8px solid #1F1B18; box-shadow: 0 12px 32px #1F1B1855`;
   const image = (png: Buffer, place: string) =>
     `<img src="data:image/png;base64,${png.toString('base64')}" style="${frame}; ${place}">`;
-  return `<body style="margin: 0; background: ${LIGHT.soft.muted}">
+  return `<body style="margin: 0; background: #EBE4D6">
     ${image(laptop, 'left: 32px; top: 32px; width: 720px; border-radius: 16px')}
     ${image(phone, 'left: 752px; top: 76px; width: 212px; border-radius: 24px')}`;
 }

@@ -43,7 +43,7 @@ export function CandidateRow({ candidate, isTicked, onTick, onChangeStep }: Prop
         style={[useRowStyle(isTicked), styles.step, useIsWide() && styles.wideStep]}
       >
         <Belt rank={next.rank} stripes={next.stripes} />
-        <Text variant="tab" tone="accent" align="right">
+        <Text variant="small" tone="accent" align="right">
           {rankName(next)}
         </Text>
       </Touchable>
@@ -55,8 +55,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   tick: { flex: 1, paddingRight: space.xs },
   step: {
-    width: 126,
+    width: 134,
     paddingLeft: 0,
+    paddingRight: space.md,
     flexDirection: 'column',
     alignItems: 'flex-end',
     justifyContent: 'center',
