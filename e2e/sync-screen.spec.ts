@@ -21,6 +21,7 @@ test('the Sync screen shows what waits, and what was set aside is fixed', async 
     await device.goOffline();
     await recordPayment(page, { payer: 'Ana Silva', amount: '50' });
     await recordPayment(page, { payer: 'Ana Silva', amount: '20' });
+    await expect(page.getByRole('status').filter({ hasText: 'You are offline' })).toBeAttached();
     await openTab(page, 'Club');
     await button(page, 'Sync').click();
     await page.reload();

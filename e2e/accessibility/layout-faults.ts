@@ -5,9 +5,10 @@ export function layoutFaults() {
   const TEXT = '[dir]:not(input, textarea)';
   const scope = [...document.querySelectorAll('[aria-modal="true"]')].at(-1) ?? document.body;
   const faults = new Set<string>();
-  const blame = (element, fault) =>
-    faults.add(`${fault}: "${(element.ariaLabel ?? element.textContent).slice(0, 40)}"`);
-  const isShown = (element) => element.checkVisibility({ opacityProperty: true }) && element.offsetWidth > 0;
+  const nameOf = (element) => (element.ariaLabel ?? element.textContent).slice(0, 40);
+  const blame = (element, fault) => faults.add(`${fault}: "${nameOf(element)}"`);
+  const isShown = (element) =>
+    element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) && element.offsetWidth > 0;
   const scrolls = (overflow) => overflow === 'auto' || overflow === 'scroll';
   const meet = (a, b) =>
     Math.min(a.right, b.right) - Math.max(a.left, b.left) > SLACK &&
@@ -61,7 +62,7 @@ export function layoutFaults() {
   for (const [index, a] of controls.entries()) {
     for (const b of controls.slice(index + 1)) {
       if (a.scroller !== b.scroller || !meet(a.box, b.box)) continue;
-      if (!floats(a) && !floats(b) && !holds(a, b)) blame(b.element, 'lies over another control');
+      if (!floats(a) && !floats(b) && !holds(a, b)) blame(b.element, `lies over "${nameOf(a.element)}"`);
     }
   }
   return [...faults];

@@ -12,9 +12,15 @@ const WIDE_LAYOUTS = ['calendar', 'calendar-week', 'students', 'timetable', 'sig
 const expectNone = (faults: string[], where: string) => expect.soft(faults, where).toEqual([]);
 
 async function checkFit(page: Page, where: string) {
-  expectNone(await fitFaults(page), where);
+  // A list places its rows only after it has measured them.
+  const expectFit = (what: string) =>
+    expect
+      .configure({ soft: true })
+      .poll(() => fitFaults(page), what)
+      .toEqual([]);
+  await expectFit(where);
   await setTextScale(page, 2);
-  expectNone(await fitFaults(page), `${where}, with text at 200%`);
+  await expectFit(`${where}, with text at 200%`);
   await setTextScale(page, 1);
 }
 
@@ -35,6 +41,7 @@ for (const journey of JOURNEYS) {
       page,
       mailbox,
       sizes: [NARROW],
+      avoidsReloads: true,
       themes: ['light', 'dark'],
       async look({ name, theme }) {
         await check(page, name, theme);
@@ -57,7 +64,7 @@ test('the checks notice what they are there for', { tag: '@a11y' }, async ({ pag
     <button>Under</button><button style="margin-left: -20px">Over</button>`);
   expect(await wcagFaults(page)).toContainEqual(expect.stringMatching(/^button-name/));
   expect(await colourFaults(page)).toEqual([expect.stringMatching(/^color-contrast/)]);
-  expect(await fitFaults(page)).toEqual(['lies over another control: "Over"']);
+  expect(await fitFaults(page)).toEqual(['lies over "Under": "Over"']);
   await setTextScale(page, 2);
   expect(await fitFaults(page)).toContain('cut off at the side: "Grows"');
 });

@@ -16,7 +16,7 @@ const places = new WeakMap<Element, Place>();
 let focused: Element | undefined;
 let lastLayer: Element | undefined;
 
-const isShown = (element: Element): boolean => element.getClientRects().length > 0;
+const isShown = (element: Element): boolean => element.getClientRects().length > 0 && !element.closest('[inert]');
 const shownIn = (scope: ParentNode, selector: string): HTMLElement[] =>
   [...scope.querySelectorAll<HTMLElement>(selector)].filter(isShown);
 const isLost = (): boolean => document.activeElement === document.body || !isShown(document.activeElement as Element);

@@ -4,11 +4,10 @@ import { View, type ViewProps } from 'react-native';
 import { leaveRow } from '../focus/focus.web';
 
 const indexes = new WeakMap<Element, number>();
-const unsorted = new Set<Element>();
+const untidy = new Set<Element>();
 
 /** Works outwards from the focused cell, which would lose the focus if it were moved. */
 function sortCells(parent: Element): void {
-  unsorted.delete(parent);
   const cells = [...parent.children].sort((a, b) => (indexes.get(a) ?? 0) - (indexes.get(b) ?? 0));
   const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
   const still = focused < 0 ? Math.floor(cells.length / 2) : focused;
@@ -20,12 +19,25 @@ function sortCells(parent: Element): void {
   }
 }
 
-function place(cell: Element, index: number): void {
-  indexes.set(cell, index);
-  const parent = cell.parentElement;
-  if (!parent || unsorted.has(parent)) return;
-  unsorted.add(parent);
-  queueMicrotask(() => sortCells(parent));
+/** After a row goes, FlashList may keep its cell as a second copy of the next row. */
+function hideCopies(parent: Element): void {
+  const seen = new Set<number | undefined>();
+  for (const cell of parent.children as HTMLCollectionOf<HTMLElement>) {
+    const isCopy = seen.has(indexes.get(cell));
+    seen.add(indexes.get(cell));
+    cell.inert = isCopy;
+    cell.style.visibility = isCopy ? 'hidden' : '';
+  }
+}
+
+function tidySoon(parent: Element | null): void {
+  if (!parent || untidy.has(parent)) return;
+  untidy.add(parent);
+  queueMicrotask(() => {
+    untidy.delete(parent);
+    sortCells(parent);
+    hideCopies(parent);
+  });
 }
 
 interface CellProps extends ViewProps {
@@ -39,9 +51,12 @@ function Cell({ index, ref, ...props }: CellProps): ReactElement {
   const key = use(KeyAt)(index);
   const shownKey = useRef(key);
   useLayoutEffect(() => {
-    place(ref.current, index);
+    const parent = ref.current.parentElement;
+    indexes.set(ref.current, index);
+    tidySoon(parent);
     if (shownKey.current !== key) leaveRow(ref.current);
     shownKey.current = key;
+    return () => tidySoon(parent);
   }, [ref, index, key]);
   return <View ref={ref} {...props} />;
 }
