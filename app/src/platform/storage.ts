@@ -1,12 +1,12 @@
 import type { KeyValueStore } from '@rollbook/client/ports';
-import { FILE_FORMAT } from '@rollbook/client/store/file-format';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import Storage from 'expo-sqlite/kv-store';
 import { createFact } from './fact';
 import type { StorageClaim } from './storage-claim';
 
 export const MOST_DATABASES = Number.POSITIVE_INFINITY;
-export const PRAGMAS = FILE_FORMAT;
+/** Large pages make a first download cheaper. Their size cannot be set once there is a write-ahead log. */
+export const PRAGMAS = 'PRAGMA page_size = 16384; PRAGMA journal_mode = WAL;';
 
 export const settings: KeyValueStore = {
   get: (key) => Storage.getItem(key),

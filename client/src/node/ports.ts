@@ -2,7 +2,6 @@ import { mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import type { Clock, DatabaseFiles, KeyValueStore, SqlDatabase, SqlValue } from '../ports';
-import { FILE_FORMAT } from '../store/file-format';
 
 // The ports in Node, for tests, the benchmark and commands.
 
@@ -12,7 +11,8 @@ const bind = (value: SqlValue): SqlValue | bigint => (Number.isInteger(value) ? 
 
 export function openDatabase(path = ':memory:'): SqlDatabase {
   const database = new Database(path);
-  database.exec(FILE_FORMAT);
+  // As on a phone (app/src/platform/storage.ts).
+  database.exec('PRAGMA page_size = 16384; PRAGMA journal_mode = WAL;');
   const statements = new Map<string, Database.Statement>();
   return {
     exec: async (script) => void database.exec(script),
