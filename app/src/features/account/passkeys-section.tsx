@@ -5,7 +5,7 @@ import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { authenticator } from '../../platform/authenticator';
-import { DEVICE_NAME } from '../../platform/device-name';
+import { deviceName } from '../../platform/device-name';
 import { useToast } from '../../ui/feedback/toast';
 import { useFetched } from '../../ui/feedback/use-fetched';
 import { Column } from '../../ui/layout/stack';
@@ -18,7 +18,7 @@ export function PasskeysSection(): ReactElement {
   const { call } = useDevice();
   const toast = useToast();
   const passkeys = useFetched(useCallback(() => listPasskeys(call), [call]));
-  const add = (): Promise<void> => addPasskey(call, authenticator, DEVICE_NAME).then(() => toast(t('passkeys.added')));
+  const add = (): Promise<void> => addPasskey(call, authenticator, deviceName()).then(() => toast(t('passkeys.added')));
   return (
     <Column gap="md">
       <FetchedSection
