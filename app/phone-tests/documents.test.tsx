@@ -15,7 +15,8 @@ import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { documentWording } from '../src/i18n/document-wording';
-import { useFormat } from '../src/i18n/use-format';
+import { restoreLanguage } from '../src/i18n/language';
+import { currentFormat } from '../src/i18n/use-format';
 import { print } from '../src/platform/print';
 import { signedInDevice, storageFolder } from './phone';
 
@@ -65,7 +66,8 @@ test(`both PDFs go through expo-print to the share sheet on ${Platform.OS}, with
     endsAt: `${today}T19:00`,
   });
   await addVisitor(store, id, { name: 'Sam Trial' });
-  const wording = documentWording(useFormat(), paperOf('GB'));
+  await restoreLanguage();
+  const wording = documentWording(currentFormat.get(), paperOf('GB'));
   const ofClass = classDocument(await store.read((db) => classReport(db, id)), wording);
   const ofMonth = monthlyDocument(await store.read((db) => monthlyReport(db, month)), wording);
   for (const { html } of [ofClass, ofMonth]) expect(html).toContain('Sam Trial');
