@@ -53,11 +53,11 @@ export function CandidateRow({ candidate, isTicked, onTick, onChangeStep }: Prop
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  tick: { flex: 1, paddingRight: space.xs },
+  tick: { flex: 1, paddingHorizontal: 0, paddingLeft: space.lg },
   step: {
-    width: 134,
-    paddingLeft: 0,
-    paddingRight: space.md,
+    width: 130,
+    paddingHorizontal: 0,
+    paddingRight: space.lg,
     flexDirection: 'column',
     alignItems: 'flex-end',
     justifyContent: 'center',
