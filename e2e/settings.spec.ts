@@ -91,7 +91,7 @@ test('the owner sets a club up offline, and an instructor can only read it', asy
   await expect(button(coach, /^(Currency|Club details)/)).toHaveCount(0);
   await openSetting(coach, 'Belts');
   await expect(shown(coach, 'Up to 12 stripes')).toBeVisible();
-  await expect(coach.getByRole('button')).toHaveCount(1);
+  await expect(coach.getByRole('button')).toHaveText(['', 'Promote several students']);
   await coach.goto('/club/ranks/new');
   await expect(shown(coach, 'For the club’s owner')).toBeVisible();
 });
