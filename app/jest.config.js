@@ -30,7 +30,9 @@ function project({ watchPlugins, ...preset }) {
 
 module.exports = {
   projects: [getIOSPreset(), getAndroidPreset()].map(project),
-  maxWorkers: 2,
+  // A second worker would compile the whole app a second time. The memory limit keeps the one in a process of its own.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '2GB',
   // On a first run, the test that loads the routes also waits for Babel to compile the whole app.
   testTimeout: 600_000,
 };

@@ -101,6 +101,8 @@ test('students check in at a kiosk, offline too, and only an instructor gets out
     await otherTab.close();
     await button(page, 'Use here').click();
     await expectKiosk(page);
+    await page.goto('/');
+    await expectKiosk(page);
   });
 
   await test.step('wrong tries bring a wait that outlasts a reload', async () => {

@@ -19,6 +19,8 @@ export interface Failure {
 }
 
 const MOST_ROUNDS = 6;
+/** Steps, on average. The check costs more than most steps do. */
+const DIGESTS_CHECKED_EVERY = 5;
 
 /** Plays a story to its end, lets every device sync in peace, and checks the promises. */
 export async function play(server: SimulatedServer, { deviceCount, opening, steps }: Story): Promise<Failure | null> {
@@ -50,7 +52,7 @@ async function take(world: World, { name, device: index, seed }: Step): Promise<
   world.story.push(`${device.name}: ${name}`);
   device.ids = new Random(-seed);
   await HAPPENINGS[name]?.[1](world, device, new Random(seed));
-  if (!device.isWiped) await checkDigests(device);
+  if (!device.isWiped && seed % DIGESTS_CHECKED_EVERY === 0) await checkDigests(device);
 }
 
 async function checkDigests({ name, store }: Device): Promise<void> {

@@ -57,8 +57,9 @@ export class Device {
 
   async goOffline() {
     // A browser can open the app offline only once it has finished fetching it.
-    const isKept = () => this.page.evaluate(() => navigator.serviceWorker.controller !== null);
-    await expect.poll(isKept, 'the service worker takes over').toBe(true);
+    const state = () =>
+      this.page.evaluate(async () => (await navigator.serviceWorker.getRegistration())?.active?.state);
+    await expect.poll(state, 'the service worker has the app').toBe('activated');
     this.connection.cut();
     await this.context?.setOffline(true);
   }

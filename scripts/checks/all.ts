@@ -16,10 +16,10 @@ const waiting: [name: string, program: Program][] = [
   ['Types of core, client and server', tool('typescript', 'tsc', [])],
   ['Types of the stopwatch', tool('typescript', 'tsc', ['-p', 'bench/browser/in-page'])],
   ['Types of the app', tool('typescript', 'tsc', [], APP)],
-  ['Unit, server and sync tests', tool('vitest', 'vitest', ['run'])],
   ['Native projects', tool('tsx', 'tsx', ['scripts/checks/native.ts'])],
   ['Phone tests', tool('jest', 'jest', [], APP)],
   ['iOS and Android bundles', expo('export', ...phones)],
+  ['Unit, server and sync tests', tool('vitest', 'vitest', ['run'])],
 ];
 const results: string[] = [];
 
