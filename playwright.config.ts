@@ -3,6 +3,9 @@ import { defineConfig } from '@playwright/test';
 import { findBrowser } from './scripts/checks/browser';
 import { SCRATCH_DIR } from './scripts/paths';
 
+// A test's pages live for seconds, too short for V8's optimising compilers to earn back their work.
+const SHORT_LIVED = '--no-opt --no-maglev --liftoff-only --single-threaded-gc --min-semi-space-size=32';
+
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
@@ -20,6 +23,9 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     viewport: { width: 390, height: 844 },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findBrowser(), args: ['--disable-quic'] },
+    launchOptions: {
+      executablePath: findBrowser(),
+      args: ['--disable-quic', '--disable-gpu', `--js-flags=${SHORT_LIVED}`],
+    },
   },
 });

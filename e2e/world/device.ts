@@ -3,6 +3,15 @@ import { Connection } from './connection';
 
 export type BrowserOptions = Parameters<typeof chromium.launchPersistentContext>[1];
 
+/** Installing the service worker is a sixth of a test's work, so the app's call for it waits until a test needs it. */
+function holdBackServiceWorker() {
+  const container = navigator.serviceWorker;
+  if (!container || location.protocol !== 'http:' || localStorage.keepsApp) return;
+  const needed = new Promise((resolve) => window.addEventListener('keepapp', resolve));
+  const register = container.register.bind(container);
+  container.register = (...request) => needed.then(() => register(...request));
+}
+
 /** A browser with a profile on disk, which can lose its connection, be closed and be opened again. */
 export class Device {
   /** Uncaught errors, breaches of the Content Security Policy and calls to another host. Any of them fails the test. */
@@ -38,6 +47,7 @@ export class Device {
       offline: this.connection.isCut,
     });
     this.context = context;
+    await context.addInitScript(holdBackServiceWorker);
     context.on('weberror', (fault) => this.faults.push(fault.error().stack ?? fault.error().message));
     context.on('console', (message) => {
       if (/Content.Security.Policy/i.test(message.text())) this.faults.push(message.text());
@@ -55,11 +65,19 @@ export class Device {
     this.context = undefined;
   }
 
-  async goOffline() {
-    // A browser can open the app offline only once it has finished fetching it.
+  /** Lets the app fetch itself for use offline, and waits until it has. */
+  async keepApp() {
+    await this.page.evaluate(() => {
+      localStorage.keepsApp = 'yes';
+      window.dispatchEvent(new Event('keepapp'));
+    });
     const state = () =>
       this.page.evaluate(async () => (await navigator.serviceWorker.getRegistration())?.active?.state);
     await expect.poll(state, 'the service worker has the app').toBe('activated');
+  }
+
+  async goOffline() {
+    await this.keepApp();
     this.connection.cut();
     await this.context?.setOffline(true);
   }
