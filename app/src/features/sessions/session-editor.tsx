@@ -22,6 +22,7 @@ import { SwitchField } from '../../ui/forms/switch-field';
 import { TextField } from '../../ui/forms/text-field';
 import { TimeField } from '../../ui/forms/time-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
+import { useOnce } from '../../ui/forms/use-once';
 import { useSave } from '../../ui/forms/use-save';
 import { useClubQuery } from '../club';
 import { AudienceFields } from './audience-fields';
@@ -95,10 +96,11 @@ export function SessionEditor({
     const startDate = startDateOf(values.day);
     return changedRepeat(recurrence, repeatOf(values, startDate), startDate);
   }
-  const write = (scope: Scope, values: PlannerValues): Promise<void> =>
+  const write = useOnce((scope: Scope, values: PlannerValues) =>
     onSave({ input: inputOf(values), repeat: repeatIn(values), scope }).catch((error: unknown) => {
       throw inFormTerms(error, values);
-    });
+    }),
+  );
   const [question, setQuestion] = useState<{ onlyFollowing: boolean }>();
   const [lastScope, setLastScope] = useState<Scope>('one');
   const saves = {

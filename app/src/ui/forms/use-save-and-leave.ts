@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
-import { useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useGoBack } from '../layout/use-go-back';
+import { useOnce } from './use-once';
 import { type Save, useSave } from './use-save';
 
 /** Saves an editor's form, once, and goes back. */
@@ -11,12 +11,6 @@ export function useSaveAndLeave<Values extends FieldValues>(
   write: (values: Values) => Promise<unknown>,
 ): Save {
   const goBack = useGoBack(back);
-  // On a phone the editor can still be tapped while it slides away.
-  const isSaved = useRef(false);
-  return useSave(form, async (values) => {
-    if (isSaved.current) return;
-    await write(values);
-    isSaved.current = true;
-    goBack();
-  });
+  const writeAndLeave = useOnce((values: Values) => write(values).then(goBack));
+  return useSave(form, writeAndLeave);
 }
