@@ -1,12 +1,7 @@
-import { join } from 'node:path';
-import { APP, SCRATCH_DIR } from '../paths';
-import { capture, expo, type Program, tool } from '../programs';
+import { APP } from '../paths';
+import { capture, type Program, tool } from '../programs';
 
 const AT_ONCE = 2;
-
-// Hermes's compiler is not published for Linux on Arm.
-const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-const phones = ['--platform', 'ios', '--platform', 'android', '--output-dir', join(SCRATCH_DIR, 'phones'), ...bytecode];
 
 // The longest goes first, and the others pass through the second lane, quickest first.
 const waiting: [name: string, program: Program][] = [
@@ -18,7 +13,7 @@ const waiting: [name: string, program: Program][] = [
   ['Types of the app', tool('typescript', 'tsc', [], APP)],
   ['Native projects', tool('tsx', 'tsx', ['scripts/checks/native.ts'])],
   ['Phone tests', tool('jest', 'jest', [], APP)],
-  ['iOS and Android bundles', expo('export', ...phones)],
+  ['iOS and Android bundles', tool('tsx', 'tsx', ['scripts/checks/bundles.ts'])],
   ['Unit, server and sync tests', tool('vitest', 'vitest', ['run'])],
 ];
 const results: string[] = [];
