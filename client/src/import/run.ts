@@ -30,8 +30,11 @@ export async function runImport(
   return { ...summary, undo };
 }
 
-const areMostMarks = async (db: Editor, marks: number): Promise<boolean> =>
-  marks > Number(await db.value('SELECT count(*) FROM attendance'));
+/** Adding a mark to the indexes costs about as much as indexing this many afresh. */
+const REINDEXED_FOR_ONE = 4;
+
+const isWorthReindexing = async (db: Editor, marks: number): Promise<boolean> =>
+  marks * REINDEXED_FOR_ONE > Number(await db.value('SELECT count(*) FROM attendance'));
 
 async function write(db: Editor, { added, patches }: Draft, onProgress: (share: number) => void): Promise<void> {
   const sizes = [...[...added.values()].map(({ length }) => length), ...[...patches.values()].map(({ size }) => size)];
@@ -44,7 +47,7 @@ async function write(db: Editor, { added, patches }: Draft, onProgress: (share: 
   for (const table of TABLE_NAMES) {
     const rows = added.get(table) ?? [];
     const create = (): Promise<void> => inBatches(rows, async (batch) => count(await db.createAll(table, batch)));
-    if (table === 'attendance' && (await areMostMarks(db, rows.length)))
+    if (table === 'attendance' && (await isWorthReindexing(db, rows.length)))
       await indexingLast(db, ['attendanceById'], create);
     else await create();
     await inBatches([...(patches.get(table)?.values() ?? [])], async (rows) => count(await db.updateAll(table, rows)));

@@ -2,7 +2,7 @@ import { recountingTallies } from './tallies';
 import type { Transaction } from './transaction';
 
 /**
- * For adding more marks than the club has. Building an index once is several times as quick as adding each row to it,
+ * For adding a large share of a club's marks. Building an index once is several times as quick as adding each row to it,
  * so the indexes of marks and payments are away during `load`, except those that it names as `needed`.
  */
 export const indexingLast = (tx: Transaction, needed: readonly string[], load: () => Promise<void>): Promise<void> =>
