@@ -11,9 +11,13 @@ async function choosePayer(page: Page, name: string) {
   await expect(dialog).toBeHidden();
 }
 
-export async function startPayment(page: Page, payer: string) {
+async function openPaymentEditor(page: Page) {
   await openTab(page, 'Payments');
   await button(page, 'Record payment').click();
+}
+
+export async function startPayment(page: Page, payer: string) {
+  await openPaymentEditor(page);
   await choosePayer(page, payer);
 }
 
@@ -25,10 +29,12 @@ export async function recordPayment(
   page: Page,
   { payer, amount, date, method }: { payer: string; amount: string; date?: string; method?: string },
 ) {
-  await startPayment(page, payer);
+  await openPaymentEditor(page);
+  // Typed first, since a payer's likely amount arrives a moment after they are chosen, and could land mid-typing.
+  await fill(page, { Amount: amount });
+  await choosePayer(page, payer);
   if (date) await fill(page, { Date: date });
   if (method) await page.getByRole('radio', { name: method }).click();
-  await fill(page, { Amount: amount });
   await button(page, 'Save').click();
   await expectPayments(page);
 }
