@@ -8,6 +8,7 @@ import { dayOf, earlierOf } from '@rollbook/core/time/days';
 import { countMarks } from '../sessions/queries';
 import type { ClubStore } from '../store/club-store';
 import type { Editor, NewRow } from '../store/editor';
+import { madeReal } from '../store/local-changes';
 import { IN_LIST, list } from '../store/reader';
 import { reverse, type Undo } from '../store/undo';
 import { changeGroups, changeStatus } from '../students/actions';
@@ -126,6 +127,8 @@ export async function holdSession(db: Editor, id: string): Promise<void> {
   const session = await db.get('sessions', id);
   const status = statusAfterMark(session.status);
   if (status !== session.status) await db.update('sessions', { id, status });
+  // An occurrence that a closure cancelled keeps its status, yet the server needs it to take the mark.
+  await db.change('sessions', await db.entries('sessions', [id]), madeReal);
 }
 
 async function visitorFor(db: Editor, { name, contact }: NewVisitor): Promise<Visitor> {

@@ -48,6 +48,16 @@ test('a closure is one row to send, and Undo takes it back after it has synced',
   await expectEverywhere('.....');
 });
 
+test('a mark at a closed class reaches every device, and counts once the closure is lifted', async () => {
+  const undo = await closeClub(a.store, MIDDLE_THREE);
+  await expectEverywhere('.xxx.');
+  await addVisitor(b.store, ids[1], { name: 'Sam' });
+  await expectEverywhere('.xxx.');
+  expect(await a.store.read((db) => db.rows('attendance'))).toMatchObject([{ sessionId: ids[1] }]);
+  await undo();
+  await expectEverywhere('.H...');
+});
+
 test('it leaves held classes alone, and lifting it brings back only what it cancelled', async () => {
   await markHeld(a.store, ids[1]);
   await cancelSession(a.store, ids[2]);

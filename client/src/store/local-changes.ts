@@ -1,6 +1,6 @@
 import { changedFields, fieldsOf } from '@rollbook/core/tables/rows';
 import { type AnyRow, TABLE_NAMES, TABLES, type TableName, tableOf } from '@rollbook/core/tables/tables';
-import { type Entry, serverRow, stampOnly } from './entry';
+import { type Entry, isGenerated, serverRow, stampOnly } from './entry';
 
 // What each of the user's changes does to one entry.
 
@@ -34,6 +34,10 @@ export function edited(table: TableName, entry: Entry, fields: AnyRow): Entry {
   const pending = changed.length > 0 ? { base, changed, isRestore: entry.pending?.isRestore ?? false } : null;
   return { ...entry, row, pending };
 }
+
+/** An occurrence that so far was only derived is sent as it is. */
+export const madeReal = (entry: Entry): Entry =>
+  isGenerated(entry) ? { ...entry, pending: { base: null, changed: [], isRestore: false } } : entry;
 
 export function removed(table: TableName, entry: Entry, removedAt: number, takenWith: string | null): Entry {
   if (!entry.row) return entry;
