@@ -66,7 +66,7 @@ export async function forgetDetails(tx: Transaction, erasedIds: readonly string[
       table,
       found.map(({ id }) => id),
     );
-    await tx.change(table, entries, (entry) => blanked(table, entry));
+    await tx.change(table, entries, (entry) => blanked(table, entry, theirIds));
   }
   await forgetInNotices(tx, theirIds);
 }
@@ -87,14 +87,19 @@ async function forgetInNotices(tx: Transaction, theirIds: ReadonlySet<unknown>):
   }
 }
 
-function blanked(table: TableName, { id, row, pending, grave }: Entry): Entry {
-  const changed = pending?.changed.filter((field) => !(field in tableOf(table).erasedTo)) ?? [];
-  const isSettled = !!row && !!pending?.base && changed.length === 0;
+/** The server does not clear a row that it still has under someone else, so there the blanks are an edit to send. */
+function blanked(table: TableName, { id, row, pending, grave }: Entry, theirIds: ReadonlySet<unknown>): Entry {
+  const sent = pending?.base ?? null;
+  const base = sent && theirIds.has(sent[subjectFieldOf(table)]) ? withoutDetails(table, sent) : sent;
+  const changed = [
+    ...(pending?.changed.filter((field) => !(field in tableOf(table).erasedTo)) ?? []),
+    ...(base ? detailsIn(table, base) : []),
+  ];
+  const isSettled = !!row && !!base && changed.length === 0;
   return {
     id,
     row: row && withoutDetails(table, row),
-    pending:
-      pending && !isSettled ? { ...pending, changed, base: pending.base && withoutDetails(table, pending.base) } : null,
+    pending: pending && !isSettled ? { ...pending, changed, base } : null,
     grave: grave && { ...grave, row: grave.row && withoutDetails(table, grave.row) },
   };
 }

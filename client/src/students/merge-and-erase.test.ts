@@ -203,6 +203,16 @@ describe.each(DATABASES)('on %s', (database) => {
       await expectEverywhere({ Mara: { attended: [0, 1, 2], paid: [100, 200, 300] } });
     });
 
+    test('reaches the server for a row that was theirs only on this device', async () => {
+      const { id } = await pay(a, mara, 300, 'secret loan');
+      await sync(a, b);
+      const moveTo = (student) => a.store.write((db) => db.update('payments', { id, studentId: student.id }));
+      await moveTo(twin);
+      await eraseStudent(a.store, twin.id);
+      await moveTo(mara);
+      await expectNoTrace();
+    });
+
     test('refuses new details, where the server would drop them unseen', async () => {
       await eraseStudent(a.store, twin.id);
       await expect(pay(a, twin, 300, 'A note')).rejects.toMatchObject({ problem: 'detailsErased', field: 'note' });
