@@ -1,5 +1,6 @@
 import {
   joinBySession,
+  markFormerStudent,
   markNewStudent,
   markStudent,
   markStudents,
@@ -8,8 +9,10 @@ import {
   unmarkStudent,
 } from '@rollbook/client/attendance/actions';
 import { classHistory } from '@rollbook/client/attendance/class-history';
+import { NOT_MERGED } from '@rollbook/client/students/merged';
 import { unplannedClass } from '@rollbook/core/sessions/class-now';
 import type { Actions } from './action';
+import { departures } from './students';
 import { addAVisitor } from './visitors';
 
 export const attendance: Actions = {
@@ -34,6 +37,13 @@ export const attendance: Actions = {
         markNewStudent(user.store, await user.pickId('sessions'), { firstName: user.text(), lastName: null }),
       ),
   ],
+  markFormerStudent: [
+    1,
+    async (user) => {
+      const studentId = await user.pickId('students', `status = 'archived' AND ${NOT_MERGED}`);
+      await user.keepUndo(markFormerStudent(user.store, await user.pickId('sessions'), studentId));
+    },
+  ],
   classNow: [
     1,
     async (user) => {
@@ -43,6 +53,7 @@ export const attendance: Actions = {
       user.undos.push(() => unmarkStudent(user.store, target, studentId));
     },
   ],
+  ...departures,
   addVisitor: [2, addAVisitor],
   removeMark: [
     5,

@@ -4,7 +4,7 @@ import { mergeStudents } from '@rollbook/client/students/merge';
 import { NOT_MERGED } from '@rollbook/client/students/merged';
 import type { Actions } from './action';
 
-/** These change dues too, so the stories about dues share them. */
+/** These change dues and rolls too, so the stories about those share them. */
 export const departures: Actions = {
   archiveOrReturn: [
     1,
