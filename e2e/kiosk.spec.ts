@@ -33,6 +33,12 @@ async function expectKiosk(page: Page) {
   await expect(page.getByRole('navigation', { includeHidden: true })).toHaveCount(0);
 }
 
+/** The button is drawn anew when the names arrive, and a click that spans that moment hits nothing. */
+async function askToLeave(page: Page) {
+  await expect(tile(page, 'Ana Silva')).toBeVisible();
+  await button(page, 'Leave the kiosk').click();
+}
+
 const expectLeft = (page: Page) => expect(page.getByRole('navigation', { name: 'Main' })).toBeVisible();
 
 test('students check in at a kiosk, offline too, and only an instructor gets out of it', { tag: '@mat' }, async ({
@@ -107,13 +113,13 @@ test('students check in at a kiosk, offline too, and only an instructor gets out
 
   await test.step('wrong tries bring a wait that outlasts a reload', async () => {
     await page.clock.setFixedTime(at('19:20'));
-    await button(page, 'Leave the kiosk').click();
+    await askToLeave(page);
     for (const wrong of ['1', '2', '3']) {
       await typeDigits(page, wrong, 'Leave');
       await expect(page.getByRole('alert')).toHaveText('That is not right. Try again.');
     }
     await page.reload();
-    await button(page, 'Leave the kiosk').click();
+    await askToLeave(page);
     await typeDigits(page, PIN, 'Leave');
     await expect(page.getByRole('alert')).toHaveText('Too many wrong tries. Try again in 15 s.');
     await page.clock.setSystemTime(at('19:21'));
@@ -131,12 +137,12 @@ test('students check in at a kiosk, offline too, and only an instructor gets out
   await test.step('the PIN opens it, and so does a code sent to the instructor', async () => {
     await device.goOnline();
     await startKiosk(page);
-    await button(page, 'Leave the kiosk').click();
+    await askToLeave(page);
     await typeDigits(page, PIN, 'Leave');
     await expectLeft(page);
 
     await startKiosk(page);
-    await button(page, 'Leave the kiosk').click();
+    await askToLeave(page);
     await button(page, 'Forgot the PIN?').click();
     await button(page, 'E-mail me a code instead').click();
     await expect(shown(page, /just e-mailed/)).toBeVisible();
