@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import { writeServiceWorker } from '../scripts/build/web';
 import { BUILD_DIR, SERVER_BUNDLE, WEB_DIR } from '../scripts/paths';
 import { createClub, signIn } from './steps/account';
-import { button, expectBadge, field, fill, openTab, shown } from './steps/controls';
+import { button, expectBadge, field, fill, openTab, save, shown } from './steps/controls';
 import { addStudents } from './steps/students';
 import { test as base } from './world/fixtures';
 
@@ -45,7 +45,7 @@ test('a new version waits for an open form, and keeps pending entries', async ({
   await expect(button(page, 'Update')).toBeHidden();
 
   await device.goOffline();
-  await button(page, 'Save').click();
+  await save(page);
   await openTab(page, 'Calendar');
   await expectBadge(page, 'Offline · pending 1');
   await expect(secondVersion).toHaveCount(0);

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { createClub, invite, joinClub, signIn } from './steps/account';
-import { button, expectBadge, expectProblem, field, fill, openTab, searchAndPick, shown } from './steps/controls';
+import { button, expectBadge, expectProblem, field, fill, openTab, save, searchAndPick, shown } from './steps/controls';
 import { paymentTotals, recordPayment } from './steps/payments';
 import { addGroups, openSetting, saveEditor } from './steps/settings';
 import { addStudents } from './steps/students';
@@ -60,7 +60,7 @@ test('the owner sets a club up offline, and an instructor can only read it', asy
     await field(page, 'First day of the week').click();
     await button(page.getByRole('dialog'), 'Sunday').click();
     await searchAndPick(page, 'Time zone', 'Asia/Tokyo');
-    await button(page, 'Save').click();
+    await save(page);
   });
 
   await test.step('currency', async () => {

@@ -14,6 +14,12 @@ export async function fill(scope: Scope, values: Record<string, string>) {
   for (const [label, value] of Object.entries(values)) await field(scope, label).fill(value);
 }
 
+/** Saves an editor, and waits until that has closed it. Whatever came sooner could cut the save off. */
+export async function save(page: Page) {
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
+}
+
 export const openTab = (page: Page, name: string) =>
   page.getByRole('navigation', { name: 'Main' }).getByRole('tab', { name, exact: true }).click();
 

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { button, fill, openTab } from './controls';
+import { button, fill, openTab, save } from './controls';
 
 /** Opens a row of the Club tab, such as Belts. */
 export async function openSetting(page: Page, title: string) {
@@ -11,8 +11,7 @@ export async function openSetting(page: Page, title: string) {
 export async function saveEditor(page: Page, opener: string | RegExp, values: Record<string, string>) {
   await button(page, opener).click();
   await fill(page, values);
-  await button(page, 'Save').click();
-  await expect(button(page, 'Save')).toBeHidden();
+  await save(page);
 }
 
 /** Lowest first, in a club with one programme. Ends on the Club tab. */

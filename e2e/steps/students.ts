@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { button, fill, openTab, shown } from './controls';
+import { button, fill, openTab, save, shown } from './controls';
 
 /** Each name is a first and a last name. Ends on the list of students. */
 export async function addStudents(page: Page, names: string[]) {
@@ -13,8 +13,7 @@ export async function addStudents(page: Page, names: string[]) {
     const [first, last] = name.split(' ');
     await fill(page, { 'First name': first, 'Last name': last });
   }
-  await button(page, 'Save').click();
-  await expect(page.getByRole('tab', { name: 'Students', selected: true })).toBeVisible();
+  await save(page);
 }
 
 export const studentRow = (page: Page, name: string) => button(page, new RegExp(`^${name}`));
