@@ -42,7 +42,8 @@ export function createRequester({
         signal: controller.signal,
         headers: {
           ...(token ? { authorization: `Bearer ${token}` } : {}),
-          ...(body === undefined ? {} : { 'content-type': 'application/json' }),
+          // Also without a body: iOS may otherwise call it a form, which the server refuses.
+          ...(method === 'POST' ? { 'content-type': 'application/json' } : {}),
         },
         body: body === undefined ? undefined : JSON.stringify(body),
       });
