@@ -153,6 +153,14 @@ describe('signing in', () => {
     expect(network.mock.calls.filter(([url]) => String(url).endsWith('/auth/renew'))).toHaveLength(1);
   });
 
+  test('a token is renewed on a phone that calls a POST with no type a form', async () => {
+    const phone = await phoneOf(OWNER);
+    const asForm = { 'content-type': 'application/x-www-form-urlencoded' };
+    phone.network = (url, init) => fetch(url, { ...init, headers: { ...asForm, ...init.headers } });
+    serverAhead += 2 * HOUR;
+    expect(await listDevices(phone.device.call)).toHaveLength(1);
+  });
+
   test('losing the network during a renewal rejects no token', async () => {
     const phone = await phoneOf(OWNER);
     serverAhead += 2 * HOUR;
@@ -222,6 +230,16 @@ describe('clubs', () => {
   test('bad details leave no club and no file behind', async () => {
     const phone = await phoneOf(OWNER);
     await expect(phone.device.clubs.create({ ...DOJO, currency: 'GOLD' })).rejects.toMatchObject({ field: 'currency' });
+    expect([phone.catalogue.clubs, phone.files]).toEqual([[], []]);
+  });
+
+  test('a club that a crash left half made is gone at the next launch, and frees its place', async () => {
+    const phone = await phoneOf(OWNER);
+    await new Promise((crash) => {
+      void phone.device.clubs.createBy('Half', (store) => store.close().then(() => new Promise(() => crash(null))));
+    });
+    phone.device = undefined;
+    await phone.launch();
     expect([phone.catalogue.clubs, phone.files]).toEqual([[], []]);
   });
 

@@ -200,6 +200,7 @@ export class Device {
 
   private async reopen(): Promise<void> {
     await this.localClubs.sweep();
+    await this.signedIn?.clubs.sweep();
     const local = localCatalogueOf(this.state);
     if (local.clubs.length > 0) this.choose('alone');
     const clubId = local.lastOpenId ?? catalogueOf(this.state).lastOpenId;
