@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { readdirSync, statSync } from 'node:fs';
+import { Socket } from 'node:net';
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTestDatabase, DATABASES } from '../testing/databases';
 import { openDatabase } from './open';
 
@@ -22,6 +23,15 @@ test('the embedded database syncs each commit to disk, and only its owner can re
     (name) => statSync(join(settings.dataDir, name)).mode & 0o777,
   );
   expect(modes).toEqual([0o700, 0o600, 0o600, 0o600]);
+});
+
+test.runIf(DATABASES.includes('postgres'))('neither end of a Postgres connection waits for ever', async () => {
+  const probing = vi.spyOn(Socket.prototype, 'setKeepAlive');
+  onTestFinished(() => probing.mockRestore());
+  const { db } = await open('postgres');
+  expect(probing).toHaveBeenCalledWith(true, 10_000);
+  const { rows } = await db.raw('show idle_in_transaction_session_timeout');
+  expect(rows).toEqual([{ idle_in_transaction_session_timeout: '1min' }]);
 });
 
 test.each(DATABASES)('%s gives a moment back as a number', async (kind) => {

@@ -14,6 +14,7 @@ export interface DatabaseSettings {
 
 /** Shorter than the 15 seconds after which a device gives up, so that it hears why. */
 const CONNECT_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_MS = 10_000;
 const CHECKPOINT_PAGES = 16_000;
 
 const SHARED: Knex.Config = {
@@ -23,14 +24,26 @@ const SHARED: Knex.Config = {
   log: { warn: () => {}, error: () => {} },
 };
 
+/** A server whose machine dies in a transaction would otherwise hold its club's lock for hours. */
+function limitIdleTransactions(connection: pg.Client, done: (error?: unknown) => void): void {
+  // As a connection's option, PgBouncer would refuse it.
+  connection.query("set idle_in_transaction_session_timeout = '1min'").then(() => done(), done);
+}
+
 function connectToPostgres(connectionString: string): Knex {
   // Counters, moments and amounts all fit a number. pg would hand them over as text.
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   return knex({
     ...SHARED,
     client: 'pg',
-    connection: { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS },
-    pool: { min: 0, max: 10 },
+    connection: {
+      connectionString,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      // Without it, a query to a database that has vanished waits for ever, and keeps its place in the pool.
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
+    },
+    pool: { min: 0, max: 10, afterCreate: limitIdleTransactions },
   });
 }
 
