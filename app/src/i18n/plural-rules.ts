@@ -1,5 +1,4 @@
 // Hermes has no Intl.PluralRules. Each other language brings its rules in its own index.ts.
 // Without Intl.Locale the polyfill refuses a regional tag, and i18next then asks for the bare language.
-// Nor has it the Intl.Locale that this needs for a tag such as en-GB, so i18next falls back to the bare language.
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';

@@ -1,5 +1,5 @@
 import type { Role } from '@rollbook/core/tables/club';
-import type { Club } from '@rollbook/core/tables/tables';
+import { type Club, roleIn } from '@rollbook/core/tables/tables';
 import type { Reader } from '../store/reader';
 import { readSyncState } from '../sync/state';
 
@@ -15,5 +15,5 @@ export async function clubStanding(db: Reader): Promise<Standing | null> {
   const { clubId, userId } = db.context;
   const { isComplete, hasHeadStart } = await readSyncState(db);
   const club = isComplete || hasHeadStart ? await db.find('clubs', clubId) : null;
-  return club && { club, isComplete, role: club.ownerId === userId ? 'owner' : 'instructor' };
+  return club && { club, isComplete, role: roleIn(club, userId) };
 }

@@ -1,11 +1,11 @@
 import type { FamilyDetails } from '@rollbook/core/families/forms';
 import { splitPayment } from '@rollbook/core/families/split';
 import { RuleError } from '@rollbook/core/problems';
-import { changedFields, pickFields } from '@rollbook/core/tables/rows';
 import type { Family, Payment } from '@rollbook/core/tables/tables';
 import { acceptOwnRepeats } from '../payments/doubts';
 import type { ClubStore } from '../store/club-store';
 import type { Editor } from '../store/editor';
+import { patchSince } from '../store/patch';
 import { IN_LIST, list } from '../store/reader';
 import type { Undo } from '../store/undo';
 import { membersOf, studentsOfFamily } from './queries';
@@ -56,10 +56,7 @@ export const leaveFamily = (store: ClubStore, studentId: string): Promise<Undo> 
 
 /** Writes only what differs from `opened`, so a colleague's change that arrived while the form was open survives. */
 export const editFamily = (store: ClubStore, opened: Family, details: FamilyDetails): Promise<Family> =>
-  store.write((db) => {
-    const edited = { ...opened, ...details };
-    return db.update('families', { ...pickFields(edited, changedFields('families', opened, edited)), id: opened.id });
-  });
+  store.write((db) => db.update('families', patchSince(opened, details)));
 
 /** One fee for each member who gets a part. Unless told otherwise, it is paid today. */
 export const recordFamilyPayment = (

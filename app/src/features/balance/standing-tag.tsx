@@ -1,3 +1,4 @@
+import { feeMarkOf } from '@rollbook/core/dues/fee-marks';
 import type { Standing } from '@rollbook/core/dues/standing';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -25,6 +26,6 @@ const LOOKS: Record<Standing['state'], { tone?: Tone; icon?: IconType }> = {
 
 export function StandingTag({ standing }: { standing: Standing }): ReactElement {
   const textOf = useStandingText();
-  const isRunningOut = standing.state === 'classesLeft' && standing.classes <= 1;
+  const isRunningOut = feeMarkOf(standing) === 'cardEnding';
   return <Tag label={textOf(standing)} {...LOOKS[standing.state]} {...(isRunningOut && { tone: 'caution' })} />;
 }
