@@ -14,10 +14,16 @@ export const settings: KeyValueStore = {
   remove: (key) => Storage.removeItem(key),
 };
 
+/** The Keychain outlives a deleted app, and would sign in whoever installs it next. The settings do not. */
+const markOf = (key: string): string => `secret.${key}`;
+
 export const secrets: KeyValueStore = {
-  get: getItemAsync,
-  // By default a backup would carry the token to another iPhone, and a locked one could not save a renewed token.
-  set: (key, value) => setItemAsync(key, value, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
+  get: async (key) => ((await settings.get(markOf(key))) ? getItemAsync(key) : null),
+  async set(key, value): Promise<void> {
+    // By default a backup would carry the token to another iPhone, and a locked one could not save a renewed token.
+    await setItemAsync(key, value, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY });
+    await settings.set(markOf(key), 'kept');
+  },
   remove: deleteItemAsync,
 };
 
