@@ -13,6 +13,15 @@ export class Disk implements SqlDatabase {
     this.statementsLeft = statements;
   }
 
+  /** For the model's own reads, which a real device does not make. */
+  async unharmed<Result>(work: () => Promise<Result>): Promise<Result> {
+    const left = this.statementsLeft;
+    this.statementsLeft = Number.POSITIVE_INFINITY;
+    return work().finally(() => {
+      this.statementsLeft = left;
+    });
+  }
+
   /** As SQLite does on opening, drops what was never committed. */
   async recover(): Promise<void> {
     this.statementsLeft = Number.POSITIVE_INFINITY;

@@ -13,7 +13,7 @@ import { Crash } from './disk';
 import { changesBetween, describeChange } from './model/deeds';
 import { Model } from './model/knowledge';
 import { Broken } from './model/promises';
-import { keyOf, readSight } from './model/view';
+import { keyOf, readSight, type Sight } from './model/view';
 import type { Trouble } from './network';
 import type { SimulatedServer } from './server';
 
@@ -126,12 +126,13 @@ export class World {
   }
 
   /** What a device does by itself during a sync, such as following a merge, is a deed like any other. */
-  private watchedLink({ store, call, witness }: Device): Link {
+  private watchedLink({ store, disk, call, witness }: Device): Link {
+    const look = (): Promise<Sight> => disk.unharmed(() => store.read(readSight));
     const write: ClubStore['write'] = async (action) => {
-      const before = await store.read(readSight);
+      const before = await look();
       const result = await store.write(action);
       witness.syncs++;
-      for (const change of changesBetween(before, await store.read(readSight))) {
+      for (const change of changesBetween(before, await look())) {
         this.note(`by itself: ${describeChange(change)}`);
         this.model.record(witness, change);
       }
