@@ -5,7 +5,6 @@ import { isPostgres } from '../database/stored-tables';
 
 const CHANNEL = 'club_changed';
 const RECONNECT_MS = 1000;
-const KEEP_ALIVE_MS = 10_000;
 
 export interface Sleepers {
   wake(clubId: string): void;
@@ -43,7 +42,7 @@ async function hearPostgres(settings: pg.ClientConfig, sleepers: Sleepers): Prom
   let isStopped = false;
 
   async function connect(): Promise<void> {
-    const fresh = new pg.Client({ ...settings, keepAlive: true, keepAliveInitialDelayMillis: KEEP_ALIVE_MS });
+    const fresh = new pg.Client(settings);
     client = fresh;
     let isLost = false;
     const reconnect = (): void => {
