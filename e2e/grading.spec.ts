@@ -29,7 +29,9 @@ test('40 promotions take at most 50 taps from launch, and one Undo', { tag: '@ma
 
   await button(page, 'Undo').click();
   await expect(summary).toHaveText(before);
-  // The ticks are kept, so the same forty can be promoted again.
+  // The ticks are kept, and Back asks before it drops them, so the same forty can be promoted again.
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Promote 40 students').click();
   await button(page.getByRole('dialog'), 'Promote').click();
   await button(page, 'Done').click();

@@ -72,6 +72,8 @@ test('pasted rows: an unclear date is asked about, a column is chosen, and a bad
   await expect(shown(page, 'DOB: soon')).toBeVisible();
   await expect(shown(page, /left out unless you choose them below: Locker, Allergies/)).toBeVisible();
 
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
   await searchAndPick(page, 'Locker', 'Note');
   await expect(field(page, 'Locker')).toContainText('Note');
   await expect(shown(page, 'Born 4 Mar 1990 · Top left')).toBeVisible();

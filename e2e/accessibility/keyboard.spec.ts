@@ -41,17 +41,19 @@ test('a laptop needs no mouse', { tag: '@a11y' }, async ({ newDevice, mailbox })
     await expect(page.getByRole('status').filter({ hasText: 'present' })).toHaveCount(0);
 
     const drawnAtFirst = await rows.count();
-    const tops: number[] = [];
+    const places: number[] = [];
     while (await button(page, 'Add visitor').evaluate((add) => add !== document.activeElement)) {
-      const top = await focused.evaluate((row) =>
-        row.role === 'checkbox' ? row.closest<HTMLElement>('[style*="top:"]').offsetTop : null,
-      );
-      if (top !== null) tops.push(top);
+      // As one reads: along each line of the columns, then down.
+      const place = await focused.evaluate((row) => {
+        const cell = row.role === 'checkbox' && row.closest<HTMLElement>('[style*="top:"]');
+        return cell ? cell.offsetTop * innerWidth + cell.offsetLeft : null;
+      });
+      if (place !== null) places.push(place);
       await keyboard.press('Tab');
       await settle(page);
     }
-    expect(tops.length).toBeGreaterThan(drawnAtFirst);
-    expect(tops).toEqual([...new Set(tops)].sort((a, b) => a - b));
+    expect(places.length).toBeGreaterThan(drawnAtFirst);
+    expect(places).toEqual([...new Set(places)].sort((a, b) => a - b));
   });
 
   await test.step('a dialog takes the focus, keeps it and gives it back', async () => {

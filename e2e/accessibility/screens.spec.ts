@@ -7,7 +7,7 @@ import { colourFaults, fitFaults, setTextScale, wcagFaults } from './checks';
 /** As wide as a laptop's window at 400% zoom. */
 const NARROW = { width: 320, height: 640 };
 /** The screens that a laptop builds from other parts than a phone. */
-const WIDE_LAYOUTS = ['calendar', 'calendar-week', 'students', 'timetable', 'sign-in'];
+const WIDE_LAYOUTS = ['calendar', 'calendar-week', 'roll', 'students', 'payments', 'timetable', 'sign-in'];
 
 const expectNone = (faults: string[], where: string) => expect.soft(faults, where).toEqual([]);
 

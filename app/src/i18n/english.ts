@@ -10,6 +10,7 @@ import club from './en/club.json';
 import common from './en/common.json';
 import contact from './en/contact.json';
 import deleted from './en/deleted.json';
+import demo from './en/demo.json';
 import documents from './en/documents.json';
 import drifting from './en/drifting.json';
 import dues from './en/dues.json';
@@ -45,6 +46,7 @@ import visitors from './en/visitors.json';
 import { wordsOf } from './words';
 
 const subjects = {
+  demo,
   account,
   attendance,
   backup,

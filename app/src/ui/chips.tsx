@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Action } from './buttons';
 import { Icon, type IconType } from './icon';
 import { useIsWide } from './layout/use-is-wide';
@@ -21,16 +21,19 @@ interface ChipProps extends Action {
   selected?: boolean;
   role?: 'checkbox' | 'radio';
   isFinal?: boolean;
+  /** For a label that is only a sign. */
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, icon, selected, role = 'checkbox', isFinal, onPress }: ChipProps): ReactElement {
+export function Chip({ label, icon, selected, role = 'checkbox', isFinal, style, ...props }: ChipProps): ReactElement {
   const colors = useColors();
   const isWide = useIsWide();
   const tone = selected ? 'accent' : 'ink';
   return (
     <Touchable
       {...(selected !== undefined && { role, 'aria-checked': selected, isFinal })}
-      onPress={onPress}
+      {...props}
       style={[
         styles.chip,
         !isWide && styles.filling,
@@ -41,6 +44,7 @@ export function Chip({ label, icon, selected, role = 'checkbox', isFinal, onPres
               boxShadow: `inset 0 0 0 1px ${colors.accent}`,
             }
           : { backgroundColor: colors.surface, borderColor: colors.outline },
+        style,
       ]}
     >
       {icon && <Icon icon={icon} tone={selected ? 'accent' : 'muted'} size={16} />}

@@ -18,7 +18,7 @@ export interface RollStudent extends Details {
 export interface Roster {
   /** The groups that the roll lists. With none, it lists everyone. */
   groupNames: string[];
-  /** In no order. */
+  /** As they joined, which is how namesakes are numbered. */
   students: RollStudent[];
 }
 
@@ -73,7 +73,7 @@ async function studentsWhere(
   params: SqlValue[] = [],
 ): Promise<RollStudent[]> {
   const students = await db.query<Details>(
-    `SELECT id, firstName, lastName, joinedOn, birthDate, alert FROM students WHERE ${condition}`,
+    `SELECT id, firstName, lastName, joinedOn, birthDate, alert FROM students WHERE ${condition} ORDER BY joinedOn, id`,
     params,
   );
   const ranks = await currentRanks(

@@ -1,10 +1,11 @@
 import { studentGroupId } from '@rollbook/core/ids';
 import { expect, test } from 'vitest';
 import { memoryKeyValueStore } from '../node/ports';
+import { eraseStudent } from '../students/erase';
 import { testClock, testStore } from '../testing/test-store';
 import { checkIn, TAKE_BACK_MS } from './check-in';
 import { KioskLock, newRecoveryCode } from './lock';
-import { lettersOf, NO_FILTER, namesToShow } from './names';
+import { lettersOf, NO_FILTER, namesToShow, OTHER_LETTERS } from './names';
 import { doorAt, doorStudents } from './queries';
 
 const PIN = '73914602';
@@ -94,7 +95,7 @@ test.each([
 test('the kiosk knows names and belts only, lists the invited, and finds any active student', async () => {
   const { store, door } = await evening();
   const students = await store.read((db) => doorStudents(db, 'en'));
-  expect(Object.keys(students[0] ?? {})).toEqual(['id', 'firstName', 'lastName', 'ranks']);
+  expect(Object.keys(students[0] ?? {})).toEqual(['id', 'firstName', 'lastName', 'ranks', 'number']);
   expect(lettersOf(students)).toEqual(['A', 'E']);
   const names = async (time: string, filter = {}) =>
     namesToShow(students, (await door(time)).open, { ...NO_FILTER, ...filter }).map(({ firstName }) => firstName);
@@ -102,6 +103,28 @@ test('the kiosk knows names and belts only, lists the invited, and finds any act
   expect(await names('17:00', { letter: 'A' })).toEqual(['Ana']);
   expect(await names('17:00', { search: 'e' })).toEqual(['Émil']);
   expect(await names('17:45')).toEqual(['Ana', 'Émil']);
+});
+
+test('namesakes have a number at the door, until one is erased', async () => {
+  const { store } = await evening();
+  const [, second] = await store.write((db) =>
+    db.createAll('students', [
+      { firstName: 'Zoe', joinedOn: '2020-01-01', birthDate: '2010-01-01' },
+      { firstName: 'Zoë', joinedOn: '2021-01-01' },
+    ]),
+  );
+  const numbers = async () => (await store.read(doorStudents)).map(({ number }) => number).filter(Boolean);
+  expect(await numbers()).toEqual([1, 2]);
+  await eraseStudent(store, second.id);
+  expect(await numbers()).toEqual([]);
+});
+
+test('a few names in other alphabets share a key, and a club that writes in one keeps its letters', () => {
+  const named = (...names: string[]) => names.map((firstName) => ({ id: firstName, firstName, lastName: null }));
+  const mixed = named('Ana', 'Łukasz', 'Zoe', 'Оксана', '美咲');
+  expect(lettersOf(mixed)).toEqual(['A', 'L', 'Z', OTHER_LETTERS]);
+  expect(namesToShow(mixed, [], { ...NO_FILTER, letter: OTHER_LETTERS })).toEqual(named('Оксана', '美咲'));
+  expect(lettersOf(named('Ana', 'Иван', 'Оксана'))).toEqual(['A', 'И', 'О']);
 });
 
 test('only the tap that made a mark can take it back, and only at once', async () => {

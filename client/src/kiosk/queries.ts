@@ -4,6 +4,7 @@ import type { Session } from '@rollbook/core/tables/tables';
 import { addMinutes, type WallClock } from '@rollbook/core/time/days';
 import { currentRanks } from '../promotions/current-ranks';
 import { IN_LIST, list, type Reader } from '../store/reader';
+import { namesakesOf } from '../students/namesakes';
 
 /** People arrive, and change, before a class starts. */
 export const OPENS_MINUTES_BEFORE = 30;
@@ -13,6 +14,8 @@ const AT_THE_DOOR = "kind IN ('training', 'seminar') AND status <> 'cancelled'";
 export interface DoorStudent extends Named {
   id: string;
   ranks: HeldRank[];
+  /** Only where another student has the same name. */
+  number: number | undefined;
 }
 
 export type DoorClass = Pick<Session, 'id' | 'title' | 'startsAt' | 'endsAt'>;
@@ -31,10 +34,15 @@ export interface Door {
 
 export async function doorStudents(db: Reader, locale?: string): Promise<DoorStudent[]> {
   const ranks = await currentRanks(db);
+  const namesakes = await namesakesOf(db);
   const students = await db.query<Named & { id: string }>(
-    "SELECT id, firstName, lastName FROM students WHERE status = 'active'",
+    "SELECT id, firstName, lastName FROM students WHERE status = 'active' ORDER BY joinedOn, id",
   );
-  return sortByName(students, locale).map((student) => ({ ...student, ranks: ranks[student.id] ?? [] }));
+  return sortByName(students, locale).map((student) => ({
+    ...student,
+    ranks: ranks[student.id] ?? [],
+    number: namesakes.get(student.id)?.number,
+  }));
 }
 
 async function openClass(db: Reader, { id, title, startsAt, endsAt, groupIds }: Session): Promise<OpenClass> {

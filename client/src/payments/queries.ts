@@ -19,7 +19,7 @@ export interface Payer {
 export type ListedPayment = Pick<
   Payment,
   'id' | 'amountMinor' | 'currency' | 'method' | 'paidOn' | 'category' | 'periodMonth' | 'months' | 'refundOf' | 'note'
-> & { payer: Omit<Payer, 'id'>; doubt: Doubt | null };
+> & { payer: Payer; doubt: Doubt | null };
 
 export type LikelyPayment = Pick<Payment, 'method' | 'periodMonth' | 'months'> & { amountMinor: number | null };
 
@@ -29,18 +29,21 @@ const DOUBTS_SOUGHT_FOR_DAYS = 90;
 
 export async function listPayments(db: Reader, among: Among): Promise<ListedPayment[]> {
   const [condition, ...params] = among;
-  const rows = await db.query<Omit<ListedPayment, 'payer' | 'doubt'> & Named & Pick<Payer, 'kind'>>(
+  const rows = await db.query<
+    Omit<ListedPayment, 'payer' | 'doubt'> & Named & { payerId: string; kind: Payer['kind'] }
+  >(
     `SELECT entry.id AS id, amountMinor, currency, method, paidOn, category, periodMonth, months, refundOf, note,
-       coalesce(firstName, visitors.name, '') AS firstName, lastName, coalesce(status, 'visitor') AS kind
+       coalesce(entry.studentId, visitorId) AS payerId, coalesce(firstName, visitors.name, '') AS firstName, lastName,
+       coalesce(status, 'visitor') AS kind
      FROM payments AS entry LEFT JOIN students ON students.id = entry.studentId
      LEFT JOIN visitors ON visitors.id = visitorId
      WHERE ${condition} ${NEWEST_FIRST}`,
     params,
   );
   const doubts = await doubtsAmong(db, among);
-  return rows.map(({ firstName, lastName, kind, ...payment }) => ({
+  return rows.map(({ payerId, firstName, lastName, kind, ...payment }) => ({
     ...payment,
-    payer: { name: fullName({ firstName, lastName }), kind },
+    payer: { id: payerId, name: fullName({ firstName, lastName }), kind },
     doubt: doubts.get(payment.id) ?? null,
   }));
 }
@@ -88,8 +91,8 @@ export const balanceOfStudent = async (db: Reader, studentId: string, today: Day
 /** Active students, then visitors, then archived students, who may still settle up. */
 export async function listPayers(db: Reader, locale?: string): Promise<Payer[]> {
   const people = await db.query<Named & Omit<Payer, 'name'>>(
-    `SELECT id, firstName, lastName, status AS kind FROM students WHERE ${NOT_MERGED}
-     UNION ALL SELECT id, name, NULL, 'visitor' FROM visitors WHERE studentId IS NULL ORDER BY id`,
+    `SELECT id, firstName, lastName, status AS kind, joinedOn FROM students WHERE ${NOT_MERGED}
+     UNION ALL SELECT id, name, NULL, 'visitor', NULL FROM visitors WHERE studentId IS NULL ORDER BY joinedOn, id`,
   );
   const payers = sortByName(people, locale).map(({ id, kind, ...name }) => ({ id, kind, name: fullName(name) }));
   return PAYER_KINDS.flatMap((kind) => payers.filter((payer) => payer.kind === kind));

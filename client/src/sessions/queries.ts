@@ -25,7 +25,7 @@ export interface SessionDetail {
   /** A club with one programme never sees the word. */
   programmeName: string | null;
   count: number;
-  students: Named[];
+  students: (Named & { id: string })[];
   visitors: RollVisitor[];
 }
 
@@ -57,8 +57,8 @@ export const countMarks = async (db: Reader, sessionId: string): Promise<number>
 export async function sessionDetail(db: Reader, id: string): Promise<SessionDetail | null> {
   const session = await db.find('sessions', id);
   if (!session) return null;
-  const students = await db.query<Named>(
-    'SELECT firstName, lastName FROM attendance JOIN students ON students.id = studentId WHERE sessionId = ?',
+  const students = await db.query<Named & { id: string }>(
+    'SELECT students.id AS id, firstName, lastName FROM attendance JOIN students ON students.id = studentId WHERE sessionId = ?',
     [id],
   );
   const visitors = await visitorsAt(db, id);

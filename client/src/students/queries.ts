@@ -21,7 +21,7 @@ const VISITS = "FROM attendance JOIN sessions ON sessions.id = sessionId WHERE s
 /** Archived students too. */
 export async function listStudents(db: Reader, locale?: string): Promise<ListedStudent[]> {
   const students = await db.query<ListedStudent>(
-    `SELECT id, firstName, lastName, birthDate, joinedOn, status FROM students WHERE ${NOT_MERGED} ORDER BY id`,
+    `SELECT id, firstName, lastName, birthDate, joinedOn, status FROM students WHERE ${NOT_MERGED} ORDER BY joinedOn, id`,
   );
   return sortByName(students, locale);
 }
@@ -39,7 +39,7 @@ export async function studentDirectory(db: Reader, locale?: string): Promise<Dir
   const students = await db.json<Omit<DirectoryEntry, 'ranks'>[]>(
     `SELECT json_group_array(json_object('id', id, 'firstName', firstName, 'lastName', lastName, 'status', status,
        'groupIds', (SELECT json_group_array(groupId) FROM studentGroups WHERE studentId = listed.id)))
-     FROM (SELECT id, firstName, lastName, status FROM students WHERE ${NOT_MERGED} ORDER BY id) AS listed`,
+     FROM (SELECT id, firstName, lastName, status FROM students WHERE ${NOT_MERGED} ORDER BY joinedOn, id) AS listed`,
   );
   return sortByName(students, locale).map((student) => Object.assign(student, { ranks: ranks[student.id] ?? [] }));
 }

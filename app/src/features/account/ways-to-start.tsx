@@ -5,6 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { templatePlan } from '../../i18n/belt-templates';
+import { demoNames } from '../../i18n/demo-names';
 import { clock } from '../../platform/clock';
 import { deviceRegion } from '../../platform/region';
 import { ProgressBar } from '../../ui/feedback/progress-bar';
@@ -16,7 +17,7 @@ import { RestoreRow } from './restore-row';
 
 async function loadDemoRows(t: TFunction): Promise<ClubRows> {
   const { demoRows } = await import('@rollbook/client/club/demo-club');
-  return demoRows(clock.now(), deviceRegion().timeZone, (key) => templatePlan(t, key));
+  return demoRows(clock.now(), deviceRegion().timeZone, (key) => templatePlan(t, key), demoNames(t));
 }
 
 export function WaysToStart(): ReactElement {

@@ -3,7 +3,7 @@ import { idOfTarget, type RollTarget, type RollVisitor } from '@rollbook/client/
 import type { FormerStudent } from '@rollbook/client/students/queries';
 import { markId } from '@rollbook/core/ids';
 import { splitName } from '@rollbook/core/import/cells/people';
-import { capitalised, fullName } from '@rollbook/core/students/names';
+import { capitalised } from '@rollbook/core/students/names';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import History from 'lucide-react-native/icons/history';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -15,6 +15,7 @@ import { useAttempt } from '../../ui/feedback/use-attempt';
 import { useUndoOffer } from '../../ui/feedback/use-undoable';
 import { ListRow } from '../../ui/lists/list-row';
 import { useClub } from '../club';
+import { useStudentName } from '../namesakes';
 import { useFormerStudents } from './use-former-students';
 import { useReturningVisitors } from './use-returning-visitors';
 
@@ -29,6 +30,7 @@ interface Props {
 /** Under what a search finds: former students and earlier visitors of that name, and the two ways to add someone new. */
 export function NewcomerOffers({ target, typed, present, onAdded }: Props): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const { store } = useClub();
   const attempt = useAttempt();
   const offerUndo = useUndoOffer();
@@ -61,7 +63,7 @@ export function NewcomerOffers({ target, typed, present, onAdded }: Props): Reac
   const welcomeBack = (student: FormerStudent): Promise<void> =>
     once(async () => {
       const undo = await markFormerStudent(store, target, student.id);
-      offerUndo(t('students.archive.undone', { name: fullName(student) }), undo);
+      offerUndo(t('students.archive.undone', { name: nameOf(student) }), undo);
       onAdded(student.id);
     });
 
@@ -71,7 +73,7 @@ export function NewcomerOffers({ target, typed, present, onAdded }: Props): Reac
         <ListRow
           key={student.id}
           icon={ArchiveRestore}
-          title={fullName(student)}
+          title={nameOf(student)}
           subtitle={t('attendance.former')}
           onPress={() => welcomeBack(student)}
         />

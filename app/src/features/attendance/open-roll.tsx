@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Screen } from '../../ui/layout/screen';
 import { Column } from '../../ui/layout/stack';
+import { useColumnCount } from '../../ui/layout/use-spread';
 import { List } from '../../ui/lists/list';
 import { SearchBar } from '../../ui/search-bar';
 import { Text } from '../../ui/text';
@@ -37,6 +38,7 @@ export interface OpenRollProps {
 export function OpenRoll({ target, roll, roster, history, hasPlans }: OpenRollProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const columns = useColumnCount();
   const [typed, setTyped] = useState('');
   const [isAddingVisitor, setAddingVisitor] = useState(false);
   const [addedLineId, setAddedLineId] = useState<string>();
@@ -71,6 +73,7 @@ export function OpenRoll({ target, roll, roster, history, hasPlans }: OpenRollPr
         hasFailed={failures.some(({ studentId }) => studentId === id)}
         isReady={readyIds.has(id)}
         hasPlans={hasPlans}
+        inGrid={columns > 1}
         markedStanding={feeMarks.get(id)}
         onTap={toggle}
         onFee={setPaying}
@@ -107,6 +110,7 @@ export function OpenRoll({ target, roll, roster, history, hasPlans }: OpenRollPr
           onAddVisitor={() => setAddingVisitor(true)}
         />
       }
+      width={columns > 1 ? 'spread' : 'column'}
       scroll={false}
     >
       {lines?.length === 0 && !search ? (
@@ -117,6 +121,10 @@ export function OpenRoll({ target, roll, roster, history, hasPlans }: OpenRollPr
             startsOverOn={search}
             showsRow={lines.findIndex(({ id }) => id === addedLineId)}
             data={lines}
+            numColumns={columns}
+            overrideItemLayout={(layout, { kind }) => {
+              layout.span = kind === 'student' ? 1 : columns;
+            }}
             ListHeaderComponent={!search && listedIds.length > 0 ? shortcuts : null}
             ListEmptyComponent={<Note text={t('attendance.noMatch')} />}
             ListFooterComponent={search ? newcomers : invited}

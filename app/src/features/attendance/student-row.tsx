@@ -1,7 +1,6 @@
 import type { RollStudent } from '@rollbook/client/attendance/roster';
 import type { Standing } from '@rollbook/core/dues/standing';
 import { isBirthday } from '@rollbook/core/students/details';
-import { fullName } from '@rollbook/core/students/names';
 import type { Day } from '@rollbook/core/time/days';
 import Award from 'lucide-react-native/icons/award';
 import Cake from 'lucide-react-native/icons/cake';
@@ -15,7 +14,9 @@ import { Tag } from '../../ui/chips';
 import { Icon } from '../../ui/icon';
 import { CheckRow } from '../../ui/lists/check-row';
 import { space, TARGET } from '../../ui/theme/tokens';
+import { useColors } from '../../ui/theme/use-colors';
 import { FeeMarkButton } from '../dues';
+import { useStudentName } from '../namesakes';
 import { useRankName } from '../promotions';
 import { AlertButton } from './alert-button';
 import type { RecentTaps } from './recent-taps';
@@ -31,6 +32,7 @@ interface Props {
   isReady: boolean;
   /** In a club with fee plans every row keeps room for a mark, so that one appearing moves nothing. */
   hasPlans: boolean;
+  inGrid: boolean;
   markedStanding?: Standing;
   onTap(tap: Tap): void;
   onFee(student: Tap): void;
@@ -45,15 +47,18 @@ export const StudentRow = memo(function StudentRow({
   hasFailed,
   isReady,
   hasPlans,
+  inGrid,
   markedStanding,
   onTap,
   onFee,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const format = useFormat();
+  const { rule } = useColors();
   const rankName = useRankName();
   const { id: studentId, belt, birthDate, alert } = student;
-  const name = fullName(student);
+  const name = nameOf(student);
   const isChecked = useSyncExternalStore(recent.subscribe, () => recent.savedFor(studentId) ?? present);
   const isSaving = useSyncExternalStore(recent.subscribe, () => recent.isSlow(studentId));
   const hasBirthday = !!birthDate && isBirthday(day, birthDate);
@@ -71,10 +76,14 @@ export const StudentRow = memo(function StudentRow({
   );
   const buttonCount = Number(hasPlans) + Number(!!alert);
   return (
-    <View aria-busy={isSaving} style={isSaving && styles.saving}>
+    <View
+      aria-busy={isSaving}
+      style={[styles.cell, inGrid && { borderRightWidth: 1, borderColor: rule }, isSaving && styles.saving]}
+    >
       <CheckRow
         title={name}
         titleLines={4}
+        style={styles.cell}
         signs={spoken.length > 0 ? { drawn, spoken: format.list(spoken) } : undefined}
         checked={isChecked}
         onChange={() => onTap({ studentId, name })}
@@ -99,6 +108,8 @@ export const StudentRow = memo(function StudentRow({
 });
 
 const styles = StyleSheet.create({
+  // Beside a taller row, it is as tall.
+  cell: { flexGrow: 1 },
   saving: { opacity: 0.7 },
   progress: { width: space.lg, marginLeft: -space.md },
   buttons: {

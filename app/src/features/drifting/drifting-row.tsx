@@ -1,6 +1,5 @@
 import type { Drifter } from '@rollbook/client/drifting/queries';
 import { setStudentStatus } from '@rollbook/client/students/actions';
-import { fullName } from '@rollbook/core/students/names';
 import { addMonthsToDay } from '@rollbook/core/time/days';
 import { useRouter } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
@@ -17,19 +16,21 @@ import { space } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
 import { Touchable } from '../../ui/touchable';
 import { useClub } from '../club';
+import { useStudentName } from '../namesakes';
 import { driftText } from './drift-text';
 
 const MONTHS_WITHOUT_YEAR = 6;
 
 export function DriftingRow({ student, onContact }: { student: Drifter; onContact(): void }): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const format = useFormat();
   const colors = useColors();
   const router = useRouter();
   const undoable = useUndoable();
   const { store, today } = useClub();
   const { id, lastVisit } = student;
-  const name = fullName(student);
+  const name = nameOf(student);
   const day = format.day(lastVisit, lastVisit < addMonthsToDay(today, -MONTHS_WITHOUT_YEAR) ? 'long' : 'dayAndMonth');
   const archive = (): Promise<void> =>
     undoable(() => setStudentStatus(store, id, 'archived'), t('students.archive.done', { name }));

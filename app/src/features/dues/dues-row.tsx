@@ -1,5 +1,4 @@
 import { type Debt, type Household, methodOf, sinceOf, totalOf } from '@rollbook/core/dues/households';
-import { fullName } from '@rollbook/core/students/names';
 import { monthOf, yearOf } from '@rollbook/core/time/days';
 import { useRouter } from 'expo-router';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -13,11 +12,14 @@ import { IconButton } from '../../ui/buttons';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout/stack';
 import { useIsWide } from '../../ui/layout/use-is-wide';
+import { useIsSpread } from '../../ui/layout/use-spread';
+import { RowCell } from '../../ui/lists/row-cell';
 import { Text } from '../../ui/text';
 import { space, TARGET } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
 import { Touchable } from '../../ui/touchable';
 import { useClub } from '../club';
+import { useStudentName } from '../namesakes';
 import type { DuesLine } from './dues-lines';
 import { PaidButton, PaidStamp } from './paid-button';
 import type { Settling } from './use-settling';
@@ -30,10 +32,12 @@ interface Props {
 
 export function DuesRow({ line: { kind, household, debts, open }, settling, onRemind }: Props): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const format = useFormat();
   const colors = useColors();
   const router = useRouter();
   const isWide = useIsWide();
+  const isSpread = useIsSpread();
   const { club, today } = useClub();
   const first = debts[0] as Debt;
   const isPaid = open.length === 0;
@@ -45,12 +49,13 @@ export function DuesRow({ line: { kind, household, debts, open }, settling, onRe
   const name =
     kind === 'family' && household.payerName
       ? household.payerName
-      : t(`payments.payer.${first.status}`, { name: fullName(first) });
+      : t(`payments.payer.${first.status}`, { name: nameOf(first) });
   const amount = format.money(totalOf(counted), club.currency);
   const method = t(`payments.methods.${methodOf(counted)}`);
   const since = sinceOf(counted);
   const month = yearOf(since) === yearOf(today) ? format.monthName(since) : format.month(since, 'short');
   const when = since === monthOf(today) ? month : t('dues.since', { month });
+  const payer = kind === 'student' && household.payerName ? t('dues.payer', { name: household.payerName }) : null;
   const page = kind === 'family' ? (`/students/families/${household.id}` as const) : (`/students/${first.id}` as const);
   const editor = kind === 'family' ? (`${page}/pay` as const) : (`/payments/new?studentId=${first.id}` as const);
   const figure = (
@@ -74,18 +79,26 @@ export function DuesRow({ line: { kind, household, debts, open }, settling, onRe
               {name}
             </Text>
           </Row>
-          <Text variant="small" tone="muted">
-            {!isWide && figure}
-            {!isWide && t('payments.separator')}
-            {when}
-          </Text>
-          {kind === 'student' && household.payerName && (
+          {!isSpread && (
+            <Text variant="small" tone="muted">
+              {!isWide && figure}
+              {!isWide && t('payments.separator')}
+              {when}
+            </Text>
+          )}
+          {!isSpread && payer && (
             <Text variant="small" tone="muted" numberOfLines={1}>
-              {t('dues.payer', { name: household.payerName })}
+              {payer}
             </Text>
           )}
         </View>
-        {isWide && figure}
+        {isSpread && (
+          <>
+            <RowCell text={when} width={150} />
+            <RowCell text={payer} width={190} />
+          </>
+        )}
+        {isWide && <View style={styles.amount}>{figure}</View>}
       </Touchable>
       <View style={styles.aside}>
         {settlement && (
@@ -135,5 +148,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   name: { flexShrink: 1, fontWeight: '500' },
   struck: { textDecorationLine: 'line-through' },
+  amount: { minWidth: 110, alignItems: 'flex-end' },
   aside: { width: TARGET },
 });

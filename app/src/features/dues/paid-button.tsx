@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/icon';
+import { useIsWide } from '../../ui/layout/use-is-wide';
 import { Text } from '../../ui/text';
 import { RADIUS, space, TARGET } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
@@ -15,7 +16,7 @@ interface Props {
 export function PaidButton({ label, method, ...props }: Props & { method: string; onPress(): void }): ReactElement {
   const { accent } = useColors();
   return (
-    <Touchable style={[styles.box, { borderColor: accent }]} {...props}>
+    <Touchable style={[styles.box, useIsWide() && styles.wide, { borderColor: accent }]} {...props}>
       <Text variant="strong" tone="accent">
         {label}
       </Text>
@@ -33,7 +34,7 @@ export function PaidStamp({ label, ...props }: Props): ReactElement {
     <View
       accessible
       role="status"
-      style={[styles.box, { backgroundColor: soft.good, borderColor: soft.good }]}
+      style={[styles.box, useIsWide() && styles.wide, { backgroundColor: soft.good, borderColor: soft.good }]}
       {...props}
     >
       <Icon icon={Check} tone="good" size={22} strokeWidth={2.5} />
@@ -54,4 +55,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // Room for the longest method, so that the amounts before it line up.
+  wide: { minWidth: 120 },
 });

@@ -14,14 +14,18 @@ import { ListRow } from '../../ui/lists/list-row';
 import { useColors } from '../../ui/theme/use-colors';
 import { useStandingText } from '../balance';
 import { useClub } from '../club';
+import { useStudentName } from '../namesakes';
 import { RelativePicker } from './relative-picker';
 
-function MemberRow({ member: { id, name, isArchived, ledger } }: { member: NamedMember }): ReactElement {
+function MemberRow({ member }: { member: NamedMember }): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const { store, today } = useClub();
   const router = useRouter();
   const undoable = useUndoable();
   const standingText = useStandingText();
+  const { id, isArchived, ledger } = member;
+  const name = nameOf(member);
   const standing = ledger && standingOf(ledger, today);
   return (
     <View style={styles.row}>

@@ -11,6 +11,7 @@ import { ListRow } from '../../ui/lists/list-row';
 import { SearchBar } from '../../ui/search-bar';
 import { Text } from '../../ui/text';
 import { useClubQuery } from '../club';
+import { useStudentName } from '../namesakes';
 
 interface Props {
   studentId: string;
@@ -22,6 +23,7 @@ interface Props {
 /** The club's other students, those most likely of this one's family first. */
 export function RelativePicker({ studentId, otherAction, onPick, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const { locale } = useFormat();
   const [query, setQuery] = useState('');
   const relatives = useClubQuery(possibleRelatives, studentId, locale);
@@ -47,7 +49,9 @@ export function RelativePicker({ studentId, otherAction, onPick, onClose }: Prop
         startsOverOn={query}
         data={found}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ListRow title={item.name} subtitle={aboutOf(item)} onPress={() => onPick(item)} />}
+        renderItem={({ item }) => (
+          <ListRow title={nameOf(item)} subtitle={aboutOf(item)} onPress={() => onPick(item)} />
+        )}
       />
     </Dialog>
   );

@@ -11,6 +11,7 @@ import { Section } from '../../ui/layout/section';
 import { CheckRow } from '../../ui/lists/check-row';
 import { Text } from '../../ui/text';
 import { useClub } from '../club';
+import { useStudentName } from '../namesakes';
 
 interface Props {
   control: Control<FamilyPaymentValues>;
@@ -20,6 +21,7 @@ interface Props {
 /** Who shares the payment, and what each gets of the amount as it is typed. */
 export function SplitPreview({ control, members }: Props): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const { money, numberMarks } = useFormat();
   const { club, today } = useClub();
   const { value: ticked, onChange } = useController({ control, name: 'studentIds' }).field;
@@ -32,7 +34,7 @@ export function SplitPreview({ control, members }: Props): ReactElement {
         {members.map(({ id, name, ledger }) => (
           <CheckRow
             key={id}
-            title={name}
+            title={nameOf({ id, name })}
             subtitle={
               ledger?.owedMinor
                 ? t('families.payment.owes', { amount: money(ledger.owedMinor, club.currency) })

@@ -1,5 +1,4 @@
 import { type Candidate, isDue, isReady } from '@rollbook/core/grading/candidates';
-import { fullName } from '@rollbook/core/students/names';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { useRowStyle } from '../../ui/lists/row-style';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useStudentName } from '../namesakes';
 import { useRankName, useRequirementText } from '../promotions';
 
 interface Props {
@@ -21,10 +21,11 @@ interface Props {
 
 export function CandidateRow({ candidate, isTicked, onTick, onChangeStep }: Props): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const rankName = useRankName();
   const requirementText = useRequirementText();
   const { held, next, requirements } = candidate;
-  const name = fullName(candidate);
+  const name = nameOf({ ...candidate, id: candidate.studentId });
   const standing = isDue(candidate) ? t(isReady(candidate) ? 'grading.ready' : 'grading.near') : rankName(held);
   // What is still missing matters most, and a row has room for little.
   const told = isReady(candidate) ? requirements.slice(0, 1) : requirements.filter((each) => !isReady(each));

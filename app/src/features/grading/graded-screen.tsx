@@ -1,4 +1,3 @@
-import { fullName } from '@rollbook/core/students/names';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +7,12 @@ import { Belt } from '../../ui/belt';
 import { Button } from '../../ui/buttons';
 import { Banner } from '../../ui/feedback/banner';
 import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useOnce } from '../../ui/forms/use-once';
 import { Screen } from '../../ui/layout/screen';
 import { Row } from '../../ui/layout/stack';
 import { List } from '../../ui/lists/list';
 import { ListRow } from '../../ui/lists/list-row';
+import { useStudentName } from '../namesakes';
 import { useRankName } from '../promotions';
 import type { Graded } from './promote-button';
 import { useGradingPrints } from './use-grading-prints';
@@ -25,15 +26,17 @@ interface Props {
 /** Who was just promoted. Its Undo stays for as long as it takes to read forty names, as a toast's would not. */
 export function GradedScreen({ graded: { promoted, date, undo }, onUndone, onDone }: Props): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const format = useFormat();
   const attempt = useAttempt();
   const rankName = useRankName();
   const { printCertificates } = useGradingPrints();
+  const takeBack = useOnce(() => undo().then(onUndone));
   const toolbar = (
     <Banner
       tone="good"
       message={t('grading.promoted', { count: promoted.length, day: format.day(date) })}
-      action={{ label: t('common.undo'), onPress: () => attempt(() => undo().then(onUndone)) }}
+      action={{ label: t('common.undo'), onPress: () => attempt(takeBack) }}
     />
   );
   const footer = (
@@ -54,7 +57,11 @@ export function GradedScreen({ graded: { promoted, date, undo }, onUndone, onDon
         data={promoted}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => (
-          <ListRow title={fullName(item)} subtitle={rankName(item.next)} trailing={<Belt {...item.next} />} />
+          <ListRow
+            title={nameOf({ ...item, id: item.studentId })}
+            subtitle={rankName(item.next)}
+            trailing={<Belt {...item.next} />}
+          />
         )}
       />
     </Screen>

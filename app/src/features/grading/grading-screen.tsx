@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { EmptyState } from '../../ui/feedback/empty-state';
+import { useDiscardGuard } from '../../ui/forms/use-discard-guard';
 import { Screen } from '../../ui/layout/screen';
 import { useClubQuery } from '../club';
 import { NoRanks } from '../promotions';
@@ -31,6 +32,7 @@ export function GradingScreen(): ReactElement {
   const picks = usePicks();
   const [filter, setFilter] = useState<GradingFilter>({ query: '', programmeId: null, groupId: null });
   const [graded, setGraded] = useState<Graded>();
+  useDiscardGuard(picks.steps.size > 0 && !graded);
   const place = { title: t('grading.title'), back: '/students' } as const;
   if (graded) {
     const finish = (): void => {

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../ui/forms/use-discard-guard';
 import { OwnerOnly } from '../club';
@@ -10,12 +9,12 @@ import { SourceStep } from './source-step';
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
   // Kept here, so that pasted text is still there to be mended after a look at its preview.
-  const pasted = useForm({ defaultValues: { text: '' } });
-  const text = useWatch({ control: pasted.control, name: 'text' });
-  useDiscardGuard(pasted);
+  const [text, setText] = useState('');
   const [source, setSource] = useState<Source>();
   const [tab, setTab] = useState(0);
   const sheet = source?.sheets[tab];
+  // A sheet has its own guard.
+  useDiscardGuard(text !== '' && !sheet);
 
   function startOver(): void {
     setSource(undefined);
@@ -31,19 +30,14 @@ export function ImportScreen(): ReactElement {
           sheet={sheet}
           onSource={setSource}
           onTab={setTab}
-          onImported={() => pasted.reset({ text })}
           onStartOver={startOver}
           onNextFile={() => {
-            pasted.reset({ text: '' });
+            setText('');
             startOver();
           }}
         />
       ) : (
-        <SourceStep
-          text={text}
-          onText={(typed) => pasted.setValue('text', typed, { shouldDirty: true })}
-          onSource={setSource}
-        />
+        <SourceStep text={text} onText={setText} onSource={setSource} />
       )}
     </OwnerOnly>
   );

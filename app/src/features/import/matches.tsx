@@ -8,7 +8,6 @@ import {
   type Question,
   type QuestionKind,
 } from '@rollbook/core/import/matching/questions';
-import { fullName } from '@rollbook/core/students/names';
 import type { Rank } from '@rollbook/core/tables/tables';
 import Ban from 'lucide-react-native/icons/ban';
 import Plus from 'lucide-react-native/icons/plus';
@@ -20,6 +19,7 @@ import { Button } from '../../ui/buttons';
 import type { Option } from '../../ui/chips';
 import { Section } from '../../ui/layout/section';
 import { useClubSnapshot } from '../club';
+import { useStudentName } from '../namesakes';
 import { ChoiceRow } from './choice-row';
 import { ShortList } from './short-list';
 
@@ -38,6 +38,7 @@ interface MatchProps extends Omit<Props, 'questions'> {
 
 function Match({ question, ranks, students, onChoose }: MatchProps): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const format = useFormat();
   const { key, kind, text, detail, rowCount, answer } = question;
   function beltOf(id: string): ReactElement | undefined {
@@ -55,7 +56,7 @@ function Match({ question, ranks, students, onChoose }: MatchProps): ReactElemen
       picture: beltOf(id),
       label: [name, detail, birthDate && format.day(birthDate)].filter(Boolean).join(' · '),
     })),
-    ...others.map((student) => ({ value: student.id, label: fullName(student) })),
+    ...others.map((student) => ({ value: student.id, label: nameOf(student) })),
   ];
   const tone = answer === LEAVE_OUT ? 'muted' : 'ink';
   return (

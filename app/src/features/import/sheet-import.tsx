@@ -12,6 +12,7 @@ import { useFormat } from '../../i18n/use-format';
 import { useProblemText } from '../../i18n/use-problem-text';
 import { Button } from '../../ui/buttons';
 import { Banner } from '../../ui/feedback/banner';
+import { useDiscardGuard } from '../../ui/forms/use-discard-guard';
 import { Screen } from '../../ui/layout/screen';
 import { Column } from '../../ui/layout/stack';
 import { useClub, useClubSnapshot } from '../club';
@@ -30,7 +31,6 @@ import { useStay } from './use-stay';
 
 interface Props extends SourceControls {
   sheet: Sheet;
-  onImported(): void;
   onStartOver(): void;
   onNextFile(): void;
 }
@@ -42,7 +42,7 @@ function obstacleOf({ reading, plan }: Preview): 'columns' | 'questions' | 'noth
 }
 
 /** One sheet, from its preview to its result. Undo comes back to the preview as the user left it. */
-export function SheetImport({ sheet, onImported, onStartOver, onNextFile, ...controls }: Props): ReactElement {
+export function SheetImport({ sheet, onStartOver, onNextFile, ...controls }: Props): ReactElement {
   const { t } = useTranslation();
   const { store } = useClub();
   const problemText = useProblemText();
@@ -55,15 +55,14 @@ export function SheetImport({ sheet, onImported, onStartOver, onNextFile, ...con
   const { source, onTab } = controls;
   const name = source.file?.name ?? t('importing.pasted');
   const isRunning = run.share !== undefined;
+  const obstacle = preview && obstacleOf(preview);
   useStay(isRunning, t('importing.progress.importing'));
+  useDiscardGuard(!isRunning && !run.result && !run.isUndone && obstacle !== 'nothingNew');
 
   function start(plan: ImportPlan): void {
     setRun({ share: 0 });
     runImport(store, plan, (share) => setRun({ share })).then(
-      (result) => {
-        setRun({ result: { ...result, undo: rememberImport(store, name, result.undo) } });
-        onImported();
-      },
+      (result) => setRun({ result: { ...result, undo: rememberImport(store, name, result.undo) } }),
       (error: unknown) => setRun({ error }),
     );
   }
@@ -82,7 +81,6 @@ export function SheetImport({ sheet, onImported, onStartOver, onNextFile, ...con
   }
 
   const failure = error ?? run.error;
-  const obstacle = preview && obstacleOf(preview);
   const isRead = obstacle !== 'columns' && obstacle !== 'questions';
   function footer(): ReactElement | undefined {
     if (isRunning) return <Progress label={t('importing.progress.importing')} share={run.share} />;

@@ -1,5 +1,4 @@
 import type { DoorStudent, OpenClass } from '@rollbook/client/kiosk/queries';
-import { fullName } from '@rollbook/core/students/names';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/buttons';
 import { Dialog } from '../../ui/feedback/dialog';
+import { useDoorName } from './use-door-name';
 
 interface Props {
   student: DoorStudent;
@@ -18,10 +18,11 @@ interface Props {
 /** Each student is asked, since a choice left by the one before would put them in the wrong class. */
 export function ClassChoice({ student, classes, onChoose, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useDoorName();
   const format = useFormat();
   return (
     <Dialog
-      title={t('kiosk.whichClass', { name: fullName(student) })}
+      title={t('kiosk.whichClass', { name: nameOf(student) })}
       onClose={onClose}
       actions={<Button kind="quiet" label={t('common.cancel')} onPress={onClose} />}
     >

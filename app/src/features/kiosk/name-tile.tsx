@@ -1,5 +1,4 @@
 import type { DoorStudent } from '@rollbook/client/kiosk/queries';
-import { fullName } from '@rollbook/core/students/names';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { RADIUS, space } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
 import { Touchable } from '../../ui/touchable';
 import { useRankName } from '../promotions';
+import { useDoorName } from './use-door-name';
 
 interface Props {
   student: DoorStudent;
@@ -21,9 +21,10 @@ interface Props {
 
 export function NameTile({ student, isPresent, onPress }: Props): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useDoorName();
   const colors = useColors();
   const rankName = useRankName();
-  const name = fullName(student);
+  const name = nameOf(student);
   const label = [name, ...student.ranks.map(rankName), ...(isPresent ? [t('kiosk.present')] : [])];
   const look = isPresent
     ? { backgroundColor: colors.soft.good, borderColor: colors.good }

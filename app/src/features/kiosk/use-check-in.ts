@@ -1,10 +1,10 @@
 import { checkIn, TAKE_BACK_MS, type TakeBack } from '@rollbook/client/kiosk/check-in';
 import type { DoorClass, DoorStudent } from '@rollbook/client/kiosk/queries';
-import { fullName } from '@rollbook/core/students/names';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { tapFeedback } from '../../platform/haptics';
 import { useClub } from '../club';
+import { useDoorName } from './use-door-name';
 import { useTimeout } from './use-timeout';
 
 /** What the kiosk says to the latest tap. */
@@ -20,6 +20,7 @@ export function useCheckIn(): {
   enter(student: DoorStudent, session: DoorClass): Promise<void>;
 } {
   const { t } = useTranslation();
+  const nameOf = useDoorName();
   const { store } = useClub();
   const [answer, setAnswer] = useState<Answer | null>(null);
   // A double tap is one check-in, and keeps its way back.
@@ -46,7 +47,7 @@ export function useCheckIn(): {
     if (latest.current === tap) return;
     latest.current = tap;
     tapFeedback();
-    const name = fullName(student);
+    const name = nameOf(student);
     await checkIn(store, id, student.id).then((takeBack) => {
       const headline = t(takeBack ? 'kiosk.answer.checkedIn' : 'kiosk.answer.already', { name });
       setAnswer({ tone: 'good', headline, detail: title, ...(takeBack && { onTakeBack: () => undo(takeBack, name) }) });

@@ -13,6 +13,7 @@ import { useReducedMotion } from '../../ui/theme/use-reduced-motion';
 import { TodaysClasses } from '../calendar';
 import { DownloadScreen, ReachStrip, useClub, WithDeletionNotice } from '../club';
 import { NewVersionNotice, StorageNotice } from '../install';
+import { NamesakesProvider } from '../namesakes';
 import { SyncAnnouncer } from '../sync';
 import { TabBar } from './tab-bar';
 import { HOME, isTabRoute, type Tab, tabOf } from './tabs';
@@ -93,15 +94,17 @@ export function TabsLayout(): ReactElement {
   }
 
   return (
-    <Stack
-      screenLayout={({ route, children }) => screenOf(route.name, children)}
-      layout={(props) => <Frame {...props} />}
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        ...(isStill && { animation: 'fade' }),
-        ...(isTabRoute(route.name) && { animation: 'none', gestureEnabled: false }),
-      })}
-    />
+    <NamesakesProvider>
+      <Stack
+        screenLayout={({ route, children }) => screenOf(route.name, children)}
+        layout={(props) => <Frame {...props} />}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          ...(isStill && { animation: 'fade' }),
+          ...(isTabRoute(route.name) && { animation: 'none', gestureEnabled: false }),
+        })}
+      />
+    </NamesakesProvider>
   );
 }
 

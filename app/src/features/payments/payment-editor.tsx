@@ -17,6 +17,7 @@ import { SelectField } from '../../ui/forms/select-field';
 import { TextField } from '../../ui/forms/text-field';
 import { useSaveAndLeave } from '../../ui/forms/use-save-and-leave';
 import { useClub, useClubQuery } from '../club';
+import { useStudentName } from '../namesakes';
 import { MethodField } from './method-field';
 
 interface Props {
@@ -39,12 +40,14 @@ function useHasBeen(isSo: boolean): boolean {
 
 export function PaymentEditor({ form, currency, payers, children, onSave, ...header }: Props): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const { numberMarks } = useFormat();
   const { today } = useClub();
   const save = useSaveAndLeave(form, '/payments', (values) => onSave(paymentInputOf(values, currency, numberMarks)));
   const payerOptions = useMemo(
-    () => payers.map(({ id, name, kind }) => ({ value: id, label: t(`payments.payer.${kind}`, { name }) })),
-    [payers, t],
+    () =>
+      payers.map((payer) => ({ value: payer.id, label: t(`payments.payer.${payer.kind}`, { name: nameOf(payer) }) })),
+    [payers, t, nameOf],
   );
   const categories = PAYMENT_CATEGORIES.map((value) => ({ value, label: t(`payments.categories.${value}`) }));
   const { control } = form;

@@ -1,21 +1,22 @@
 import { listGroups } from '@rollbook/client/groups/queries';
 import { type Candidate, listCandidates, listPlans, type PricedPlan } from '@rollbook/client/plans/queries';
 import { filterStudents } from '@rollbook/core/students/filter';
-import { fullName } from '@rollbook/core/students/names';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/buttons';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { FieldRow } from '../../ui/forms/form';
 import { Select } from '../../ui/forms/select-field';
+import { useDiscardGuard } from '../../ui/forms/use-discard-guard';
 import { Screen } from '../../ui/layout/screen';
 import { useGoBack } from '../../ui/layout/use-go-back';
 import { CheckRow } from '../../ui/lists/check-row';
 import { List } from '../../ui/lists/list';
 import { SearchBar } from '../../ui/search-bar';
 import { useClubQuery } from '../club';
+import { useStudentName } from '../namesakes';
 import { PlacingDialog } from './placing-dialog';
 import { WithPlan } from './with-plan';
 
@@ -31,6 +32,7 @@ function shownOf(students: readonly Candidate[], planId: string, among: string, 
 
 function PickStudents({ plan }: { plan: PricedPlan }): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const back = `/club/plans/${plan.id}` as const;
   const goBack = useGoBack(back);
   const students = useClubQuery(listCandidates, useFormat().locale);
@@ -40,6 +42,8 @@ function PickStudents({ plan }: { plan: PricedPlan }): ReactElement {
   const [among, setAmong] = useState(EVERYONE);
   const [picked, setPicked] = useState<ReadonlySet<string>>(new Set());
   const [isPlacing, setPlacing] = useState(false);
+  const isPlaced = useRef(false);
+  useDiscardGuard(picked.size > 0, () => isPlaced.current);
   const shown = useMemo(() => shownOf(students ?? [], plan.id, among, query), [students, plan.id, among, query]);
 
   function pick(some: readonly Candidate[], isPicked: boolean): void {
@@ -83,7 +87,7 @@ function PickStudents({ plan }: { plan: PricedPlan }): ReactElement {
               const present = plans.find(({ id }) => id === item.planId);
               return (
                 <CheckRow
-                  title={fullName(item)}
+                  title={nameOf(item)}
                   subtitle={present && t('plans.picker.nowOn', { plan: present.name })}
                   checked={picked.has(item.id)}
                   onChange={(isPicked) => pick([item], isPicked)}
@@ -103,6 +107,7 @@ function PickStudents({ plan }: { plan: PricedPlan }): ReactElement {
           plans={[plan]}
           warning={movers ? t('plans.picker.movers', { count: movers }) : undefined}
           onSaved={() => {
+            isPlaced.current = true;
             setPlacing(false);
             goBack();
           }}

@@ -1,7 +1,7 @@
 import { addPlan, editPlan } from '@rollbook/client/plans/plans';
 import type { PricedPlan } from '@rollbook/client/plans/queries';
 import { amountText } from '@rollbook/core/money/amounts';
-import { planForm, planNameForm, readPrice } from '@rollbook/core/plans/forms';
+import { type PlanValues, planForm, planNameForm, readPrice } from '@rollbook/core/plans/forms';
 import { feePlans, PLAN_KINDS } from '@rollbook/core/tables/fees';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -15,6 +15,7 @@ import { MoneyField } from '../../ui/forms/money-field';
 import { NumberField } from '../../ui/forms/number-field';
 import { TextField } from '../../ui/forms/text-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
+import { useOnce } from '../../ui/forms/use-once';
 import { useSave } from '../../ui/forms/use-save';
 import { useSaveAndLeave } from '../../ui/forms/use-save-and-leave';
 import { useGoBack } from '../../ui/layout/use-go-back';
@@ -39,12 +40,13 @@ function PlanEditor({ plan }: { plan?: PricedPlan }): ReactElement {
     validMonths,
     price: opened?.priceMinor ? amountText({ amountMinor: opened.priceMinor, currency }, marks) : null,
   });
-  const save = useSave(form, async ({ price, ...terms }) => {
+  const write = useOnce(async ({ price, ...terms }: PlanValues) => {
     const amountMinor = price ? readPrice(price, pricing) : undefined;
     if (!opened) return router.replace(`/club/plans/${(await addPlan(store, { ...terms, amountMinor })).id}`);
     await editPlan(store, opened, amountMinor === opened.priceMinor ? terms : { ...terms, amountMinor });
     goBack();
   });
+  const save = useSave(form, write);
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
   return (

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
+import { Row } from '../../ui/layout/stack';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { PeriodPager } from '../../ui/periods/period-pager';
 import { Segmented } from '../../ui/segmented';
@@ -54,10 +55,13 @@ export function ReportsScreen(): ReactElement {
     );
   }
 
-  const actions = (
+  const style = !isWide && styles.filling;
+  const documents = (
     <>
-      {keepsBooks && <YearSummaryButton likelyYear={yearOf(period.from < recorded.from ? today : period.from)} />}
-      <MonthlyPdfButton month={wholeMonthOf(period)} />
+      {keepsBooks && (
+        <YearSummaryButton likelyYear={yearOf(period.from < recorded.from ? today : period.from)} style={style} />
+      )}
+      <MonthlyPdfButton month={wholeMonthOf(period)} style={style} />
     </>
   );
   // A club that has recorded something but held no session has recorded a payment.
@@ -90,7 +94,13 @@ export function ReportsScreen(): ReactElement {
     </View>
   );
   return (
-    <Screen title={title} width="full" toolbar={toolbar} actions={actions}>
+    <Screen
+      title={title}
+      width="full"
+      toolbar={toolbar}
+      actions={isWide && documents}
+      footer={!isWide && <Row wrap>{documents}</Row>}
+    >
       {!isWide && grains && <View style={styles.aboveCharts}>{grains}</View>}
       <Report range={{ period, grain, today, weekStart: club.weekStart }} />
     </Screen>
@@ -100,6 +110,7 @@ export function ReportsScreen(): ReactElement {
 const styles = StyleSheet.create({
   beside: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xl },
   period: { width: 340 },
+  filling: { flexGrow: 1, paddingHorizontal: space.sm },
   last: { marginLeft: 'auto' },
   aboveCharts: { marginTop: -space.sm, marginBottom: -space.lg },
 });

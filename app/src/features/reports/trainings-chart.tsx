@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { BarList } from '../../ui/charts/bar-list';
 import { ChartCard } from '../../ui/charts/chart-card';
+import { useStudentName } from '../namesakes';
 
 export function TrainingsChart({ students }: { students: readonly StudentTrainings[] }): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const { number } = useFormat();
   const title = t('reports.trainings.title');
   const trained = students.filter(({ trainings }) => trainings > 0).length;
-  const bars = students.map(({ id, name, isArchived, trainings }) => ({
-    id,
-    name: isArchived ? t('reports.trainings.archived', { name }) : name,
-    value: trainings,
-  }));
+  const bars = students.map((student) => {
+    const { id, isArchived, trainings } = student;
+    const name = nameOf(student, 'short');
+    return { id, name: isArchived ? t('reports.trainings.archived', { name }) : name, value: trainings };
+  });
   return (
     <ChartCard
       title={title}

@@ -1,5 +1,5 @@
 import type { SessionDetail } from '@rollbook/client/sessions/queries';
-import { fullName, sortByName } from '@rollbook/core/students/names';
+import { sortByName } from '@rollbook/core/students/names';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -8,6 +8,7 @@ import { useFormat } from '../../i18n/use-format';
 import { Section } from '../../ui/layout/section';
 import { Fact } from '../../ui/lists/fact';
 import { Text } from '../../ui/text';
+import { useStudentName } from '../namesakes';
 
 export function Attendees({
   detail: { standing, count, students, visitors },
@@ -15,6 +16,7 @@ export function Attendees({
   detail: SessionDetail;
 }): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const format = useFormat();
   return (
     <Section
@@ -27,7 +29,7 @@ export function Attendees({
         <Fact
           icon={Users}
           label={t('sessions.students', { count: students.length })}
-          value={format.list(sortByName(students, format.locale).map(fullName))}
+          value={format.list(sortByName(students, format.locale).map((student) => nameOf(student, 'short')))}
         />
       )}
       {visitors.length > 0 && (

@@ -5,12 +5,14 @@ import { clubs } from '@rollbook/core/tables/club';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { InferType } from 'yup';
 import { templatePlan } from '../../i18n/belt-templates';
 import { deviceRegion } from '../../platform/region';
 import { Chip } from '../../ui/chips';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { TextField } from '../../ui/forms/text-field';
 import { useSchemaForm } from '../../ui/forms/use-form';
+import { useOnce } from '../../ui/forms/use-once';
 import { useSave } from '../../ui/forms/use-save';
 import { Column, Row } from '../../ui/layout/stack';
 import { useDevice } from '../account';
@@ -25,12 +27,13 @@ export function CreateClubScreen(): ReactElement {
   const device = useDevice();
   const [region] = useState(deviceRegion);
   const form = useSchemaForm(newClub, { name: '', sport: '', template: null, displayName: useLikelyName(), ...region });
-  const save = useSave(form, ({ template, ...details }) =>
+  const create = useOnce(({ template, ...details }: InferType<typeof newClub>) =>
     device.clubs.create({
       ...details,
       belts: template ? templatePlan(t, template) : { name: details.sport, ranks: [] },
     }),
   );
+  const save = useSave(form, create);
   const { control } = form;
   const sports = SPORTS.map((key) => ({ key, name: t(`club.create.sports.${key}`) }));
   const typedSport = useWatch({ control, name: 'sport' });

@@ -7,6 +7,7 @@ import { useFormat } from '../../i18n/use-format';
 import { useConfirm } from '../../ui/feedback/confirm';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { useSchemaForm } from '../../ui/forms/use-form';
+import { useOnce } from '../../ui/forms/use-once';
 import { useSave } from '../../ui/forms/use-save';
 import { useGoBack } from '../../ui/layout/use-go-back';
 import { OwnerOnly, useClub } from '../club';
@@ -41,11 +42,8 @@ export function CurrencyScreen(): ReactElement {
     });
   }
 
-  const save = useSave(form, async ({ currency }) => {
-    if (!(await isAgreed(currency))) return form.reset();
-    await changeCurrency(store, currency);
-    goBack();
-  });
+  const change = useOnce((currency: string) => changeCurrency(store, currency).then(goBack));
+  const save = useSave(form, async ({ currency }) => ((await isAgreed(currency)) ? change(currency) : form.reset()));
   const place = { title: t('club.create.currency'), back: '/club' };
   return (
     <OwnerOnly {...place}>

@@ -12,6 +12,7 @@ import { Select } from '../../ui/forms/select-field';
 import { Column } from '../../ui/layout/stack';
 import { Text } from '../../ui/text';
 import { useClub, useClubQuery } from '../club';
+import { useStudentName } from '../namesakes';
 
 function WhatMoves({ studentId }: { studentId: string }): ReactNode {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ function WhatMoves({ studentId }: { studentId: string }): ReactNode {
 
 export function MergeDialog({ student, onClose }: { student: Student; onClose(): void }): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const format = useFormat();
   const { store } = useClub();
   const undoable = useUndoable();
@@ -40,7 +42,7 @@ export function MergeDialog({ student, onClose }: { student: Student; onClose():
 
   return (
     <Dialog
-      title={t('identity.merge.title', { name })}
+      title={t('identity.merge.title', { name: nameOf(student, 'short') })}
       onClose={onClose}
       actions={
         <>
@@ -61,7 +63,7 @@ export function MergeDialog({ student, onClose }: { student: Student; onClose():
           value={duplicateId ?? null}
           options={others.map((other) => ({
             value: other.id,
-            label: t('identity.merge.joined', { name: fullName(other), day: format.day(other.joinedOn) }),
+            label: t('identity.merge.joined', { name: nameOf(other, 'short'), day: format.day(other.joinedOn) }),
           }))}
           onChange={choose}
         />

@@ -1,5 +1,4 @@
 import { findRankRecord } from '@rollbook/client/promotions/queries';
-import { fullName } from '@rollbook/core/students/names';
 import { type Href, useRouter } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -15,6 +14,7 @@ import { space } from '../../ui/theme/tokens';
 import { StudentLedger } from '../balance';
 import { useClubQuery } from '../club';
 import { StudentFamily } from '../families';
+import { useStudentName } from '../namesakes';
 import { StudentPayments } from '../payments';
 import { StudentPlan } from '../plans';
 import { PromotionList } from '../promotions';
@@ -34,6 +34,7 @@ interface Props {
 
 export function StudentDetail({ id, back, onDeleted }: Props): ReactNode {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const router = useRouter();
   const [tab, setTab] = useState<Tab>('overview');
   const record = useClubQuery(findRankRecord, id);
@@ -42,7 +43,7 @@ export function StudentDetail({ id, back, onDeleted }: Props): ReactNode {
   const { student, ranks } = record;
   return (
     <Screen
-      title={fullName(student)}
+      title={nameOf(student, 'short')}
       back={back}
       actions={
         <Row gap="xs">

@@ -2,7 +2,6 @@ import { DAYS_KEPT } from '@rollbook/client/deleted/expiry';
 import { deleteStudent } from '@rollbook/client/students/actions';
 import { isErased } from '@rollbook/client/students/erase';
 import { lostWithStudent } from '@rollbook/client/students/queries';
-import { fullName } from '@rollbook/core/students/names';
 import type { Student } from '@rollbook/core/tables/tables';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -19,6 +18,7 @@ import { Menu } from '../../ui/menu';
 import { Text } from '../../ui/text';
 import { useClub, useClubQuery } from '../club';
 import { useRecordItems } from '../export';
+import { useStudentName } from '../namesakes';
 import { MergeDialog } from './merge-dialog';
 import { useArchive } from './use-archive';
 import { useErase } from './use-erase';
@@ -30,6 +30,7 @@ interface Props {
 
 function DeleteDialog({ student, onDeleted, onClose }: Props & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const format = useFormat();
   const { store } = useClub();
   const undoable = useUndoable();
@@ -37,7 +38,7 @@ function DeleteDialog({ student, onDeleted, onClose }: Props & { onClose(): void
   const lost = useClubQuery(lostWithStudent, student.id);
   if (!lost) return null;
 
-  const name = fullName(student);
+  const name = nameOf(student, 'short');
   const isActive = student.status === 'active';
   const sum = format.list(lost.paid.map(({ amountMinor, currency }) => format.money(amountMinor, currency)));
   async function remove(): Promise<void> {

@@ -8,6 +8,7 @@ import { Column } from '../../ui/layout/stack';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { ListRow } from '../../ui/lists/list-row';
 import { Monogram } from '../../ui/lists/monogram';
+import { useStudentName } from '../namesakes';
 import { useRankName } from '../promotions';
 
 interface Props {
@@ -19,6 +20,7 @@ interface Props {
 
 export function StudentRow({ student, groups, ...row }: Props): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const rankName = useRankName();
   const isWide = useIsWide();
   const about = [
@@ -29,7 +31,7 @@ export function StudentRow({ student, groups, ...row }: Props): ReactElement {
   return (
     <ListRow
       {...row}
-      title={fullName(student)}
+      title={nameOf(student)}
       subtitle={about.join(' · ')}
       leading={isWide && <Monogram name={fullName(student)} />}
       trailing={

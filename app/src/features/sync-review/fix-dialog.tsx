@@ -1,7 +1,6 @@
 import { listStudents } from '@rollbook/client/students/queries';
 import { applyNotice, reassignNotice } from '@rollbook/client/sync/fixes';
 import type { Fix, Review } from '@rollbook/client/sync/set-aside';
-import { fullName } from '@rollbook/core/students/names';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,9 +12,11 @@ import { Dialog } from '../../ui/feedback/dialog';
 import { useToast } from '../../ui/feedback/toast';
 import { Input } from '../../ui/forms/input';
 import { Select } from '../../ui/forms/select-field';
+import { useOnce } from '../../ui/forms/use-once';
 import { Column } from '../../ui/layout/stack';
 import { Text } from '../../ui/text';
 import { useClub, useClubQuery } from '../club';
+import { useStudentName } from '../namesakes';
 import { useRowWords } from '../sync';
 import { useReviewWords } from './use-review-words';
 
@@ -30,17 +31,15 @@ export function FixDialog({ review, onClose }: { review: Review; onClose(): void
   const [failure, setFailure] = useState<string>();
   const { notice, row, current, fixes } = review;
 
-  async function finish(saving: Promise<void>): Promise<void> {
-    try {
-      await saving;
-      onClose();
-      toast(t('sync.fix.done'));
-    } catch (error) {
-      setFailure(problemText(error));
-    }
-  }
+  const saveAndClose = useOnce(async (save: () => Promise<void>) => {
+    await save();
+    onClose();
+    toast(t('sync.fix.done'));
+  });
+  const finish = (save: () => Promise<void>): Promise<void> =>
+    saveAndClose(save).catch((error: unknown) => setFailure(problemText(error)));
   const apply = (corrections?: Record<string, unknown>): Promise<void> =>
-    finish(applyNotice(store, notice.id, corrections));
+    finish(() => applyNotice(store, notice.id, corrections));
 
   function openRoll(): void {
     onClose();
@@ -63,7 +62,7 @@ export function FixDialog({ review, onClose }: { review: Review; onClose(): void
           />
         );
       case 'reassign':
-        return <Reassign key={key} onSave={(studentId) => finish(reassignNotice(store, notice.id, studentId))} />;
+        return <Reassign key={key} onSave={(studentId) => finish(() => reassignNotice(store, notice.id, studentId))} />;
       case 'leaveOut':
         return (
           <Button
@@ -111,6 +110,7 @@ function Correct({ label, text, onSave }: { label: string; text: string; onSave(
 
 function Reassign({ onSave }: { onSave(studentId: string): void }): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const students = useClubQuery(listStudents, useFormat().locale) ?? [];
   const [studentId, setStudentId] = useState<string | null>(null);
   const label = t('sync.fix.reassign');
@@ -119,7 +119,7 @@ function Reassign({ onSave }: { onSave(studentId: string): void }): ReactElement
       <Text variant="label">{label}</Text>
       <Select<string>
         value={studentId}
-        options={students.map((student) => ({ value: student.id, label: fullName(student) }))}
+        options={students.map((student) => ({ value: student.id, label: nameOf(student) }))}
         aria={{ 'aria-label': label, 'aria-invalid': false }}
         onChange={setStudentId}
       />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/buttons';
 import { useToast } from '../../ui/feedback/toast';
-import { useAttempt } from '../../ui/feedback/use-attempt';
+import { useBusyAttempt } from '../../ui/feedback/use-busy-attempt';
 import { useUndoable } from '../../ui/feedback/use-undoable';
 import { Column, Row } from '../../ui/layout/stack';
 import { Text } from '../../ui/text';
@@ -20,7 +20,7 @@ export function ReviewRow({ review }: { review: Review }): ReactElement {
   const { rule } = useColors();
   const toast = useToast();
   const undoable = useUndoable();
-  const attempt = useAttempt();
+  const [busy, attempt] = useBusyAttempt();
   const { title, details, reason, standing } = useReviewWords(review);
   const [isFixing, setFixing] = useState(false);
   const { notice, fixes, current } = review;
@@ -57,7 +57,11 @@ export function ReviewRow({ review }: { review: Review }): ReactElement {
       <Row wrap style={styles.actions}>
         <Button kind="quiet" label={t('sync.review.discard')} onPress={discard} />
         {isOneStep ? (
-          <Button label={t(current ? 'sync.review.use' : 'sync.review.restore')} onPress={() => attempt(apply)} />
+          <Button
+            label={t(current ? 'sync.review.use' : 'sync.review.restore')}
+            busy={busy}
+            onPress={() => attempt(apply)}
+          />
         ) : (
           fixes.length > 0 && <Button label={t('sync.review.fix')} onPress={() => setFixing(true)} />
         )}

@@ -1,6 +1,5 @@
 import { listStudents } from '@rollbook/client/students/queries';
 import type { ListedVisitor } from '@rollbook/client/visitors/queries';
-import { fullName } from '@rollbook/core/students/names';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
@@ -10,6 +9,7 @@ import { Select } from '../../ui/forms/select-field';
 import { Column } from '../../ui/layout/stack';
 import { Text } from '../../ui/text';
 import { useClubQuery } from '../club';
+import { useStudentName } from '../namesakes';
 
 interface Props {
   visitor: ListedVisitor;
@@ -19,6 +19,7 @@ interface Props {
 
 export function WhichStudentDialog({ visitor, onChoose, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const nameOf = useStudentName();
   const format = useFormat();
   const students = useClubQuery(listStudents, format.locale) ?? [];
   const [studentId, choose] = useState(visitor.namesakeId);
@@ -42,7 +43,7 @@ export function WhichStudentDialog({ visitor, onChoose, onClose }: Props): React
           value={studentId}
           options={students.map((student) => ({
             value: student.id,
-            label: t('identity.merge.joined', { name: fullName(student), day: format.day(student.joinedOn) }),
+            label: t('identity.merge.joined', { name: nameOf(student, 'short'), day: format.day(student.joinedOn) }),
           }))}
           onChange={choose}
         />

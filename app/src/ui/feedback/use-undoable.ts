@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from './toast';
 import { useAttempt } from './use-attempt';
@@ -16,5 +17,12 @@ export function useUndoOffer(): (message: string, undo: Undo) => void {
 export function useUndoable(): (action: () => Promise<Undo>, message: string) => Promise<void> {
   const attempt = useAttempt();
   const offerUndo = useUndoOffer();
-  return (action, message) => attempt(async () => offerUndo(message, await action()));
+  const running = useRef(new Set<string>()).current;
+  return async (action, message) => {
+    // The second half of a double tap would change nothing, and its empty Undo would replace the real one.
+    if (running.has(message)) return;
+    running.add(message);
+    await attempt(async () => offerUndo(message, await action()));
+    running.delete(message);
+  };
 }

@@ -9,7 +9,7 @@ import { Screen } from '../layout/screen';
 import { Column, Row } from '../layout/stack';
 import { useIsWide } from '../layout/use-is-wide';
 import { SubmitContext } from './form';
-import { useDiscardGuard } from './use-discard-guard';
+import { useFormGuard } from './use-discard-guard';
 import type { Save } from './use-save';
 
 interface Props<Values extends FieldValues> extends HeaderProps {
@@ -32,7 +32,7 @@ export function FormScreen<Values extends FieldValues>({
 }: Props<Values>): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  useDiscardGuard(form);
+  useFormGuard(form);
   const failure = save.failure ?? otherSave?.save.failure;
   const footer = (
     <>

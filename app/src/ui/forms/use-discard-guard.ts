@@ -6,16 +6,15 @@ import { useConfirm } from '../feedback/confirm';
 import { useBrowserGuard } from './use-browser-guard';
 import { isSavedOrSaving } from './use-save';
 
-/** Asks before a screen with unsaved changes is left, unless it is its own save that leaves. */
-export function useDiscardGuard<Values extends FieldValues>(form: UseFormReturn<Values>): void {
+/** Asks before a screen with unsaved work is left. `isSaved` lets its own save leave, before it is drawn again. */
+export function useDiscardGuard(hasWork: boolean, isSaved?: () => boolean): void {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { isDirty } = useFormState({ control: form.control });
 
   const mayLeave = async (): Promise<boolean> =>
-    isSavedOrSaving(form) ||
+    isSaved?.() ||
     confirm({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
@@ -24,8 +23,13 @@ export function useDiscardGuard<Values extends FieldValues>(form: UseFormReturn<
       danger: true,
     });
 
-  useBrowserGuard(isDirty && isFocused, mayLeave);
-  usePreventRemove(isDirty, async ({ data }) => {
+  useBrowserGuard(hasWork && isFocused, mayLeave);
+  usePreventRemove(hasWork, async ({ data }) => {
     if (await mayLeave()) navigation.dispatch(data.action);
   });
+}
+
+export function useFormGuard<Values extends FieldValues>(form: UseFormReturn<Values>): void {
+  const { isDirty } = useFormState({ control: form.control });
+  useDiscardGuard(isDirty, () => isSavedOrSaving(form));
 }

@@ -1,13 +1,18 @@
 import { useRef } from 'react';
 
-/** Does nothing once `write` has succeeded. On a phone an editor can still be tapped while it slides away. */
+/** Does nothing while `write` runs, or once it has succeeded. On a phone an editor can be tapped as it slides away. */
 export function useOnce<Args extends unknown[]>(
   write: (...args: Args) => Promise<unknown>,
 ): (...args: Args) => Promise<void> {
-  const isDone = useRef(false);
+  const isTaken = useRef(false);
   return async (...args) => {
-    if (isDone.current) return;
-    await write(...args);
-    isDone.current = true;
+    if (isTaken.current) return;
+    isTaken.current = true;
+    try {
+      await write(...args);
+    } catch (error) {
+      isTaken.current = false;
+      throw error;
+    }
   };
 }

@@ -17,6 +17,8 @@ export interface HeaderProps {
   /** Shows a back button, which leads here when nothing lies behind the screen. */
   back?: Href;
   actions?: ReactNode;
+  /** For a short title beside a worded button, which moves under it where both do not fit. */
+  keepsWordsWhole?: boolean;
 }
 
 function BackButton({ fallback }: { fallback: Href }): ReactElement {
@@ -28,14 +30,14 @@ function BackButton({ fallback }: { fallback: Href }): ReactElement {
   );
 }
 
-export function Header({ title, subtitle, back, actions }: HeaderProps): ReactElement {
+export function Header({ title, subtitle, back, actions, keepsWordsWhole }: HeaderProps): ReactElement {
   const isWide = useIsWide();
   // Beside the actions, a large title would break in the middle of its words.
   const isStacked = useIsLargeText() && !isWide;
   return (
-    <Row wrap={isStacked} style={[styles.header, isWide && styles.wide]}>
+    <Row wrap={isStacked || keepsWordsWhole} style={[styles.header, isWide && styles.wide]}>
       {back && <BackButton fallback={back} />}
-      <View style={[styles.titles, isStacked && styles.stackedTitles]}>
+      <View style={[keepsWordsWhole ? styles.wholeTitles : styles.titles, isStacked && styles.stackedTitles]}>
         <Text variant={back && !isWide ? 'heading' : 'title'} level={1} numberOfLines={2}>
           {title}
         </Text>
@@ -46,7 +48,7 @@ export function Header({ title, subtitle, back, actions }: HeaderProps): ReactEl
         ) : null}
       </View>
       {actions && (
-        <Row wrap style={isStacked ? styles.stackedActions : styles.actions}>
+        <Row wrap style={isStacked || keepsWordsWhole ? styles.stackedActions : styles.actions}>
           {actions}
         </Row>
       )}
@@ -59,6 +61,7 @@ const styles = StyleSheet.create({
   wide: { minHeight: 96, paddingTop: space.lg, paddingBottom: space.md },
   back: { marginLeft: -space.md, marginRight: -space.xs },
   titles: { flex: 1 },
+  wholeTitles: { flexGrow: 1, flexShrink: 1 },
   stackedTitles: { minWidth: '80%' },
   stackedActions: { maxWidth: '100%' },
   actions: { maxWidth: '60%', justifyContent: 'flex-end' },

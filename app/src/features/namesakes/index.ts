@@ -1,0 +1,1 @@
+export { NamesakesProvider, useStudentName } from './student-names';
