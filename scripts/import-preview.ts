@@ -5,6 +5,7 @@ import { readSheets } from '@rollbook/core/import/files/read';
 import { isNameTitle } from '@rollbook/core/import/find-header';
 import { isGridTitle } from '@rollbook/core/import/grid-titles';
 import { guessLayout } from '@rollbook/core/import/guess-layout';
+import type { Layout } from '@rollbook/core/import/layout';
 import { readRecords } from '@rollbook/core/import/read-records';
 import type { Answers, Reading } from '@rollbook/core/import/reading';
 import type { RowProblem, Who } from '@rollbook/core/import/records';
@@ -34,7 +35,8 @@ function pick<Item, Key extends keyof Item>(item: Item, ...keys: Key[]): object 
   return Object.fromEntries(keys.map((key) => [key, item[key] ?? null]));
 }
 
-function printable(readings: Reading[]): object {
+function printable(tabs: { layout: Layout; reading: Reading }[]): object {
+  const readings = tabs.map(({ reading }) => reading);
   const all = <Name extends keyof Reading['records']>(name: Name): Reading['records'][Name][number][] =>
     readings.flatMap<Reading['records'][Name][number]>(({ records }) => records[name]);
   const entries = <Entry extends Who>(list: Entry[], ...keys: (keyof Entry)[]): object[] =>
@@ -64,6 +66,9 @@ function printable(readings: Reading[]): object {
       .flatMap(({ questions }) => questions)
       .map((question) => ({ about: question.about, message: fill(words.questions[question.about], question) })),
     problems: all('problems').map((fault) => ({ row: fault.row, message: rowText(fault) })),
+    leftOut: tabs.flatMap(({ layout, reading }) =>
+      reading.leftOut.map((at) => ({ column: at + 1, title: layout.columns[at]?.title })),
+    ),
   };
 }
 
@@ -90,10 +95,13 @@ async function preview(): Promise<object> {
   const titled = tabs.filter(({ layout }) =>
     layout.columns.some(({ title }) => isNameTitle(title) || isGridTitle(title)),
   );
-  const readings = (titled.length > 0 ? titled : tabs).map(({ sheet, layout }) => readRecords(sheet, layout, options));
-  const readable = readings.filter(({ missingFields }) => missingFields.length === 0);
+  const read = (titled.length > 0 ? titled : tabs).map(({ sheet, layout }) => ({
+    layout,
+    reading: readRecords(sheet, layout, options),
+  }));
+  const readable = read.filter(({ reading }) => reading.missingFields.length === 0);
   if (readable.length > 0) return printable(readable);
-  throw new Error(fill(words.missingField, { field: words.fields[readings[0]?.missingFields[0] ?? 'fullName'] }));
+  throw new Error(fill(words.missingField, { field: words.fields[read[0]?.reading.missingFields[0] ?? 'fullName'] }));
 }
 
 try {

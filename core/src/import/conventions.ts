@@ -1,9 +1,10 @@
 import { digitsOf } from '../money/currencies';
 import { readAttended, readPaid, readPassed } from './cells/choices';
-import { orderShownBy, readDate } from './cells/dates';
+import { DAY_IN_ENTRY, orderShownBy, readDate } from './cells/dates';
 import { type DecimalMark, readWrittenAmount } from './cells/money';
 import { listsSeveralNames } from './cells/people';
 import { isFilled, textOf } from './cells/words';
+import { splitGridTitle } from './grid-titles';
 import type { Field, Layout } from './layout';
 import type { DateOrder, Reading, ReadingOptions } from './reading';
 import type { Cell, Sheet } from './sheet';
@@ -19,7 +20,7 @@ const DATE_FIELDS: unknown[] = [
   'paidOn',
   'periodMonth',
 ] satisfies Field[];
-const AMOUNT_FIELDS: unknown[] = ['amount', 'fee', 'gridMonth'] satisfies Field[];
+const AMOUNT_FIELDS: unknown[] = ['amount', 'methodAmount', 'fee', 'gridMonth'] satisfies Field[];
 const YES_OR_NO: Partial<Record<Field, typeof readPaid>> = {
   attended: readAttended,
   paymentStatus: readPaid,
@@ -36,32 +37,47 @@ export class Conventions {
   readonly sayingYes = new Set<number>();
   /** Whether a cell of names holds a whole class. */
   listsNames = false;
+  /** Whether a grid marks those present with a P. */
+  marksWithP = false;
+  private readonly rowCounts = { dated: 0, undated: 0 };
   /** The first date that shows each order, and the first dotted one. */
   private readonly examples: Partial<Record<DateOrder | 'dotted', string>> = {};
   private readonly decimalMarks = new Set<DecimalMark>();
+  private readonly dateAt: number;
 
   constructor(
     private readonly sheet: Sheet,
     private readonly layout: Layout,
     private readonly options: ReadingOptions,
   ) {
-    for (const { title, field } of layout.columns) if (field?.startsWith('grid')) this.learnDate(title);
+    for (const { title, field } of layout.columns)
+      if (field?.startsWith('grid')) this.learnDate(splitGridTitle(title).when);
+    this.dateAt = layout.kind === 'attendance' ? layout.columns.findIndex(({ field }) => field === 'date') : -1;
   }
 
   learn(row: readonly Cell[]): void {
+    if (this.dateAt >= 0 && row.some(isFilled)) this.rowCounts[isFilled(row[this.dateAt]) ? 'dated' : 'undated']++;
     this.layout.columns.forEach(({ field }, at) => {
       const cell = row[at];
       if (cell === undefined || cell === '') return;
       if (!this.filled.has(at) && isFilled(cell)) this.filled.add(at);
       if (typeof cell === 'string') {
+        if (field === 'gridDay') this.marksWithP ||= cell === 'P' || cell === 'p';
         if (field === 'fullName') this.listsNames ||= listsSeveralNames(cell);
-        const canBeDate = field === null || field === 'gridMonth' || field === 'gridDay';
-        if (canBeDate ? WHOLE_DATE.test(cell) : DATE_FIELDS.includes(field)) this.learnDate(textOf(cell));
-        const mark = AMOUNT_FIELDS.includes(field) && !WHOLE_DATE.test(cell) && readWrittenAmount(cell)?.decimalMark;
+        const canBeDate = field === null || field === 'gridDay';
+        const [day] = (field === 'gridMonth' && DAY_IN_ENTRY.exec(cell)) || [];
+        if (day) this.learnDate(day);
+        else if (canBeDate ? WHOLE_DATE.test(cell) : DATE_FIELDS.includes(field)) this.learnDate(textOf(cell));
+        const mark = AMOUNT_FIELDS.includes(field) && !day && readWrittenAmount(cell)?.decimalMark;
         if (mark) this.decimalMarks.add(mark);
       }
       if (field && YES_OR_NO[field]?.(textOf(cell)) === 'yes') this.sayingYes.add(at);
     });
+  }
+
+  /** Whether a class's date is written once, above its other names. A few missing dates are only missing. */
+  get datesOnce(): boolean {
+    return this.rowCounts.undated >= Math.max(2, this.rowCounts.dated);
   }
 
   private learnDate(text: string): void {

@@ -66,6 +66,46 @@ test.each([
     'Name,Joined\nAmy Wu,Sep 2024\nBob Ray,2025',
     [{ joinedOn: '2024-09-01' }, { joinedOn: '2025-01-01' }],
   ],
+  [
+    'titles known by a word and their cells',
+    'Name,Dt. Nasc.,Kyu/Dan,Date Graded,Date Started\nAmy Wu,15/03/1994,1. Dan,14/06/2025,02/09/2019',
+    [{ birthDate: '1994-03-15', belt: '1. Dan', beltSince: '2025-06-14', joinedOn: '2019-09-02' }],
+  ],
+  [
+    'titles that only sound alike',
+    'Name,Next test date,Birthplace,Parent birthdate,Registered\nAmy Wu,14/06/2027,Ulm,14/06/1980,yes',
+    [{ birthDate: null, beltSince: null, joinedOn: null }],
+  ],
+  ['a school grade beside a belt', 'Name,Grade,Belt\nAmy Wu,3,Blue', [{ belt: 'Blue' }]],
+  ['half a name under an unknown title', 'Christian Name,Surname\nAmy,Wu', [AMY]],
+  ['a nickname', 'Nome;Apelido\nAmy Wu;Onça', [AMY]],
+  ['a Portuguese last name', 'Nome;Apelido\nAmy;Wu', [AMY]],
+  ['a wedding day', 'Nombre;Aniversario;Cumpleaños\nAmy;20/6/2015;0/0/00', [{ birthDate: null }]],
+  ['cells that say nothing', 'Name,DOB,Graus\nAmy Wu,TBC,sem grau', [{ birthDate: null, stripes: 0 }]],
+  ['a chat', '*Lista do treino*\n1- Amy Wu ✅\n2- Mr Bob Ray\n3- J.P. Day\n4-', [AMY, BOB, { lastName: 'Day' }]],
+  [
+    'belts as headings',
+    'Blue belts\nAmy Wu\nFaixas pretas:\nBob Ray',
+    [{ belt: 'Blue belt' }, { belt: 'Faixa preta' }],
+  ],
+  [
+    'tables side by side',
+    'Kids,,,Adults,\nName,Belt,,Name,Belt\nAmy Wu,Grey,,Bob Ray,Blue\n,,,Cy Day,White',
+    [
+      { ...AMY, belt: 'Grey', groups: ['Kids'] },
+      { ...BOB, belt: 'Blue', groups: ['Adults'] },
+      { ...CY, row: 4 },
+    ],
+  ],
+  ['what may be a child and a parent', 'Name,Phone,Name,Phone\nAmy Wu,555 0101,Li Wu,555 0102', [AMY]],
+  [
+    'the titles again in another order',
+    'Kids,,\nName,Belt,Phone\nAmy Wu,Grey,555 0101\nAdults,,\nName,Phone,Belt\nBob Ray,555 0102,Blue',
+    [
+      { belt: 'Grey', groups: ['Kids'] },
+      { ...BOB, belt: 'Blue', contact: '555 0102', groups: ['Adults'] },
+    ],
+  ],
 ])('students from %s', async (_, text, students) => {
   expect(await read(text)).toMatchObject({ students, problems: [] });
 });
@@ -80,6 +120,22 @@ test.each([
   ],
   ['a class in one cell', 'Date,Students\n14/09/2026,"Amy Wu, Bob Ray, Cy Day"', ['09-14', '09-14', '09-14']],
   ['rows without titles', 'Amy Wu,14/09/2026\nBob Ray,14/09/2026', ['09-14', '09-14']],
+  ['a class joined by "and"', 'Date,Students\n14/09/2026,"Amy Wu, Bob Ray and Cy Day"', ['09-14', '09-14', '09-14']],
+  ['a column for each person', 'Date,Amy Wu,Bob Ray\n14/09/2026,x,\n16/09/2026,ü,0', ['09-14', '09-16']],
+  ['a date written once', 'Date,Name\n14/09/2026,Amy Wu\n,Bob Ray\n16/09/2026,\n,Amy Wu', ['09-14', '09-14', '09-16']],
+  ['names typed under days', 'Monday 14 Sep 2026\nAmy Wu\n\n16/09/2026:\nBob Ray', ['09-14', '09-16']],
+  ['titles that name the class', 'Name,14/09/26 Gi,w/c 21/09/26\nAmy Wu,x,x\nNo. present,1,1', ['09-14', '09-21']],
+  ['dates above another row', ',,14/09/2026,16/09/2026\nCoach,,Al,Di\nNº,Alumno/a,,\n1,Amy Wu,,x', ['09-16']],
+  [
+    'a row of totals under a month',
+    'May 2026\nName,4,6,Total\nAmy Wu,x,,1\nTotal,1,2,\nBob Ray,x,,1',
+    ['05-04', '05-04'],
+  ],
+  [
+    'a form',
+    'Marca temporal,Alumno,¿Asistió?\n14/09/2026 19:02,Amy Wu,Sí\n16/09/2026 19:02,Bob Ray,Falta leve',
+    ['09-14'],
+  ],
 ])('attendance from %s', async (_, text, days) => {
   const attendance = days.map((day) => ({ date: `2026-${day}` }));
   expect(await read(text)).toMatchObject({ attendance, students: [], problems: [] });
@@ -107,6 +163,14 @@ test.each([
   ['no titles', 'Amy Wu,14/09/2026,£20.00,cash'],
   ['a part paid', 'Name,Date,Amount,Paid\nAmy Wu,14/09/2026,45,20'],
   ['a card processor’s titles', 'Created (UTC),Amount,Customer Name\n2026-09-15 02:00:00,20.00,Amy Wu'],
+  ['unlisted titles', 'Fecha de cobro,Socio,Einnahme,Saldo\n14/09/2026,Amy Wu,20,120'],
+  ['a bank’s words before the name', 'Date,Type,From,Amount\n14/09/2026,Payment,Amy Wu,20'],
+  ['a payer before the student', 'Date,Payer,Student,Amount\n14/09/2026,Li Wu,Amy Wu,20'],
+  ['a column for each method', 'Date,Name,Cash,Card\n14/09/2026,Amy Wu,0,20'],
+  ['others refunded', 'Date,Name,Amount,Amount refunded\n14/09/2026,Amy Wu,20,0.00\n14/09/2026,Bob Ray,30,30'],
+  ['its day in a grid', 'Name,Fee,Aug 2026,Sep 2026\nAmy Wu,20,not received,14.09.'],
+  ['an amount, a method and a day in one cell', 'Name,Fee Aug 2026,Fee Sep 2026\nAmy Wu,,£20 cash 14/09'],
+  ['a column for each class', 'Name,07/09/2026,14/09/2026\nAmy Wu,,£20'],
 ])('a payment with %s', async (_, text) => {
   expect((await read(text)).payments).toMatchObject([{ ...AMY, paidOn: '2026-09-14', amountMinor: 2000 }]);
 });
@@ -125,6 +189,8 @@ test('a grading gives the new belt, to those who passed', async () => {
 test.each([
   ['spreadsheetError', 'Name,Belt,Age\nAmy Wu,#N/A,\nBob Ray,Blue,#REF!'],
   ['bornAfterToday', 'Name,Born\nAmy Wu,17/03/2094\nBob Ray,'],
+  ['twoPeople', 'Name\nAmy & Li Wu\nBob Ray'],
+  ['notAName', 'Name\nPlease tell Sensei about any changes\nBob Ray'],
 ])('lists a row with %s', async (problem, text) => {
   expect(await read(text)).toMatchObject({ students: [BOB], problems: [{ row: 2, problem }] });
 });
@@ -159,6 +225,49 @@ test.each([
   ['Name,14/09/2026,16/09/2026\nAmy Wu,x,x\nBob Ray,x,\n,2,1\nCy Day,x,\n,1,1\nDi Fox,x,'],
 ])('a row without a name is passed over only if it adds up those above it', async (text) => {
   expect((await read(text)).problems).toEqual([{ row: 6, problem: 'rowWithoutName' }]);
+});
+
+test.each([
+  ['rowWithoutDate', 3, 'Date,Name\n14/09/2026,Amy Wu\n,Bob Ray'],
+  ['unknownMark', 2, 'Name,14/09/2026,16/09/2026\nAmy Wu,P,J'],
+  ['unknownMark', 2, 'Name,14/09/2026,16/09/2026\nAmy Wu,F,.'],
+  ['unknownWord', 2, 'Date,Name,Amount,Status\n14/09/2026,Amy Wu,20,Under review'],
+  ['unknownWord', 2, 'Date,Name,Amount,Refunded\n14/09/2026,Amy Wu,20,5'],
+  ['looksLikeTotal', 4, 'Name,Jan 2026,Feb 2026\nAmy Wu,45,45\nBob Ray,30,\nTakings,75,45'],
+  ['laterColumn', 3, 'Name,Belt\nAmy Wu,Blue\nName,Belt,Weight\nBob Ray,Blue,80'],
+])('says %s where it would have to guess', async (problem, row, text) => {
+  expect((await read(text)).problems).toMatchObject([{ row, problem }]);
+});
+
+test('someone who came on the days that two others missed is no total', async () => {
+  const { attendance } = await read('Name,14/09/2026,16/09/2026\nAmy Wu,x,\nBob Ray,,x\nCy Day,x,x');
+  expect(attendance).toHaveLength(4);
+});
+
+test('counts of classes by month are no payments', async () => {
+  expect(await read('Attendance 2026\nName,Jan,Feb\nAmy Wu,8,12')).toMatchObject({ missingFields: ['gridDay'] });
+});
+
+test.each([
+  'Name,DOB,Grading date,Grade,Grading for,Result\nAmy Wu,,14/09/2026,White,Blue,Pass\nBob Ray,,14/09/2026,White,Blue,Fail',
+  'Prüfling,Prüfungstag,bisheriger Grad,erreichter Grad\nAmy Wu,14.09.2026,White,Blue',
+])('a grading is told from a roster', async (text) => {
+  expect((await read(text)).promotions).toMatchObject([{ ...AMY, belt: 'Blue', date: '2026-09-14' }]);
+});
+
+test('payments that give each student’s joining date are no roster', async () => {
+  const text = 'Name,Joined,Paid on,Amount\nAmy Wu,14/09/2020,14/09/2026,20\nAmy Wu,14/09/2020,14/10/2026,20';
+  expect((await read(text)).payments).toHaveLength(2);
+});
+
+test('a roster’s bare date is named as left out', async () => {
+  expect(await read('Name,Date,DOB\nAmy Wu,14/09/2021,')).toMatchObject({ students: [AMY], leftOut: [1] });
+});
+
+test('a column is chosen within its own table', async () => {
+  const [sheet] = await sheetsOfText('Name,Colour,,Name,Colour\nAmy Wu,Grey,,Bob Ray,Blue');
+  const layout = withField(withField(guessLayout(sheet), 1, 'belt'), 4, 'belt');
+  expect(readRecords(sheet, layout, OPTIONS).records.students).toMatchObject([{ belt: 'Grey' }, { belt: 'Blue' }]);
 });
 
 test('a medical column is left out, unless it is chosen as the must-see note', async () => {

@@ -6,7 +6,7 @@ import type { Sheet } from './sheet';
 import { meaningOf } from './titles';
 
 const SEARCHED_ROWS = 40;
-const NAME_TITLES: unknown[] = ['name', 'fullName', 'firstName', 'lastName'];
+const NAME_TITLES: unknown[] = ['name', 'fullName', 'paidBy', 'firstName', 'lastName'];
 
 interface Line {
   row: number;

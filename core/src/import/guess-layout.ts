@@ -1,69 +1,39 @@
 import { isId } from '../tables/fields';
-import { readAttended, readCategory, readFlag, readMethod, readPaid, readSessionKind } from './cells/choices';
-import { isWeekday, readDate, readMonth } from './cells/dates';
+import {
+  readAttended,
+  readCategory,
+  readFlag,
+  readMark,
+  readMethod,
+  readPaid,
+  readSessionKind,
+  readStatus,
+} from './cells/choices';
+import { readDate, readMonth } from './cells/dates';
 import { readWrittenAmount } from './cells/money';
-import { hasLetter, isBelt, isEmail, isPhone } from './cells/people';
+import { hasLetter, isBelt, isEmail, isPhone, withoutListMark } from './cells/people';
 import { readTimes } from './cells/times';
-import { isFilled, isPlaceholder, isTotal, textOf } from './cells/words';
-import { findHeaderRow } from './find-header';
-import { isDayNumber, isGridTitle, titlesAt } from './grid-titles';
-import { FIELDS_OF, type Field, type Layout, REPEATABLE, type SheetKind } from './layout';
+import { isTotal } from './cells/words';
+import { type Column, cellsFit, columnsOf, mostly } from './columns';
+import { findHeaderRow, isNameTitle } from './find-header';
+import { isDayNumber } from './grid-titles';
+import { FIELDS_OF, type Field, type Layout, NAME_FIELDS, REPEATABLE, type SheetKind } from './layout';
 import type { Sheet } from './sheet';
-import { beltInTitle, isOutcome, type Meaning, meaningOf } from './titles';
+import { tableBreaksIn, tablesIn } from './side-by-side';
+import { isAside, isOutcome, type Meaning } from './titles';
 
-const SAMPLED_ROWS = 300;
 const LEAST_DAYS = 5;
-
-interface Column {
-  title: string;
-  meaning: Meaning | undefined;
-  /** The first of its cells that hold something. */
-  values: string[];
-}
+const OF_ATTENDANCE = /attend|pr[eé]sen|frequ|asistenc|anwesen/i;
 
 type Has = (...meanings: Meaning[]) => boolean;
 
-const mostly = (values: string[], fits: (text: string) => unknown): boolean =>
-  values.filter(fits).length * 2 > values.length;
-
 const isName = (text: string): boolean =>
-  hasLetter(text) && !readFlag(text) && !/^[a-z]$/i.test(text) && !/[@\d]/.test(text.replace(/^\d+[.)]/, ''));
+  hasLetter(text) && !readFlag(text) && !/^[a-z]$/i.test(text) && !/[@\d]/.test(withoutListMark(text));
 const isContact = (text: string): boolean => isEmail(text) || (isPhone(text) && !readDate(text));
-const isFullDate = (text: string): boolean => /\D/.test(text) && !!readDate(text)?.year;
+const hasNames = (has: Has): boolean => has('name', 'fullName', 'paidBy', 'firstName', 'lastName');
 
-function isPrice(text: string): boolean {
-  const amount = readWrittenAmount(text);
-  return !!amount && (amount.sign !== '' || /^\d+[.,]\d\d$/.test(text));
-}
-
-/** In a sheet without titles. Days of classes and payments come again and again, and birth dates do not. */
-function meaningOfCells(values: string[], hasPrices: boolean): Meaning | undefined {
-  if (mostly(values, isPrice)) return 'amount';
-  if (mostly(values, isFullDate)) {
-    const areEvents = new Set(values).size * 3 <= values.length * 2 || mostly(values, (text) => readDate(text)?.time);
-    return hasPrices || areEvents ? 'date' : 'birthDate';
-  }
-  if (hasPrices && mostly(values, (text) => readMethod(text) !== 'other')) return 'method';
-  return mostly(values, (text) => text.includes(':') && readTimes(text)) ? 'time' : undefined;
-}
-
-/** "Check-in", "Day" and "Time" stand over dates, times, weekdays or ticks, so the cells decide. */
-function meaningWith(title: string, values: string[]): Meaning | undefined {
-  const meaning = meaningOf(title);
-  if (meaning === 'left' && !values.every(readFlag)) return mostly(values, readDate) ? 'leftOn' : undefined;
-  if (meaning === 'year') return mostly(values, (text) => /^20\d\d\b/.test(text)) ? meaning : undefined;
-  if (!meaning && isBelt(beltInTitle(title)) && mostly(values, isFullDate)) return 'beltDate';
-  if (/^(?:to|para|nach)$/i.test(title) && mostly(values, isBelt)) return 'belt';
-  if (meaning !== 'date' && meaning !== 'time' && meaning !== 'attended') return meaning;
-  if (mostly(values, (text) => readDate(text) && !(meaning === 'time' && readTimes(text) && !/^\d{4}-/.test(text))))
-    return 'date';
-  if (mostly(values, readAttended)) return 'attended';
-  if (mostly(values, isWeekday)) return undefined;
-  return mostly(values, (text) => text.includes(':') && readTimes(text)) ? 'time' : meaning;
-}
-
-function gridKind(columns: Column[], has: Has): SheetKind | null {
-  const dated = columns.filter(({ title }) => isGridTitle(title));
+function gridKind(columns: Column[], has: Has, caption: string): SheetKind | null {
+  const dated = columns.filter(({ when }) => when);
   // Days that lack their month: each is then listed as a problem, and the marks are not lost unseen.
   if (
     dated.length === 0 &&
@@ -71,32 +41,59 @@ function gridKind(columns: Column[], has: Has): SheetKind | null {
     !has('birthDate', 'date')
   )
     return 'attendanceGrid';
-  if (dated.length === 0 || has('date', 'paidOn') || (dated.length === 1 && has('birthDate', 'joinedOn'))) return null;
+  if (
+    dated.length === 0 ||
+    has('date') ||
+    (has('paidOn') && dated.length < 2) ||
+    (dated.length === 1 && has('birthDate', 'joinedOn'))
+  )
+    return null;
+  // Counts of classes by month are no payments, though they cannot be imported as visits either.
+  if (
+    OF_ATTENDANCE.test(caption) &&
+    !has('fee', 'amount') &&
+    dated.every(({ values }) => values.every((text) => /^\d\d?$/.test(text)))
+  )
+    return 'attendanceGrid';
   const values = dated.flatMap((column) => column.values).filter((text) => text !== '0');
   const holdsMoney = mostly(
     values,
     (text) => !readAttended(text) && (readPaid(text) || /^(?!\d$)\D*\d[^:]*$/.test(text)),
   );
   // "Sep 14, Sep 16" could be years too, but then no month would come twice.
-  const months = dated.map(({ title }) => readMonth(title));
+  const months = dated.map(({ when }) => readMonth(when));
   const areMonths = months.every((month, at) => month && month.month !== months[at - 1]?.month);
   const areFirstDays = dated.length > 1 && dated.every(({ title }) => /^\d{4}-\d\d-01/.test(title));
   return holdsMoney || areMonths || areFirstDays ? 'paymentsGrid' : 'attendanceGrid';
 }
 
-function guessKind(columns: Column[], has: Has): SheetKind {
-  const grid = gridKind(columns, has);
+/** Whether someone has several rows, as in a history. */
+function namesRepeat(columns: Column[]): boolean {
+  const names = columns.filter(({ title }) => isNameTitle(title));
+  const rows = names[0]?.values.map((_, at) => names.map(({ values }) => values[at]).join()) ?? [];
+  return rows.length > 1 && new Set(rows).size * 5 <= rows.length * 4;
+}
+
+/** The caption is the tab's name and the text above the header. */
+function guessKind(columns: Column[], has: Has, caption: string): SheetKind {
+  const grid = gridKind(columns, has, caption);
   if (grid) return grid;
   const isRoster = has('birthDate', 'joinedOn', 'beltSince', 'beltDate');
+  const givesBelt = columns.some(({ meaning, title }) => meaning === 'belt' && isOutcome(title));
+  const isGrading = givesBelt
+    ? has('date', 'promotedOn')
+    : has('belt') && has('promotedOn') && (has('passed', 'paymentStatus') || namesRepeat(columns));
+  if (isGrading && !has('joinedOn')) return 'promotions';
   const hasSum = columns.some(
     ({ meaning, values }) =>
-      meaning === 'amount' || ((meaning === 'fee' || meaning === 'paid') && mostly(values, readWrittenAmount)),
+      meaning === 'amount' ||
+      meaning === 'methodAmount' ||
+      ((meaning === 'fee' || meaning === 'paid') && mostly(values, readWrittenAmount)),
   );
-  if (
-    hasSum &&
-    (has('date', 'paidOn', 'periodMonth') ? !has('birthDate', 'joinedOn') : has('amount') && !isRoster && !has('belt'))
-  )
-    return 'payments';
+  const arePayments = has('date', 'paidOn', 'periodMonth')
+    ? !has('birthDate', 'joinedOn') || namesRepeat(columns)
+    : has('amount') && !isRoster && !has('belt');
+  if (hasSum && arePayments) return 'payments';
   if (has('date') && (has('time', 'attended') || (has('title') && !isRoster))) return 'attendance';
   if (isRoster) return 'students';
   if (has('belt') && has('date', 'promotedOn') && !has('contact', 'groups', 'status')) return 'promotions';
@@ -104,9 +101,9 @@ function guessKind(columns: Column[], has: Has): SheetKind {
 }
 
 /** The field that a column is meant as, whether or not this kind of sheet has it. */
-function fieldFor({ title, meaning, values }: Column, kind: SheetKind, has: Has): Field | null {
-  if (kind === 'attendanceGrid' && (readDate(title) || isDayNumber(title))) return 'gridDay';
-  if (kind === 'paymentsGrid' && isGridTitle(title)) return 'gridMonth';
+function fieldFor({ title, when, meaning, values }: Column, kind: SheetKind, has: Has): Field | null {
+  if (kind === 'attendanceGrid' && (readDate(when) || isDayNumber(title))) return 'gridDay';
+  if (kind === 'paymentsGrid' && when) return 'gridMonth';
   const isPayments = kind === 'payments';
   switch (meaning) {
     case 'name':
@@ -121,16 +118,18 @@ function fieldFor({ title, meaning, values }: Column, kind: SheetKind, has: Has)
             : 'fullName';
       }
       return has('firstName') ? 'lastName' : has('lastName') ? 'firstName' : 'fullName';
+    case 'paidBy':
+      // Often a parent, so a student's own name goes first.
+      return has('name', 'fullName', 'firstName', 'lastName') ? null : 'fullName';
     case 'fullName':
-      return has('firstName') && has('lastName')
-        ? null
-        : mostly(values, (text) => !hasLetter(text) || readPaid(text))
-          ? null
-          : meaning;
+      if (has('firstName') && has('lastName')) return null;
+      return mostly(values, (text) => !hasLetter(text) || readPaid(text)) ? null : meaning;
     case 'studentId':
       return values.some(isId) || (values.length === 0 && has('visitor')) ? meaning : null;
     case 'status':
-      if (isPayments) return values.some(readPaid) && !has('paymentStatus') ? 'paymentStatus' : null;
+      // It may be the member's. A payment's in unknown words is read, so that its rows are listed and not taken as paid.
+      if (isPayments)
+        return (values.some(readPaid) || !values.some(readStatus)) && !has('paymentStatus') ? 'paymentStatus' : null;
       return kind === 'attendance' ? (values.some(readAttended) ? 'attended' : null) : meaning;
     case 'date':
       return isPayments ? (has('paidOn') ? null : 'paidOn') : meaning;
@@ -146,12 +145,16 @@ function fieldFor({ title, meaning, values }: Column, kind: SheetKind, has: Has)
       // "Category" also stands over age groups, so the cells decide.
       if (isPayments) return mostly(values, readCategory) ? 'category' : null;
       return kind.startsWith('attendance') && !has('title') ? 'title' : meaning;
+    case 'programme':
+      // The German "Art" is a kind of payment.
+      return isPayments && cellsFit('method', values) ? 'method' : meaning;
     case 'kind':
       return values.every(readSessionKind) ? meaning : has('title') ? null : 'title';
     case 'amount':
+      if (isPayments && has('methodAmount')) return null;
       return kind === 'paymentsGrid' && !isTotal(title) ? 'fee' : meaning;
     case 'fee':
-      return isPayments && !has('amount', 'paid') ? 'amount' : meaning;
+      return isPayments && !has('amount', 'methodAmount', 'paid') ? 'amount' : meaning;
     case 'paid':
       if (mostly(values, readPaid)) return 'paymentStatus';
       if (mostly(values, readWrittenAmount)) return 'amount';
@@ -159,6 +162,9 @@ function fieldFor({ title, meaning, values }: Column, kind: SheetKind, has: Has)
     case undefined:
       // Card processors date a payment by when it was made.
       if (isPayments && /^created\b/i.test(title) && !has('date', 'paidOn')) return 'paidOn';
+      // A grid turned on its side, with a row for each date.
+      if (kind === 'attendance' && !hasNames(has) && isName(title) && !isTotal(title) && mostly(values, readMark))
+        return 'gridPerson';
       if (title) return null;
       return mostly(values, isContact) ? 'contact' : has('name', 'fullName') && mostly(values, isBelt) ? 'belt' : null;
     default:
@@ -166,12 +172,12 @@ function fieldFor({ title, meaning, values }: Column, kind: SheetKind, has: Has)
   }
 }
 
-/** Of several columns for one field, the first that holds something is read. A "Total" comes after an "Amount". */
+/** Of several columns for one field, the first whose cells fit is read. A "Total" comes after an "Amount". */
 function withoutRivals(fields: (Field | null)[], columns: Column[]): (Field | null)[] {
   const rank = (at: number): number => {
-    const { title = '', values = [] } = columns[at] ?? {};
+    const { title = '', meaning, values = [] } = columns[at] ?? {};
     const isPreferred = (fields[at] === 'belt' || fields[at] === 'amount') && isOutcome(title);
-    return (values.length > 0 ? 0 : 3) + Number(isTotal(title)) - Number(isPreferred);
+    return (values.length === 0 ? 6 : cellsFit(meaning, values) ? 0 : 3) + Number(isTotal(title)) - Number(isPreferred);
   };
   const best = new Map<Field | null, number>();
   fields.forEach((field, at) => {
@@ -183,44 +189,49 @@ function withoutRivals(fields: (Field | null)[], columns: Column[]): (Field | nu
 
 /** Where no title says so, names, belts and contacts are known by what the cells hold. */
 function fillFromCells(fields: (Field | null)[], columns: Column[], isTitled: boolean): void {
-  if (fields.some((field) => field === 'fullName' || field === 'firstName' || field === 'lastName')) return;
-  columns.forEach(({ values }, at) => {
-    if (!fields[at]) fields[at] = mostly(values, isContact) ? 'contact' : mostly(values, isBelt) ? 'belt' : null;
+  if (fields.some((field) => field && (NAME_FIELDS.includes(field) || field === 'gridPerson'))) return;
+  columns.forEach(({ title, values }, at) => {
+    if (!fields[at])
+      fields[at] = mostly(values, isContact) ? 'contact' : !isAside(title) && mostly(values, isBelt) ? 'belt' : null;
   });
-  const holdsNames = (at: number): boolean => !fields[at] && mostly(columns[at]?.values ?? [], isName);
-  const first = columns.findIndex((_, at) => holdsNames(at));
+  const holdsNames = (at: number): boolean =>
+    !fields[at] && mostly(columns[at]?.values.filter(withoutListMark) ?? [], isName);
+  // Under titles, such as a bank's, the names are not always the first words: theirs is the column that varies most.
+  const variety = columns.map(({ values }, at) => {
+    const people = values.filter((text) => text.includes(' ') && readMethod(text) === 'other');
+    return holdsNames(at) ? 1 + (isTitled ? new Set(people).size : 0) : 0;
+  });
+  const first = variety.indexOf(Math.max(1, ...variety));
   if (first < 0) return;
   const areSingleWords = !mostly(columns[first]?.values ?? [], (text) => text.includes(' '));
   if (!isTitled && areSingleWords && holdsNames(first + 1)) fields.splice(first, 2, 'firstName', 'lastName');
   else fields[first] = 'fullName';
 }
 
-/** Guesses how to read a sheet. What the user has already chosen is kept, and the rest is guessed to fit it. */
-export function guessLayout(sheet: Sheet, chosen: Partial<Pick<Layout, 'kind' | 'headerRow'>> = {}): Layout {
-  const headerRow = chosen.headerRow ?? findHeaderRow(sheet);
-  const titles = headerRow > 0 ? titlesAt(sheet.rows, headerRow, sheet.name) : [];
-  const sample = sheet.rows
-    .slice(headerRow, headerRow + SAMPLED_ROWS)
-    .filter((row) => !isTotal(textOf(row.find(isFilled))));
-  const width = sheet.rows.reduce(
-    (widest, row) => Math.max(widest, row.findLastIndex(isFilled) + 1),
-    titles.findLastIndex(Boolean) + 1,
-  );
-  const hasPrices = headerRow === 0 && sample.filter((row) => row.map(textOf).some(isPrice)).length * 2 > sample.length;
-  const columns = Array.from({ length: width }, (_, at): Column => {
-    const title = titles[at] ?? '';
-    const values = sample
-      .map((row) => textOf(row[at]))
-      .filter((text) => text && text !== title && !isPlaceholder(text));
-    return { title, meaning: headerRow > 0 ? meaningWith(title, values) : meaningOfCells(values, hasPrices), values };
-  });
+function guessTable(table: Sheet, headerRow: number, chosenKind?: SheetKind): Layout {
+  const columns = columnsOf(table, headerRow);
   const meanings = new Set(columns.map(({ meaning }) => meaning));
   const has: Has = (...wanted) => wanted.some((meaning) => meanings.has(meaning));
 
-  const kind = chosen.kind ?? guessKind(columns, has);
+  const caption = [table.name, ...table.rows.slice(0, Math.max(0, headerRow - 1))].join();
+  const kind = chosenKind ?? guessKind(columns, has, caption);
   const offered = (field: Field | null): Field | null => FIELDS_OF[kind].find((known) => known === field) ?? null;
   const fields = columns.map((column) => offered(fieldFor(column, kind, has)));
   fillFromCells(fields, columns, headerRow > 0);
   const kept = withoutRivals(fields.map(offered), columns);
   return { kind, headerRow, columns: columns.map(({ title }, at) => ({ title, field: kept[at] ?? null })) };
+}
+
+/** Guesses how to read a sheet. What the user has already chosen is kept, and the rest is guessed to fit it. */
+export function guessLayout(sheet: Sheet, chosen: Partial<Pick<Layout, 'kind' | 'headerRow'>> = {}): Layout {
+  const headerRow = chosen.headerRow ?? findHeaderRow(sheet);
+  const tableBreaks = tableBreaksIn(sheet, headerRow);
+  const [first = sheet, ...others] = tablesIn(sheet, { headerRow, tableBreaks });
+  const layout = guessTable(first, headerRow, chosen.kind);
+  others.forEach((table, at) => {
+    const start = tableBreaks[at] as number;
+    while (layout.columns.length < start) layout.columns.push({ title: '', field: null });
+    layout.columns.splice(start, Infinity, ...guessTable(table, headerRow, layout.kind).columns.slice(start));
+  });
+  return { ...layout, tableBreaks };
 }

@@ -1,10 +1,11 @@
 import { readStatus } from './cells/choices';
 import { isWeekday } from './cells/dates';
+import { isBelt } from './cells/people';
 import { keyOf, remembering } from './cells/words';
 import type { StudentRecord } from './records';
 
 /** What a heading among the names says of those below it. */
-export type Heading = Pick<StudentRecord, 'status'> & { group?: string };
+export type Heading = Pick<StudentRecord, 'status'> & { group?: string; belt?: string };
 
 /** Not "Junior", which is a common name. */
 const GROUP_WORDS = `adults?|kids|children|teens|juniors|seniors|beginners|advanced|adultos?|adultes|criancas|infantil|
@@ -36,6 +37,9 @@ export const readHeading = remembering((text): Heading | null => {
   const status = key.length >= SHORTEST_STATUS && (readStatus(key) ?? readStatus(key.replace(/s$/, '')));
   if (status) return { status };
   const group = text.replace(DECORATION, '');
+  // A colour alone may be a name.
+  const belt = group.replace(/(cintur[oó]n|azul|marr[oó]n)es\b|(?<!gri|s)s\b/gi, '$1');
+  if (/belt|faixa|cinturon|gurt|ceinture/.test(key) && isBelt(belt)) return { belt };
   if (isGroup(key, group !== text)) return { group };
   return text.endsWith(':') ? {} : null;
 });

@@ -27,7 +27,7 @@ const STUDENT = [
   'studentId',
 ] as const;
 
-/** What a sheet can hold, and what a column can then be. A grid has one `gridDay` or `gridMonth` for each of them. */
+/** What a sheet can hold, and what a column can then be. A grid has a column for each day, month or person. */
 export const FIELDS_OF = {
   students: STUDENT,
   attendance: [
@@ -43,12 +43,14 @@ export const FIELDS_OF = {
     'programme',
     'attended',
     'cancelled',
+    'gridPerson',
   ],
   attendanceGrid: [...NAME, 'title', 'gridDay'],
   payments: [
     ...PERSON,
     'paidOn',
     'amount',
+    'methodAmount',
     'currency',
     'method',
     'category',
@@ -58,6 +60,7 @@ export const FIELDS_OF = {
     'refundedAmount',
     'paidAsVisitor',
     'paymentStatus',
+    'cancelled',
     'notes',
   ],
   paymentsGrid: [...NAME, 'fee', 'method', 'year', 'gridMonth'],
@@ -79,6 +82,9 @@ export type SheetKind = keyof typeof FIELDS_OF;
 export type Field = (typeof FIELDS_OF)[SheetKind][number];
 export const SHEET_KINDS = Object.keys(FIELDS_OF) as SheetKind[];
 
+/** Any of these says whom a row is about. */
+export const NAME_FIELDS: readonly Field[] = ['fullName', 'firstName', 'lastName'];
+
 /** Fields that several columns can feed. Any other is read from one column. */
 export const REPEATABLE: ReadonlySet<Field> = new Set([
   'contact',
@@ -87,8 +93,10 @@ export const REPEATABLE: ReadonlySet<Field> = new Set([
   'beltDate',
   'attended',
   'cancelled',
+  'methodAmount',
   'gridDay',
   'gridMonth',
+  'gridPerson',
 ]);
 
 export interface LayoutColumn {
@@ -104,13 +112,20 @@ export interface Layout {
   /** Counts from 1. It is 0 for a sheet without titles, such as a bare list of names. */
   headerRow: number;
   columns: LayoutColumn[];
+  /** Where tables stand side by side, the first column of each after the first. */
+  tableBreaks?: number[];
 }
 
-/** Gives a column a field, and takes that field from the column that had it. */
+/** Which table a column is in, from 0. */
+export const tableOf = ({ tableBreaks = [] }: Layout, column: number): number =>
+  tableBreaks.findLastIndex((start) => start <= column) + 1;
+
+/** Gives a column a field, and takes that field from the column of its table that had it. */
 export function withField(layout: Layout, index: number, field: Field | null): Layout {
   const columns = layout.columns.map((column, at) => {
     if (at === index) return { ...column, field };
-    return field && column.field === field && !REPEATABLE.has(field) ? { ...column, field: null } : column;
+    const isRival = column.field === field && tableOf(layout, at) === tableOf(layout, index);
+    return field && isRival && !REPEATABLE.has(field) ? { ...column, field: null } : column;
   });
   return { ...layout, columns };
 }

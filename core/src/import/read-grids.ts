@@ -1,10 +1,13 @@
 import type { Money } from '../money/totals';
 import { LENGTHS } from '../tables/fields';
+import type { PaymentMethod } from '../tables/payments';
 import { addMonthsToDay, type Day, firstDayOf, monthOf, monthsBetween } from '../time/days';
-import { readAttended, readMethod, readPaid } from './cells/choices';
-import { readDate, readMonth } from './cells/dates';
+import { readMark, readMethod, readPaid } from './cells/choices';
+import { DAY_IN_ENTRY, readDate, readMonth } from './cells/dates';
 import { readWrittenAmount } from './cells/money';
 import { readTimes } from './cells/times';
+import { textOf } from './cells/words';
+import { splitGridTitle } from './grid-titles';
 import { methodIn } from './read-lists';
 import { readWho } from './read-people';
 import type { Default } from './reading';
@@ -13,8 +16,10 @@ import type { RowReader } from './row-reader';
 
 interface GridColumn {
   at: number;
-  /** A month's is its first. */
+  /** The first, where the title is a month. */
   day: Day;
+  /** The class's, where the title has one. */
+  name: string;
   /** What was assumed to read its title. */
   defaults: readonly Default[];
 }
@@ -25,16 +30,20 @@ function gridColumns(reader: RowReader, field: 'gridDay' | 'gridMonth', year?: s
   const { row, cells } = reader;
   reader.start(reader.layout.headerRow, []);
   for (const at of reader.all(field)) {
-    const title = reader.layout.columns[at]?.title ?? '';
+    const whole = reader.layout.columns[at]?.title ?? '';
+    const { when, name } = splitGridTitle(whole);
+    const title = when || whole;
     if (!title) reader.refuse('gridColumnWithoutTitle');
-    const hasYear = ((field === 'gridMonth' && readMonth(title)) || readDate(title))?.year !== null;
-    const month = field === 'gridMonth' ? reader.monthIn(year && !hasYear ? `${title} ${year}` : title, at) : null;
-    let day = field === 'gridDay' ? reader.dayIn(title, at) : month && firstDayOf(month);
+    const isMonth = field === 'gridMonth' && (!!readMonth(title) || !readDate(title));
+    const hasYear = (isMonth ? readMonth(title) : readDate(title))?.year !== null;
+    const written = year && !hasYear ? `${title} ${year}` : title;
+    const month = isMonth ? reader.monthIn(written, at) : null;
+    let day = isMonth ? month && firstDayOf(month) : reader.dayIn(written, at);
     const before = columns.at(-1)?.day;
     // A step back of a few months is a column out of place, or a grid that runs backwards.
     while (day && before && !hasYear && monthsBetween(monthOf(day), monthOf(before)) > 5) day = addMonthsToDay(day, 12);
     const defaults = reader.takeDefaults();
-    reader.keep(columns, day ? { at, day, defaults } : null);
+    reader.keep(columns, day ? { at, day, name, defaults } : null);
   }
   reader.start(row, cells);
   return columns;
@@ -62,7 +71,9 @@ function eachFilledCell(
   columns: GridColumn[],
   read: (who: Who, column: GridColumn, text: string) => void,
 ): void {
-  const filled = columns.filter(({ at }) => reader.textAt(at));
+  // Some registers mark presence with a dot, so it is not taken for a blank.
+  const entryAt = (at: number): string => reader.textAt(at) || (textOf(reader.cells[at]) === '.' ? '.' : '');
+  const filled = columns.filter(({ at }) => entryAt(at));
   if (filled.length === 0) return;
   const people: Who[] = [];
   reader.keep(people, readWho(reader));
@@ -71,7 +82,7 @@ function eachFilledCell(
   for (const column of filled) {
     reader.start(reader.row, reader.cells);
     for (const name of column.defaults) reader.apply(name);
-    read(who, column, reader.textAt(column.at));
+    read(who, column, entryAt(column.at));
   }
 }
 
@@ -80,10 +91,11 @@ const isZero = (text: string): boolean => /^[^\d]{0,4}0+(?:[.,]0+)?[^\d]{0,4}$/.
 export function attendanceGridReader(reader: RowReader): () => void {
   const columns = gridColumns(reader, 'gridDay');
   return () =>
-    eachFilledCell(reader, columns, (who, { at, day }, text) => {
+    eachFilledCell(reader, columns, (who, { at, day, name }, text) => {
       const arrived = text.includes(':') ? readTimes(text)?.start : null;
-      // A 2 is two classes that day, and a stroke is a register's tick.
-      const said = arrived || /^(?:[1-4](?:[.,]0+)?|[/*+])$/.test(text) ? 'yes' : readAttended(text);
+      // Beside P, a J may be "justificada" and an S "sick", and no longer "ja" and "sí".
+      const isUnclear = reader.conventions.marksWithP && /^[js]$/i.test(text);
+      const said = arrived ? 'yes' : isUnclear ? undefined : readMark(text);
       if (said === 'no' || isZero(text)) return;
       if (!said) reader.refuse('unknownMark', at);
       const time = arrived ?? readDate(reader.layout.columns[at]?.title ?? '')?.time ?? null;
@@ -91,7 +103,7 @@ export function attendanceGridReader(reader: RowReader): () => void {
         ...who,
         date: day,
         time,
-        title: reader.text('title', LENGTHS.line),
+        title: reader.text('title', LENGTHS.line, name || undefined),
       });
     });
 }
@@ -105,27 +117,59 @@ function feeFor(reader: RowReader, tick: string): Money | null {
   return answer ? reader.money(answer, at) : reader.ask('fee', tick);
 }
 
+const isUnpaid = (text: string): boolean => readPaid(text) === 'no';
+const methodNamed = (text: string): PaymentMethod | null => (readMethod(text) === 'other' ? null : readMethod(text));
+
+/** Takes a cell such as `45`, `x`, `45 cash` or `pago 10/01` apart. Null if it says anything else. */
+function entryIn(text: string): { amount: string; date: string; method: PaymentMethod | null } | null {
+  const [date = ''] = DAY_IN_ENTRY.exec(text) ?? [];
+  const rest = date
+    ? text
+        .replace(date, ' ')
+        .replace(/(?:^|\s)[-–]\s|[()]/g, ' ')
+        .trim()
+    : text;
+  if (readPaid(rest) === 'yes') return { amount: '', date, method: null };
+  if (readWrittenAmount(rest)) return { amount: rest, date, method: null };
+  const [amount = ''] = /(?:[\p{Lu}]{0,2}\p{Sc}\s?)?\d[\d.,]*(?:\s?\p{Sc})?/u.exec(rest) ?? [];
+  const words = rest
+    .replace(amount, '')
+    .replace(/[()]|(?:^|\s)-\s/g, ' ')
+    .trim();
+  const method = methodNamed(words);
+  const isPaid = readPaid(words) === 'yes' || (method && !/[\d-]/.test(words) && !words.split(' ').some(isUnpaid));
+  // The number after a card's name is no amount.
+  const isCardNumber = method === 'card' && /^\d{4}$/.test(amount);
+  return (isPaid && !isCardNumber) || (date && !words) ? { amount, date, method } : null;
+}
+
 export function paymentsGridReader(reader: RowReader): () => void {
   const columnsOfRow = monthColumns(reader);
-  return () =>
-    eachFilledCell(reader, columnsOfRow(), (who, { at, day }, text) => {
+  return () => {
+    const columns = columnsOfRow();
+    // Fees for each class have a column for each day. Otherwise a date stands for its month.
+    const areDays = new Set(columns.map(({ day }) => monthOf(day))).size < new Set(columns.map(({ day }) => day)).size;
+    eachFilledCell(reader, columns, (who, { at, day }, text) => {
       if (isZero(text)) return;
-      const said = readPaid(text);
-      if (said === 'no') {
+      if (isUnpaid(text)) {
         reader.skip('notPaid');
         return;
       }
-      const cell = reader.cells[at] ?? '';
-      const isDate = /\d[./-]\d\d?[./-]\d/.test(text) && !!readDate(text);
-      const named =
-        readWrittenAmount(cell) || readMethod(text) === 'other' || /\d/.test(text) ? null : readMethod(text);
-      const money = said || isDate || named ? feeFor(reader, text) : reader.money(cell, at);
-      if (!isDate) reader.apply('paidOnFirstOfMonth');
-      const paidOn = isDate ? reader.dayIn(text, at) : day;
+      const entry = entryIn(text);
+      if (!entry) {
+        reader.keep([], reader.refuse('unreadableAmount', at));
+        return;
+      }
+      const { amount, date, method } = entry;
+      const money = amount
+        ? reader.money(amount === text ? (reader.cells[at] ?? '') : amount, at)
+        : feeFor(reader, text);
+      if (!date && !areDays) reader.apply('paidOnFirstOfMonth');
+      const periodMonth = monthOf(day);
+      const paidOn = date ? reader.dayNear(date, at, day) : areDays ? day : firstDayOf(periodMonth);
       const payment =
-        money && paidOn
-          ? { ...who, ...money, paidOn, method: named ?? methodIn(reader), periodMonth: monthOf(day) }
-          : null;
+        money && paidOn ? { ...who, ...money, paidOn, method: method ?? methodIn(reader), periodMonth } : null;
       reader.keep(reader.reading.records.payments, payment);
     });
+  };
 }

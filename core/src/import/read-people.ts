@@ -1,9 +1,19 @@
 import type { Money } from '../money/totals';
-import type { Named } from '../students/names';
+import { fullName, type Named } from '../students/names';
 import { isId, LENGTHS } from '../tables/fields';
 import { promotions } from '../tables/people';
 import { readFlag, readPassed, readStatus } from './cells/choices';
-import { hasLetter, isEmail, SEVERAL, splitBelt, splitGroups, splitName, tidyName } from './cells/people';
+import {
+  hasLetter,
+  isEmail,
+  isSentence,
+  namesTwoPeople,
+  SEVERAL,
+  splitBelt,
+  splitGroups,
+  splitName,
+  tidyName,
+} from './cells/people';
 import { textOf } from './cells/words';
 import { meaningOf, meanTheSame } from './matching/belt-names';
 import type { PromotionRecord, StudentRecord, Who } from './records';
@@ -46,7 +56,7 @@ function contactIn(reader: RowReader): string | null {
 export function readWho(reader: RowReader, { firstName, lastName } = namesIn(reader)): Who {
   const field = reader.at('fullName') < 0 || reader.textAt(reader.at('firstName')) ? 'firstName' : 'fullName';
   if (!firstName) reader.refuse('rowWithoutName');
-  else if (!reader.isExport && (!hasLetter(firstName) || isEmail(firstName)))
+  else if (!reader.isExport && (!hasLetter(firstName) || isEmail(firstName) || isSentence(`${firstName} ${lastName}`)))
     reader.refuse('notAName', reader.at(field));
   const isVisitor = reader.says('visitor', readFlag) === 'yes';
   const studentId = reader.textAt(reader.at('studentId'));
@@ -76,7 +86,9 @@ export function notesIn(reader: RowReader): string | null {
 function rankIn(
   reader: RowReader,
 ): Pick<PromotionRecord, 'programme' | 'stripes' | 'classesSoFar'> & { belt: string | null } {
-  const text = reader.textAt(reader.at('belt'));
+  const own = reader.textAt(reader.at('belt'));
+  const text = own || (reader.heading.belt ?? '');
+  if (text && !own) reader.apply('fromHeading');
   const { belt, stripes } = reader.isExport ? { belt: text, stripes: null } : splitBelt(text);
   return {
     programme: reader.text('programme', LENGTHS.name),
@@ -154,6 +166,7 @@ function startsFrom(student: StudentRecord, promoted: readonly PromotionRecord[]
 
 export function readStudent(reader: RowReader): void {
   const [who, rank] = [readWho(reader), rankIn(reader)];
+  if (!reader.isExport && namesTwoPeople(fullName({ lastName: null, ...who }))) reader.refuse('twoPeople');
   const promoted = promotionsIn(reader, who, rank.programme);
   const student = Object.assign(who, rank, feesIn(reader), {
     birthDate: reader.day('birthDate'),

@@ -1,29 +1,36 @@
+import { blockFinder } from './blocks';
 import { isWeekday, readDate } from './cells/dates';
-import { hasLetter } from './cells/people';
-import { isErrorValue, isFilled, isTotal, keyOf, textOf } from './cells/words';
+import { hasLetter, withoutListMark } from './cells/people';
+import { isErrorValue, isFilled, isTotal, textOf } from './cells/words';
 import { Conventions } from './conventions';
-import { isDayNumber, isGridTitle, titlesAt } from './grid-titles';
+import { isDayNumber, isGridTitle } from './grid-titles';
 import { addsUpRowsAbove } from './grid-totals';
 import { type Heading, readHeading } from './headings';
-import type { Field, Layout, SheetKind } from './layout';
+import { type Field, type Layout, NAME_FIELDS, type SheetKind, tableOf } from './layout';
 import { attendanceGridReader, paymentsGridReader } from './read-grids';
-import { readAttendance, readPayment } from './read-lists';
+import { attendanceReader, readPayment } from './read-lists';
 import { readPromotion, readStudent } from './read-people';
 import type { Reading, ReadingOptions } from './reading';
 import { RowReader } from './row-reader';
 import type { Cell, Sheet } from './sheet';
+import { tablesIn } from './side-by-side';
 
 const CELLS_PER_STEP = 10_000;
-const NAMES: Field[] = ['fullName', 'firstName', 'lastName'];
 
 /** Each kind's reader, and the fields that it needs. Any field of an inner list will do. */
-const KINDS: Record<SheetKind, { needs: Field[][]; readerFor(reader: RowReader): (reader: RowReader) => void }> = {
-  students: { needs: [NAMES], readerFor: () => readStudent },
-  attendance: { needs: [NAMES, ['date']], readerFor: () => readAttendance },
-  attendanceGrid: { needs: [NAMES, ['gridDay']], readerFor: attendanceGridReader },
-  payments: { needs: [NAMES, ['amount'], ['paidOn', 'periodMonth']], readerFor: () => readPayment },
-  paymentsGrid: { needs: [NAMES, ['gridMonth']], readerFor: paymentsGridReader },
-  promotions: { needs: [NAMES, ['date'], ['belt']], readerFor: () => readPromotion },
+const KINDS: Record<
+  SheetKind,
+  { needs: (readonly Field[])[]; readerFor(reader: RowReader): (reader: RowReader) => void }
+> = {
+  students: { needs: [NAME_FIELDS], readerFor: () => readStudent },
+  attendance: { needs: [[...NAME_FIELDS, 'gridPerson'], ['date']], readerFor: attendanceReader },
+  attendanceGrid: { needs: [NAME_FIELDS, ['gridDay']], readerFor: attendanceGridReader },
+  payments: {
+    needs: [NAME_FIELDS, ['amount', 'methodAmount'], ['paidOn', 'periodMonth']],
+    readerFor: () => readPayment,
+  },
+  paymentsGrid: { needs: [NAME_FIELDS, ['gridMonth']], readerFor: paymentsGridReader },
+  promotions: { needs: [NAME_FIELDS, ['date'], ['belt']], readerFor: () => readPromotion },
 };
 
 const missingFieldsOf = ({ kind, columns }: Layout): Field[] =>
@@ -31,36 +38,32 @@ const missingFieldsOf = ({ kind, columns }: Layout): Field[] =>
     columns.some(({ field }) => field && choices.includes(field)) ? [] : choices.slice(0, 1),
   );
 
-/** A remark such as "Printed: 6 January" or "Season 2026", where a name would stand. */
-const REMARK = /^#|:|\b(?:19|20)\d\d\b|^\d+ \p{L}+$|^page \d/iu;
+/** A remark such as "Printed: 6 January", "Season 2026" or "Club roster", where a name would stand. */
+const REMARK =
+  /^#|:|\b(?:19|20)\d\d\b|^\d+ \p{L}+$|^page \d|^\*.+\*|^list[ae]? d|\b(?:roster|student list|member list)$|..liste$/iu;
 
-/** Tells the rows that hold no record: empty ones, titles, totals and the header again. */
+/** Tells the rows that hold no record: empty ones, titles and totals. */
 function furnitureTest(reader: RowReader, { rows }: Sheet): (cells: readonly Cell[], isLast: boolean) => boolean {
   const { kind, headerRow } = reader.layout;
-  const header = (rows[headerRow - 1] ?? []).map((cell) => keyOf(textOf(cell)));
-  const nameColumns = NAMES.flatMap((field) => reader.all(field)).sort((a, b) => a - b);
-  const isHeader = (cells: readonly Cell[]): boolean => header.every((title, at) => title === keyOf(textOf(cells[at])));
-  const nameTitles = nameColumns.map((at) => textOf(rows[headerRow - 1]?.[at]).toLowerCase());
+  const nameColumns = NAME_FIELDS.flatMap((field) => reader.all(field)).sort((a, b) => a - b);
 
   return (cells, isLast) => {
     const first = cells.findIndex(isFilled);
     if (first < 0) return true;
     const names = nameColumns.map((at) => textOf(cells[at]));
-    if (headerRow > 0 && names[0]?.toLowerCase() === nameTitles[0] && isHeader(cells)) return true;
     if (reader.isExport && (reader.textAt(reader.at('studentId')) || reader.textAt(reader.at('visitor')))) return false;
 
     const name = names.find(hasLetter);
     const leading = textOf(cells[first]);
     const isAlone = cells.findLastIndex(isFilled) === first;
-    // The title of the next block, which starts with the header again.
-    if (isAlone && header.length > 1 && isHeader(rows[reader.row] ?? [])) return true;
     if (name) return isTotal(name) || (isAlone && REMARK.test(name));
     const texts = cells.filter(isFilled).map(textOf);
     if (texts.some(isTotal) || texts.every((text) => /^[-=_*]+$/.test(text))) return true;
     // Units under the titles.
     if (reader.row === headerRow + 1 && texts.every((text) => /^[([].*[)\]]$|^[€£$]$|^[A-Z]{3}$/.test(text)))
       return true;
-    if (kind === 'students') return isAlone && first === 0 && REMARK.test(leading);
+    // A remark, or a number in a list that nobody has put their name to.
+    if (kind === 'students') return isAlone && first === 0 && (REMARK.test(leading) || !withoutListMark(leading));
     if (kind.endsWith('Grid')) {
       const isHeading =
         texts.every((text) => isWeekday(text) || isGridTitle(text)) ||
@@ -86,29 +89,18 @@ function shiftTest({ name, rows }: Sheet, { headerRow, columns }: Layout): (cell
     ((cells.some(isSpaced) && !header.some(isSpaced)) || (amountAt >= 0 && /^\d/.test(String(cells[amountAt + 1]))));
 }
 
-/** A row such as "Kids" among a list's names. */
-function headingIn({ layout, isExport }: RowReader, cells: readonly Cell[]): Heading | null {
-  if (isExport || layout.kind !== 'students') return null;
+/** The text of a row that holds nothing else. */
+function loneTextIn(cells: readonly Cell[] = []): string {
   const first = cells.findIndex(isFilled);
-  const isAlone = first >= 0 && cells.findLastIndex(isFilled) === first;
-  const canBeHeading = first === 0 || NAMES.some((field) => field === layout.columns[first]?.field);
-  return isAlone && canBeHeading ? readHeading(textOf(cells[first])) : null;
+  return first >= 0 && cells.findLastIndex(isFilled) === first ? textOf(cells[first]) : '';
 }
 
-/** A grid may go on below with other dates, under a header of its own. Null for any other row. */
-function nextBlock({ name, rows }: Sheet, { kind, headerRow, columns }: Layout, row: number): Layout | null {
-  if (!kind.endsWith('Grid')) return null;
-  const nameAt = columns.findIndex(({ field }) => field && NAMES.includes(field));
-  if (textOf(rows[row - 1]?.[nameAt]) !== textOf(rows[headerRow - 1]?.[nameAt]) || !rows[row - 1]?.some(isFilled))
-    return null;
-  const titles = titlesAt(rows, row, name);
-  if (!titles.some(isGridTitle) || (!titles[nameAt] && !rows[row - 1]?.map(textOf).some(isGridTitle))) return null;
-  const dated = kind === 'attendanceGrid' ? 'gridDay' : 'gridMonth';
-  const fieldUnder = (title: string, at: number): Field | null => {
-    const same = columns[at]?.title === title ? columns[at] : columns.find((column) => column.title === title);
-    return same ? same.field : isGridTitle(title) ? dated : null;
-  };
-  return { kind, headerRow: row, columns: titles.map((title, at) => ({ title, field: fieldUnder(title, at) })) };
+/** A row such as "Kids" among a list's names. */
+function headingIn({ layout, isExport }: RowReader, cells: readonly Cell[] = []): Heading | null {
+  const text = isExport || layout.kind !== 'students' ? '' : loneTextIn(cells);
+  if (!text) return null;
+  const nameAt = layout.columns.findLastIndex(({ field }) => field && NAME_FIELDS.includes(field));
+  return cells.findIndex(isFilled) <= nameAt ? readHeading(text) : null;
 }
 
 /** A grid's own cells are judged one by one, so that one of them does not cost the row. */
@@ -116,6 +108,63 @@ function errorColumnIn({ layout, isExport }: RowReader, cells: readonly Cell[]):
   return isExport
     ? -1
     : cells.findIndex((cell, at) => isErrorValue(cell) && layout.columns[at]?.field?.startsWith('grid') === false);
+}
+
+/** Gives what reads a row under one header. */
+function blockReader(sheet: Sheet, reader: RowReader, isFirst: boolean): (isLast: boolean) => void {
+  const { layout } = reader;
+  const isFurniture = furnitureTest(reader, sheet);
+  const isShifted = shiftTest(sheet, layout);
+  const readRow = KINDS[layout.kind].readerFor(reader);
+  return (isLast) => {
+    const { row, cells } = reader;
+    if (isFurniture(cells, isLast)) return;
+    const errorAt = errorColumnIn(reader, cells);
+    if (errorAt >= 0) reader.keep([], reader.refuse('spreadsheetError', errorAt));
+    else if (isFirst && isShifted(cells)) reader.keep([], reader.refuse('extraCells'));
+    else if (isLast && addsUpRowsAbove(sheet.rows, row - 1, layout, true))
+      reader.keep([], reader.refuse('looksLikeTotal'));
+    else readRow(reader);
+  };
+}
+
+/** Reads one table, and gives the index of each row as it is done. */
+function* readTable(sheet: Sheet, layout: Layout, readerOf: (layout: Layout) => RowReader): Generator<number> {
+  const { rows } = sheet;
+  const blockAt = blockFinder(sheet, layout);
+  let reader = readerOf(layout);
+  let readRow = blockReader(sheet, reader, true);
+  // Above a sheet's only list, "Adults" is just its title.
+  if (
+    layout.kind === 'students' &&
+    (layout.tableBreaks?.length || rows.some((_, at) => at >= layout.headerRow && blockAt(at + 1)))
+  )
+    reader.heading = headingIn(reader, rows[layout.headerRow - 2]) ?? {};
+  const hasTitles = layout.columns.filter(({ title }) => title).length > 1;
+  const last = rows.findLastIndex((cells) => cells.some(isFilled));
+  for (let at = layout.headerRow; at <= last; at++) {
+    const cells = rows[at] ?? [];
+    reader.start(at + 1, cells);
+    const block = blockAt(at + 1);
+    const heading = headingIn(reader, cells);
+    if (block) {
+      const above = reader.heading;
+      reader = readerOf(block);
+      reader.heading = above;
+      readRow = blockReader(sheet, reader, false);
+      listNewColumns(reader, layout);
+    } else if (heading) reader.heading = heading;
+    else if (!(hasTitles && loneTextIn(cells) && blockAt(at + 2))) readRow(at === last);
+    yield at;
+  }
+}
+
+/** The user can only choose the columns of the first header, so one that comes later must not go unseen. */
+function listNewColumns({ layout, reading }: RowReader, first: Layout): void {
+  for (const { title, field } of layout.columns) {
+    if (title && !field && !first.columns.some((column) => column.title === title))
+      reading.records.problems.push({ row: layout.headerRow, problem: 'laterColumn', column: title, value: title });
+  }
 }
 
 /** Reads a few thousand cells at a time, and says after each step how much is done, from 0 to 1. */
@@ -140,29 +189,16 @@ export function* readRecordsInSteps(sheet: Sheet, layout: Layout, options: Readi
   reading.leftOut = layout.columns.flatMap(({ field }, at) => (!field && conventions.filled.has(at) ? [at] : []));
   if (reading.missingFields.length > 0) return reading;
 
-  const isShifted = shiftTest(sheet, layout);
-  let reader = new RowReader(layout, conventions, options, reading);
-  let isFurniture = furnitureTest(reader, sheet);
-  let readRow = KINDS[layout.kind].readerFor(reader);
-  const last = rows.findLastIndex((cells) => cells.some(isFilled));
-  for (let at = layout.headerRow; at <= last; at++) {
-    const cells = rows[at] ?? [];
-    reader.start(at + 1, cells);
-    const block = nextBlock(sheet, layout, at + 1);
-    const heading = headingIn(reader, cells);
-    if (block) {
-      reader = new RowReader(block, conventions, options, reading);
-      isFurniture = furnitureTest(reader, sheet);
-      readRow = KINDS[layout.kind].readerFor(reader);
-    } else if (heading) reader.heading = heading;
-    else if (!isFurniture(cells, at === last)) {
-      const errorAt = errorColumnIn(reader, cells);
-      if (errorAt >= 0) reader.keep([], reader.refuse('spreadsheetError', errorAt));
-      else if (reader.layout === layout && isShifted(cells))
-        reading.records.problems.push({ row: at + 1, problem: 'extraCells' });
-      else readRow(reader);
+  const tables = tablesIn(sheet, layout);
+  const readerOf = (block: Layout): RowReader => new RowReader(block, conventions, options, reading);
+  for (const [index, table] of tables.entries()) {
+    const columns = layout.columns.map((column, at) =>
+      tableOf(layout, at) === index ? column : { title: '', field: null },
+    );
+    if (!columns.some(({ field }) => field)) continue;
+    for (const at of readTable(table, { ...layout, columns }, readerOf)) {
+      if (at % step === step - 1) yield (1 + (3 * (index + at / rows.length)) / tables.length) / 4;
     }
-    if (at % step === step - 1) yield (1 + (3 * at) / rows.length) / 4;
   }
   return reading;
 }

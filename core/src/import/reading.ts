@@ -43,6 +43,7 @@ export type Default =
   | 'dateWithoutDay'
   | 'untitledBirthDate'
   | 'fromHeading'
+  | 'dateFromAbove'
   | 'yearFromTitle'
   | 'statusActive'
   | 'contactShortened'

@@ -3,7 +3,17 @@ import type { Money } from '../money/totals';
 import { type Problem, RuleError } from '../problems';
 import { FieldCheck } from '../tables/field-check';
 import { textProblem } from '../tables/fields';
-import { type Day, isDay, type Month, monthOf, type Time, type WallClock, yearOf } from '../time/days';
+import {
+  addMonthsToDay,
+  type Day,
+  isDay,
+  type Month,
+  monthOf,
+  monthsBetween,
+  type Time,
+  type WallClock,
+  yearOf,
+} from '../time/days';
 import type { YesOrNo } from './cells/choices';
 import { orderShownBy, readDate, readMonth } from './cells/dates';
 import { minorUnitsOf, readCurrency, readWrittenAmount } from './cells/money';
@@ -187,6 +197,13 @@ export class RowReader {
 
   dayIn(text: string, at: number, isPast = false): Day | null {
     return this.atClub(text, at, isPast)?.slice(0, 10) ?? this.writtenDay(text, at, isPast);
+  }
+
+  /** A day without a year is the one nearest to `near`. */
+  dayNear(text: string, at: number, near: Day): Day | null {
+    if (readDate(text)?.year !== null) return this.dayIn(text, at);
+    const day = this.dayIn(`${text} ${yearOf(near)}`, at);
+    return day && addMonthsToDay(day, 12 * Math.round(monthsBetween(monthOf(day), monthOf(near)) / 12));
   }
 
   /** What the club's clock showed, for a time whose cell or title names its zone. */

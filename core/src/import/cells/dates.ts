@@ -132,6 +132,10 @@ export const readMonth = remembering((text): WrittenMonth | null => {
   return isMonth ? { year: Number(year), month: Number(number) } : null;
 });
 
+/** A day among amounts, as `05/01/2026`, `05/01`, `5.1.` or `5-Jan`. Without its last dot, `5.10` is an amount. */
+export const DAY_IN_ENTRY =
+  /\b(?:\d{4}-\d\d-\d\d|\d\d?(?:([./-])\d\d?\1(?:\d{4}|\d\d)?|\/\d\d?)(?!\d)|\d\d?-\p{L}{3,}(?:-\d+)?)/u;
+
 /** The order that a date's own numbers leave, as in 14/9. */
 export function orderShownBy({ numbers: [first, second] }: WrittenDate): DateOrder | null {
   if (first > 12 && first <= 31 && second <= 12) return 'dayFirst';

@@ -5,20 +5,32 @@ import { isPlaceholder, plainFigure, remembering } from './words';
 const LIST_MARK = /^(?:\d{1,4}\s?[.)-]|[-–*•·]+)\s*|\*+$/g;
 /** Most names are two such words, and need none of the slower rules. */
 const PLAIN_NAME = /^([A-Z][a-z]+) ([A-Z][a-z]{3,})$/;
+const HONORIFIC = /^(?:(?:mrs?|ms|miss|dra?|sra|herr|frau|mme|mlle|sensei)\.?|sr\.) (?=\S+ \S)/i;
 const SUFFIX = /^(?:jr|sr|ii|iii|iv)\.?$/i;
 const isCapitals = (word: string): boolean =>
-  word.length > 2 && word === word.toUpperCase() && word !== word.toLowerCase();
+  word.length > 2 && !word.includes('.') && word === word.toUpperCase() && word !== word.toLowerCase();
 
-export const tidyName = (text: string): string => text.normalize().replace(/\s+/g, ' ');
+/** Emoji, which lists from chats and phones carry beside names. */
+const PICTURES = /[\u2600-\u27bf\u2b50\u{1f000}-\u{1faff}][\ufe0f\u200d]*/gu;
+
+export const tidyName = (text: string): string => text.normalize().replace(PICTURES, ' ').replace(/\s+/g, ' ').trim();
+export const withoutListMark = (text: string): string => text.replace(LIST_MARK, '');
 export const isEmail = (text: string): boolean => /^[^\s@]+@[^\s@]+$/.test(text);
 export const isPhone = (text: string): boolean => /^\+?[\d\s().-]{7,20}$/.test(text);
 export const hasLetter = (text: string): boolean => /\p{L}/u.test(text);
+
+/** A remark among the names. A name's small words are short: de la, van der. */
+export const isSentence = (text: string): boolean =>
+  text.length > 20 &&
+  /^\p{Lu}/u.test(text) &&
+  (text.match(/ \p{Ll}{4}/gu)?.length ?? 0) >= 3 &&
+  text.split(' ').length > 5;
 
 /** The first word is the first name, since last names of several words are the commoner. */
 export const splitName = remembering((written): Named => {
   const [, firstName, lastName] = PLAIN_NAME.exec(written) ?? [];
   if (firstName && lastName) return { firstName, lastName };
-  const text = tidyName(written).replace(LIST_MARK, '');
+  const text = withoutListMark(tidyName(written)).replace(HONORIFIC, '');
   const parts = text.split(',').map((part) => part.trim());
   const [last = '', ...first] = parts.filter((part) => part && !SUFFIX.test(part));
   const suffixes = parts.filter((part) => SUFFIX.test(part));
@@ -34,9 +46,13 @@ export const splitName = remembering((written): Named => {
 });
 
 const BETWEEN_NAMES = /[,;\n]/;
+/** Before a whole name only, since "Ortega y Gasset" is one. */
+const AND_BETWEEN_NAMES = / (?:and|&|e|y|und|et) (?=\S+ \S)/;
+export const namesTwoPeople = (text: string): boolean => / (?:&|\+|and|und) /.test(text);
 export const namesListedIn = (text: string): string[] =>
   text
     .split(BETWEEN_NAMES)
+    .flatMap((part) => part.split(AND_BETWEEN_NAMES))
     .map((name) => name.trim())
     .filter(Boolean);
 
@@ -52,7 +68,7 @@ const OWN_LABEL = /^\*|^(?:my ?contacts|starred|imported (?:on )?\d.*|import\S* 
 export const splitGroups = (text: string): string[] =>
   text
     .split(/:::|[;,|\n]/)
-    .map((group) => tidyName(group).trim())
+    .map((group) => tidyName(group))
     .filter((group) => group && !isPlaceholder(group) && !OWN_LABEL.test(group));
 
 const STRIPE = '(?:stripes?|tabs?|tips?|graus?|grados?|listras?|rayas?|franjas?|streifen|barrettes?)';
@@ -90,6 +106,7 @@ export const splitBelt = remembering((text): { belt: string; stripes: number | n
 export function readCount(written: string): number | null {
   const text = plainFigure(written);
   if (/^[I|]{1,4}$|^IV$/.test(text)) return text === 'IV' ? 4 : text.length;
+  if (/^(?:no|sem|sin|sans|ohne) \p{L}+$/iu.test(text)) return 0;
   const [, digits] = /^([1-9]\d{0,2}(?:[.,'\s]\d{3})+|-?\d+)(?:[.,]0+)?\s?[\p{L}°\s]*$/u.exec(text) ?? [];
   return digits ? Number(digits.replace(/[^\d-]/g, '')) : null;
 }

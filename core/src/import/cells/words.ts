@@ -12,14 +12,15 @@ export const isFilled = (cell: Cell | undefined): boolean => cell !== '' && text
 /** Text without capitals, accents or punctuation, as the word lists are written. */
 export const keyOf = (text: string): string =>
   foldText(text.replace(/[º°ª]|\ufe0f/g, ' '))
-    .replace(/[\s.,;:_/\\()[\]*?!#"&+]+/g, ' ')
+    .replace(/[\s.,;:_/\\()[\]*?!¿¡#"&+]+/g, ' ')
     .trim();
 
-/** Looks text up in lists of words, each parted by commas. */
+/** Looks text up in lists of words, each parted by commas. The words that `ignored` finds count on neither side. */
 export function vocabulary<Meaning extends string>(
   lists: Partial<Record<Meaning, string>>,
+  ignored = /$^/g,
 ): (text: string) => Meaning | undefined {
-  const squeezed = (text: string): string => keyOf(text).replaceAll(' ', '');
+  const squeezed = (text: string): string => keyOf(text).replace(ignored, '').replaceAll(' ', '');
   const meanings = new Map(
     Object.entries<string | undefined>(lists).flatMap(([meaning, words = '']) =>
       words.split(',').map((word) => [squeezed(word), meaning as Meaning]),
@@ -49,17 +50,27 @@ export function remembering<Result>(read: (text: string) => Result): (text: stri
   };
 }
 
-/** What people and programs write in place of an empty cell. Outlook's empty date is 0/0/00. */
-export const isPlaceholder = (text: string): boolean =>
-  /^(?:[-–—?.]+|n[/.]a\.?|null|none|unknown|unbekannt|keine?|inconnue?|desconocid[oa]|0+([/.-])0+\1(?:0+))$/i.test(
-    text,
-  );
+const PLACEHOLDER = new RegExp(
+  `^(?:${[
+    '[-–—?.]+',
+    'n[/.]a\\.?|null|tb[acd]|not set',
+    'unknown|unbekannt|inconnue?|desconocid[oa]|não informad[oa]',
+    'none|nenhuma?|ningun[oa]|keine?|ohne|aucune?',
+    // Outlook's empty date, and nothing in a spreadsheet's accounting format.
+    '0+([/.-])0+\\1(?:0+)',
+    '(?:R?\\$|[€£])\\s*-|-\\s*€',
+  ].join('|')})$`,
+  'i',
+);
+
+/** What people and programs write in place of an empty cell. */
+export const isPlaceholder = (text: string): boolean => PLACEHOLDER.test(text);
 
 /** What a spreadsheet shows for a formula that failed, or in a column that is too narrow. */
 export const isErrorValue = (cell: Cell | undefined): boolean =>
   typeof cell === 'string' && cell[0] === '#' && /^#(?:N\/[AD]|NV|[¡¿]?[\p{Lu}/0]{3,}[!?]|#{2,})$/u.test(cell);
 
 const TOTAL =
-  /^(?:(?:grand|sub|sous)[ -]?)?(?:total(?:s|es)?|totais|totaux|gesamt\w*|(?:zwischen)?summe)\b|^(?:sum|suma|somme|(?:head ?)?count|anzahl|average|attendance|attendees|presentes?|present|anwesend):?$/i;
+  /^(?:(?:grand|sub|sous|monthly|daily|class)[ -]?)?(?:total(?:s|es)?|totais|totaux|gesamt\w*|(?:zwischen)?summe)\b|^(?:(?:no\.?|number|#|nb|nombre|n[º°]|qtd\.?|anzahl|daily|class) (?:(?:of|de) )?)?(?:sum|suma|soma|somme|(?:head ?)?count|anzahl|average|attendance|attendees|attending|pr[eé]sent(?:e?s|e)?|anwesende?|effectif|visitors|guests|collected|income|recebido|recaudado|einnahmen|recettes):?$/i;
 
 export const isTotal = (text: string): boolean => TOTAL.test(text);

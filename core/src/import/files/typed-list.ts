@@ -1,4 +1,5 @@
-import { isBelt } from '../cells/people';
+import { readDate } from '../cells/dates';
+import { isBelt, withoutListMark } from '../cells/people';
 import { readHeading } from '../headings';
 import type { Sheet } from '../sheet';
 import { meaningOf } from '../titles';
@@ -9,7 +10,7 @@ const LONGEST_ENTRY = 200;
 /** An address, or a run of digits that does not start with a date. */
 const CONTACT =
   /[^\s,;:<>()@]+@[^\s,;:<>()@]+|(?<![\d./-])(?!\d{4}-\d\d-|\d\d?[.-]\d\d?[.-]\d{4})\+?\(?\d(?:[ ().-]{0,2}\d){8,14}/g;
-const NAME = /^(?:\d{1,4}[.)]\s*)?[^\d@,;|\t]+$/;
+const NAME = /^(?:\d{1,4}[.)-]\s*)?[^\d@,;|\t]+$/;
 const BEFORE_BELT = /\s[-–—]\s|[(:]|(?<=\S \S+),/;
 const BETWEEN_PEOPLE = /[,;](?![^()]*\)|[^"<]*"\s*<)/;
 const BETWEEN_COLUMNS = / {2,}/;
@@ -41,12 +42,31 @@ function runOfNames(lines: string[]): string[] | null {
   return entries.every(isPerson) ? entries.map((entry) => entry.replace(/^(?:and|und|et|&) /, '')) : null;
 }
 
+/** Attendance as it is noted on a phone: a day, those who came, the next day. The first day's line becomes the titles. */
+function daysWithNames(lines: string[]): string[][] | null {
+  const days = lines.map((line) => (/\D/.test(line) && readDate(bare(line)) ? bare(line) : ''));
+  const first = days.findIndex(Boolean);
+  const isEntry = (line: string, at: number): boolean => !days[at] && withoutListMark(line).trim() !== '';
+  const entries = lines.filter((line, at) => at > first && isEntry(line, at));
+  // A list that ends on a date has them under its names, as birthdays.
+  if (days.filter(Boolean).length < 2 || days.at(-1) || lines.slice(0, first).filter(bare).length > 1) return null;
+  if (entries.length === 0 || !entries.every((line) => NAME.test(line.replaceAll(', ', ' ')))) return null;
+  let day = '';
+  return lines.map((line, at) => {
+    day = days[at] || day;
+    if (at <= first) return at < first ? [line] : ['Name', 'Date'];
+    return isEntry(line, at) ? [line, day] : [];
+  });
+}
+
 /** Text that was typed as in a message, not saved as a table. Null for a table or a plain list. */
 export function readTypedList(text: string): Sheet | null {
   if (text.length > LONGEST_LIST || /[\t|]/.test(text)) return null;
   const lines = text.trimEnd().split(/\r\n?|\n/);
   const run = runOfNames(lines);
   if ((run ?? lines).some(({ length }) => length > LONGEST_ENTRY)) return null;
+  const visits = daysWithNames(lines);
+  if (visits) return { name: null, rows: visits };
   if (run) return { name: null, rows: run.map(cellsOf) };
 
   const aligned = lines.map((line) => line.trim().split(BETWEEN_COLUMNS));
