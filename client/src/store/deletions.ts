@@ -22,6 +22,18 @@ export async function removeRows(tx: Transaction, table: TableName, ids: readonl
   return live.map(({ id }) => id);
 }
 
+/**
+ * For rows that are made anew under a deleted id. Their own deletion may now never be sent, so what it took along
+ * counts as deleted by itself.
+ */
+export async function releaseTakenAlong(tx: Transaction, table: TableName, ids: readonly string[]): Promise<void> {
+  for (const link of linksTo(table, 'takesAlong')) {
+    await tx.change(link.child, await tx.children(link, ids), (entry) =>
+      entry.grave?.takenWith ? { ...entry, grave: { ...entry.grave, takenWith: null } } : entry,
+    );
+  }
+}
+
 /** Brings rows back from their graves with all that they took along. Returns the ids that came back. */
 export async function restoreRows(tx: Transaction, table: TableName, ids: readonly string[]): Promise<string[]> {
   const back = await restoreEntries(tx, table, await tx.entries(table, ids));

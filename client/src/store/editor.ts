@@ -4,7 +4,7 @@ import type { Role } from '@rollbook/core/tables/club';
 import { parseRow } from '@rollbook/core/tables/rows';
 import type { WriteContext } from '@rollbook/core/tables/table';
 import { type AnyRow, linksFrom, mayWrite, type Row, roleIn, type TableName } from '@rollbook/core/tables/tables';
-import { removeRows, restoreRows } from './deletions';
+import { releaseTakenAlong, removeRows, restoreRows } from './deletions';
 import type { Entry } from './entry';
 import { created, edited } from './local-changes';
 import { IN_LIST, list } from './reader';
@@ -76,6 +76,8 @@ export class Editor extends Transaction {
     const entries = await this.entries(table, ids);
     const rows = (await this.change(table, entries, change)).map(({ row }) => row as AnyRow);
     await this.requireNoErasedDetails(table, rows);
+    const madeAnew = entries.flatMap(({ id, row, grave }) => (grave && !row ? id : []));
+    await releaseTakenAlong(this, table, madeAnew);
     const edits = entries.flatMap(({ row }, index) => (row ? { before: row, after: rows[index] as AnyRow } : []));
     this.steps.push(
       { table, did: 'add', ids: entries.flatMap(({ id, row }) => (row ? [] : id)) },

@@ -65,6 +65,16 @@ describe.each(DATABASES)('on %s', (database) => {
     for (const device of await club.everywhere()) expect(await device.all('attendance')).toEqual(before);
   });
 
+  test('a student who is made again after an unsent Undo has the same entries on every device', async () => {
+    const undo = await makeStudent(a.store, visitorId);
+    await markStudent(a.store, sessions[2].id, studentId);
+    await a.sync();
+    await undo();
+    await makeStudent(a.store, visitorId);
+    for (const device of await club.everywhere()) expect(await markedAs(device)).toEqual([studentId, studentId]);
+    expect(await deletedMarks(a)).toMatchObject([{ latest: [{ row: { sessionId: sessions[2].id } }] }]);
+  });
+
   test('two devices make one student, who keeps what either has entered', async () => {
     await makeStudent(a.store, visitorId);
     await a.update('students', { id: studentId, birthDate: '2001-02-03' });
