@@ -203,6 +203,9 @@ test('a bad file is refused by its cause and leaves nothing, and a good one stan
     [edited('"table":"payments"', '"table":"lockers"'), 'backupTooNew'],
     [edited('"firstName"', '"shoeSize"'), 'backupTooNew'],
     [edited('2026-01-05', '2026-02-30'), `backupBadRow:${text.split('2026-01-05')[0]?.split('\n').length}`],
+    // A student without an id, and a first payment whose instructor is "as above".
+    [edited(`"${id}"`, 'null'), `backupBadRow:${text.split(id)[0]?.split('\n').length}`],
+    [edited(/(,4950,.*)"[\w-]{36}"/, '$1{}'), `backupBadRow:${text.split(',4950,')[0]?.split('\n').length}`],
     [edited(id, randomUUID()), 'backupInconsistent'],
     [gzipSync(text.replace('"rows":3', '"rows":4').replace(/[^\n]*Mara[^\n]*\n/, '$&$&')), 'backupInconsistent'],
     [gzipSync(Buffer.concat([Buffer.from(text), Buffer.alloc(20e6)])), 'backupUnpacksTooLarge'],

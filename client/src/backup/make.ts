@@ -1,4 +1,4 @@
-import { columnsIn, EXTENSION, MIME_TYPE, type Section } from '@rollbook/core/backup/format';
+import { columnsIn, EXTENSION, MIME_TYPE, REPEATING_COLUMNS, type Section } from '@rollbook/core/backup/format';
 import { BackupWriter } from '@rollbook/core/backup/write';
 import type { ExportedFile } from '@rollbook/core/export/formats';
 import { columnsOf } from '@rollbook/core/tables/columns';
@@ -44,6 +44,9 @@ const SOURCES = [...TABLE_NAMES.map(rowsOf), DELETED_SESSIONS];
 
 function cellOf(table: TableName, name: string): string {
   if (name === 'updatedAt') return 'iif(isUnsent, NULL, updatedAt)';
+  // A student's mark has a derived id, which would be half of the compressed file.
+  if (table === 'attendance' && name === 'id') return 'iif(studentId IS NULL, id, NULL)';
+  if (REPEATING_COLUMNS.includes(name)) return `iif(${name} = ${name}Above, json_object(), ${name})`;
   const kind = columnsOf(table).find((column) => column.name === name)?.kind;
   if (kind === 'flag') return `json(CASE "${name}" WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;
   return kind === 'json' ? `json("${name}")` : `"${name}"`;
@@ -58,10 +61,15 @@ interface Batch {
 /** SQLite writes the lines, since making an object of each row was nearly half of the work. */
 async function* batchesOf(db: Reader, { section, sql, firstPosition }: Source): AsyncGenerator<Batch> {
   const cells = columnsIn(section).map((name) => cellOf(section.table, name));
+  const above = columnsIn(section)
+    .filter((name) => REPEATING_COLUMNS.includes(name))
+    .map((name) => `lag(${name}) OVER (ORDER BY position) AS ${name}Above`);
   for (let after = firstPosition; ; ) {
     const [batch] = await db.query<Batch>(
-      `SELECT group_concat(json_array(${cells}), char(10)) AS lines, count(*) AS count, max(position) AS last
-       FROM (SELECT * FROM (${sql}) WHERE position > ? ORDER BY position LIMIT ${ROWS_AT_ONCE})`,
+      `SELECT group_concat(json_array(${cells}), char(10) ORDER BY position) AS lines,
+         count(*) AS count, max(position) AS last
+       FROM (SELECT ${['*', ...above]}
+         FROM (SELECT * FROM (${sql}) WHERE position > ? ORDER BY position LIMIT ${ROWS_AT_ONCE}))`,
       [after],
     );
     if (!batch?.count) return;

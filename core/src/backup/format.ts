@@ -37,3 +37,6 @@ export interface Section {
 /** `updatedAt` is kept because it decides between two series that start on one day. */
 export const columnsIn = ({ table, deleted }: Section): string[] =>
   deleted ? ['id'] : ['id', ...fieldsOf(table), 'updatedAt'];
+
+/** In these columns `{}` stands for the value in the row above. Phones compress slowly, so less text is less waiting. */
+export const REPEATING_COLUMNS = ['sessionId', 'markedBy', 'recordedBy'];

@@ -3,7 +3,16 @@ import { isId } from '../tables/fields';
 import { parseRow } from '../tables/rows';
 import type { WriteContext } from '../tables/table';
 import { type AnyRow, isTableName } from '../tables/tables';
-import { columnsIn, FORMAT, type Header, header, MOST_FILE_MEGABYTES, type Section, VERSION } from './format';
+import {
+  columnsIn,
+  FORMAT,
+  type Header,
+  header,
+  MOST_FILE_MEGABYTES,
+  REPEATING_COLUMNS,
+  type Section,
+  VERSION,
+} from './format';
 import { linesIn } from './lines';
 
 const ROWS_AT_ONCE = 4000;
@@ -14,7 +23,7 @@ export type BackupRow = AnyRow & { updatedAt?: number | null };
 export interface Batch extends Section {
   rows: BackupRow[];
 }
-type Heading = Section & { columns: string[] };
+type Heading = Section & { columns: string[]; above?: Record<string, unknown> };
 
 /** To be asked before the file is loaded. */
 export function requireBackupSize(bytes: number): void {
@@ -54,16 +63,26 @@ function headingOf({ table, deleted, columns }: Record<string, unknown>): Headin
   return { ...section, columns };
 }
 
+const isAsAbove = (cell: unknown): boolean => typeof cell === 'object' && JSON.stringify(cell) === '{}';
+
+/** Only an id that follows from its row may be left out. */
+function refuseMissingId(): never {
+  throw new RuleError('backupDamaged');
+}
+
 /** Null if it breaks a rule of its table. */
-function rowOf({ table, deleted, columns }: Heading, cells: unknown[], context: WriteContext): BackupRow | null {
+function rowOf(heading: Heading, cells: unknown[], context: WriteContext): BackupRow | null {
+  const { table, deleted, columns, above } = heading;
   if (cells.length !== columns.length) return null;
   const given: Record<string, unknown> = {};
   for (const [index, column] of columns.entries()) given[column] = cells[index];
+  for (const column of REPEATING_COLUMNS) if (above && isAsAbove(given[column])) given[column] = above[column];
+  heading.above = given;
   if (deleted) return isId(given.id) ? { id: given.id } : null;
   const updatedAt = (given.updatedAt ?? null) as number | null;
   if (updatedAt !== null && !(Number.isSafeInteger(updatedAt) && updatedAt > 0)) return null;
   try {
-    return Object.assign(parseRow(table, given, context), { updatedAt });
+    return Object.assign(parseRow(table, given, context, refuseMissingId), { updatedAt });
   } catch (error) {
     if (error instanceof RuleError) return null;
     throw error;
