@@ -23,7 +23,7 @@ export function fillFromBackup(
     const clubs: AnyRow[] = [];
     const counts = new Map<TableName, number>();
     let done = 0;
-    await indexingLast(tx, [], async () => {
+    await indexingLast(tx, async () => {
       for (const batch of readBatches(file, { userId, now: clock.now(), currency: '' })) {
         if (batch.deleted) await bury(tx, batch);
         else if (batch.table === 'clubs') clubs.push(...batch.rows.slice(0, 2 - clubs.length));

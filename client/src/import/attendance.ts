@@ -60,11 +60,15 @@ export async function draftAttendance(
   );
   const sessions = await db.rows('sessions', 'ORDER BY startsAt, id');
   const timetable = new Timetable(draft, programmes, sessions, titles);
+  const met = new Set(sessions.filter(({ startsAt }) => titles.has(dayOf(startsAt))));
   // A session that an import made is in no series, and may since have been moved to any day.
-  const rolls = await loadRolls(
-    db,
-    sessions.filter(({ startsAt, lineageId }) => !lineageId || titles.has(dayOf(startsAt))),
-  );
+  if (sessions.some((session) => !session.lineageId && !met.has(session))) {
+    await forEachOf(records, (record) => {
+      const made = timetable.madeFor(record);
+      if (made) met.add(made);
+    });
+  }
+  const rolls = await loadRolls(db, [...met]);
   const { summary } = draft;
 
   await draft.takeEach(records, (record) => {

@@ -1,12 +1,11 @@
 import { pause } from '@rollbook/core/import/files/pause';
-
-const BATCH_ROWS = 1000;
+import { ROWS_AT_ONCE } from '../store/editor';
 
 /** Works through a long list a part at a time, giving the event loop back between parts. */
 export async function inBatches<Item>(
   items: readonly Item[],
   work: (batch: readonly Item[]) => unknown,
-  size = BATCH_ROWS,
+  size = ROWS_AT_ONCE,
 ): Promise<void> {
   for (let start = 0; start < items.length; start += size) {
     if (start > 0) await pause();

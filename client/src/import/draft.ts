@@ -26,6 +26,8 @@ export class Draft {
     readonly today: Day,
     choices: Choices,
     private readonly context: WriteContext,
+    /** A preview only counts its rows, which for a long file spares as much memory as importing takes. */
+    private readonly keepsRows: boolean,
     private readonly onRows: (count: number) => void,
   ) {
     this.questions = new Questions(choices);
@@ -41,7 +43,7 @@ export class Draft {
   }
 
   add<T extends TableName>(table: T, row: NewRow<T>): void {
-    addTo(this.added, table, row);
+    if (this.keepsRows || !this.added.has(table)) addTo(this.added, table, row);
   }
 
   patch<T extends TableName>(table: T, patch: Patch<T>): void {

@@ -1,6 +1,7 @@
 import { BELT_COLORS } from '@rollbook/core/belts/colors';
 import { CREATE, LEAVE_OUT } from '@rollbook/core/import/matching/questions';
 import { TABLE_NAMES } from '@rollbook/core/tables/tables';
+import { addDays } from '@rollbook/core/time/days';
 import { startTestServer } from '@rollbook/server/testing/test-server';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { listRanks } from '../belts/queries';
@@ -64,6 +65,31 @@ describe('a whole import', () => {
     expect(await everything()).toEqual(empty);
     await run(MIXED);
     expect(await everything()).toEqual(full);
+  });
+
+  test('of thousands of rows keeps the indexes and the charts right, and finds a class that has moved', async () => {
+    const schema = () => store.read((db) => db.query('SELECT name, sql FROM sqlite_master ORDER BY name'));
+    const charted = () =>
+      store.read(async (db) => [
+        await db.value('SELECT sum(participants) FROM dayTallies'),
+        await db.value('SELECT sum(trainings) FROM trainingTallies'),
+      ]);
+    const rowsOf = (field) =>
+      Array.from({ length: 1200 }, (_, at) => ({
+        lastName: `Simões ${at % 30}`,
+        [field]: addDays('2027-03-01', -Math.floor(at / 30)),
+      }));
+    const given = { attendance: rowsOf('date'), payments: rowsOf('paidOn') };
+    await run({ attendance: [{ firstName: 'Rui' }] });
+    const [before, indexes] = [await everything(), await schema()];
+    const { undo } = await run(given);
+    expect([await charted(), await schema()]).toEqual([[1201, 1201], indexes]);
+    expect(await all('payments', "JOIN pending USING (id) WHERE kind = 'save'")).toHaveLength(1200);
+    const [{ id }] = await all('sessions', 'ORDER BY startsAt');
+    await store.write((db) => db.update('sessions', { id, startsAt: '2026-06-01T18:00', endsAt: '2026-06-01T19:00' }));
+    expect(await plan(given)).toMatchObject({ hasChanges: false, alreadyThere: { attendance: 1200, payments: 1200 } });
+    await undo();
+    expect([await charted(), await everything()]).toEqual([[1, 1], before]);
   });
 
   test('leaves nothing behind if it fails midway', async () => {

@@ -1,5 +1,6 @@
 import type { PaymentRecord } from '@rollbook/core/import/records';
-import { addTo } from '@rollbook/core/lists';
+import { sharingTexts } from '@rollbook/core/import/sheet';
+import { addTo, remembered } from '@rollbook/core/lists';
 import type { Payment, Visitor } from '@rollbook/core/tables/tables';
 import { firstDayOf } from '@rollbook/core/time/days';
 import type { Reader } from '../store/reader';
@@ -20,6 +21,14 @@ const ANY = '*';
 const keyOf = (paid: Paid, day: string, month: string | null): string =>
   `${paid.studentId ?? paid.visitorId}|${paid.amountMinor}${paid.currency}|${day}|${month}`;
 
+/** One side may lack the month, and a grid of months lacks the day. */
+function keysAlike(paid: Paid): string[] {
+  const { paidOn, periodMonth } = paid;
+  if (!periodMonth) return [keyOf(paid, paidOn, ANY)];
+  const withoutMonth = keyOf(paid, paidOn, null);
+  return paidOn === firstDayOf(periodMonth) ? [withoutMonth, keyOf(paid, ANY, periodMonth)] : [withoutMonth];
+}
+
 /** The club's payments, each of which can stand for one row of a file, so that two equal rows need two. */
 class Ledger {
   readonly ids = new Set<string>();
@@ -39,12 +48,12 @@ class Ledger {
     return this.take(keyOf(paid, paid.paidOn, paid.periodMonth));
   }
 
-  /** One side may lack the month, and a grid of months lacks the day. */
+  mayHaveAlike(paid: Paid): boolean {
+    return keysAlike(paid).some((key) => this.byKey.has(key));
+  }
+
   takeAlike(paid: Paid): boolean {
-    const { paidOn, periodMonth } = paid;
-    if (!periodMonth) return this.take(keyOf(paid, paidOn, ANY));
-    if (this.take(keyOf(paid, paidOn, null))) return true;
-    return paidOn === firstDayOf(periodMonth) && this.take(keyOf(paid, ANY, periodMonth));
+    return keysAlike(paid).some((key) => this.take(key));
   }
 
   private take(key: string): boolean {
@@ -53,6 +62,20 @@ class Ledger {
     while (id && this.taken.has(id)) id = ids.pop();
     if (id) this.taken.add(id);
     return !!id;
+  }
+}
+
+/** Counts each payer's rows that say the same. Payers share their texts, since a long file has few of them. */
+class Repeats {
+  private readonly byPayer = new Map<string | null | undefined, Map<string, number>>();
+  private readonly shared = sharingTexts();
+
+  /** How many such rows came before this one. */
+  count(payerId: string | null | undefined, terms: string): number {
+    const counts = remembered(this.byPayer, payerId, () => new Map());
+    const before = counts.get(terms) ?? 0;
+    counts.set(this.shared(terms), before + 1);
+    return before;
   }
 }
 
@@ -76,19 +99,17 @@ export async function draftPayments(
     },
   );
   const { summary } = draft;
-  const repeats = new Map<string, number>();
-  const addedKeys = new Set<string>();
+  const inFile = new Repeats();
+  const added = new Repeats();
 
   function entryOf(record: PaymentRecord): Entry {
     const visitor = visitors.of(record);
     const person = visitor ? null : people.inHistory(record);
     const { paidOn, amountMinor, currency, method, refunded } = record;
     const periodMonth = refunded ? null : record.periodMonth;
-    const key = [visitor?.id ?? person?.student.id, paidOn, amountMinor, periodMonth].join();
-    const repeat = repeats.get(key) ?? 0;
-    const id = draft.idFor('payment', key, repeat);
+    const payerId = visitor?.id ?? (person?.student.id as string);
     const payment = draft.checked('payments', {
-      id,
+      id: payerId,
       studentId: person?.student.id,
       visitorId: visitor?.id,
       paidOn,
@@ -98,12 +119,14 @@ export async function draftPayments(
       periodMonth,
       months: (periodMonth && record.months) || undefined,
       // A refund's payment is only looked for if the refund is new.
-      refundOf: refunded ? id : null,
+      refundOf: refunded ? payerId : null,
       method: method ?? 'other',
       paidAsVisitor: record.paidAsVisitor,
       note: person?.isErased ? null : record.note,
     });
-    repeats.set(key, repeat + 1);
+    // Only a row that has passed is counted, so its id comes last.
+    const terms = [paidOn, amountMinor, periodMonth].join();
+    payment.id = draft.idFor('payment', `${payerId},${terms}`, inFile.count(payerId, terms));
     return { payment, person, visitor, hasMethod: !!method };
   }
 
@@ -114,10 +137,9 @@ export async function draftPayments(
     if (person) people.use(person, payment.paidOn);
     if (visitor) visitors.use(visitor);
     // Rows of one file that look alike are meant, and not an entry made on two devices.
-    const keys = [keyOf(payment, payment.paidOn, payment.periodMonth)];
-    if (payment.periodMonth) keys.push(keyOf(payment, ANY, payment.periodMonth));
-    draft.add('payments', { ...payment, isDistinct: keys.some((key) => addedKeys.has(key)) });
-    for (const key of keys) addedKeys.add(key);
+    const { studentId, visitorId, amountMinor, currency, periodMonth, paidOn } = payment;
+    payment.isDistinct = added.count(studentId ?? visitorId, `${amountMinor}${currency}|${periodMonth ?? paidOn}`) > 0;
+    draft.add('payments', payment);
     if (refunds.length > 0) refundable.note(payment);
     summary.adds.payments++;
     if (!hasMethod) summary.defaults.methodOther++;
@@ -129,7 +151,8 @@ export async function draftPayments(
     (record) => {
       const entry = entryOf(record);
       if (isThere(entry.payment)) summary.alreadyThere.payments++;
-      else unmatched.push(entry);
+      else if (ledger.mayHaveAlike(entry.payment)) unmatched.push(entry);
+      else add(entry);
     },
   );
   await forEachOf(unmatched, (entry) => {

@@ -29,7 +29,7 @@ export async function draftImport(
   db: Reader,
   records: Records,
   choices: Choices,
-  onProgress?: (share: number) => void,
+  writing?: { onProgress(share: number): void },
 ): Promise<Draft> {
   const club = await db.club();
   const { userId, clock } = db.context;
@@ -38,9 +38,9 @@ export async function draftImport(
   const total = students.length + attendance.length + promotions.length + payments.length;
   let done = 0;
   const context = { userId, now: clock.now(), currency: club.currency };
-  const draft = new Draft(club, await db.today(), choices, context, (count) => {
+  const draft = new Draft(club, await db.today(), choices, context, !!writing, (count) => {
     done += count;
-    onProgress?.(done / total);
+    writing?.onProgress(done / total);
   });
 
   const matchers = await loadMatchers(db, draft, records);

@@ -24,6 +24,7 @@ function spanOf({ date, time, endDate, endTime }: AttendanceRecord): Span {
 export class Timetable {
   private readonly byId = new Map<string, Session>();
   private readonly byDay = new Map<Day, Session[]>();
+  private readonly ids = new Map<string, string>();
   private readonly fitting = new Map<string, Session[]>();
   /** The club's sessions whose title the file does not use on their day, with the file's title that each stands for. */
   private readonly spare = new Map<Session, string | null>();
@@ -54,12 +55,16 @@ export class Timetable {
     if (found[0] && isSpare(found[0])) this.spare.set(found[0], wanted);
     if (found.length === 0) {
       // An earlier import's session may have been moved or renamed since.
-      const made = this.byId.get(this.idFor(record));
+      const made = this.madeFor(record);
       if (!made) return found;
       found.push(made);
     }
     this.fitting.set(key, found);
     return found;
+  }
+
+  madeFor(record: AttendanceRecord): Session | undefined {
+    return this.byId.get(this.idFor(record));
   }
 
   /** The session that an import makes for a row. It is only added by `hold`. */
@@ -103,6 +108,7 @@ export class Timetable {
   }
 
   private idFor({ date, time, title }: AttendanceRecord): string {
-    return this.draft.idFor('session', date, time, title && foldText(title));
+    const derive = (): string => this.draft.idFor('session', date, time, title && foldText(title));
+    return remembered(this.ids, `${date}|${time}|${title ?? ''}`, derive);
   }
 }

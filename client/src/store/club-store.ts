@@ -78,7 +78,7 @@ export class ClubStore {
   }
 
   private async transact<Result>(by: Commit['by'], work: (db: Editor) => Promise<Result>): Promise<Result> {
-    const editor = new Editor(this.sql, this.context);
+    const editor = new Editor(this.sql, this.context, this.usualTempStore);
     const transaction = async (): Promise<Result> => {
       try {
         // SQLite copies each page that a statement changes, which in a file is most of an import's cost.

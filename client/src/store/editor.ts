@@ -1,3 +1,4 @@
+import { addTo, chunksOf } from '@rollbook/core/lists';
 import { RuleError } from '@rollbook/core/problems';
 import { detailsIn, PERSONAL_TABLES, subjectFieldOf } from '@rollbook/core/students/erasure';
 import type { Role } from '@rollbook/core/tables/club';
@@ -14,6 +15,8 @@ import type { Step } from './undo';
 /** A field left out gets its default; a row left without an id gets its derived one, or else a new one. */
 export type NewRow<T extends TableName> = Partial<Row<T>>;
 export type Patch<T extends TableName> = Partial<Row<T>> & { id: string };
+
+export const ROWS_AT_ONCE = 1000;
 
 /** What an action is handed. Each method checks its rows, throwing a `RuleError`, and marks them pending. */
 export class Editor extends Transaction {
@@ -32,9 +35,36 @@ export class Editor extends Transaction {
     const context = await this.contextFor(table);
     const rows = inputs.map((input) => parseRow(table, input, context, this.context.newId));
     await this.requireParents(table, rows);
-    const byId = new Map<string, AnyRow>(rows.map((row) => [row.id, row]));
-    await this.write(table, [...byId.keys()], (entry) => created(table, entry, byId.get(entry.id) as AnyRow));
+    await this.add(table, rows);
     return rows;
+  }
+
+  /**
+   * As `createAll`, for a great many rows. Ids are random, so a batch in the given order would change a page of the id
+   * index and one of `pending` for each row. They are regrouped by id instead, and each page is changed once.
+   * The inputs are completed in place, so that no row is held twice. `afterBatch` hears of each row twice: when it is
+   * checked, and when it is written.
+   */
+  async createMany<T extends TableName>(
+    table: T,
+    inputs: readonly NewRow<T>[],
+    afterBatch: (rows: number) => Promise<void>,
+  ): Promise<void> {
+    const context = await this.contextFor(table);
+    const byStartOfId = new Map<string, AnyRow[]>();
+    for (const batch of chunksOf(inputs, ROWS_AT_ONCE)) {
+      for (const input of batch) {
+        const row: AnyRow = Object.assign(input, parseRow(table, input, context, this.context.newId));
+        addTo(byStartOfId, row.id.slice(0, 2), row);
+      }
+      await afterBatch(batch.length);
+    }
+    const rows = [...byStartOfId.keys()].sort().flatMap((start) => byStartOfId.get(start) ?? []);
+    await this.requireParents(table, rows);
+    for (const batch of chunksOf(rows, ROWS_AT_ONCE)) {
+      await this.add(table, batch);
+      await afterBatch(batch.length);
+    }
   }
 
   async update<T extends TableName>(table: T, patch: Patch<T>): Promise<Row<T>> {
@@ -72,6 +102,11 @@ export class Editor extends Transaction {
     return back;
   }
 
+  private async add(table: TableName, rows: readonly AnyRow[]): Promise<void> {
+    const byId = new Map(rows.map((row) => [row.id, row]));
+    await this.write(table, [...byId.keys()], (entry) => created(table, entry, byId.get(entry.id) as AnyRow));
+  }
+
   private async write(table: TableName, ids: readonly string[], change: (entry: Entry) => Entry): Promise<AnyRow[]> {
     const entries = await this.entries(table, ids);
     const rows = (await this.change(table, entries, change)).map(({ row }) => row as AnyRow);
@@ -106,7 +141,8 @@ export class Editor extends Transaction {
 
   private async requireParents(table: TableName, rows: readonly AnyRow[]): Promise<void> {
     for (const link of linksFrom(table)) {
-      const ids = new Set(rows.flatMap((row) => row[link.field] ?? []));
+      const ids = new Set<unknown>();
+      for (const row of rows) if (row[link.field]) ids.add(row[link.field]);
       if (ids.size === 0) continue;
       const found = await this.value<number>(`SELECT count(*) FROM ${link.table} WHERE id ${IN_LIST}`, [list(ids)]);
       if (found !== ids.size) throw new RuleError('gone', link.field);

@@ -16,7 +16,7 @@ const CONCERNED: Partial<Record<TableName, string>> = {
 };
 
 /** So many rows touch most students anyway, and finding out whom would slow a download or an import. */
-const MOST_ROWS_TRACED = 2000;
+const TOO_MANY_TO_TRACE = 1000;
 
 /** Comes before the rows of `ids` are replaced or dropped, since a row may be moving from one student to another. */
 export async function forgetDigests(
@@ -27,7 +27,7 @@ export async function forgetDigests(
 ): Promise<void> {
   const concerned = CONCERNED[table];
   if (!concerned) return;
-  if (ids.length > MOST_ROWS_TRACED) return forgetAllDigests(db);
+  if (ids.length >= TOO_MANY_TO_TRACE) return forgetAllDigests(db);
   await db.query(
     `DELETE FROM digests WHERE EXISTS (SELECT 1 FROM digests)
        AND studentId IN (${concerned} UNION ALL SELECT value FROM json_each(?))`,

@@ -1,8 +1,9 @@
 import { columnsOf } from '@rollbook/core/tables/columns';
 import type { AnyRow, Link, TableName } from '@rollbook/core/tables/tables';
+import type { SqlDatabase } from '../ports';
 import { belongsTo, type Entry, type Grave, type Pending } from './entry';
 import { forgetDigests } from './forget-digests';
-import { IN_LIST, list, Reader } from './reader';
+import { IN_LIST, list, Reader, type StoreContext } from './reader';
 
 type PendingKind = 'save' | 'delete' | 'takenAlong';
 
@@ -21,6 +22,22 @@ const parse = <Value>(text: string | null): Value | null => (text === null ? nul
 export class Transaction extends Reader {
   readonly touched = new Set<TableName>();
   private firstRemovalAt?: number;
+
+  constructor(
+    sql: SqlDatabase,
+    context: StoreContext,
+    private readonly usualTempStore: number,
+  ) {
+    super(sql, context);
+  }
+
+  /** An action's scratch space is memory. A whole table is sorted sooner in files, where the platform has them. */
+  async sortingInFiles(work: () => Promise<void>): Promise<void> {
+    const before = await this.value<number>('PRAGMA temp_store');
+    await this.sql.exec(`PRAGMA temp_store = ${this.usualTempStore}`);
+    await work();
+    await this.sql.exec(`PRAGMA temp_store = ${before}`);
+  }
 
   /** One moment for all of a transaction's graves, by which Restore knows what went together. */
   removalTime(): number {

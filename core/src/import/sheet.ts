@@ -10,3 +10,19 @@ export interface Sheet {
   name: string | null;
   rows: Cell[][];
 }
+
+const SHARED_TEXTS = 20_000;
+
+/** A long file repeats few names and dates. The result gives the same copy of each, so that the others can be let go. */
+export function sharingTexts(): <Value extends Cell>(cell: Value) => Value {
+  const known = new Map<Cell, Cell>();
+  return (cell) => {
+    const same = known.get(cell) as typeof cell | undefined;
+    if (same !== undefined) return same;
+    if (known.size >= SHARED_TEXTS) known.clear();
+    // A part cut from a text keeps all of that text in memory, and a copy does not.
+    const copy = typeof cell === 'string' ? JSON.parse(JSON.stringify(cell)) : cell;
+    known.set(copy, copy);
+    return copy;
+  };
+}

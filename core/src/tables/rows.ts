@@ -13,6 +13,14 @@ const FIELD_CHECKS = new Map(
   ]),
 );
 
+// An object that is given many fields one by one becomes a hash table, at several times the size.
+const BLANK_ROWS = new Map(
+  TABLE_NAMES.map((name) => [
+    name,
+    Object.fromEntries(['id', ...Object.keys(TABLES[name].schema.fields)].map((field) => [field, null])),
+  ]),
+);
+
 /** A table's own fields: neither the id nor the server's stamps. */
 export const fieldsOf = (table: TableName): readonly string[] => FIELD_NAMES.get(table) ?? [];
 
@@ -30,7 +38,7 @@ export function parseRow<T extends TableName>(
   const { rules, defaults, idOf } = tableOf(table);
   const fallbacks: Record<string, unknown> = defaults(context);
   const idSource = input.id ? undefined : newId;
-  const row: Record<string, unknown> = { id: null };
+  const row: Record<string, unknown> = { ...BLANK_ROWS.get(table) };
   for (const field of FIELD_CHECKS.get(table) ?? []) {
     if (idSource && field.name === 'id') continue;
     const given = input[field.name];

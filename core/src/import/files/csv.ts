@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { RuleError, withLimit } from '../../problems';
-import type { Sheet } from '../sheet';
+import { type Sheet, sharingTexts } from '../sheet';
 import { checkExtents } from './limits';
 import { pause } from './pause';
 import { type Dialect, guessDialect } from './separator';
@@ -37,6 +37,7 @@ export async function readCsv(text: string): Promise<Sheet> {
   const [separatorLine = '', delimiter] = SEPARATOR_LINE.exec(text) ?? [];
   const body = text.slice(separatorLine.length);
   const rows: string[][] = [];
+  const shared = sharingTexts();
   const extent = { rows: 0, columns: 0 };
   let rowNumber = 0;
   for await (const part of partsOf(body, { ...guessDialect(body), ...(delimiter && { delimiter }) })) {
@@ -50,7 +51,7 @@ export async function readCsv(text: string): Promise<Sheet> {
       // Lines are split at \n, so that one file may mix \n and \r\n.
       row.push(row.pop()?.replace(/\r{1,2}$/, '') ?? '');
       while (rows.length < rowNumber - 1) rows.push([]);
-      rows.push(row.slice(0, extent.columns));
+      rows.push(row.slice(0, extent.columns).map(shared));
     }
   }
   return { name: null, rows };

@@ -1,7 +1,7 @@
 import { strFromU8, strToU8, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { RuleError } from '../../problems';
-import type { Cell, Sheet } from '../sheet';
+import { type Cell, type Sheet, sharingTexts } from '../sheet';
 import { checkExtents, type Extent } from './limits';
 import { isSharedTexts, SharedTexts } from './shared-texts';
 import { type Parts, unpackWorkbook } from './unpack';
@@ -65,6 +65,7 @@ async function readParts(parts: Parts, onProgress?: OnProgress): Promise<Sheet[]
   const texts = new SharedTexts(textsXml);
   const emptied = { ...parts, ...Object.fromEntries(worksheets.map(([path]) => [path, strToU8(worksheetOf([]))])) };
   const sheets: Sheet[] = [];
+  const shared = sharingTexts();
   let rowsRead = 0;
   for (const [path, xml] of worksheets) {
     for await (const batch of batchesOf(xml)) {
@@ -83,7 +84,7 @@ async function readParts(parts: Parts, onProgress?: OnProgress): Promise<Sheet[]
       tab.data.forEach((row, index) => {
         const rowNumber = extentOf(batch[index] ?? '').rows;
         while (rows.length < rowNumber - 1) rows.push([]);
-        rows.push(row.map(cellOf));
+        rows.push(row.map(cellOf).map(shared));
       });
     }
   }
