@@ -54,7 +54,8 @@ export class Editor extends Transaction {
     const byStartOfId = new Map<string, AnyRow[]>();
     for (const batch of chunksOf(inputs, ROWS_AT_ONCE)) {
       for (const input of batch) {
-        const row: AnyRow = Object.assign(input, parseRow(table, input, context, this.context.newId));
+        const whole: AnyRow = parseRow(table, input, context, this.context.newId);
+        const row = Object.assign(input as object, whole);
         addTo(byStartOfId, row.id.slice(0, 2), row);
       }
       await afterBatch(batch.length);
