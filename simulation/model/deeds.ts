@@ -9,7 +9,7 @@ export interface Change {
   before?: AnyRow;
   row: AnyRow;
   values: Values;
-  /** An occurrence that came back untouched still follows its series, and may go when that does. */
+  /** Derived, not chosen: an occurrence that came back untouched still follows its series, and may go when that does. */
   followsSeries: boolean;
 }
 
@@ -24,6 +24,8 @@ export interface Deed extends Change {
 
 /** A row's values as JSON. Fields that count as one are one value, named `startsAt+endsAt`. */
 export type Values = Map<string, string>;
+
+export const STATUS = 'status+closureId';
 
 export function valuesOf(table: TableName, row: AnyRow): Values {
   const { fields, together, setByServer } = tableOf(table);
@@ -42,6 +44,11 @@ export function changesBetween(before: Sight, after: Sight): Change[] {
     const old = before.view.get(key)?.row;
     const followsSeries = after.untouched.has(key);
     if (followsSeries && (old || !before.deletedSessions.has(key))) continue;
+    // An occurrence that becomes real takes along the cancellation that a closure gave it, which nobody chose.
+    if (before.untouched.has(key) && old?.status === 'cancelled') {
+      const values = new Map([[STATUS, valuesOf(table, old).get(STATUS) as string]]);
+      changes.push({ kind: 'edit', key, table, row, values, followsSeries: true });
+    }
     if (JSON.stringify(old) === JSON.stringify(row)) continue;
     const oldValues = old && valuesOf(table, old);
     const values = new Map([...valuesOf(table, row)].filter(([name, value]) => oldValues?.get(name) !== value));

@@ -2,7 +2,7 @@ import type { Ledger } from '@rollbook/core/dues/ledger';
 import { mergeId } from '@rollbook/core/ids';
 import { subjectFieldOf } from '@rollbook/core/students/erasure';
 import { type Closure, linksFrom, TABLES } from '@rollbook/core/tables/tables';
-import { type Deed, describeChange, valuesOf } from './deeds';
+import { type Deed, describeChange, STATUS, valuesOf } from './deeds';
 import type { Model } from './knowledge';
 import { keyOf, type Shown, type View } from './view';
 
@@ -15,7 +15,6 @@ export class Broken extends Error {
   }
 }
 
-const STATUS = 'status+closureId';
 const BLANKS = ['null', '"***"'];
 
 const describe = (deed: Deed): string => `${deed.by}'s ${describeChange(deed)}`;
