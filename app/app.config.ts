@@ -65,7 +65,7 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
     ['expo-localization', { supportedLocales: languages }],
     'expo-sqlite',

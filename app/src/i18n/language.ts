@@ -1,5 +1,5 @@
 import { type Language, localeOf, matchLanguage } from '@rollbook/core/languages';
-import { getLocales } from 'expo-localization';
+import { deviceLanguages } from '../platform/device-languages';
 import { declareLanguage } from '../platform/page-language';
 import { ports } from '../platform/ports';
 import { createFormat } from './format';
@@ -9,16 +9,14 @@ import { currentFormat } from './use-format';
 
 const CHOSEN = 'language';
 
-const deviceTags = (): string[] => getLocales().map(({ languageTag }) => languageTag);
-
 export const currentLanguage = (): Language => matchLanguage([i18n.language]);
 
 async function speak(language: Language): Promise<void> {
   const words = await loadWords(language);
   // i18next writes the numbers within a sentence by its own language, so it is given the whole locale.
-  const locale = localeOf(language, deviceTags());
-  i18n.addResourceBundle(locale, 'translation', words.translation);
-  i18n.addResourceBundle(locale, 'problems', words.problems);
+  const locale = localeOf(language, deviceLanguages());
+  for (const [namespace, texts] of Object.entries(words))
+    i18n.addResourceBundle(locale, namespace, texts, false, false, { skipCopy: true });
   await i18n.changeLanguage(locale);
   currentFormat.set(createFormat(locale, i18n.t));
   declareLanguage(language);
@@ -27,12 +25,12 @@ async function speak(language: Language): Promise<void> {
 /** The chosen language, or else the device's. It never fails: the app must start, if need be in English. */
 export async function restoreLanguage(): Promise<void> {
   const chosen = await ports.settings.get(CHOSEN).catch(() => null);
-  await speak(matchLanguage(chosen ? [chosen] : deviceTags())).catch(() => speak('en'));
+  await speak(matchLanguage(chosen ? [chosen] : deviceLanguages())).catch(() => speak('en'));
 }
 
 /** Choosing the device's own language goes back to following the device. */
 export async function chooseLanguage(language: Language): Promise<void> {
-  if (language === matchLanguage(deviceTags())) await ports.settings.remove(CHOSEN);
+  if (language === matchLanguage(deviceLanguages())) await ports.settings.remove(CHOSEN);
   else await ports.settings.set(CHOSEN, language);
   await speak(language);
 }

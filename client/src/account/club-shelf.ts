@@ -234,7 +234,8 @@ export class ClubShelf {
   private async show(club: KnownClub): Promise<void> {
     if (this.owner.state().open?.id === club.id) return;
     await this.shut();
-    await this.record((catalogue) => ({ ...catalogue, lastOpenId: club.id }));
+    if (this.catalogue.lastOpenId !== club.id)
+      await this.record((catalogue) => ({ ...catalogue, lastOpenId: club.id }));
     const open = await this.openFile(club);
     const unsubscribe = open.syncer.subscribe(() => {
       if (!lossOf(open)) return;

@@ -190,7 +190,12 @@ export class Device {
   }
 
   private get request(): Requester {
-    return createRequester({ ...this.ports, serverUrl: this.server });
+    return this.requesterFor(this.server);
+  }
+
+  private requesterFor(serverUrl: string): Requester {
+    const { fetch, clock } = this.ports;
+    return createRequester({ serverUrl, fetch, clock });
   }
 
   private get account(): { credentials: Credentials; clubs: ClubShelf } {
@@ -220,7 +225,7 @@ export class Device {
   }
 
   private become(signIn: SignIn): void {
-    const request = createRequester({ ...this.ports, serverUrl: signIn.serverUrl });
+    const request = this.requesterFor(signIn.serverUrl);
     const dispatch = (event: DeviceEvent): void => this.dispatch(event);
     const credentials = new Credentials(signIn, request, this.ports.secrets, () => dispatch({ type: 'tokenRejected' }));
     const owner = { userId: signIn.user.id, call: credentials.call, state: () => this.state, dispatch };

@@ -1,7 +1,11 @@
+import { dayOf } from '@rollbook/core/time/days';
+import { wallClockAt } from '@rollbook/core/time/zones';
 import { replaceLocalAuthor } from '../club/local-author';
 import { clubStanding, type Standing } from '../club/standing';
 import type { Call } from '../server/requests';
+import { sessionsIn } from '../sessions/queries';
 import { ClubStore } from '../store/club-store';
+import { readAhead } from '../store/read-ahead';
 import { Syncer } from '../sync/syncer';
 import type { DevicePorts } from './device-ports';
 import { type Reach, reachOf } from './reach';
@@ -27,14 +31,13 @@ export async function openClubFile(
     const store = await ClubStore.open(sql, { clubId, userId, clock, newId, build });
     const reach = reachOf(userId, clubId);
     if (reach === 'server') await replaceLocalAuthor(store);
-    return {
-      id: clubId,
-      reach,
-      store,
-      call,
-      syncer: new Syncer(store, call, clock),
-      firstStanding: await store.read(clubStanding),
-    };
+    const firstStanding = await store.read(clubStanding);
+    if (firstStanding) {
+      // A club opens on today's classes.
+      const today = dayOf(wallClockAt(clock.now(), firstStanding.club.timeZone));
+      await readAhead(store, sessionsIn, { from: today, to: today });
+    }
+    return { id: clubId, reach, store, call, syncer: new Syncer(store, call, clock), firstStanding };
   } catch (error) {
     await sql.close();
     throw error;

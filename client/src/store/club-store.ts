@@ -29,9 +29,10 @@ export class ClubStore {
 
   static async open(sql: SqlDatabase, context: StoreContext): Promise<ClubStore> {
     // Without secure_delete, what is erased or forgotten would stay readable in the file's free space.
-    await sql.exec(`PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; ${USUAL_CACHE};`);
-    // Or a row that INSERT OR REPLACE pushes out would stay in the tallies.
-    await sql.exec('PRAGMA recursive_triggers = ON;');
+    // Without recursive_triggers, a row that INSERT OR REPLACE pushes out would stay in the tallies.
+    await sql.exec(
+      `PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA recursive_triggers = ON; ${USUAL_CACHE};`,
+    );
     await migrate(sql);
     const [setting] = await sql.query<{ temp_store: number }>('PRAGMA temp_store');
     return new ClubStore(sql, context, setting?.temp_store ?? 0);

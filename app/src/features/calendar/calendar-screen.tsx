@@ -47,7 +47,8 @@ export function CalendarScreen(): ReactElement {
   const classNow = useClassNow();
   // Queries run in this order, and today's classes are what the app is opened for.
   const classes = useTodaysSessions();
-  const isStarted = useClubQuery(hasSessions);
+  // They are read before the first frame, which need not wait to learn that the club has sessions.
+  const isStarted = useClubQuery(hasSessions) ?? (classes?.length ? true : undefined);
   const hasTimetable = useClubQuery(hasSeries);
   const closures = useClubQuery(closuresIn, period) ?? [];
   const sessions = useClubQuery(sessionsIn, period);

@@ -4,6 +4,7 @@ import { forgetOldDeletions } from '@rollbook/client/deleted/expiry';
 import { fillDigestsWhenQuiet } from '@rollbook/client/digests/fill';
 import { rollSeriesForward } from '@rollbook/client/series/derive';
 import { listenForNews } from '@rollbook/client/sync/listener';
+import isEqual from 'fast-deep-equal/es6';
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
 import { whileInForeground } from '../../platform/wake';
 import { useAttempt } from '../../ui/feedback/use-attempt';
@@ -25,9 +26,11 @@ export function ClubProvider(props: Props): ReactNode {
 }
 
 function OpenClubProvider({ open, whileDownloading, children }: Props & { open: OpenClub }): ReactNode {
-  const { store, reach } = open;
+  const { store, reach, firstStanding } = open;
   // The router resets a deep link's address if the tabs mount later than the stack above them.
-  const standing = useStoreQuery(store, 'everything', clubStanding, []) ?? open.firstStanding;
+  const latest = useStoreQuery(store, 'everything', clubStanding, []) ?? firstStanding;
+  // An equal copy would draw every screen again.
+  const standing = isEqual(latest, firstStanding) ? firstStanding : latest;
   const today = useToday(standing?.club.timeZone ?? 'UTC');
   const attempt = useAttempt();
   const shownDay = standing ? today : null;

@@ -1,7 +1,8 @@
+import type { Query } from '@rollbook/client/store/read-ahead';
 import type { TableName } from '@rollbook/core/tables/tables';
 import { useIsFocused } from 'expo-router';
 import { useClub } from './club-context';
-import { type Query, useStoreQuery } from './use-store-query';
+import { useStoreQuery } from './use-store-query';
 
 /**
  * A query's result, kept up to date while the screen is focused. It is undefined only until the first result.

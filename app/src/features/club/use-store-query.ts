@@ -1,10 +1,8 @@
 import type { ClubStore } from '@rollbook/client/store/club-store';
 import { QueryWatch, type Watched } from '@rollbook/client/store/query-watch';
-import type { Reader } from '@rollbook/client/store/reader';
+import { type Query, resultAhead } from '@rollbook/client/store/read-ahead';
 import isEqual from 'fast-deep-equal/es6';
 import { useEffect, useRef, useState } from 'react';
-
-export type Query<Args extends unknown[], Result> = (db: Reader, ...args: Args) => Promise<Result>;
 
 /**
  * Runs a query once, and again after each commit that changes what is `watched`. An unchanged result renders nothing,
@@ -16,7 +14,9 @@ export function useStoreQuery<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   args: Args,
 ): Result | undefined {
-  const [outcome, setOutcome] = useState<{ result?: Result; error?: unknown }>({});
+  const [outcome, setOutcome] = useState<{ result?: Result; error?: unknown }>(
+    () => resultAhead(store, query, args) ?? {},
+  );
   const watch = useRef<QueryWatch<Result>>(undefined);
   const argsKey = JSON.stringify(args);
   // A screen that opens behind another still needs its first result.

@@ -1,5 +1,4 @@
 import { Device } from '@rollbook/client/account/device';
-import { restoreLanguage } from '../../i18n/language';
 import { createFact, type Fact } from '../../platform/fact';
 import { ports } from '../../platform/ports';
 import { claimStorage } from '../../platform/storage';
@@ -14,14 +13,11 @@ let early: Fact<Launch> | undefined;
 export function startLaunch(): Fact<Launch> {
   if (early) return early;
   const launch = createFact<Launch>({ status: 'starting' });
-  // The words load beside the storage, and nothing shows before them.
-  const worded = restoreLanguage();
-  const show = (next: Launch): void => void worded.then(() => launch.set(next));
   claimStorage((claim) => {
-    if (claim.status !== 'held') return show(claim);
+    if (claim.status !== 'held') return launch.set(claim);
     Device.launch(ports).then(
-      (device) => show({ status: 'running', device }),
-      () => show({ status: 'unavailable', cause: 'blocked' }),
+      (device) => launch.set({ status: 'running', device }),
+      () => launch.set({ status: 'unavailable', cause: 'blocked' }),
     );
   });
   return launch;

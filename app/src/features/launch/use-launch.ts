@@ -1,4 +1,7 @@
+// So that the tables are described while the database opens, and not after its first answer.
+import '@rollbook/core/tables/columns';
 import { useEffect, useState } from 'react';
+import { restoreLanguage } from '../../i18n/language';
 import { keepAppOffline } from '../../platform/shell';
 import { onWake } from '../../platform/wake';
 import { type Launch, startLaunch } from './start-launch';
@@ -10,8 +13,11 @@ export function useLaunch(): Launch {
 
   useEffect(() => {
     const started = startLaunch();
-    setLaunch(started.get());
-    return started.subscribe(() => setLaunch(started.get()));
+    // The words load while the database opens, and nothing shows before them.
+    const worded = restoreLanguage();
+    const show = (): void => void worded.then(() => setLaunch(started.get()));
+    show();
+    return started.subscribe(show);
   }, []);
 
   useEffect(() => {

@@ -1,4 +1,3 @@
-import { DarkTheme, DefaultTheme, type Theme } from 'expo-router/react-navigation';
 import type { MD3Theme } from 'react-native-paper';
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import { type Colors, DARK, RADIUS } from './tokens';
@@ -39,21 +38,6 @@ export function paperTheme(colors: Colors): MD3Theme {
         level4: surface,
         level5: surface,
       },
-    },
-  };
-}
-
-export function navigationTheme(colors: Colors): Theme {
-  const base = colors === DARK ? DarkTheme : DefaultTheme;
-  return {
-    ...base,
-    colors: {
-      ...base.colors,
-      primary: colors.accent,
-      background: colors.ground,
-      card: colors.surface,
-      text: colors.ink,
-      border: colors.rule,
     },
   };
 }

@@ -1,0 +1,2 @@
+// Runs the router, and so brings every screen.
+import 'expo-router/entry';
