@@ -4,7 +4,6 @@ import { type Month, monthOf } from '@rollbook/core/time/days';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '../../ui/buttons';
 import { useClub } from '../club';
 import { MonthPdfDialog } from './month-pdf-dialog';
@@ -13,17 +12,16 @@ import { usePrint } from './use-print';
 interface Props {
   /** The month that it proposes, if not the present one. */
   month?: Month | null;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function MonthlyPdfButton({ month, style }: Props): ReactElement {
+export function MonthlyPdfButton({ month }: Props): ReactElement {
   const { t } = useTranslation();
   const { today } = useClub();
   const print = usePrint();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Button label={t('documents.monthly.button')} icon={FileText} style={style} onPress={() => setOpen(true)} />
+      <Button label={t('documents.monthly.button')} icon={FileText} onPress={() => setOpen(true)} />
       {isOpen && (
         <MonthPdfDialog
           title={t('documents.monthly.button')}

@@ -2,23 +2,17 @@ import { yearSummary } from '@rollbook/client/documents/year-summary';
 import { yearDocument } from '@rollbook/core/documents/year-summary';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '../../ui/buttons';
 import { MonthPdfDialog } from './month-pdf-dialog';
 import { usePrint } from './use-print';
 
-interface Props {
-  likelyYear: number;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function YearSummaryButton({ likelyYear, style }: Props): ReactElement {
+export function YearSummaryButton({ likelyYear }: { likelyYear: number }): ReactElement {
   const { t } = useTranslation();
   const print = usePrint();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Button kind="secondary" style={style} label={t('books.year.button')} onPress={() => setOpen(true)} />
+      <Button kind="quiet" label={t('books.year.button')} onPress={() => setOpen(true)} />
       {isOpen && (
         <MonthPdfDialog
           title={t('books.year.button')}

@@ -24,7 +24,7 @@ export function ClassChoice({ student, classes, onChoose, onClose }: Props): Rea
     <Dialog
       title={t('kiosk.whichClass', { name: nameOf(student) })}
       onClose={onClose}
-      actions={<Button kind="quiet" label={t('common.cancel')} onPress={onClose} />}
+      actions={<Button kind="secondary" label={t('common.cancel')} onPress={onClose} />}
     >
       {classes.map((session) => (
         <Button

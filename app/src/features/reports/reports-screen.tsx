@@ -55,13 +55,14 @@ export function ReportsScreen(): ReactElement {
     );
   }
 
-  const style = !isWide && styles.filling;
-  const documents = (
+  const yearSummary = keepsBooks && (
+    <YearSummaryButton likelyYear={yearOf(period.from < recorded.from ? today : period.from)} />
+  );
+  // A phone's header has room for one worded button, so the year summary stands with the money there.
+  const actions = (
     <>
-      {keepsBooks && (
-        <YearSummaryButton likelyYear={yearOf(period.from < recorded.from ? today : period.from)} style={style} />
-      )}
-      <MonthlyPdfButton month={wholeMonthOf(period)} style={style} />
+      {isWide && yearSummary}
+      <MonthlyPdfButton month={wholeMonthOf(period)} />
     </>
   );
   // A club that has recorded something but held no session has recorded a payment.
@@ -94,14 +95,13 @@ export function ReportsScreen(): ReactElement {
     </View>
   );
   return (
-    <Screen
-      title={title}
-      width="full"
-      toolbar={toolbar}
-      actions={isWide && documents}
-      footer={!isWide && <Row wrap>{documents}</Row>}
-    >
-      {!isWide && grains && <View style={styles.aboveCharts}>{grains}</View>}
+    <Screen title={title} width="full" toolbar={toolbar} actions={actions} keepsWordsWhole>
+      {!isWide && grains && (
+        <Row wrap style={styles.aboveCharts}>
+          <View style={styles.grains}>{grains}</View>
+          {subject === 'money' && yearSummary}
+        </Row>
+      )}
       <Report range={{ period, grain, today, weekStart: club.weekStart }} />
     </Screen>
   );
@@ -110,7 +110,7 @@ export function ReportsScreen(): ReactElement {
 const styles = StyleSheet.create({
   beside: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xl },
   period: { width: 340 },
-  filling: { flexGrow: 1, paddingHorizontal: space.sm },
+  grains: { flexGrow: 1, flexShrink: 1 },
   last: { marginLeft: 'auto' },
   aboveCharts: { marginTop: -space.sm, marginBottom: -space.lg },
 });

@@ -74,7 +74,7 @@ export function TimetableScreen(): ReactElement | null {
       ) : (
         <EmptyState icon={CalendarRange} title={t('timetable.empty')} message={t('timetable.emptyHint')} action={add} />
       )}
-      <Column gap="xl" style={styles.column}>
+      <Column gap="xl" style={[styles.column, !hasClasses && styles.centred]}>
         {closures.length > 0 && (
           <Section title={t('timetable.closures')}>
             {closures.map((closure) => (
@@ -92,4 +92,5 @@ export function TimetableScreen(): ReactElement | null {
 const styles = StyleSheet.create({
   button: { flexGrow: 1, paddingHorizontal: space.sm },
   column: { maxWidth: COLUMN_WIDTH },
+  centred: { width: '100%', alignSelf: 'center' },
 });

@@ -79,9 +79,10 @@ const styles = StyleSheet.create({
   },
   tall: { height: 600 },
   title: { padding: space.lg, paddingBottom: space.md },
-  scroll: { flexGrow: 0 },
+  // Set in, so that its focus ring is a box around the text and not two lines across the dialog.
+  scroll: { flexGrow: 0, marginHorizontal: space.sm, borderRadius: RADIUS },
   whole: { flexShrink: 0 },
   crampedList: { flexGrow: 1, height: 320 },
-  content: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.lg },
+  content: { paddingHorizontal: space.sm, paddingBottom: space.sm, gap: space.lg },
   actions: { padding: space.lg, justifyContent: 'flex-end' },
 });

@@ -57,7 +57,7 @@ export function Header({ title, subtitle, back, actions, keepsWordsWhole }: Head
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 72, paddingHorizontal: space.lg, paddingVertical: space.md },
+  header: { minHeight: 72, alignContent: 'center', paddingHorizontal: space.lg, paddingVertical: space.md },
   wide: { minHeight: 96, paddingTop: space.lg, paddingBottom: space.md },
   back: { marginLeft: -space.md, marginRight: -space.xs },
   titles: { flex: 1 },
