@@ -29,9 +29,7 @@ for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
       await fill(page, { From: '2024-01-01', To: '2024-01-31' });
       await button(page, 'Show').click();
       await expect(page.getByRole('heading', { name: 'January 2024' })).toBeVisible();
-      // In any order: it goes by the month covered, and a Save this quick may come before that is suggested.
-      for (const text of Object.values(amounts))
-        await expect(paymentRows(page, ANA).filter({ hasText: text })).toHaveCount(1);
+      await expect(paymentRows(page, ANA)).toContainText(Object.values(amounts).reverse());
       await expect(paymentTotals(page)).toContainText(total);
 
       await paymentRows(page, ANA).first().click();

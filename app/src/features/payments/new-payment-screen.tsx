@@ -34,13 +34,20 @@ function NewPayment({ payers, payerId, likely }: Props): ReactElement {
     category: 'fees',
     note: null,
   });
-  useLikelyValues(form, first);
+  const untilFilled = useLikelyValues(form, first);
   async function record(input: PaymentInput): Promise<void> {
     await recordPayment(store, input);
     toast(t('payments.editor.recorded', { amount: money(input.amountMinor, input.currency) }));
   }
   return (
-    <PaymentEditor title={t('payments.record')} form={form} currency={club.currency} payers={payers} onSave={record} />
+    <PaymentEditor
+      title={t('payments.record')}
+      form={form}
+      currency={club.currency}
+      payers={payers}
+      untilFilled={untilFilled}
+      onSave={record}
+    />
   );
 }
 

@@ -28,6 +28,8 @@ interface Props {
   actions?: ReactNode;
   /** Stands above the fields. */
   children?: ReactNode;
+  /** Save waits for it, or a quick tap would store the values of the payer chosen before. */
+  untilFilled?(): Promise<unknown>;
   onSave(input: PaymentInput): Promise<unknown>;
 }
 
@@ -38,12 +40,24 @@ function useHasBeen(isSo: boolean): boolean {
   return hasBeen;
 }
 
-export function PaymentEditor({ form, currency, payers, children, onSave, ...header }: Props): ReactElement {
+export function PaymentEditor({
+  form,
+  currency,
+  payers,
+  children,
+  untilFilled,
+  onSave,
+  ...header
+}: Props): ReactElement {
   const { t } = useTranslation();
   const nameOf = useStudentName();
   const { numberMarks } = useFormat();
   const { today } = useClub();
   const save = useSaveAndLeave(form, '/payments', (values) => onSave(paymentInputOf(values, currency, numberMarks)));
+  async function submit(): Promise<void> {
+    await untilFilled?.();
+    await save.submit();
+  }
   const payerOptions = useMemo(
     () =>
       payers.map((payer) => ({ value: payer.id, label: t(`payments.payer.${payer.kind}`, { name: nameOf(payer) }) })),
@@ -56,7 +70,7 @@ export function PaymentEditor({ form, currency, payers, children, onSave, ...hea
   const showsCategory = useHasBeen(hasPlans || category !== 'fees');
   const showsMonths = useHasBeen(hasPlans || months !== 1);
   return (
-    <FormScreen {...header} back="/payments" form={form} save={save}>
+    <FormScreen {...header} back="/payments" form={form} save={{ ...save, submit }}>
       {children}
       <SelectField control={control} name="payerId" label={t('payments.editor.payer')} options={payerOptions} />
       <FieldRow>

@@ -18,8 +18,11 @@ export function likelyValuesOf(
   return { ...rest, amount: amountMinor ? amountText({ amountMinor, currency }, marks) : '' };
 }
 
-/** Fills in what each newly chosen payer is likely to pay, and leaves alone what the user has changed. */
-export function useLikelyValues(form: UseFormReturn<PaymentValues>, first: LikelyValues): void {
+/**
+ * Fills in what each newly chosen payer is likely to pay, and leaves alone what the user has changed.
+ * The function that it gives waits until that is done.
+ */
+export function useLikelyValues(form: UseFormReturn<PaymentValues>, first: LikelyValues): () => Promise<unknown> {
   const { store, club } = useClub();
   const { numberMarks } = useFormat();
   const payerId = useWatch({ control: form.control, name: 'payerId' });
@@ -33,8 +36,10 @@ export function useLikelyValues(form: UseFormReturn<PaymentValues>, first: Likel
     filled.current = next;
   });
   const attempt = useAttempt();
+  const filling = useRef<Promise<unknown>>(null);
   // Read once for each payer and not kept live, so that no sync changes the form under the typist.
   useEffect(() => {
-    if (payerId) void attempt(async () => fill(await store.read((db) => likelyPayment(db, payerId))));
+    if (payerId) filling.current = attempt(async () => fill(await store.read((db) => likelyPayment(db, payerId))));
   }, [store, payerId, attempt]);
+  return async () => filling.current;
 }
