@@ -76,7 +76,8 @@ export function TabBar({ shape, current, onOpen }: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   barTabs: { flexDirection: 'row' },
-  barTab: { flex: 1 },
+  // Equal, unless a long name on a narrow phone needs more.
+  barTab: { flex: 1, minWidth: 'auto' },
   rail: { borderRightWidth: 1 },
   railTabs: { padding: space.sm, gap: space.xs },
   railTab: { paddingVertical: space.md, borderRadius: RADIUS },
