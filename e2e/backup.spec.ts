@@ -13,6 +13,8 @@ test('a club on one device is reminded of a backup, which restores on another', 
   const { page } = await newDevice();
   const browser = await page.context().newCDPSession(page);
   await browser.send('Browser.grantPermissions', { permissions: ['durableStorage'] });
+  // The app asks once, at launch.
+  await page.reload();
   await button(page, 'Start on this device').click();
   await createClub(page, 'North Dojo');
   await addStudents(page, ['Élodie Żak']);
