@@ -108,9 +108,13 @@ export function CalendarScreen(): ReactElement {
           {sessions && (
             <>
               <Column gap="sm">
-                <Pager page={page} view={view} onView={setView} onChoose={choose}>
-                  {hasTimetable && !isWide && <Button kind="quiet" {...timetable} icon={undefined} />}
-                </Pager>
+                <Pager
+                  page={page}
+                  view={view}
+                  onView={setView}
+                  onChoose={choose}
+                  link={hasTimetable && !isWide ? timetable : undefined}
+                />
                 {isWide && <WideGrid page={page} view={view} onShowWeek={showWeek} />}
                 {!isWide && view === 'month' && <CompactMonth page={page} onChoose={showDay} />}
                 {!isWide && view === 'week' && <CompactWeek page={page} />}

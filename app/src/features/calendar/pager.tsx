@@ -2,15 +2,15 @@ import { CALENDAR_VIEWS, type CalendarView, turnPage } from '@rollbook/core/sess
 import { type Day, monthOf } from '@rollbook/core/time/days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
-import { Button, IconButton } from '../../ui/buttons';
+import { type Action, Button, IconButton } from '../../ui/buttons';
 import { Row } from '../../ui/layout/stack';
 import { Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/theme/tokens';
+import { space, TARGET } from '../../ui/theme/tokens';
 import type { Page } from './page';
 
 interface Props {
@@ -20,10 +20,10 @@ interface Props {
   /** Null goes back to today. */
   onChoose(day: Day | null): void;
   /** Stands after the views. */
-  children?: ReactNode;
+  link?: Action;
 }
 
-export function Pager({ page: { period, chosenDay }, view, onView, onChoose, children }: Props): ReactElement {
+export function Pager({ page: { period, chosenDay }, view, onView, onChoose, link }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const views = CALENDAR_VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }));
@@ -44,14 +44,15 @@ export function Pager({ page: { period, chosenDay }, view, onView, onChoose, chi
           onPress={() => onChoose(turnPage(view, chosenDay, 1))}
         />
       </Row>
-      <Row wrap style={styles.views}>
+      <Row wrap gap="xs" style={styles.views}>
         <Segmented label={t('calendar.view')} value={view} options={views} onChange={onView} />
-        {children}
+        {link && <Button kind="quiet" label={link.label} onPress={link.onPress} style={styles.link} />}
         <Button
           kind="quiet"
           label={t('calendar.today')}
           aria-label={t('calendar.goToToday')}
           onPress={() => onChoose(null)}
+          style={styles.link}
         />
       </Row>
     </Row>
@@ -62,6 +63,8 @@ const styles = StyleSheet.create({
   pager: { rowGap: 0, columnGap: space.lg },
   // On one line the title takes all the spare room; on two, each line is filled.
   turning: { flexGrow: 1000, flexBasis: 280 },
-  views: { flexGrow: 1, flexShrink: 1, columnGap: 0, justifyContent: 'space-between' },
+  views: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between' },
   title: { flex: 1 },
+  // So that both fit beside the views on a small phone, also in German and French.
+  link: { minWidth: TARGET, paddingHorizontal: space.xs },
 });
