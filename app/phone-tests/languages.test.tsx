@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { LanguageRow } from '../src/features/language';
 import { i18n } from '../src/i18n/i18n';
@@ -39,6 +39,6 @@ test('a Swiss phone starts in German, and takes French with its dates, plurals a
   await userEvent.press(screen.getByRole('combobox', { name: 'Day' }));
   await screen.findByRole('button', { name: 'Enregistrer' });
 
-  await restoreLanguage();
+  await act(restoreLanguage);
   expect([currentLanguage(), i18n.language]).toEqual(['fr', 'fr-CH']);
 });

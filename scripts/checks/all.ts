@@ -18,6 +18,9 @@ const waiting: [name: string, program: Program][] = [
 ];
 const results: string[] = [];
 
+// Compilers and tests make much short-lived garbage. More room for it saves about a tenth of their time.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
 for (const signal of ['SIGINT', 'SIGTERM']) {
   process.once(signal, () => {
     waiting.length = 0;
