@@ -1,7 +1,7 @@
 import type { Ledger } from '@rollbook/core/dues/ledger';
 import { mergeId } from '@rollbook/core/ids';
 import { subjectFieldOf } from '@rollbook/core/students/erasure';
-import { type Closure, linksFrom, TABLES } from '@rollbook/core/tables/tables';
+import { type Closure, linksFrom, TABLES, tableOf } from '@rollbook/core/tables/tables';
 import { type Deed, describeChange, STATUS, valuesOf } from './deeds';
 import type { Model } from './knowledge';
 import { keyOf, type Shown, type View } from './view';
@@ -106,7 +106,19 @@ export class Verdict {
 
   private undoMustBringBack(deletion: Deed, child: Deed): boolean {
     const undo = this.deedsOn(deletion.key, 'add').find((add) => add.by === deletion.by && add.knew.has(deletion));
-    return !!undo && this.isHeard(undo) && deletion.serverKnew.has(child) && this.model.restores === 0;
+    if (!undo || this.isMadeAnewByMerge(child, undo)) return false;
+    return this.isHeard(undo) && deletion.serverKnew.has(child) && this.model.restores === 0;
+  }
+
+  /** A merged student's row that comes back goes straight on to the kept student, and its id derives from them. */
+  private isMadeAnewByMerge({ table, row }: Deed, undo: Deed): boolean {
+    const { idOf } = tableOf(table);
+    if (!idOf || !row.studentId) return false;
+    return this.deedsOn(keyOf('merges', mergeId(row.studentId as string)), 'add').some(
+      (merge) =>
+        undo.knew.has(merge) &&
+        this.deedsOn(keyOf(table, idOf({ ...row, studentId: merge.row.intoId })), 'add').length > 0,
+    );
   }
 
   private checkStaysDeleted(deletion: Deed): void {
