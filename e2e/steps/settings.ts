@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { button, fill, openTab, save } from './controls';
 
 /** Opens a row of the Club tab, such as Belts. */
