@@ -17,13 +17,22 @@ interface Props extends TextProps {
 /** Already larger than doubled body text, and a sum of money cannot wrap. */
 const MOST_SCALE: Partial<Record<Variant, number>> = { display: 1.3 };
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+/** A browser would keep such text as wide as its longest word, and push it off the screen. */
+const CLAMPED: TextStyle = { minWidth: 0 };
 
 export function Text({ variant = 'body', tone = 'ink', align, level, style, ...props }: Props): ReactElement {
   const color = useColors()[tone];
   const lettering = useLettering();
   const { allowFontScaling = true, maxFontSizeMultiplier = MOST_SCALE[variant], numberOfLines } = props;
   const scale = Math.min(useFontScale(), allowFontScaling ? (maxFontSizeMultiplier ?? Infinity) : 1);
-  const type = [TABULAR, TYPE[variant], LETTERED.includes(variant) && lettering, { color, textAlign: align }, style];
+  const type = [
+    TABULAR,
+    !!numberOfLines && CLAMPED,
+    TYPE[variant],
+    LETTERED.includes(variant) && lettering,
+    { color, textAlign: align },
+    style,
+  ];
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}

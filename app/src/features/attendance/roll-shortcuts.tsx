@@ -11,11 +11,14 @@ import { useConfirm } from '../../ui/feedback/confirm';
 import { useUndoable } from '../../ui/feedback/use-undoable';
 import { Row } from '../../ui/layout/stack';
 import { Text } from '../../ui/text';
+import { useFontScale } from '../../ui/theme/font-scale';
 import { RADIUS, space, TARGET } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
 import { Touchable } from '../../ui/touchable';
 import { useClub } from '../club';
 import type { Ticks } from './use-ticks';
+
+const LEAST_WIDTH = 136;
 
 interface Props {
   target: RollTarget;
@@ -80,8 +83,9 @@ interface ShortcutProps {
 
 function Shortcut({ label, reach, ...props }: ShortcutProps): ReactElement {
   const { surface, outline } = useColors();
+  const flexBasis = LEAST_WIDTH * useFontScale();
   return (
-    <Touchable style={[styles.shortcut, { backgroundColor: surface, borderColor: outline }]} {...props}>
+    <Touchable style={[styles.shortcut, { flexBasis, backgroundColor: surface, borderColor: outline }]} {...props}>
       <Text variant="label" align="center">
         {label}
       </Text>
@@ -96,7 +100,7 @@ const styles = StyleSheet.create({
   shortcuts: { paddingHorizontal: space.lg, paddingVertical: space.sm, alignItems: 'stretch', borderBottomWidth: 1 },
   shortcut: {
     flexGrow: 1,
-    flexBasis: 136,
+    flexShrink: 1,
     minHeight: TARGET,
     padding: space.xs,
     borderWidth: 1,

@@ -9,9 +9,10 @@ import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/buttons';
 import { Icon } from '../../ui/icon';
 import { Section } from '../../ui/layout/section';
+import { useIsLargeText } from '../../ui/layout/use-is-cramped';
 import { ListRow } from '../../ui/lists/list-row';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/theme/tokens';
+import { space, TARGET } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
 import { Touchable } from '../../ui/touchable';
 import { useClassNow } from '../attendance';
@@ -55,10 +56,11 @@ function TodaysClass({ session, turn }: { session: SessionSummary; turn?: 'now' 
   const router = useRouter();
   const { spoken } = useSessionWords(session);
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const tone = turn ? 'onAccent' : 'accent';
   const when = turn && t(`attendance.current.${turn}`);
   return (
-    <View style={[styles.class, { borderColor: colors.rule }]}>
+    <View style={[styles.class, isLargeText && styles.stacked, { borderColor: colors.rule }]}>
       <SessionRow session={session} label={t('calendar.todaysSession', { session: spoken })} />
       {session.status !== 'cancelled' && (
         <Touchable
@@ -66,6 +68,7 @@ function TodaysClass({ session, turn }: { session: SessionSummary; turn?: 'now' 
           onPress={() => router.push(`/sessions/${session.id}/roll`)}
           style={[
             styles.roll,
+            isLargeText && styles.rollBelow,
             { borderColor: colors.rule, backgroundColor: turn ? colors.accent : colors.soft.accent },
           ]}
         >
@@ -83,5 +86,7 @@ const styles = StyleSheet.create({
   // The last rule of each line would double the sheet's edge.
   classes: { flexDirection: 'row', flexWrap: 'wrap', marginRight: -1 },
   class: { flexGrow: 1, flexShrink: 1, flexBasis: 320, flexDirection: 'row', borderRightWidth: 1 },
+  stacked: { flexDirection: 'column' },
+  rollBelow: { flexDirection: 'row', gap: space.sm, minHeight: TARGET },
   roll: { minWidth: 72, padding: space.sm, borderBottomWidth: 1, alignItems: 'center', justifyContent: 'center' },
 });
