@@ -36,7 +36,7 @@ function DemoStrip(): ReactElement {
   return (
     <Row wrap style={[styles.demo, { backgroundColor: useColors().soft.caution }]}>
       <Icon icon={Eye} tone="caution" />
-      <Text variant="strong" style={styles.grow}>
+      <Text variant="strong" style={styles.mark}>
         {t('start.demo.mark')}
       </Text>
       <Button kind="quiet" label={t('start.demo.remove')} onPress={() => attempt(() => device.removeDemo())} />
@@ -71,7 +71,7 @@ function Strip({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  demo: { paddingLeft: space.lg, paddingRight: space.xs },
-  grow: { flexGrow: 1 },
+  demo: { paddingLeft: space.lg, paddingRight: space.xs, rowGap: 0 },
+  mark: { flexGrow: 1, paddingVertical: space.sm },
   strip: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.sm },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { RADIUS, ROW_HEIGHT, space } from '../../ui/theme/tokens';
+import { RADIUS, ROW_HEIGHT, space, TARGET } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
 import { Touchable } from '../../ui/touchable';
 import { TABS, type Tab } from './tabs';
@@ -16,14 +16,17 @@ interface Props {
 }
 
 const RAIL_WIDTH = 96;
+const LEAST_WIDTH_FOR_EQUAL_TABS = 360;
 
 export function TabBar({ shape, current, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const isRail = shape === 'rail';
+  const barTab = width < LEAST_WIDTH_FOR_EQUAL_TABS ? styles.narrowTab : styles.barTab;
   // Five names side by side grow only as far as they stay whole.
-  const mostScale = Math.min(1.3, Math.max(1, useWindowDimensions().width / 340));
+  const mostScale = Math.min(1.3, Math.max(1, width / 340));
   const place = isRail
     ? [styles.rail, { width: RAIL_WIDTH + insets.left, paddingLeft: insets.left, paddingTop: insets.top }]
     : [styles.bar, { paddingBottom: insets.bottom }];
@@ -50,7 +53,7 @@ export function TabBar({ shape, current, onOpen }: Props): ReactElement {
               onPress={() => onOpen(tab)}
               style={[
                 styles.tab,
-                isRail ? styles.railTab : styles.barTab,
+                isRail ? styles.railTab : barTab,
                 isRail && isCurrent && { backgroundColor: colors.soft.accent },
               ]}
             >
@@ -76,8 +79,9 @@ export function TabBar({ shape, current, onOpen }: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   barTabs: { flexDirection: 'row' },
-  // Equal, unless a long name on a narrow phone needs more.
-  barTab: { flex: 1, minWidth: 'auto' },
+  barTab: { flex: 1 },
+  // On the narrowest phones a long name takes the room that a short one leaves.
+  narrowTab: { flexGrow: 1, flexShrink: 1, minWidth: TARGET },
   rail: { borderRightWidth: 1 },
   railTabs: { padding: space.sm, gap: space.xs },
   railTab: { paddingVertical: space.md, borderRadius: RADIUS },
