@@ -5,6 +5,23 @@ import { readSheets } from './read';
 const WORKSHEET = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet';
 const zipOf = (files) => zipSync(Object.fromEntries(Object.entries(files).map(([path, xml]) => [path, strToU8(xml)])));
 
+const FORMATTED = [
+  ['00000000000', '7700900123', '07700900123'],
+  ['00000\\ 000000', '7.700900123E9', '07700 900123'],
+  ['0#" "##" "##" "##" "##', '639980123', '06 39 98 01 23'],
+  ['"0"General', '7700900123', '07700900123'],
+  ['\\(0##\\)\\ ####\\ ####', '2079460123', '(020) 7946 0123'],
+  ['\\+#', '447700900123', '+447700900123'],
+  ['000\\-000\\-0000', '2025550123', 2025550123],
+  ['0.000', '1500000', 1500000],
+  ['00.00', '5', 5],
+];
+const STYLES = `<styleSheet>
+  <numFmts>${FORMATTED.map(([code], n) => `<numFmt numFmtId="${164 + n}" formatCode="${code.replaceAll('"', '&quot;')}"/>`).join('')}</numFmts>
+  <cellStyleXfs><xf numFmtId="164"/></cellStyleXfs>
+  <cellXfs><xf numFmtId="0"/><xf numFmtId="22"/>${FORMATTED.map((_, n) => `<xf numFmtId="${164 + n}"/>`).join('')}</cellXfs>
+</styleSheet>`;
+
 function workbook(...tabs) {
   const each = (xmlOf) => tabs.map((_, index) => xmlOf(index)).join('');
   return zipOf({
@@ -17,7 +34,7 @@ function workbook(...tabs) {
     'xl/workbook.xml': `<workbook><sheets>${each((n) => `<sheet name="Tab ${n}" r:id="r${n}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${each((n) => `<Relationship Id="r${n}" Type="${WORKSHEET}" Target="worksheets/${n}.xml"/>`)}</Relationships>`,
     'xl/sharedStrings.xml': '<sst><si><t>Zoë</t></si><si/><si><r><t>Jun </t></r><r><t>Park</t></r></si></sst>',
-    'xl/styles.xml': '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>',
+    'xl/styles.xml': STYLES,
   });
 }
 const text = (address, value) => `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
@@ -43,6 +60,12 @@ test('keeps tabs, row numbers, numbers, days and times', async () => {
     },
     { name: 'Tab 2', rows: [['TRUE']] },
   ]);
+});
+
+test('keeps the 0 or + that only a cell’s format puts before a phone number', async () => {
+  const rows = FORMATTED.map(([, stored], n) => row(n + 1, `<c r="A${n + 1}" s="${n + 2}" t="n"><v>${stored}</v></c>`));
+  const [sheet] = await readSheets(workbook(rows.join('')));
+  expect(sheet.rows).toEqual(FORMATTED.map(([, , read]) => [read]));
 });
 
 test('finds the shared text that each cell refers to', async () => {

@@ -3,6 +3,7 @@ import readXlsxFile from 'read-excel-file/universal';
 import { RuleError } from '../../problems';
 import { type Cell, type Sheet, sharingTexts } from '../sheet';
 import { checkExtents, type Extent } from './limits';
+import { PhoneFormats } from './phone-formats';
 import { isSharedTexts, SharedTexts } from './shared-texts';
 import { type Parts, unpackWorkbook } from './unpack';
 import { batchesOf, extentOf, worksheetOf } from './worksheet';
@@ -63,6 +64,7 @@ async function readParts(parts: Parts, onProgress?: OnProgress): Promise<Sheet[]
   const worksheets = Object.entries(parts).filter((part) => part[0] !== textsPath && isWorksheet(part));
   const rowCount = await checkedRowCount(worksheets);
   const texts = new SharedTexts(textsXml);
+  const phoneFormats = new PhoneFormats(parts['xl/styles.xml']);
   const emptied = { ...parts, ...Object.fromEntries(worksheets.map(([path]) => [path, strToU8(worksheetOf([]))])) };
   const sheets: Sheet[] = [];
   const shared = sharingTexts();
@@ -72,7 +74,7 @@ async function readParts(parts: Parts, onProgress?: OnProgress): Promise<Sheet[]
       if (batch.length === 0) continue;
       onProgress?.(rowsRead / rowCount);
       rowsRead += batch.length;
-      const { list, worksheet } = texts.narrowTo(worksheetOf(batch));
+      const { list, worksheet } = texts.narrowTo(phoneFormats.applyTo(worksheetOf(batch)));
       const copy = zipSync({ ...emptied, [path]: strToU8(worksheet), [textsPath]: strToU8(list) }, { level: 0 });
       const tabs = await readXlsxFile(copy.buffer);
       // A tab that is only a chart has no data at all.
