@@ -278,3 +278,8 @@ test('a medical column is left out, unless it is chosen as the must-see note', a
     { alert: 'Asthma' },
   ]);
 });
+
+test('a form’s questions are titles', async () => {
+  const { attendance } = await read('Timestamp,What is your name?,Which class?\n14/09/2026 18:02:11,Amy Wu,Judo');
+  expect(attendance).toMatchObject([{ ...AMY, date: '2026-09-14', title: 'Judo' }]);
+});

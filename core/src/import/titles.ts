@@ -114,9 +114,9 @@ const TITLES: Partial<Record<Meaning, string>> = {
 };
 const listed = vocabulary(TITLES, /\b(?:of|the|d[aeo]s?|del|der|du)\b/g);
 
-/** "Student's first name" and "Nome do aluno" say no more than their other words. */
+/** "Student's first name", "Nome do aluno" and "Which class?" say no more than their other words. */
 const WHOSE =
-  /\b(?:your|(?:student|member|athlete|child|customer|client|participant|pupil)s?|alun[oa]|alumn[oa]|atleta|soci[oa]|l?eleve|l?adherent|licencie|l?enfant|kindes|mitglieds?|teilnehmers?)\b/g;
+  /\b(?:what is|which|your|(?:student|member|athlete|child|customer|client|participant|pupil)s?|alun[oa]|alumn[oa]|atleta|soci[oa]|l?eleve|l?adherent|licencie|l?enfant|kindes|mitglieds?|teilnehmers?)\b/g;
 /** A unit or a format in brackets, as in "Amount (£)", and the other gender's ending, as in "Alumno/a". */
 const TRIMMINGS = /[([][^()[\]]*[)\]]|[€£$]|\b(?:EUR|GBP|USD|BRL|CHF)\b|[/*:·]-?(?:as?|e|in|innen)\b/g;
 const CONTACT =
