@@ -10,6 +10,7 @@ import {
   type StringSchema,
   string,
 } from 'yup';
+import { remembered } from '../lists';
 import { isCurrency } from '../money/currencies';
 import { type Problem, withLimit } from '../problems';
 import { isDay, isMonth, isTime, isWallClock } from '../time/days';
@@ -24,23 +25,29 @@ type Text<T extends string = string> = StringSchema<T>;
 // Postgres refuses NUL and half of a surrogate pair, and would fail the whole batch.
 const UNSTORABLE = /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/;
 
-const anyText = (): Text =>
-  string()
-    .typeError('wrongType')
-    .transform((value: unknown) => (typeof value === 'string' ? value.trim() || null : value))
-    .required('required');
+// Each step of a yup schema copies it, and a launch describes every table. So the common ones are made once.
+const ANY_TEXT: Text = string()
+  .typeError('wrongType')
+  .transform((value: unknown) => (typeof value === 'string' ? value.trim() || null : value))
+  .required('required');
+const ANY_INTEGER = number().typeError('notANumber').required('required').integer('notWhole');
+const FLAG = boolean().typeError('wrongType').required('required').default(false);
+const texts = new Map<number, Text>();
+const optionals = new WeakMap<object, Schema>();
 
 const shaped = (problem: Problem, fits: (text: string) => boolean): Text =>
-  anyText().test(problem, problem, (value) => !value || fits(value));
+  ANY_TEXT.test(problem, problem, (value) => !value || fits(value));
 
 const fitsIn = (value: string, most: number): boolean =>
   value.length <= most || (value.length <= most * 2 && [...value].length <= most);
 
 export const text = (most: number): Text =>
-  shaped(withLimit('tooLong', most), (value) => fitsIn(value, most)).test(
-    'storable',
-    'badCharacter',
-    (value) => !value || !UNSTORABLE.test(value),
+  remembered(texts, most, () =>
+    shaped(withLimit('tooLong', most), (value) => fitsIn(value, most)).test(
+      'storable',
+      'badCharacter',
+      (value) => !value || !UNSTORABLE.test(value),
+    ),
   );
 
 /** What `text` says of a value, for files of more cells than yup checks in good time. */
@@ -58,7 +65,8 @@ export interface Shortcut {
   isValid?(value: unknown): boolean;
 }
 
-export const id = (): Text => shaped('badId', isId).meta({ isValid: isId } satisfies Shortcut);
+const ID = shaped('badId', isId).meta({ isValid: isId } satisfies Shortcut);
+export const id = (): Text => ID;
 export const day = (): Text => shaped('badDay', isDay);
 export const month = (): Text => shaped('badMonth', isMonth);
 export const time = (): Text => shaped('badTime', isTime);
@@ -69,23 +77,17 @@ export const color = (): Text => shaped('badColor', (value) => /^#[0-9a-f]{6}$/i
 export const email = (): Text => text(LENGTHS.line).email('badEmail');
 
 export const choice = <const T extends string>(choices: readonly T[]): Text<T> =>
-  anyText().oneOf(choices, 'badChoice') as Text<T>;
+  ANY_TEXT.oneOf(choices, 'badChoice') as Text<T>;
 
 export const integer = (least: number, most: number): NumberSchema<number> =>
-  number()
-    .typeError('notANumber')
-    .required('required')
-    .integer('notWhole')
-    .min(least, withLimit('tooSmall', least))
-    .max(most, withLimit('tooLarge', most));
+  ANY_INTEGER.min(least, withLimit('tooSmall', least)).max(most, withLimit('tooLarge', most));
 
 const isMoment = (value: unknown): boolean =>
   typeof value === 'number' && Number.isInteger(value) && value >= 0 && value <= LATEST_MOMENT;
 export const moment = (): NumberSchema<number> =>
   integer(0, LATEST_MOMENT).meta({ isValid: isMoment } satisfies Shortcut);
 export const weekday = (): NumberSchema<number> => integer(1, 7);
-export const flag = (): BooleanSchema<boolean, object, boolean, 'd'> =>
-  boolean().typeError('wrongType').required('required').default(false);
+export const flag = (): BooleanSchema<boolean, object, boolean, 'd'> => FLAG;
 
 export const listOf = <T>(item: Schema<T>): ArraySchema<T[], object, T[], 'd'> =>
   array(item)
@@ -95,5 +97,8 @@ export const listOf = <T>(item: Schema<T>): ArraySchema<T[], object, T[], 'd'> =
     .default((): T[] => []);
 
 /** May be left out or cleared. Empty text counts as cleared. */
-export const optional = <T>(field: Schema<T, object, unknown, '' | 'd'>): Schema<T | null, object, null, 'd'> =>
-  field.notRequired().default(null);
+export function optional<T>(field: Schema<T, object, unknown, '' | 'd'>): Schema<T | null, object, null, 'd'> {
+  const found = optionals.get(field) ?? field.notRequired().default(null);
+  optionals.set(field, found);
+  return found;
+}
