@@ -9,7 +9,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../ui/buttons';
@@ -41,36 +41,48 @@ export function CalendarScreen(): ReactElement {
   // Until a day is chosen the calendar follows today, also past midnight.
   const [choice, choose] = useState<Day | null>(null);
   const scroller = useRef<ScrollView>(null);
-  const [todayHeight, setTodayHeight] = useState(0);
+  const todayHeight = useRef(0);
   const chosenDay = choice ?? today;
-  const period = periodShown(view, chosenDay, club.weekStart);
+  const period = useMemo(() => periodShown(view, chosenDay, club.weekStart), [view, chosenDay, club.weekStart]);
   const classNow = useClassNow();
   // Queries run in this order, and today's classes are what the app is opened for.
   const classes = useTodaysSessions();
   // They are read before the first frame, which need not wait to learn that the club has sessions.
   const isStarted = useClubQuery(hasSessions) ?? (classes?.length ? true : undefined);
   const hasTimetable = useClubQuery(hasSeries);
-  const closures = useClubQuery(closuresIn, period) ?? [];
+  const closures = useClubQuery(closuresIn, period);
   const sessions = useClubQuery(sessionsIn, period);
   const steps = useDeviceQuery(firstSteps);
-  const days = byStartDay(sessions ?? []);
   const checklist = role === 'owner' && steps && <FirstSteps steps={steps} todaysClasses={classes} />;
 
-  const onPlan = (day: Day): void => router.push({ pathname: '/sessions/new', params: { day } });
-  const page: Page = { period, today, chosenDay, closures, sessionsOn: (day) => days.get(day) ?? [], onPlan };
-  const plan = { label: t('calendar.plan'), icon: Plus, onPress: () => onPlan(chosenDay) };
+  // This screen renders again as another opens over it, which must not draw the whole month again.
+  const page = useMemo((): Page => {
+    const days = byStartDay(sessions ?? []);
+    return {
+      period,
+      today,
+      chosenDay,
+      closures: closures ?? [],
+      sessionsOn: (day) => days.get(day) ?? [],
+      onPlan: (day) => router.push({ pathname: '/sessions/new', params: { day } }),
+    };
+  }, [period, today, chosenDay, closures, sessions, router]);
+  const plan = { label: t('calendar.plan'), icon: Plus, onPress: () => page.onPlan(chosenDay) };
   const timetable = { label: t('timetable.title'), icon: CalendarRange, onPress: () => router.push('/timetable') };
 
   // On a phone a day's sessions may lie below the edge, where choosing it would seem to do nothing.
-  function showDay(day: Day): void {
-    choose(day);
-    scroller.current?.scrollTo({ y: day === today ? 0 : todayHeight + space.lg });
-  }
+  const showDay = useCallback(
+    (day: Day): void => {
+      choose(day);
+      scroller.current?.scrollTo({ y: day === today ? 0 : todayHeight.current + space.lg });
+    },
+    [today],
+  );
 
-  function showWeek(day: Day): void {
+  const showWeek = useCallback((day: Day): void => {
     choose(day);
     setView('week');
-  }
+  }, []);
 
   return (
     <Screen
@@ -100,7 +112,12 @@ export function CalendarScreen(): ReactElement {
       )}
       {isStarted && (
         <ScrollView ref={scroller} contentContainerStyle={styles.content}>
-          <View style={styles.today} onLayout={({ nativeEvent }) => setTodayHeight(nativeEvent.layout.height)}>
+          <View
+            style={styles.today}
+            onLayout={({ nativeEvent }) => {
+              todayHeight.current = nativeEvent.layout.height;
+            }}
+          >
             <TodaysList classes={classes} />
             {checklist}
           </View>
@@ -120,9 +137,9 @@ export function CalendarScreen(): ReactElement {
                 {!isWide && view === 'week' && <CompactWeek page={page} />}
               </Column>
               {!isWide && view === 'month' && <DayAgenda page={page} />}
-              {closures.length > 0 && (
+              {page.closures.length > 0 && (
                 <Section>
-                  {closures.map((closure) => (
+                  {page.closures.map((closure) => (
                     <ClosureRow key={closure.id} closure={closure} />
                   ))}
                 </Section>

@@ -1,7 +1,7 @@
 import { closureOn } from '@rollbook/core/closures/rule';
 import { type Day, monthOf } from '@rollbook/core/time/days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
@@ -16,7 +16,13 @@ import type { Page } from './page';
 const KIND_SIZE = 11;
 
 /** A month for a phone: each day shows which kinds of session it has. */
-export function CompactMonth({ page, onChoose }: { page: Page; onChoose(day: Day): void }): ReactElement {
+export const CompactMonth = memo(function CompactMonth({
+  page,
+  onChoose,
+}: {
+  page: Page;
+  onChoose(day: Day): void;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useColors();
@@ -55,7 +61,7 @@ export function CompactMonth({ page, onChoose }: { page: Page; onChoose(day: Day
   }
 
   return <DayGrid period={page.period} renderDay={renderDay} />;
-}
+});
 
 const styles = StyleSheet.create({
   day: { flexGrow: 1, minHeight: TARGET, padding: space.xs, alignItems: 'center', gap: 2 },

@@ -1,5 +1,5 @@
 import { daysOf, weekdayOf } from '@rollbook/core/time/days';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
@@ -13,7 +13,7 @@ import type { Page } from './page';
 import { SessionChip } from './session-chip';
 
 /** A week for a phone, with a ruled line for each day. A day's date plans a session on it. */
-export function CompactWeek({ page }: { page: Page }): ReactElement {
+export const CompactWeek = memo(function CompactWeek({ page }: { page: Page }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { rule } = useColors();
@@ -47,7 +47,7 @@ export function CompactWeek({ page }: { page: Page }): ReactElement {
       ))}
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   day: { flexDirection: 'row', gap: space.xs, padding: space.xs, borderBottomWidth: 1 },

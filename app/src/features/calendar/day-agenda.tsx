@@ -1,6 +1,6 @@
 import { type Day, daysOf } from '@rollbook/core/time/days';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Section } from '../../ui/layout/section';
@@ -16,7 +16,7 @@ function dayListed({ period, today, chosenDay, sessionsOn }: Page): Day | undefi
 }
 
 /** The sessions of the day chosen in a phone's month. */
-export function DayAgenda({ page }: { page: Page }): ReactElement | null {
+export const DayAgenda = memo(function DayAgenda({ page }: { page: Page }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const day = dayListed(page);
@@ -48,4 +48,4 @@ export function DayAgenda({ page }: { page: Page }): ReactElement | null {
       )}
     </Section>
   );
-}
+});

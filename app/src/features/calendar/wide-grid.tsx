@@ -1,7 +1,7 @@
 import { closureOn } from '@rollbook/core/closures/rule';
 import type { CalendarView } from '@rollbook/core/sessions/calendar';
 import { type Day, monthOf } from '@rollbook/core/time/days';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 /** A month or a week with its sessions written in. The blank part of a day plans a session on it. */
-export function WideGrid({ page, view, onShowWeek }: Props): ReactElement {
+export const WideGrid = memo(function WideGrid({ page, view, onShowWeek }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useColors();
@@ -71,7 +71,7 @@ export function WideGrid({ page, view, onShowWeek }: Props): ReactElement {
   }
 
   return <DayGrid period={page.period} renderDay={renderDay} />;
-}
+});
 
 const styles = StyleSheet.create({
   // The rule of a week's first day lies under the sheet's edge.
