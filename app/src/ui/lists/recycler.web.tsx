@@ -1,7 +1,19 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { createContext, type ReactElement, type Ref, type RefObject, use, useLayoutEffect, useRef } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type Ref,
+  type RefObject,
+  use,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { View, type ViewProps } from 'react-native';
 import { leaveRow } from '../focus/focus.web';
+
+/** FlashList draws twice this far beyond the edge, which in a long list would be most of opening or searching it. */
+const DRAWN_AHEAD = { atFirst: 75, scrolling: 500 };
 
 const indexes = new WeakMap<Element, number>();
 const untidy = new Set<Element>();
@@ -63,13 +75,22 @@ function Cell({ index, ref, ...props }: CellProps): ReactElement {
 
 /** FlashList reuses its cells in any order, and Tab and screen readers go by their order in the page. */
 export function Recycler<Item>(props: FlashListProps<Item> & { ref: Ref<FlashListRef<Item>> }): ReactElement {
+  const [hasScrolled, setScrolled] = useState(false);
   function keyAt(index: number): string | undefined {
     const item = props.data?.[index];
     return item ? props.keyExtractor?.(item, index) : undefined;
   }
   return (
     <KeyAt value={keyAt}>
-      <FlashList CellRendererComponent={Cell} {...props} />
+      <FlashList
+        CellRendererComponent={Cell}
+        drawDistance={hasScrolled ? DRAWN_AHEAD.scrolling : DRAWN_AHEAD.atFirst}
+        {...props}
+        onScroll={(event) => {
+          setScrolled(true);
+          props.onScroll?.(event);
+        }}
+      />
     </KeyAt>
   );
 }
