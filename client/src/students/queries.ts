@@ -3,7 +3,7 @@ import { startingBeltOf } from '@rollbook/core/promotions/details';
 import type { HeldRank } from '@rollbook/core/promotions/history';
 import type { StudentDetails } from '@rollbook/core/students/details';
 import { sortByName } from '@rollbook/core/students/names';
-import type { Session, Student } from '@rollbook/core/tables/tables';
+import type { Session, Student, TableName } from '@rollbook/core/tables/tables';
 import { listProgrammes } from '../belts/queries';
 import { paymentsOf } from '../payments/queries';
 import { currentRanks } from '../promotions/current-ranks';
@@ -32,6 +32,15 @@ export const formerStudents = (db: Reader): Promise<FormerStudent[]> =>
     `SELECT id, firstName, lastName FROM students
      WHERE status = 'archived' AND ${NOT_MERGED} AND id NOT IN (SELECT id FROM erasures) ORDER BY leftOn DESC, id`,
   );
+
+export const DIRECTORY_TABLES: readonly TableName[] = [
+  'students',
+  'merges',
+  'studentGroups',
+  'promotions',
+  'ranks',
+  'programmes',
+];
 
 /** Everyone by name, with their groups and belts. */
 export async function studentDirectory(db: Reader, locale?: string): Promise<DirectoryEntry[]> {

@@ -14,6 +14,7 @@ import { TodaysClasses } from '../calendar';
 import { DownloadScreen, ReachStrip, useClub, WithDeletionNotice } from '../club';
 import { NewVersionNotice, StorageNotice } from '../install';
 import { NamesakesProvider } from '../namesakes';
+import { DirectoryProvider } from '../students';
 import { SyncAnnouncer } from '../sync';
 import { TabBar } from './tab-bar';
 import { HOME, isTabRoute, type Tab, tabOf } from './tabs';
@@ -95,15 +96,17 @@ export function TabsLayout(): ReactElement {
 
   return (
     <NamesakesProvider>
-      <Stack
-        screenLayout={({ route, children }) => screenOf(route.name, children)}
-        layout={(props) => <Frame {...props} />}
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          ...(isStill && { animation: 'fade' }),
-          ...(isTabRoute(route.name) && { animation: 'none', gestureEnabled: false }),
-        })}
-      />
+      <DirectoryProvider>
+        <Stack
+          screenLayout={({ route, children }) => screenOf(route.name, children)}
+          layout={(props) => <Frame {...props} />}
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            ...(isStill && { animation: 'fade' }),
+            ...(isTabRoute(route.name) && { animation: 'none', gestureEnabled: false }),
+          })}
+        />
+      </DirectoryProvider>
     </NamesakesProvider>
   );
 }

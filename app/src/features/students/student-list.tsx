@@ -50,7 +50,7 @@ export function StudentList({ students, found, groups, filter, onFilter, selecte
   const isWide = useIsWide();
   const { role } = useClub();
   // The links are counted once the list is drawn, and stand where they move neither a row nor the Add button.
-  const links = useDeferredValue(!!students) && <StudentLinks />;
+  const links = useDeferredValue(!!students, false) && <StudentLinks />;
   const title = t('students.title');
   const add = { label: t('students.add'), icon: Plus, onPress: () => router.push('/students/new') };
   const importList = {

@@ -1,21 +1,17 @@
-import { listGroups } from '@rollbook/client/groups/queries';
-import { studentDirectory } from '@rollbook/client/students/queries';
 import { filterStudents, type StudentFilter } from '@rollbook/core/students/filter';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { useFormat } from '../../i18n/use-format';
 import { SplitView } from '../../ui/layout/split-view';
 import { useIsWide } from '../../ui/layout/use-is-wide';
-import { useClubQuery } from '../club';
+import { useDirectory } from './directory';
 import { StudentDetail } from './student-detail';
 import { StudentList } from './student-list';
 
 export function StudentsScreen(): ReactElement {
   const router = useRouter();
   const isWide = useIsWide();
-  const students = useClubQuery(studentDirectory, useFormat().locale);
-  const groups = useClubQuery(listGroups) ?? [];
+  const { students, groups = [] } = useDirectory() ?? {};
   const [filter, setFilter] = useState<StudentFilter>({ query: '', groupId: null, status: 'active' });
   // A group that has been deleted would otherwise go on hiding everyone.
   const groupId = groups.some(({ id }) => id === filter.groupId) ? filter.groupId : null;
