@@ -6,6 +6,8 @@ import { Recycler } from './recycler';
 
 // FlashList would otherwise follow the top row when a search or a sync puts others before it.
 const KEEP_OFFSET = { disabled: true };
+// By default it draws and measures a first screen two rows at a time.
+const WHOLE_SCREEN = { initialDrawBatchSize: 20 };
 const CONTENT = { paddingBottom: END_CLEARANCE };
 
 interface Props<Item> extends FlashListProps<Item> {
@@ -31,6 +33,7 @@ export function List<Item>({ startsOverOn, showsRow = -1, ...props }: Props<Item
       {...SCROLLER_PROPS}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_OFFSET}
+      overrideProps={WHOLE_SCREEN}
       contentContainerStyle={CONTENT}
       {...props}
     />
