@@ -59,21 +59,24 @@ async function keptWhere<Value>(db: Reader, condition: string, params: string[])
 }
 
 /**
- * Everyone's digest, by student. Where much is missing, the whole query is run again for each slice. So this is for
- * `store.read` alone, first in its query, and with nothing running beside it.
+ * Everyone's digest by student, or those `having` a part. Where much is missing, the whole query is run again for each
+ * slice. So this is for `store.read` alone, first in its query, and with nothing running beside it.
  */
 export async function digestsOf<Setting, Value>(
   db: Reader,
   digest: Digest<Setting, Value>,
+  having?: keyof Value & string,
 ): Promise<Map<string, Value>> {
   const setting = await digest.settingOf(db);
   try {
     if (!(await keepSlice(db, digest, setting))) throw new ReadAgain();
   } catch (error) {
     if (!isOutOfRoom(error)) throw error;
-    return digest.workOut(db, await coveredIds(db, digest), setting);
+    const all = await digest.workOut(db, await coveredIds(db, digest), setting);
+    return new Map([...all].filter(([, value]) => !having || value[having]));
   }
-  return new Map(Object.entries(await keptWhere<Value>(db, "value <> 'null'", [digest.name])));
+  const condition = having ? `value ->> '${having}' IS NOT NULL` : "value <> 'null'";
+  return new Map(Object.entries(await keptWhere<Value>(db, condition, [digest.name])));
 }
 
 /** A few students' digests. What is missing is worked out but not kept, so that no tick waits for the disk. */

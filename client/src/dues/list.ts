@@ -15,8 +15,8 @@ type Debtor = Pick<Student, 'id' | 'firstName' | 'lastName' | 'status'> &
   Pick<Household, 'payerName' | 'contact'> & { householdId: string };
 
 export async function duesList(db: Reader, locale?: string): Promise<DuesList> {
-  const dues = await digestsOf(db, DUES);
-  const owed = new Map([...dues].flatMap(([id, { debt }]) => (debt ? [[id, debt]] : [])));
+  const owed = await digestsOf(db, DUES, 'debt');
+  const isAnyoneOnPlan = owed.size > 0 || (await digestsOf(db, DUES)).size > 0;
   const debtors = await db.query<Debtor>(
     `SELECT students.id, firstName, lastName, status, payerName,
        coalesce(families.id, students.id) AS householdId, coalesce(families.contact, students.contact) AS contact
@@ -25,9 +25,9 @@ export async function duesList(db: Reader, locale?: string): Promise<DuesList> {
   );
   const households = new Map<string, Household>();
   for (const { householdId: id, payerName, contact, ...student } of sortByName(debtors, locale)) {
-    const debt = { ...student, ...owed.get(student.id) } as Debt;
+    const debt = { ...student, ...owed.get(student.id)?.debt } as Debt;
     const known = households.get(id);
     households.set(id, { id, payerName, contact: known?.contact ?? contact, debts: [...(known?.debts ?? []), debt] });
   }
-  return { isAnyoneOnPlan: dues.size > 0, households: [...households.values()] };
+  return { isAnyoneOnPlan, households: [...households.values()] };
 }
