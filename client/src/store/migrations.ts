@@ -13,7 +13,8 @@ CREATE TABLE graves (
 CREATE INDEX gravesByParent ON graves (takenWith) WHERE takenWith IS NOT NULL;
 CREATE INDEX gravesByTime ON graves (tableName, removedAt) WHERE row IS NOT NULL AND takenWith IS NULL;
 CREATE TABLE digests (
-  studentId TEXT NOT NULL, name TEXT NOT NULL, value TEXT NOT NULL, PRIMARY KEY (studentId, name)) WITHOUT ROWID;
+  studentId TEXT NOT NULL, name TEXT NOT NULL, value TEXT NOT NULL, PRIMARY KEY (name, studentId)) WITHOUT ROWID;
+CREATE INDEX digestsByStudent ON digests (studentId);
 CREATE TABLE notices (id INTEGER PRIMARY KEY AUTOINCREMENT, notice TEXT NOT NULL);
 
 CREATE TABLE clubs (
