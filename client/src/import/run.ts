@@ -1,4 +1,3 @@
-import { pause } from '@rollbook/core/import/files/pause';
 import { sum } from '@rollbook/core/lists';
 import { TABLE_NAMES, type TableName } from '@rollbook/core/tables/tables';
 import { indexingTableLast } from '../store/bulk-load';
@@ -6,7 +5,7 @@ import type { ClubStore } from '../store/club-store';
 import { type Editor, type NewRow, ROWS_AT_ONCE } from '../store/editor';
 import { recountingSessions } from '../store/tallies';
 import type { Undo } from '../store/undo';
-import { inBatches } from './batches';
+import { inBatches, pauseIfDue } from './batches';
 import type { Draft } from './draft';
 import { draftImport, type ImportPlan } from './plan';
 import { emptySummary, type ImportSummary } from './summary';
@@ -52,7 +51,7 @@ async function create(
     indexingTableLast(db, table, () =>
       db.createMany(table, rows, (done) => {
         count(done / 2);
-        return pause();
+        return pauseIfDue();
       }),
     );
   if (table !== 'attendance') return load();

@@ -36,11 +36,13 @@ export class Timetable {
     known: readonly Session[],
     titlesInFile: ReadonlyMap<Day, ReadonlySet<string>>,
   ) {
+    const folded = new Map<string, string>();
     for (const session of known) {
       const day = dayOf(session.startsAt);
       this.byId.set(session.id, session);
       addTo(this.byDay, day, session);
-      if (!titlesInFile.get(day)?.has(foldText(session.title))) this.spare.set(session, null);
+      const title = remembered(folded, session.title, () => foldText(session.title));
+      if (!titlesInFile.get(day)?.has(title)) this.spare.set(session, null);
     }
   }
 
