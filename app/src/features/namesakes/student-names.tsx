@@ -8,8 +8,8 @@ import { useTablesQuery } from '../club';
 
 type NameOf = (student: { id: string } & (Named | { name: string }), length?: 'withClue' | 'short') => string;
 
-const NONE: ReadonlyMap<string, Namesake> = new Map();
-const Namesakes = createContext(NONE);
+const plainName: NameOf = (student) => ('name' in student ? student.name : fullName(student));
+const Names = createContext(plainName);
 
 /** A long line then wraps before the clue, and not inside it. */
 const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');
@@ -17,18 +17,19 @@ const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');
 /** Read once for all screens, so that no row has a query of its own. */
 export function NamesakesProvider({ children }: PropsWithChildren): ReactElement {
   const namesakes = useTablesQuery(NAMESAKE_TABLES, namesakesOf);
-  return <Namesakes value={namesakes?.size ? namesakes : NONE}>{children}</Namesakes>;
+  return <Names value={useNamesAmong(namesakes?.size ? namesakes : undefined)}>{children}</Names>;
 }
 
 /** A student's name wherever one is picked from many: "Ana Silva", or beside a namesake "Ana Silva #2 (born 2016)". */
-export function useStudentName(): NameOf {
+export const useStudentName = (): NameOf => use(Names);
+
+function useNamesAmong(namesakes?: ReadonlyMap<string, Namesake>): NameOf {
   const { t } = useTranslation();
   const format = useFormat();
-  const namesakes = use(Namesakes);
   return useCallback<NameOf>(
     (student, length = 'withClue') => {
-      const plain = 'name' in student ? student.name : fullName(student);
-      const namesake = namesakes.get(student.id);
+      const plain = plainName(student);
+      const namesake = namesakes?.get(student.id);
       if (!namesake) return plain;
       const { number, clue } = namesake;
       const name = t('identity.namesake.numbered', { name: plain, number });
